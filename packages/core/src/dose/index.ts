@@ -1,1 +1,2 @@
-export {};
+export { estimateDoses } from './estimate';
+export { onePercentLine } from './line';

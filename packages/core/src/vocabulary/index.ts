@@ -1,1 +1,3 @@
-export type * from './types';
+export type { Role, Substance, VocabularyEntry } from './types';
+export { vocabulary } from './vocabulary';
+export { familyOf } from './families';
