@@ -1,1 +1,10 @@
-export {};
+export * from './app/accounts';
+export * from './app/billing';
+export * from './app/catalog';
+export * from './app/client';
+export * from './app/coach';
+export * from './app/health';
+export * from './app/reference';
+export * from './client';
+export * from './endpoint';
+export * from './result';
