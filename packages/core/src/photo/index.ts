@@ -1,0 +1,1 @@
+export { inReadingOrder, type PlacedText } from './order';
