@@ -1,6 +1,4 @@
-import { createTheme, type CSSVariablesResolver } from '@mantine/core';
-
-const inputs = { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } };
+import { createTheme, defaultVariantColorsResolver, type CSSVariablesResolver } from '@mantine/core';
 
 export const theme = createTheme({
   fontFamily: '"Figtree Variable", system-ui, sans-serif',
@@ -23,11 +21,15 @@ export const theme = createTheme({
     gray: ['#F6F1E9', '#F1EAE0', '#E9E0D4', '#E0D6C9', '#8C8076', '#7A6E65', '#6A5F57', '#51473F', '#3A322D', '#261F1C'],
     dark: ['#F3ECE4', '#D9CFC5', '#B8ACA1', '#A4988D', '#40362F', '#352D28', '#2B2420', '#231D1A', '#1A1513', '#120E0C'],
   },
+  variantColorResolver: (input) => ({
+    ...defaultVariantColorsResolver(input),
+    ...(input.variant === 'filled' && { color: 'var(--on-accent)' }),
+  }),
   defaultRadius: 'md',
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
-    InputWrapper: inputs,
+    InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Anchor: { defaultProps: { underline: 'always' } },
     Paper: { defaultProps: { radius: 'lg' } },
     Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md' } },

@@ -1,0 +1,105 @@
+body {
+  background: var(--ground);
+}
+
+/* Keeps a focused control clear of the sticky header and save bar. */
+html {
+  scroll-padding-block: 5rem 8rem;
+}
+
+h1:focus {
+  outline: none;
+}
+
+.mantine-Title-root {
+  letter-spacing: -0.01em;
+  overflow-wrap: anywhere;
+}
+
+.mantine-Paper-root {
+  --paper-border-color: var(--line) !important;
+}
+
+.mantine-Input-wrapper:not([data-error]) {
+  --input-bd: var(--field-line);
+  --input-bd-focus: var(--accent);
+}
+
+.mantine-Input-input:focus {
+  outline: 1px solid var(--input-bd);
+}
+
+.mantine-Input-input[data-error] {
+  color: var(--mantine-color-text);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 0.25rem;
+  font-weight: 600;
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: 0.8125rem;
+  line-height: 1.35;
+}
+
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--field-line);
+}
+
+.mantine-Checkbox-icon {
+  color: var(--on-accent);
+}
+
+.mantine-Table-table {
+  --table-border-color: var(--line) !important;
+  font-variant-numeric: tabular-nums;
+}
+
+.mantine-Table-thead th {
+  color: var(--muted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.mantine-Modal-title {
+  font: 500 1.5rem/1.25 var(--mantine-font-family-headings);
+}
+
+.mantine-Pagination-control[data-active] {
+  color: var(--on-accent);
+}
+
+.row-link {
+  color: inherit;
+  font-weight: 600;
+  text-decoration-color: var(--field-line);
+  text-underline-offset: 0.2em;
+  overflow-wrap: break-word;
+}
+
+.row-link:hover {
+  color: var(--accent);
+}
+
+.save-bar {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  padding-block: 0.875rem;
+  border-top: 1px solid var(--line);
+  background: var(--ground);
+}
+
+.skip-link {
+  position: absolute;
+  z-index: 300;
+  top: 0.5rem;
+  left: 0.5rem;
+}
+
+.skip-link:not(:focus) {
+  transform: translateY(-200%);
+}

@@ -1,0 +1,74 @@
+import { Group, Pagination, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { count } from './format';
+
+export interface Column<Row> {
+  title: string;
+  cell: (row: Row) => ReactNode;
+  align?: 'right';
+  width?: number | string;
+  /** For a column of buttons, whose title only a screen reader needs. */
+  untitled?: boolean;
+}
+
+interface DataTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  keyOf: (row: Row) => string | number;
+}
+
+export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<Row>) {
+  return (
+    // A narrow window scrolls the table sideways, which the keyboard must reach.
+    <Paper withBorder role="group" aria-label={label} tabIndex={0} pos="relative" style={{ overflowX: 'auto' }}>
+      <Table aria-label={label} miw={columns.length * 110}>
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ title, align, width, untitled }) => (
+              <Table.Th key={title} ta={align} w={width}>
+                {untitled ? <VisuallyHidden>{title}</VisuallyHidden> : title}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Table.Tr key={keyOf(row)}>
+              {columns.map(({ title, align, cell }) => (
+                <Table.Td key={title} ta={align}>
+                  {cell(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Paper>
+  );
+}
+
+interface PagerProps {
+  page: number;
+  pageSize: number;
+  total: number;
+  onChange: (page: number) => void;
+}
+
+export function Pager({ page, pageSize, total, onChange }: PagerProps) {
+  return (
+    <Group justify="space-between">
+      <Text size="sm" c="dimmed" role="status">
+        {count((page - 1) * pageSize + 1)} to {count(Math.min(page * pageSize, total))} of {count(total)}
+      </Text>
+      <Pagination
+        hideWithOnePage
+        total={Math.ceil(total / pageSize)}
+        value={page}
+        onChange={onChange}
+        getItemProps={(number) => ({ 'aria-label': `Page ${number}` })}
+        getControlProps={(control) => ({ 'aria-label': control === 'next' ? 'Next page' : 'Previous page' })}
+      />
+    </Group>
+  );
+}
