@@ -1,1 +1,2 @@
-export {};
+export * from './barcode';
+export * from './profile';
