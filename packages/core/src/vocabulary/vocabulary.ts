@@ -1,13 +1,19 @@
 import { BASES } from './entries/bases';
+import { COLOUR_AND_SUN } from './entries/colour';
+import { CONDITIONERS } from './entries/conditioners';
+import { EMOLLIENTS } from './entries/emollients';
+import { KEEPING } from './entries/keeping';
+import { SURFACTANTS } from './entries/surfactants';
+import { TEXTURE } from './entries/texture';
 import type { Group, VocabularyEntry } from './types';
 
-const GROUPS: readonly Group[] = [...BASES];
+const GROUPS = [BASES, EMOLLIENTS, SURFACTANTS, TEXTURE, COLOUR_AND_SUN, KEEPING, CONDITIONERS];
 
 function entriesOf([role, low, high, names]: Group): VocabularyEntry[] {
   const usual = [low, high] as const;
   return names.split(';').map((entry) => {
-    const [name = '', ...synonyms] = entry.split('=').map((part) => part.trim());
-    return { name, role, usual, synonyms };
+    const synonyms = entry.split('=').map((name) => name.trim());
+    return { name: synonyms.shift() ?? '', role, usual, synonyms };
   });
 }
 
@@ -18,5 +24,5 @@ let entries: readonly VocabularyEntry[] | undefined;
  * model-compiled from general formulating knowledge, and no chemist has reviewed them.
  */
 export function vocabulary(): readonly VocabularyEntry[] {
-  return (entries ??= GROUPS.flatMap(entriesOf));
+  return (entries ??= GROUPS.flat().flatMap(entriesOf));
 }
