@@ -9,3 +9,5 @@ export * from './days';
 export * from './routine';
 export * from './premium';
 export * from './coach';
+export * from './photo';
+export * from './skin';

@@ -1,1 +1,2 @@
-export {};
+export * from './entitlement';
+export * from './quota';
