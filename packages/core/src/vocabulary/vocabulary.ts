@@ -5,9 +5,19 @@ import { EMOLLIENTS } from './entries/emollients';
 import { KEEPING } from './entries/keeping';
 import { SURFACTANTS } from './entries/surfactants';
 import { TEXTURE } from './entries/texture';
+import { TRANSLATED_ACTIVES } from './entries/translations';
 import type { Group, VocabularyEntry } from './types';
 
-const GROUPS = [BASES, EMOLLIENTS, SURFACTANTS, TEXTURE, COLOUR_AND_SUN, KEEPING, CONDITIONERS];
+const GROUPS = [
+  BASES,
+  EMOLLIENTS,
+  SURFACTANTS,
+  TEXTURE,
+  COLOUR_AND_SUN,
+  KEEPING,
+  CONDITIONERS,
+  TRANSLATED_ACTIVES,
+];
 
 function entriesOf([role, low, high, names]: Group): VocabularyEntry[] {
   const usual = [low, high] as const;

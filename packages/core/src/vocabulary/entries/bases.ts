@@ -2,25 +2,25 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const BASES: readonly Group[] = [
-  ['water', 45, 90, `water = aqua = eau = agua = água = acqua = wasser = woda = vatten = purified water
+  ['water', 45, 90, `water = aqua = eau = agua = acqua = wasser = woda = vatten = purified water
     = deionized water = deionised water = distilled water = demineralized water = aqua purificata = eau purifiée
     = agua purificada = purified water usp = declustered water = eau de-structuree`],
-  ['water', 0.1, 60, `sea water = maris aqua = aqua maris = eau de mer = seawater; spring water; mineral water;
+  ['water', 0.1, 60, `sea water = maris aqua = aqua maris = eau de mer; spring water; mineral water;
     thermal water = thermal spring water = eau thermale = avene thermal spring water = avene aqua;
     onsen-sui = hot spring water; glacier water; carbonated water; collagen water`],
   ['plant water', 0.1, 40, `aloe barbadensis leaf juice = aloe vera = aloe vera juice = aloe vera gel = aloe vera leaf juice;
     aloe barbadensis leaf water; hamamelis virginiana water = witch hazel = witch hazel water;
-    rosa damascena flower water = rose water = rosewater; camellia sinensis leaf water; centella asiatica leaf water;
+    rosa damascena flower water = rose water; camellia sinensis leaf water; centella asiatica leaf water;
     cocos nucifera water = coconut water; oryza sativa bran water = rice water; betula platyphylla japonica juice`],
 
-  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = glycérine = vegetable glycerin = glyzerin;
+  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = vegetable glycerin = glyzerin;
     butylene glycol = 1,3-butylene glycol = 1,3-butanediol = butilenglicol`],
-  ['humectant', 1.5, 8, `dipropylene glycol; methylpropanediol = methyl propanediol`],
+  ['humectant', 1.5, 8, `dipropylene glycol; methylpropanediol`],
   ['humectant', 1, 8, `propanediol = 1,3-propanediol; propylene glycol = propilenglicol = 1,2-propanediol`],
   ['humectant', 1, 4, `pentylene glycol = 1,2-pentanediol; glycereth-26; 2,3-butanediol; isopentyldiol;
     methyl gluceth-20; methyl gluceth-10; peg-8 = peg-400; peg/ppg-17/6 copolymer; peg/ppg-14/7 dimethyl ether;
     peg/ppg-17/4 dimethyl ether; peg/ppg/polybutylene glycol-8/5/3 glycerin; bis-peg-18 methyl ether dimethyl silane`],
-  ['humectant', 1, 2.5, `1,2-hexanediol = 1,2 hexanediol`],
+  ['humectant', 1, 2.5, `1,2-hexanediol`],
   ['humectant', 0.5, 3, `diglycerin; polyglycerin-3; polyglycerin-6; polyglycerin-10; hydroxyethyl urea; peg-6; peg-32;
     peg-75; peg-12; peg-20; peg-4; polyethylene glycol; glycereth-7; glycereth-18; glycereth-20; ppg-24-glycereth-24;
     glycereth-25 pca isostearate; glycereth-7 triacetate; glycereth-7 trimethyl ether; ppg-10 methyl glucose ether;
@@ -35,7 +35,7 @@ export const BASES: readonly Group[] = [
     potassium pca; hexanediol; 1,2,6-hexanetriol; ethyl hexanediol; benzyl glycol; glycol; triethylene glycol;
     tripropylene glycol; hexylene glycol; glyceryl polymethacrylate; glyceryl polyacrylate; betaine hcl`],
   ['humectant', 0.001, 0.1, `beta-glucan = yeast beta-glucan = oat beta glucan; biosaccharide gum-1; biosaccharide gum-2;
-    biosaccharide gum-4; sodium carboxymethyl beta-glucan = sodium carboxymethyl betaglucan; polyglutamic acid;
+    biosaccharide gum-4; sodium carboxymethyl beta-glucan; polyglutamic acid;
     magnesium carboxymethyl beta-glucan; sodium polyglutamate; natto gum; polyquaternium-51; glycogen; mannose; ribose;
     rhamnose; xylose; galactose; fucose; sodium polyaspartate; glycosaminoglycans; hydrolyzed glycosaminoglycans;
     sodium chondroitin sulfate; alcaligenes polysaccharides; glucuronic acid; polyglucuronic acid; pantolactone;
@@ -44,7 +44,7 @@ export const BASES: readonly Group[] = [
     sodium hyaluronate dimethylsilanol; sodium retinoyl hyaluronate; ascorbyl propyl hyaluronate;
     ascorbylpropyl hydrolyzed hyaluronate; sodium stearoyl hyaluronate; sodium oleoyl hyaluronate`],
 
-  ['solvent', 1.5, 15, `alcohol denat. = alcohol denat = denatured alcohol = sd alcohol 40-b = sd alcohol 40
+  ['solvent', 1.5, 15, `alcohol denat. = denatured alcohol = sd alcohol 40-b = sd alcohol 40
     = sd alcohol = sd alcohol 40-2 = alcohol desnaturalizado`],
   ['solvent', 0.1, 10, `alcohol = ethanol = ethyl alcohol = alcool = alkohol = etanol`],
   ['solvent', 0.8, 10, `dimethyl isosorbide; ethoxydiglycol; diethoxyethyl succinate; acetone; ethyl acetate; butyl acetate;

@@ -6,7 +6,7 @@ export const EMOLLIENTS: readonly Group[] = [
     triethylhexanoin; ethylhexyl palmitate = octyl palmitate; c12-15 alkyl benzoate; dicaprylyl carbonate;
     isononyl isononanoate; coco-caprylate/caprate; coco-caprylate; isopropyl myristate; isopropyl palmitate;
     hydrogenated polydecene; hydrogenated poly(c6-14 olefin); pentaerythrityl tetraethylhexanoate; dibutyl adipate;
-    mineral oil = paraffinum liquidum = liquid paraffin = huile minerale = huile minérale = aceite mineral;
+    mineral oil = paraffinum liquidum = liquid paraffin = huile minerale = aceite mineral;
     petrolatum = white petrolatum = petroleum jelly = vaseline; isododecane; dicaprylyl ether; ethylhexyl stearate;
     butyloctyl salicylate; diisopropyl sebacate; diisopropyl adipate; neopentyl glycol diheptanoate; triheptanoin;
     isodecyl neopentanoate; cetearyl isononanoate; cetearyl ethylhexanoate; propylheptyl caprylate; isoamyl laurate;
@@ -44,11 +44,11 @@ export const EMOLLIENTS: readonly Group[] = [
     lanolin alcohol; acetylated lanolin; acetylated lanolin alcohol; ethyl linoleate; butyl avocadate; lauryl pca`],
 
   ['oil', 0.5, 5, `butyrospermum parkii butter = shea butter = beurre de karité = vitellaria paradoxa butter;
-    hydrogenated vegetable oil; vegetable oil = olus oil = huile végétale = huile vegetale`],
+    hydrogenated vegetable oil; vegetable oil = olus oil = huile végétale`],
   ['oil', 0.05, 5, `helianthus annuus seed oil = sunflower oil = sunflower seed oil; canola oil; hydrogenated castor oil;
     simmondsia chinensis seed oil = jojoba oil = jojoba seed oil; cocos nucifera oil = coconut oil;
     olea europaea fruit oil = olive oil; prunus amygdalus dulcis oil = sweet almond oil; persea gratissima oil = avocado oil;
-    carthamus tinctorius seed oil = safflower oil; vitis vinifera seed oil = grapeseed oil = grape seed oil;
+    carthamus tinctorius seed oil = safflower oil; vitis vinifera seed oil = grapeseed oil;
     limnanthes alba seed oil = meadowfoam seed oil; ricinus communis seed oil = castor oil; glycine soja oil = soybean oil;
     argania spinosa kernel oil = argan oil; macadamia ternifolia seed oil; macadamia integrifolia seed oil;
     rosa canina fruit oil = rosehip oil; prunus armeniaca kernel oil = apricot kernel oil; sclerocarya birrea seed oil;

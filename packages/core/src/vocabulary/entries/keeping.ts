@@ -2,15 +2,15 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const KEEPING: readonly Group[] = [
-  ['preservative', 0.35, 0.9, `phenoxyethanol = 2-phenoxyethanol = fenoxietanol = phénoxyéthanol`],
+  ['preservative', 0.35, 0.9, `phenoxyethanol = 2-phenoxyethanol = fenoxietanol`],
   ['preservative', 0.1, 0.7, `benzyl alcohol = alcohol bencílico; caprylyl glycol = 1,2-octanediol = octanediol;
     hydroxyacetophenone; glyceryl caprylate; phenethyl alcohol = phenylethyl alcohol; phenylpropanol; sodium levulinate;
     levulinic acid; sorbitan caprylate; glyceryl caprylate/caprate; phenoxyisopropanol; xylityl sesquicaprylate;
     methylheptylglycerin; hexylglycerin; caprylyl glyceryl ether; capryloyl glycine; undecylenoyl glycine`],
-  ['preservative', 0.1, 0.3, `chlorphenesin; methylparaben = methyl paraben = metilparabeno; sodium methylparaben;
+  ['preservative', 0.1, 0.3, `chlorphenesin; methylparaben = metilparabeno; sodium methylparaben;
     diazolidinyl urea; imidazolidinyl urea; dmdm hydantoin; sodium hydroxymethylglycinate`],
-  ['preservative', 0.03, 0.3, `ethylhexylglycerin = ethylhexyl glycerin; ethylparaben; sodium ethylparaben; decylene glycol;
-    propylparaben = propyl paraben = propilparabeno; sodium propylparaben; butylparaben; sodium butylparaben; isobutylparaben;
+  ['preservative', 0.03, 0.3, `ethylhexylglycerin; ethylparaben; sodium ethylparaben; decylene glycol;
+    propylparaben = propilparabeno; sodium propylparaben; butylparaben; sodium butylparaben; isobutylparaben;
     isopropylparaben; dehydroacetic acid; sodium dehydroacetate; caprylhydroxamic acid; glyceryl undecylenate; p-anisic acid;
     sodium anisate; piroctone olamine; triclosan; triclocarban; climbazole; chloroxylenol; zinc pyrithione;
     quaternium-15; sodium salicylate; raspberry ketone; undecylenic acid; dichlorobenzyl alcohol; dedm hydantoin;
@@ -52,7 +52,7 @@ export const KEEPING: readonly Group[] = [
 
   ['antioxidant', 0.05, 0.7, `tocopheryl acetate = vitamin e acetate = tocopherol acetate = acetato de tocoferilo;
     ferulic acid; diethylhexyl syringylidenemalonate; acetyl zingerone; phloretin`],
-  ['antioxidant', 0.002, 0.4, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol = tocophérol;
+  ['antioxidant', 0.002, 0.4, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol;
     resveratrol; carnosine; ascorbyl palmitate; ascorbyl dipalmitate; ascorbyl stearate; sodium ascorbate; oryzanol;
     calcium ascorbate; potassium ascorbate; magnesium ascorbate; aminopropyl ascorbyl phosphate; 2-o-ethyl ascorbic acid;
     3-o-cetyl ascorbic acid; diethyl ascorbic acid; dehydroascorbic acid; 3-glyceryl ascorbate; bis-glyceryl ascorbate;
@@ -73,7 +73,7 @@ export const KEEPING: readonly Group[] = [
     tetrahydrodemethoxydiferuloylmethane; tetrahydrobisdemethoxydiferuloylmethane; honokiol; magnolol; melatonin;
     thiotaurine; decarboxy carnosine hcl; ethylbisiminomethylguaiacol manganese chloride; acetyl cysteine`],
 
-  ['fragrance', 0.03, 0.5, `fragrance = parfum = perfume = fragancia = fragrância = profumo = parfüm = duftstoffe
+  ['fragrance', 0.03, 0.5, `fragrance = parfum = perfume = fragancia = fragrância = profumo = duftstoffe
     = natural fragrance; aroma = flavor = flavour = flavors = natural flavor = arôme`],
   ['fragrance', 0.001, 0.05, `limonene = d-limonene; linalool; citronellol; geraniol; citral; eugenol; isoeugenol; coumarin;
     farnesol; hexyl cinnamal; amyl cinnamal; cinnamal; cinnamyl alcohol; amylcinnamyl alcohol; hydroxycitronellal;

@@ -19,8 +19,8 @@ export const SURFACTANTS: readonly Group[] = [
     sodium stearoyl lactylate; sorbitan sesquioleate; glycol stearate; glycol distearate; glycol palmitate;
     peg/ppg-18/18 dimethicone; peg-12 dimethicone; peg-8 dimethicone; peg-11 methyl ether dimethicone; cetyl phosphate;
     dicetyl phosphate; c20-22 alkyl phosphate; ceteth-10 phosphate; c12-20 acid peg-8 ester; octyldodecyl xyloside`],
-  ['emulsifier', 0.1, 1.2, `polysorbate 20 = polysorbate-20; polysorbate 60 = polysorbate-60; polysorbate 40;
-    polysorbate 80 = polysorbate-80; polysorbate 85; peg-40 hydrogenated castor oil; peg-60 hydrogenated castor oil;
+  ['emulsifier', 0.1, 1.2, `polysorbate 20; polysorbate 60; polysorbate 40;
+    polysorbate 80; polysorbate 85; peg-40 hydrogenated castor oil; peg-60 hydrogenated castor oil;
     peg-35 castor oil; polyglyceryl-10 laurate; polyglyceryl-10 myristate; polyglyceryl-10 oleate; polyglyceryl-4 caprate;
     polyglyceryl-10 dioleate; polyglyceryl-6 caprylate; polyglyceryl-4 laurate; octyldodeceth-16; ppg-26-buteth-26;
     ppg-13-decyltetradeceth-24; ppg-6-decyltetradeceth-30; ppg-5-ceteth-20; ppg-1-peg-9 lauryl glycol ether;
@@ -44,7 +44,7 @@ export const SURFACTANTS: readonly Group[] = [
     sodium palmate; sodium palm kernelate; sodium cocoate; sodium tallowate; sodium olivate; potassium cocoate;
     potassium myristate; potassium laurate; potassium stearate; potassium palmitate`],
   ['surfactant', 0.6, 6, `cocamidopropyl betaine; coco-betaine; lauryl betaine; lauramidopropyl betaine;
-    cocamidopropyl hydroxysultaine; lauryl hydroxysultaine; decyl glucoside; coco-glucoside = coco glucoside;
+    cocamidopropyl hydroxysultaine; lauryl hydroxysultaine; decyl glucoside; coco-glucoside;
     lauryl glucoside; sodium methyl cocoyl taurate; sodium methyl oleoyl taurate; sodium cocoyl glutamate;
     disodium cocoyl glutamate; sodium lauroyl glutamate; tea-cocoyl glutamate; sodium lauroyl sarcosinate;
     sodium cocoyl alaninate; disodium cocoamphodiacetate; disodium cocoamphodipropionate; sodium cocoamphoacetate;

@@ -11,7 +11,7 @@ export const TEXTURE: readonly Group[] = [
     acacia senegal gum = gum arabic; tamarindus indica seed gum; succinoglycan; rhizobian gum; pullulan; amylopectin;
     hydrolyzed sclerotium gum; galactoarabinan; dextran; gelatin; glyceryl acrylate/acrylic acid copolymer;
     pvm/ma copolymer; pvm/ma decadiene crosspolymer; peg-14m; peg-45m; peg-90m; peg-7m; polyacrylic acid; chitosan`],
-  ['thickener', 0.08, 0.8, `hydroxyethylcellulose = hydroxyethyl cellulose; hydroxypropyl methylcellulose; methylcellulose;
+  ['thickener', 0.08, 0.8, `hydroxyethylcellulose; hydroxypropyl methylcellulose; methylcellulose;
     hydroxypropylcellulose; cetyl hydroxyethylcellulose; hydroxypropyl methylcellulose stearoxy ether; ethylcellulose;
     sodium polyacrylate; sodium polyacrylate starch; sodium acrylic acid/ma copolymer; acrylic acid/vp crosspolymer`],
   ['thickener', 0.2, 1.3, `ammonium acryloyldimethyltaurate/vp copolymer; polyacrylate crosspolymer-6; polyacrylate-13;
