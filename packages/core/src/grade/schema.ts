@@ -21,7 +21,12 @@ export type Letter = v.InferOutput<typeof letterSchema>;
 export const statusSchema = v.picklist(['working', 'underDosed', 'unstable', 'decorative', 'unknown']);
 export type Status = v.InferOutput<typeof statusSchema>;
 
-export const labelPercentSchema = v.object({ activeId: v.string(), percent: v.number() });
+export const labelPercentSchema = v.object({
+  activeId: v.string(),
+  percent: v.number(),
+  /** The figure is the total of all the listed actives of this one's class, as in `AHA 30%`. */
+  classTotal: v.optional(v.boolean()),
+});
 export type LabelPercent = v.InferOutput<typeof labelPercentSchema>;
 
 export const gradeInputSchema = v.object({
@@ -33,6 +38,14 @@ export const gradeInputSchema = v.object({
   keepAsTyped: v.optional(v.array(v.string())),
 });
 export type GradeInput = v.InferOutput<typeof gradeInputSchema>;
+
+export interface GradeError {
+  code: string;
+  message: string;
+  field: 'inciText' | 'labelPercents' | 'name';
+  /** The lists to choose from, where the text holds several products. */
+  lists?: { title: string; text: string }[];
+}
 
 export const doseSchema = v.object({
   estimatedPercent: v.nullable(v.number()),
@@ -54,10 +67,13 @@ const foundActive = {
 export const gradeItemSchema = v.object({
   ...foundActive,
   ...doseSchema.entries,
+  /** The other actives of a class total (`AHA 30%`), which are judged together with this one. */
+  otherActiveIds: v.array(v.string()),
   status: statusSchema,
   subscore: v.number(),
   /** Its share of the score, from its evidence tier. */
   weight: v.number(),
+  /** How the dose compares with the thresholds. */
   reason: v.string(),
   /** Set when the range straddles a threshold, so that the label's percentage could change the status. */
   doubt: v.nullable(v.string()),
@@ -114,3 +130,5 @@ export const gradeSchema = v.object({
   notes: v.array(v.string()),
 });
 export type Grade = v.InferOutput<typeof gradeSchema>;
+
+export type GradeResult = { ok: true; grade: Grade } | { ok: false; error: GradeError };

@@ -1,0 +1,29 @@
+import type { Active, Reference } from '../reference/schema';
+
+export interface Lookup {
+  actives: ReadonlyMap<string, Active>;
+  /** Each group's names, with all the aliases of any active among them. */
+  groups: ReadonlyMap<string, ReadonlySet<string>>;
+}
+
+const lookups = new WeakMap<Reference, Lookup>();
+
+function build({ actives, ingredientGroups }: Reference): Lookup {
+  const spelling = (name: string) => name.trim().toLowerCase();
+  const aliases = new Map(
+    actives.flatMap(({ inciAliases }) => inciAliases.map((alias) => [spelling(alias), inciAliases] as const)),
+  );
+  const withAliases = (name: string) => (aliases.get(spelling(name)) ?? [name]).map(spelling);
+  return {
+    actives: new Map(actives.map((active) => [active.id, active])),
+    groups: new Map(
+      Object.entries(ingredientGroups).map(([group, names]) => [group, new Set(names.flatMap(withAliases))]),
+    ),
+  };
+}
+
+export function lookupOf(reference: Reference): Lookup {
+  const lookup = lookups.get(reference) ?? build(reference);
+  lookups.set(reference, lookup);
+  return lookup;
+}
