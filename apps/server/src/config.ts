@@ -1,0 +1,80 @@
+import { resolve } from 'node:path';
+import * as v from 'valibot';
+
+const url = (...protocols: string[]) =>
+  v.pipe(
+    v.string(),
+    v.check(
+      (text) => URL.canParse(text) && protocols.includes(new URL(text).protocol.slice(0, -1)),
+      `must be an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
+    ),
+  );
+
+const count = (min: number) => {
+  const message = `must be a whole number, ${min} or more`;
+  return v.pipe(v.string(), v.digits(message), v.toNumber(), v.minValue(min, message));
+};
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+const settingsSchema = v.object({
+  DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
+  DATABASE_POOL_SIZE: v.optional(count(2), '10'),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      url('https', 'http'),
+      v.transform((text) => new URL(text).origin),
+    ),
+  ),
+  TRUSTED_PROXIES: v.optional(count(0), '0'),
+  SMTP_URL: v.optional(url('smtps', 'smtp')),
+  MAIL_FROM: v.optional(v.string()),
+  SENTRY_DSN: v.optional(url('https', 'http')),
+  LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)),
+});
+
+export type DatabaseLocation = { url: string; poolSize: number } | { dataDir: string };
+
+export interface Config {
+  /** Sandbox purchases, the sample catalog, and mail printed to the terminal. */
+  demo: boolean;
+  database: DatabaseLocation;
+  /** The origin that links are built from. A request's Host header never is. */
+  publicUrl: string | undefined;
+  trustedProxies: number;
+  mail: { smtpUrl: string; from: string } | undefined;
+  sentryDsn: string | undefined;
+  logLevel: (typeof LOG_LEVELS)[number];
+}
+
+export interface ConfigOptions {
+  demo?: boolean;
+  /** Use the embedded database in this folder, whatever `DATABASE_URL` says. */
+  dataDir?: string;
+}
+
+export function readConfig({ demo = false, dataDir }: ConfigOptions, env = process.env): Config {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const parsed = v.safeParse(settingsSchema, Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new Error(
+      parsed.issues.map((issue) => `${v.getDotPath(issue) ?? ''} ${issue.message}.`).join('\n'),
+    );
+  }
+  const { DATABASE_URL, SMTP_URL, MAIL_FROM, ...settings } = parsed.output;
+  if (SMTP_URL && !(MAIL_FROM && (settings.PUBLIC_URL ?? demo))) {
+    throw new Error('With SMTP_URL, also set MAIL_FROM, and PUBLIC_URL for the links in the mail.');
+  }
+  return {
+    demo,
+    database:
+      DATABASE_URL && !demo && dataDir === undefined
+        ? { url: DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE }
+        : { dataDir: resolve(dataDir ?? '.skingrade') },
+    publicUrl: settings.PUBLIC_URL,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    mail: SMTP_URL && MAIL_FROM ? { smtpUrl: SMTP_URL, from: MAIL_FROM } : undefined,
+    sentryDsn: settings.SENTRY_DSN,
+    logLevel: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
+  };
+}

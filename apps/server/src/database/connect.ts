@@ -1,0 +1,52 @@
+import knex, { type Knex } from 'knex';
+import type { Logger } from 'pino';
+import type { DatabaseLocation } from '../config';
+
+export interface Database {
+  db: Knex;
+  /** Runs `work` while no other process does so on this database. */
+  exclusively: (work: () => Promise<void>) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+function createPool(url: string, size: number, waitMs: number, log: Logger): Knex {
+  // Knex's own notes repeat errors that reach their callers anyway.
+  const note = (message: unknown) => log.debug(message);
+  return knex({
+    client: 'pg',
+    connection: { connectionString: url, keepAlive: true, connectionTimeoutMillis: waitMs },
+    pool: { min: 1, max: size },
+    acquireConnectionTimeout: waitMs,
+    compileSqlOnError: false,
+    log: { warn: note, error: note, deprecate: note, debug: note },
+  });
+}
+
+export async function connect(location: DatabaseLocation, log: Logger): Promise<Database> {
+  if ('dataDir' in location) {
+    const { startEmbedded } = await import('./embedded');
+    const embedded = await startEmbedded(location.dataDir);
+    const db = createPool(embedded.url, 1, 60_000, log);
+    return { db, exclusively: (work) => work(), close: () => db.destroy().then(embedded.stop) };
+  }
+
+  const db = createPool(location.url, location.poolSize, 7_000, log);
+  try {
+    await db.raw('select 1');
+  } catch (error) {
+    await db.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot reach the database that DATABASE_URL names: ${message || String(code)}`, {
+      cause: error,
+    });
+  }
+  return {
+    db,
+    exclusively: (work) =>
+      db.transaction(async (trx) => {
+        await trx.raw(`select pg_advisory_xact_lock(hashtext('skingrade start'))`);
+        await work();
+      }),
+    close: () => db.destroy(),
+  };
+}

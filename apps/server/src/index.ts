@@ -1,0 +1,5 @@
+export { readConfig } from './config';
+export { inviteCurator, inviteFirstCurator, listCurators, removeCurator } from './curators/invitations';
+export { withServices } from './open';
+export { startServer } from './server';
+export type { Services } from './services';
