@@ -40,6 +40,8 @@ const COMPONENT = new RegExp(
 const ending = (pattern: string): RegExp => new RegExp(`(?:^|[ /])(?:${pattern})$`);
 const EMULSIFIER: Kind = ['emulsifier', 0.1, 2];
 const ETHOXYLATED = new RegExp(`(?:^|[ /-])${ETHOXYLATE}`);
+/** An acid's name is complete, so other words after it belong to the next ingredient. */
+const ENDS_AT_ACID = / acid (?!(?:co|cross)polymer|esters?$|(?:tri)?glycerides?$)/;
 const SALT_FIRST = new RegExp(`^(?:${COUNT}?${METAL}|tea|mea)[ -]`);
 
 /** Names that stand alone: a series and a number. */
@@ -84,6 +86,7 @@ function refine(kind: Kind, name: string): Kind {
 export function chemicalKind(name: string): Kind | undefined {
   const series = SERIES.find(([pattern]) => pattern.test(name));
   if (series) return series[1];
+  if (ENDS_AT_ACID.test(name)) return undefined;
   for (const [pattern, kind] of HEADS) {
     const at = name.search(pattern);
     if (at < 0) continue;
