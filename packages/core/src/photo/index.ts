@@ -1,1 +1,4 @@
-export { inReadingOrder, type PlacedText } from './order';
+export { isLegible, readingScore } from './compare';
+export { joinPhotos } from './join';
+export type { PlacedText } from './order';
+export { listInPhoto, rereadDoubts } from './reading';

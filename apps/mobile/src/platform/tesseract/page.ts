@@ -1,0 +1,47 @@
+import type { Print } from './print';
+import { blur, clamp, pixel, rasterOf, sample, sampleShrunk, shrink, spread, type Raster } from './raster';
+
+/** The height of a letter on a page, in pixels. */
+export const LETTER = 36;
+const MOST_PIXELS = 9_000_000;
+
+/** The part of the photo that holds the print, and where each of its pixels lies when it is level and to size. */
+function frameOf({ angle, letterHeight, letters }: Print) {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const along = letters.map(({ x, y }) => x * cos + y * sin);
+  const below = letters.map(({ x, y }) => y * cos - x * sin);
+  const left = Math.min(...along) - letterHeight * 5;
+  const top = Math.min(...below) - letterHeight * 3;
+  const width = Math.max(...along) + letterHeight * 5 - left;
+  const height = Math.max(...below) + letterHeight * 3 - top;
+  const step = Math.max(letterHeight / LETTER, Math.sqrt((width * height) / MOST_PIXELS));
+  return {
+    step,
+    fill: (valueAt: (photoX: number, photoY: number, index: number) => number) => {
+      const columns = Math.ceil(width / step);
+      return rasterOf(columns, Math.ceil(height / step), (x, y) => {
+        const u = left + x * step;
+        const v = top + y * step;
+        return valueAt(u * cos - v * sin, u * sin + v * cos, y * columns + x);
+      });
+    },
+  };
+}
+
+/** The print as level ink from 0 to 1 on a clean ground, whatever the shadows, glare and colours around it. */
+export function cleanPage(photo: Raster, print: Print): Raster {
+  const { step, fill } = frameOf(print);
+  const source = step >= 2 ? blur(photo, Math.floor(step / 2)) : photo;
+  const page = fill((x, y) => -print.polarity * sample(source, x, y));
+
+  // The ground is what remains when everything thinner than a letter is wiped away.
+  const cell = LETTER / 4;
+  const ground = blur(spread(spread(shrink(blur(page, 1), cell, 'highest'), 2, Math.max), 2, Math.min), 1);
+  const ink = rasterOf(page.width, page.height, (x, y) => sampleShrunk(ground, cell, x, y) - pixel(page, x, y));
+  const strongest = blur(spread(shrink(ink, cell, 'highest'), 2, Math.max), 2);
+  return fill((x, y, index) => {
+    if (x < 0 || y < 0 || x > photo.width || y > photo.height) return 0;
+    const full = sampleShrunk(strongest, cell, index % page.width, Math.floor(index / page.width));
+    return clamp((ink.data[index] ?? 0) / Math.max(full, print.contrast * 0.5), 0, 1);
+  });
+}
