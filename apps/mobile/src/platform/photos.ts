@@ -1,5 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, CameraType, type ImagePickerOptions } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  CameraType,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
 import { discardPhoto } from './discard-photo';
 import type { Photo } from './ocr.types';
 
@@ -53,7 +59,11 @@ async function editPhoto(photo: Photo, { turns, crop }: PhotoEdit): Promise<Phot
 }
 
 /** Lends `read` the photo as edited, and leaves no copy behind. */
-export async function withEditedPhoto<Result>(photo: Photo, edit: PhotoEdit, read: (photo: Photo) => Promise<Result>): Promise<Result> {
+export async function withEditedPhoto<Result>(
+  photo: Photo,
+  edit: PhotoEdit,
+  read: (photo: Photo) => Promise<Result>,
+): Promise<Result> {
   if (edit.turns === 0 && !edit.crop) return read(photo);
   const edited = await editPhoto(photo, edit);
   return read(edited).finally(() => discardPhoto(edited));

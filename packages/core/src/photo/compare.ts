@@ -49,7 +49,9 @@ export function doubtfulRows(rows: readonly string[], reference: Reference): num
 /** Two readings of a row in step, as pairs of stretches that are cut at the words which they agree on. */
 function inStep(ours: string[], theirs: string[]): [ours: string, theirs: string][] {
   const once = (words: string[], word: string) => words.indexOf(word) === words.lastIndexOf(word);
-  const shared = ours.find((word) => word.length > 2 && theirs.includes(word) && once(ours, word) && once(theirs, word));
+  const shared = ours.find(
+    (word) => word.length > 2 && theirs.includes(word) && once(ours, word) && once(theirs, word),
+  );
   if (shared === undefined) return [[ours.join(' '), theirs.join(' ')]];
   const [here, there] = [ours.indexOf(shared), theirs.indexOf(shared)];
   return [
@@ -60,12 +62,20 @@ function inStep(ours: string[], theirs: string[]): [ours: string, theirs: string
 }
 
 /** A row with each stretch taken from whichever of its two readings gives more recognised names. */
-export function betterRow(rows: readonly string[], index: number, other: string, reference: Reference): string {
+export function betterRow(
+  rows: readonly string[],
+  index: number,
+  other: string,
+  reference: Reference,
+): string {
   const pairs = inStep((rows[index] ?? '').split(' '), other.split(' '));
   const textOf = (stretches: string[]) => stretches.filter(Boolean).join(' ');
   // Names run over from row to row, so a row is judged between its neighbours.
   const scoreOf = (stretches: string[]) =>
-    readingScore([...rows.slice(Math.max(0, index - 1), index), textOf(stretches), ...rows.slice(index + 1, index + 2)], reference);
+    readingScore(
+      [...rows.slice(Math.max(0, index - 1), index), textOf(stretches), ...rows.slice(index + 1, index + 2)],
+      reference,
+    );
 
   let best = pairs.map(([ours]) => ours);
   let highest = scoreOf(best);

@@ -1,10 +1,12 @@
 import type { Reference } from '../reference';
 import { vocabulary } from '../vocabulary';
 
-const HEADING = /(?:\b(?:in)?active\s+|\bother\s+)?\S{0,3}gr[eé]d[il1]?[eé]nt|\binci\b|zutaten|inhaltsstoffe|sk[lł]adniki/i;
+const HEADING =
+  /(?:\b(?:in)?active\s+|\bother\s+)?\S{0,3}gr[eé]d[il1]?[eé]nt|\binci\b|zutaten|inhaltsstoffe|sk[lł]adniki/i;
 const DRUG_FACTS = /\bactive\s+ingredient/i;
 const AFTER_DRUG_FACTS = /^\W*(?:uses?|warnings?|directions)\b/i;
-const OTHER_TEXT = /^\W*(?:directions|how to use|usage|caution|warnings?|made in|distributed|manufactured)\b/i;
+const OTHER_TEXT =
+  /^\W*(?:directions|how to use|usage|caution|warnings?|made in|distributed|manufactured)\b/i;
 
 const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
 /** A word is known by either end, so that misread and broken ones count too. */
@@ -59,10 +61,13 @@ export function findListRows(rows: readonly string[], reference: Reference): num
   const headings = rows.flatMap((text, index) =>
     HEADING.test(text) && index >= first - 2 && index <= (first + last) / 2 ? [index] : [],
   );
-  first = headings.find((index) => !/key|hero|star|natural/i.test(row(index).split(HEADING)[0] ?? '')) ?? first;
+  first =
+    headings.find((index) => !/key|hero|star|natural/i.test(row(index).split(HEADING)[0] ?? '')) ?? first;
   // Unknown names at the end still belong, since leaving them out would hide them from the user.
   const goesOn = (text: string, next: string) =>
-    !text.endsWith('.') && !OTHER_TEXT.test(next) && (/[,•-]$/.test(text) || /[,•]|^\S+( \S+)?\.$/.test(next));
+    !text.endsWith('.') &&
+    !OTHER_TEXT.test(next) &&
+    (/[,•-]$/.test(text) || /[,•]|^\S+( \S+)?\.$/.test(next));
   while (last + 1 < rows.length && goesOn(row(last), row(last + 1))) last++;
 
   const panel = rows.findIndex((text) => DRUG_FACTS.test(text));
@@ -72,5 +77,9 @@ export function findListRows(rows: readonly string[], reference: Reference): num
   );
 }
 
-/** Drops what is printed before the heading on its own row, such as a batch code. */
-export const fromHeading = (row: string) => row.replace(/^[^,•]{1,20}?[\s-](?=ingr[eé]dient)/i, (lead) => (/active|other/i.test(lead) ? lead : ''));
+/** A list's first row with its heading spelt right, and without a batch code before it. */
+export function fromHeading(row: string): string {
+  return /active|other/i.test(row)
+    ? row
+    : row.replace(/^[^,•:]{0,20}?\S{0,4}gred[il1]?ent\S?(?: ?:)?(?= (?!list|\())/i, 'Ingredients:');
+}

@@ -10,7 +10,8 @@ const LEAST_EVIDENCE = 12;
 
 /** Where two photos show the same part of a row. Words such as "Extract" recur, so it must fill much of the overlap. */
 function seamOf(first: string, second: string): Seam | null {
-  const same = (a: number, b: number) => first[a] !== undefined && first[a].toLowerCase() === second[b]?.toLowerCase();
+  const same = (a: number, b: number) =>
+    first[a] !== undefined && first[a].toLowerCase() === second[b]?.toLowerCase();
   let best: Seam | null = null;
   for (let a = 0; a < first.length; a++) {
     for (let b = 0; b < second.length; b++) {

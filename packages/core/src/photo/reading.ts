@@ -2,7 +2,7 @@ import type { Reference } from '../reference';
 import { betterRow, doubtfulRows } from './compare';
 import { findListRows, fromHeading } from './find';
 import { inReadingOrder, type PlacedText } from './order';
-import { tidyRow, usesBullets } from './tidy';
+import { tidyRow, usesBullets, withoutMargins } from './tidy';
 
 /** The ingredient list in a photo: its rows, and the pieces that each was made of. */
 export interface PhotoList<Piece> {
@@ -11,16 +11,24 @@ export interface PhotoList<Piece> {
 }
 
 /** Puts a recogniser's pieces of text in reading order, and keeps those of the ingredient list. */
-export function listInPhoto<Piece extends PlacedText>(found: readonly Piece[], reference: Reference): PhotoList<Piece> {
+export function listInPhoto<Piece extends PlacedText>(
+  found: readonly Piece[],
+  reference: Reference,
+): PhotoList<Piece> {
   const pieces = inReadingOrder(found.filter(({ text }) => /[\p{L}\d]{2}/u.test(text)));
   const printed = pieces.map((row) => row.map(({ text }) => text).join(' '));
-  const kept = findListRows(printed.map((row) => tidyRow(row, usesBullets(printed.join(' ')))), reference);
+  const kept = findListRows(
+    printed.map((row) => tidyRow(row, usesBullets(printed.join(' ')))),
+    reference,
+  );
   const list = printed.filter((_, index) => kept.includes(index));
   const bullets = usesBullets(list.join(' '));
-  return {
-    rows: list.map((row, index) => tidyRow(index === 0 ? fromHeading(row) : row, bullets)),
-    pieces: pieces.filter((_, index) => kept.includes(index)),
-  };
+  const rows = list.map((row, index) => tidyRow(index === 0 ? fromHeading(row) : row, bullets));
+  // A speck in the margin is read as a letter or two, but so is the end of a broken word: the names decide.
+  for (const index of doubtfulRows(rows, reference)) {
+    rows[index] = betterRow(rows, index, withoutMargins(rows[index] ?? ''), reference);
+  }
+  return { rows, pieces: pieces.filter((_, index) => kept.includes(index)) };
 }
 
 /** Has each doubtful row read again, and keeps whatever the new reading gets right. */

@@ -1,18 +1,25 @@
 /** What recognisers make of a bullet. */
 const BULLET = /\s*[•·«»©®¢°=]+[+*]?\s*|\s*[+*]+(?!\/)(?:\s+|$)|(?:^|\s+)[+*]\s*(?!\/)|\s+[-e]\s+/g;
 /** `CI` before a five-digit colour index, whose narrow letters pass for digits and brackets. */
-const COLOUR_INDEX = /(?<![\p{L}\d])(?:[C(][1Il|!]?|[0OQGa]|1) ?((?:1\d|4[2-7]|6[01]|7[3-7])\d{3})(?![\d\p{L}])/gu;
+const COLOUR_INDEX =
+  /(?<![\p{L}\d])(?:[C(][1Il|!]?|[0OQGa]|1)[ '’]?((?:1\d|4[2-7]|6[01]|7[3-7])\d{3})(?![\d\p{L}])/gu;
 
-export const usesBullets = (text: string) => (text.match(BULLET)?.length ?? 0) > Math.max(2, text.split(',').length);
+export const usesBullets = (text: string) =>
+  (text.match(BULLET)?.length ?? 0) > Math.max(2, text.split(',').length);
 
 /** Undoes the misreads that need no dictionary. `bullets` says that the label parts its names with them. */
 export function tidyRow(row: string, bullets: boolean): string {
   const tidied = row
     .replace(/(?<=\p{Ll}y)[!|\]]/gu, 'l')
-    .replace(/(?<!\S)[|\\_~—‘’“”"'`!]+(?!\S)/g, ' ')
+    .replace(/(?<!\S)[|\\_~—‘’“”"'`!{}[\]¥§]+(?!\S)/g, ' ')
+    .replace(/\b[Q0](?=il\b|IL\b)/g, 'O')
     .replace(COLOUR_INDEX, 'CI $1');
   return (bullets ? tidied.replace(BULLET, ' • ') : tidied)
     .replace(/^[\s.,:;©®‘’“”"'`|]+/, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** The row without a stray character or two at either end. */
+export const withoutMargins = (row: string) =>
+  row.replace(/^(?:[^\s•]{1,2} ){1,2}|(?: [^\s•]{1,2}){1,2}$|\.$/g, '');

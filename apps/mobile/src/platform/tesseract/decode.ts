@@ -18,7 +18,8 @@ export async function decodePhoto(uri: string): Promise<Raster> {
   const rgba = context.getImageData(0, 0, width, height).data;
   const data = new Float32Array(width * height);
   for (let index = 0; index < data.length; index++) {
-    data[index] = 0.3 * (rgba[index * 4] ?? 0) + 0.59 * (rgba[index * 4 + 1] ?? 0) + 0.11 * (rgba[index * 4 + 2] ?? 0);
+    data[index] =
+      0.3 * (rgba[index * 4] ?? 0) + 0.59 * (rgba[index * 4 + 1] ?? 0) + 0.11 * (rgba[index * 4 + 2] ?? 0);
   }
   return { width, height, data };
 }

@@ -21,7 +21,11 @@ function strokePitch(ink: Raster, body: number): Raster {
     });
   const strokes = columns((x, y) => Number(pixel(ink, x, y) > 0.6 && pixel(ink, x - 1, y) <= 0.6));
   const inked = columns((x, y) => pixel(ink, x, y));
-  const lettered = blur(rasterOf(ink.width, 1, (x) => Number(pixel(inked, x, 0) > 0.1)), 2, 0);
+  const lettered = blur(
+    rasterOf(ink.width, 1, (x) => Number(pixel(inked, x, 0) > 0.1)),
+    2,
+    0,
+  );
   const widely = (raster: Raster) => blur(blur(raster, body, 0), body, 0);
   const count = widely(strokes);
   const room = widely({ ...lettered, data: lettered.data.map(Math.ceil) });
@@ -32,14 +36,21 @@ function strokePitch(ink: Raster, body: number): Raster {
  * The strip in black on white, as a PGM file. Condensed type, and type that turns away round a bottle, is
  * widened to the proportions that the recogniser was trained on.
  */
-export function drawStrip(strip: Strip, { pitch, levels: [white, black], sharpen }: Rendering): Uint8Array<ArrayBuffer> {
+export function drawStrip(
+  strip: Strip,
+  { pitch, levels: [white, black], sharpen }: Rendering,
+): Uint8Array<ArrayBuffer> {
   const { body } = strip;
   const soft = blur(strip.ink, 3, 0).data;
-  const sharpened = (by: number) => ({ ...strip.ink, data: strip.ink.data.map((value, index) => value + by * (value - (soft[index] ?? 0))) });
+  const sharpened = (by: number) => ({
+    ...strip.ink,
+    data: strip.ink.data.map((value, index) => value + by * (value - (soft[index] ?? 0))),
+  });
   const ink = sharpened(sharpen);
   const pitches = strokePitch(sharpened(3), body);
   const columns: number[] = [];
-  for (let x = 0; x < ink.width; x += clamp(pixel(pitches, Math.floor(x), 0) / (pitch * body), 0.25, 1)) columns.push(x);
+  for (let x = 0; x < ink.width; x += clamp(pixel(pitches, Math.floor(x), 0) / (pitch * body), 0.25, 1))
+    columns.push(x);
 
   const margin = 12;
   const width = columns.length + margin * 2;

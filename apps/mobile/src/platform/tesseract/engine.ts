@@ -18,7 +18,10 @@ export async function startEngine(): Promise<Engine> {
       errorHandler: reject,
     };
     // An English dictionary bends ingredients' names towards English words.
-    createWorker('eng', OEM.LSTM_ONLY, options, { load_system_dawg: '0', load_freq_dawg: '0' }).then(resolve, reject);
+    createWorker('eng', OEM.LSTM_ONLY, options, { load_system_dawg: '0', load_freq_dawg: '0' }).then(
+      resolve,
+      reject,
+    );
   });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,

@@ -41,7 +41,10 @@ export function traceLines(page: Raster): Course[] {
   const { width, height } = density;
   const at = (x: number, y: number) => pixel(density, x, y);
   const isRidge = (x: number, y: number) => at(x, y) >= at(x, y - 1) && at(x, y) > at(x, y + 1);
-  const typical = quantile(density.data.filter((value) => value > 0.02), 0.85);
+  const typical = quantile(
+    density.data.filter((value) => value > 0.02),
+    0.85,
+  );
   const taken = new Uint8Array(width * height);
 
   function follow(startX: number, startY: number, step: 1 | -1): number[] {

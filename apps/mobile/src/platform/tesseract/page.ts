@@ -28,6 +28,19 @@ function frameOf({ angle, letterHeight, letters }: Print) {
   };
 }
 
+/** Wipes unbroken ink that is several letters tall: the pack's edges, frames and a barcode's bars. */
+function wipeUprights({ width, height, data }: Raster): void {
+  const widened = blur({ width, height, data }, 2, 0).data;
+  const runs = new Int32Array(width);
+  for (let index = 0; index < width * (height + 1); index++) {
+    const x = index % width;
+    const run = runs[x] ?? 0;
+    const inked = (widened[index] ?? 0) > 0.25;
+    runs[x] = inked ? run + 1 : 0;
+    if (!inked && run > LETTER * 4) for (let up = 1; up <= run; up++) data[index - up * width] = 0;
+  }
+}
+
 /** The print as level ink from 0 to 1 on a clean ground, whatever the shadows, glare and colours around it. */
 export function cleanPage(photo: Raster, print: Print): Raster {
   const { step, fill } = frameOf(print);
@@ -37,11 +50,17 @@ export function cleanPage(photo: Raster, print: Print): Raster {
   // The ground is what remains when everything thinner than a letter is wiped away.
   const cell = LETTER / 4;
   const ground = blur(spread(spread(shrink(blur(page, 1), cell, 'highest'), 2, Math.max), 2, Math.min), 1);
-  const ink = rasterOf(page.width, page.height, (x, y) => sampleShrunk(ground, cell, x, y) - pixel(page, x, y));
+  const ink = rasterOf(
+    page.width,
+    page.height,
+    (x, y) => sampleShrunk(ground, cell, x, y) - pixel(page, x, y),
+  );
   const strongest = blur(spread(shrink(ink, cell, 'highest'), 2, Math.max), 2);
-  return fill((x, y, index) => {
+  const clean = fill((x, y, index) => {
     if (x < 0 || y < 0 || x > photo.width || y > photo.height) return 0;
     const full = sampleShrunk(strongest, cell, index % page.width, Math.floor(index / page.width));
     return clamp((ink.data[index] ?? 0) / Math.max(full, print.contrast * 0.5), 0, 1);
   });
+  wipeUprights(clean);
+  return clean;
 }

@@ -34,7 +34,11 @@ function standingOut(photo: Raster): Raster {
   const cell = Math.ceil(Math.max(photo.width, photo.height) / 200);
   const around = (raster: Raster) => blur(shrink(raster, cell, 'mean'), 4);
   const mean = around(photo);
-  const offset = rasterOf(photo.width, photo.height, (x, y) => pixel(photo, x, y) - sampleShrunk(mean, cell, x, y));
+  const offset = rasterOf(
+    photo.width,
+    photo.height,
+    (x, y) => pixel(photo, x, y) - sampleShrunk(mean, cell, x, y),
+  );
   const variance = around({ ...offset, data: offset.data.map((value) => value * value) });
   return rasterOf(photo.width, photo.height, (x, y) => {
     const value = pixel(offset, x, y);
@@ -97,7 +101,10 @@ function describe(marks: readonly Mark[], polarity: Print['polarity']) {
   const angle = ((direction > 90 ? direction - 180 : direction) * Math.PI) / 180;
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const heightOf = ({ xx, xy, yy }: Mark) => extent(xx * sin * sin - 2 * xy * sin * cos + yy * cos * cos);
-  const contrast = quantile(aligned.map((mark) => mark.contrast), 0.6);
+  const contrast = quantile(
+    aligned.map((mark) => mark.contrast),
+    0.6,
+  );
   const strong = aligned.filter((mark) => mark.contrast > contrast / 2);
   const letterHeight = quantile(strong.map(heightOf), 0.6);
   const letters = strong.filter((mark) => Math.abs(Math.log(heightOf(mark) / letterHeight)) < 0.7);

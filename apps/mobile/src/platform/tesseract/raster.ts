@@ -79,7 +79,11 @@ export function spread(raster: Raster, radius: number, pick: (a: number, b: numb
 }
 
 /** Calls `visit` with the pixel indices of each connected patch of values above `level`. */
-export function eachPatch({ width, data }: Raster, level: number, visit: (indices: Int32Array) => void): void {
+export function eachPatch(
+  { width, data }: Raster,
+  level: number,
+  visit: (indices: Int32Array) => void,
+): void {
   const seen = new Uint8Array(data.length);
   const queue = new Int32Array(data.length);
   let size = 0;

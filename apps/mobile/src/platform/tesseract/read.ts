@@ -39,7 +39,11 @@ async function upright(strips: Strip[], read: ReadStrip): Promise<Strip[]> {
   return asTurned > asFound ? turned : strips;
 }
 
-async function readPage(page: Raster, read: ReadStrip, { reference, onProgress }: ReadingJob): Promise<string[]> {
+async function readPage(
+  page: Raster,
+  read: ReadStrip,
+  { reference, onProgress }: ReadingJob,
+): Promise<string[]> {
   const found = traceLines(page)
     .flatMap((course) => cutStrip(page, course) ?? [])
     .sort((a, b) => b.ink.width - a.ink.width)
@@ -57,7 +61,8 @@ async function readPage(page: Raster, read: ReadStrip, { reference, onProgress }
   for (const [done, rendering] of FURTHER_LOOKS.entries()) {
     list = await rereadDoubts(
       list,
-      async (row) => (await Promise.all(row.map(({ strip }) => read(strip, rendering)))).map(({ text }) => text).join(' '),
+      async (row) =>
+        (await Promise.all(row.map(({ strip }) => read(strip, rendering)))).map(({ text }) => text).join(' '),
       reference,
     );
     onProgress(0.7 + (0.3 * (done + 1)) / FURTHER_LOOKS.length);

@@ -65,7 +65,11 @@ export function cutStrip(page: Raster, { left, path }: Course): Strip | null {
   if (body > LETTER * 2) return null;
   const ink = ownInk(band, limits);
   if (ink.data.reduce((sum, value) => sum + value) < (body * body) / 2) return null;
-  return { ink, body, place: { left, top: quantile(path, 0.5) - LETTER / 2, width: ink.width, height: LETTER } };
+  return {
+    ink,
+    body,
+    place: { left, top: quantile(path, 0.5) - LETTER / 2, width: ink.width, height: LETTER },
+  };
 }
 
 export function turnRound({ ink, body, place }: Strip): Strip {
