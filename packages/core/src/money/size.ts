@@ -38,7 +38,7 @@ function millilitres(number: string, unitMl: number): Parsed {
 }
 
 /** Reads a size as packs print it (`1 oz / 30 mL`, `50 g`, `3 x 5 ml`) into ml. A bare number is in ml. */
-export function parseSize(text: string): Parsed {
+export function parseSize(text: string): Parsed & { /** As in `60 pads`. */ unmeasured?: true } {
   const typed = plainDigits(text.replace(/(\d)([¼½¾])/, '$1 $2'));
   if (typed === '') return refuse('Enter a size.');
   if (typed.length > 200) return refuse('That is too long for a size. Write it like 30 ml.');
@@ -53,7 +53,10 @@ export function parseSize(text: string): Parsed {
     UNITS.flatMap((unit, index) => (spellings[index] ? [{ number, ...unit }] : [])),
   );
   const [best, next] = measures.sort((a, b) => a.rank - b.rank);
-  if (!best) return refuse(`"${typed}" gives no volume or weight. Write it like 30 ml, 1 fl oz or 50 g.`);
+  if (!best) {
+    const message = `"${typed}" gives no volume or weight. Write it like 30 ml, 1 fl oz or 50 g.`;
+    return { ok: false, message, unmeasured: true };
+  }
 
   const rest = size.replace(MEASURE, '§');
   const pack = /(?:^|\s)(\d+) × §|§[.)]? × (\d+)(?![\d.,])/.exec(rest);
