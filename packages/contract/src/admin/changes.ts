@@ -2,8 +2,15 @@ import { referenceSchema, type Reference } from '@skingrade/core';
 import { dequal } from 'dequal';
 import * as v from 'valibot';
 
-export const SECTIONS = ['actives', 'markers', 'ingredientGroups', 'exchangeRates'] as const;
+const SECTIONS = ['actives', 'markers', 'ingredientGroups', 'exchangeRates'] as const;
 export type Section = (typeof SECTIONS)[number];
+
+export const SECTION_NOUNS: Record<Section, string> = {
+  actives: 'active',
+  markers: 'marker',
+  ingredientGroups: 'group',
+  exchangeRates: 'exchange rate',
+};
 
 const KEY_FIELDS = {
   actives: 'id',
@@ -19,11 +26,17 @@ export type Entry = Record<string, unknown>;
 /** `before` is null for an addition, and `after` for a removal. */
 export const changeSchema = v.object({
   section: v.picklist(SECTIONS),
-  key: v.pipe(v.string(), v.maxLength(200), v.regex(/^\P{Cc}*$/u)),
+  // Valibot's records skip these keys in silence.
+  key: v.pipe(v.string(), v.notValues(['__proto__', 'prototype', 'constructor'], 'Choose another id.')),
   before: entrySchema,
   after: entrySchema,
 });
 export type Change = v.InferOutput<typeof changeSchema>;
+
+export function nameOf({ key, before, after }: Omit<Change, 'section'>): string {
+  const name = (after ?? before)?.name;
+  return typeof name === 'string' ? name : key;
+}
 
 export interface Entries {
   actives: Reference['actives'][number];
@@ -85,9 +98,9 @@ export const changedFields = (before: Entry, after: Entry): string[] =>
 /** Joins two edits of `base`, field by field. Where both changed a field, `mine` stands and the field is named. */
 export function mergeFields<T extends Entry>(base: T, mine: T, theirs: T): { merged: T; clashes: string[] } {
   const edited = changedFields(base, mine);
-  const fields = { ...theirs, ...Object.fromEntries(edited.map((field) => [field, mine[field]])) };
+  const merged = { ...theirs, ...Object.fromEntries(edited.map((field) => [field, mine[field]])) };
   return {
-    merged: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T,
+    merged,
     clashes: edited.filter(
       (field) => !dequal(theirs[field], base[field]) && !dequal(theirs[field], mine[field]),
     ),
@@ -121,9 +134,15 @@ export function problemsOf(reference: Reference): Problem[] {
     const [list, item, ...inner] = path ?? [];
     const section = list?.key as Section;
     if (section === 'ingredientGroups') {
-      return { section, key: String(item?.key), field: item?.origin === 'key' ? 'id' : 'names', message };
+      return {
+        section,
+        key: (item?.key ?? '') as string,
+        field: item?.origin === 'key' ? 'id' : 'names',
+        message,
+      };
     }
-    const key = item ? keyOf(section, item.value as Entry) : '';
+    const entry = item && reference[section][item.key as number];
+    const key = entry ? keyOf(section, entry) : '';
     return { section, key, field: inner.map((step) => String(step.key)).join('.'), message };
   });
 }
@@ -133,7 +152,9 @@ export function problemsOf(reference: Reference): Problem[] {
  * A problem that another entry already had does not, so a draft can be mended one entry at a time.
  */
 export function problemsCausedBy(changes: readonly Change[], draft: Reference): Problem[] {
-  const problems = problemsOf(applyChanges(draft, changes));
+  // A name used twice is blamed on the later entry, so the changed ones are moved to the end.
+  const removals = changes.map((change) => ({ ...change, after: null }));
+  const problems = problemsOf(applyChanges(draft, [...removals, ...changes]));
   const earlier = problems.length > 0 ? problemsOf(draft) : [];
   return problems.filter(
     (problem) =>

@@ -9,12 +9,7 @@ export * from './changes';
 export const CURATION_PAGE_SIZE = 25;
 
 const typedText = (max: number) =>
-  v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(max, `Use at most ${max} characters.`),
-    v.excludes('\0', 'Use plain text.'),
-  );
+  v.pipe(v.string(), v.trim(), v.maxLength(max, `Use at most ${max} characters.`));
 
 const page = v.optional(integerParam(1, 1_000_000), 1);
 const listingSchema = v.object({ q: v.optional(typedText(254), ''), page });
@@ -146,7 +141,7 @@ export const curationEndpoints = defineEndpoints({
     method: 'GET',
     path: '/api/admin/accounts',
     access: 'curator',
-    summary: 'Accounts whose email holds `q`, or without it those that have had a plan',
+    summary: 'Accounts whose email holds `q`, or without it those with a plan, running or run out',
     query: listingSchema,
     reply: pageOf(memberSchema),
   },
