@@ -1,0 +1,4 @@
+export { PROTOCOLS } from './library';
+export * from './matching';
+export { abandonRun, runDay, startProtocol, type ProtocolStart } from './runs';
+export type * from './types';

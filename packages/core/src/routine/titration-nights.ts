@@ -1,0 +1,104 @@
+import { weekday, type Day } from '../days';
+import { repeatDays, routineProduct, TITRATION_SOURCE, unassign, USER_SOURCE, usesOf } from './calendar';
+import { allBlocksOf, blocksOf, mergeClashes, type Block, type Clash } from './conflicts';
+import { placeAround } from './placing';
+import {
+  bestWeekdays,
+  countShared,
+  dailyFrom,
+  standingWeekdays,
+  subtract,
+  unevenness,
+  weeklyFrom,
+  within,
+} from './schedule';
+import type { Routine, RoutineProduct, Schedule, TitrationPlan } from './schema';
+
+/** Free nights first, then evenly spaced, then the nights already in use, then the soonest start. */
+export function chooseNights(routine: Routine, product: RoutineProduct, count: number, from: Day): number[] {
+  const blocked = allBlocksOf(routine, { product, slot: 'PM', schedule: dailyFrom(from) }).flatMap(
+    ({ days }) => days,
+  );
+  const always = standingWeekdays(blocked);
+  const sometimes = blocked.flatMap(({ weekdays }) => weekdays);
+  const inUse = repeatDays(routine, product.id, 'PM');
+  return bestWeekdays(count, (nights) => [
+    countShared(nights, always),
+    unevenness(nights),
+    -countShared(nights, inUse),
+    countShared(nights, sometimes),
+    Math.min(...nights.map((night) => (night - weekday(from) + 7) % 7)),
+  ]);
+}
+
+const planProduct = (routine: Routine) =>
+  routine.titration && routineProduct(routine, routine.titration.productId);
+
+const cleared = (routine: Routine, from: Day) =>
+  unassign(
+    routine,
+    dailyFrom(from),
+    ({ productId, slot }) => productId === routine.titration?.productId && slot === 'PM',
+  );
+
+function placeNights(routine: Routine, wanted: readonly Schedule[]): Routine {
+  const plan = routine.titration;
+  const product = planProduct(routine);
+  if (!plan || !product) return routine;
+  let next = routine;
+  const skipped: Schedule[] = [];
+  for (const schedule of wanted) {
+    const placed = placeAround(next, { product, slot: 'PM', schedule }, TITRATION_SOURCE);
+    next = placed.routine;
+    for (const days of placed.skipped.flatMap((block) => block.days))
+      skipped.push(...subtract(days, skipped));
+  }
+  return { ...next, titration: { ...plan, skipped } };
+}
+
+/** Replaces the retinoid's nights, from that day on, with those of the plan's level: none while paused. */
+export function writeNights(routine: Routine, from: Day): Routine {
+  const plan = routine.titration;
+  const product = planProduct(routine);
+  if (!plan || !product) return routine;
+  const nights = plan.state === 'paused' ? [] : chooseNights(routine, product, plan.nightsPerWeek, from);
+  return placeNights(cleared(routine, from), [weeklyFrom(from, nights)]);
+}
+
+/** The retinoid's nights from that day on, the skipped ones included. */
+export const wantedNights = (routine: Routine, plan: TitrationPlan, from: Day): Schedule[] =>
+  within([...usesOf({ ...routine, ticks: [] }, plan.productId, 'PM'), ...plan.skipped], dailyFrom(from));
+
+export const restoreNights = (routine: Routine, from: Day): Routine =>
+  placeNights(cleared(routine, from), within(routine.titration?.earlierNights ?? [], dailyFrom(from)));
+
+/** Takes the skipped nights that have since become free. */
+export const fillSkippedNights = (routine: Routine, today: Day): Routine =>
+  routine.titration?.skipped.length
+    ? placeNights(routine, within(routine.titration.skipped, dailyFrom(today)))
+    : routine;
+
+/** Ends the plan and leaves its nights in the calendar as the user's own. */
+export const releaseNights = (routine: Routine): Routine => ({
+  ...routine,
+  titration: null,
+  assignments: routine.assignments.map((one) =>
+    one.source === TITRATION_SOURCE ? { ...one, source: USER_SOURCE } : one,
+  ),
+});
+
+export type Obstacle = Clash<Block> & { inTheWay: RoutineProduct };
+
+/** What keeps the plan from some of its nights. `moveAside` clears one. */
+export function titrationObstacles(routine: Routine, today: Day): Obstacle[] {
+  const product = planProduct(routine);
+  if (!routine.titration || !product) return [];
+  const blocks = within(routine.titration.skipped, dailyFrom(today)).flatMap((schedule) =>
+    blocksOf(routine, { product, slot: 'PM', schedule }),
+  );
+  return mergeClashes(blocks).flatMap((block) =>
+    routine.products
+      .filter(({ id }) => id !== product.id && block.productIds.includes(id))
+      .map((inTheWay) => ({ ...block, inTheWay })),
+  );
+}

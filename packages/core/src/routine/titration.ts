@@ -1,0 +1,160 @@
+import { addDays, daysBetween, type Day } from '../days';
+import { routineProduct, unassign, withProduct } from './calendar';
+import { skinReferral } from './purge';
+import { dailyFrom } from './schedule';
+import type { Routine, RoutineProduct, SkinScores, TitrationPlan, TitrationStep } from './schema';
+import {
+  fillSkippedNights,
+  releaseNights,
+  restoreNights,
+  wantedNights,
+  writeNights,
+} from './titration-nights';
+import {
+  FIRST_LEVEL,
+  judgePeriod,
+  LAST_LEVEL,
+  offersToStay,
+  PERIOD_DAYS,
+  TITRATION_LEVELS,
+} from './titration-period';
+
+export const FOLLOW_PRESCRIBER =
+  'This is a prescription retinoid. Follow your prescriber on how often to use it: SkinGrade makes no plan for it.';
+
+export const canTitrate = ({ traits }: RoutineProduct): boolean =>
+  traits.retinoid !== null && traits.retinoid !== 'prescription';
+
+const periodFrom = (day: Day) => ({ periodStart: day, nextStepAt: addDays(day, PERIOD_DAYS), pauses: [] });
+
+const rewritten = (routine: Routine, titration: TitrationPlan, from: Day) =>
+  writeNights({ ...routine, titration }, from);
+
+/** Ends the plan and takes its retinoid out of the calendar from today. */
+export const stopTitration = (routine: Routine, today: Day): Routine =>
+  releaseNights(
+    unassign(routine, dailyFrom(today), ({ productId }) => productId === routine.titration?.productId),
+  );
+
+/** Starts at two nights a week, in place of any earlier plan and of the product's own repeats. */
+export function startTitration(routine: Routine, product: RoutineProduct, today: Day): Routine {
+  if (!canTitrate(product)) {
+    throw new Error(product.traits.retinoid ? FOLLOW_PRESCRIBER : `${product.name} has no retinoid.`);
+  }
+  const plan: TitrationPlan = {
+    productId: product.id,
+    state: 'active',
+    startedAt: today,
+    nightsPerWeek: FIRST_LEVEL,
+    ceiling: LAST_LEVEL,
+    ...periodFrom(today),
+    skipped: [],
+    earlierNights: [],
+    steps: [],
+  };
+  const cleared = unassign(
+    stopTitration(routine, today),
+    dailyFrom(today),
+    ({ productId }) => productId === product.id,
+  );
+  return rewritten(withProduct(cleared, product), plan, today);
+}
+
+export function pauseTitration(routine: Routine, today: Day): Routine {
+  const plan = routine.titration;
+  if (plan?.state !== 'active') return routine;
+  const pause = dailyFrom(today > plan.periodStart ? today : plan.periodStart);
+  return rewritten(routine, { ...plan, state: 'paused', pauses: [...plan.pauses, pause] }, today);
+}
+
+export function resumeTitration(routine: Routine, today: Day): Routine {
+  const plan = routine.titration;
+  const pause = plan?.pauses.at(-1);
+  if (plan?.state !== 'paused' || !pause) return routine;
+  const daysPaused = Math.max(0, daysBetween(pause.from, today));
+  const pauses = [...plan.pauses.slice(0, -1), { ...pause, until: addDays(pause.from, daysPaused - 1) }];
+  return rewritten(
+    routine,
+    { ...plan, state: 'active', pauses, nextStepAt: addDays(plan.nextStepAt, daysPaused) },
+    today,
+  );
+}
+
+/** A ceiling under the present level takes effect at once. */
+export function setTitrationCeiling(
+  routine: Routine,
+  ceiling: (typeof TITRATION_LEVELS)[number],
+  today: Day,
+): Routine {
+  const plan = routine.titration;
+  if (!plan) return routine;
+  if (ceiling >= plan.nightsPerWeek) return { ...routine, titration: { ...plan, ceiling } };
+  const reopened = plan.state === 'complete' ? { state: 'active' as const, ...periodFrom(today) } : {};
+  return rewritten(routine, { ...plan, ...reopened, ceiling, nightsPerWeek: ceiling }, today);
+}
+
+/** Puts another verdict in place of the last one. */
+function amendLastStep(routine: Routine, plan: TitrationPlan, step: TitrationStep, from: Day): Routine {
+  const state = step.outcome === 'complete' ? 'complete' : 'active';
+  const steps = [...plan.steps.slice(0, -1), step];
+  const titration: TitrationPlan = { ...plan, state, steps, nightsPerWeek: step.nightsAfter };
+  if (step.cause === 'referral' || step.cause === 'stayed')
+    return restoreNights({ ...routine, titration }, from);
+  return step.nightsAfter === plan.nightsPerWeek
+    ? { ...routine, titration }
+    : rewritten(routine, titration, from);
+}
+
+const heldBack = (step: TitrationStep, cause: TitrationStep['cause']): TitrationStep => ({
+  ...step,
+  outcome: 'hold',
+  cause,
+  nightsAfter: step.nightsBefore,
+});
+
+/** Takes the offer to stay at the level before the last step up. */
+export function stayAtLevel(routine: Routine, today: Day): Routine {
+  const plan = routine.titration;
+  const last = plan?.steps.at(-1);
+  return plan && last && offersToStay(plan)
+    ? amendLastStep(routine, plan, heldBack(last, 'stayed'), today)
+    : routine;
+}
+
+/**
+ * Opening the app judges a period before that day's check-in exists. If the check-in then raises a
+ * referral, the morning's step up is taken back, as it would never have been made after an absence.
+ */
+function heedReferral(routine: Routine, checkIns: readonly SkinScores[], today: Day): Routine {
+  const plan = routine.titration;
+  const last = plan?.steps.at(-1);
+  if (!plan || plan.state === 'paused' || last?.date !== today || last.nightsAfter !== plan.nightsPerWeek)
+    return routine;
+  const referralDecides = last.cause !== 'irritated' && last.cause !== 'referral';
+  return referralDecides && skinReferral(checkIns, plan, today)
+    ? amendLastStep(routine, plan, heldBack(last, 'referral'), today)
+    : routine;
+}
+
+/** Judges each period that has ended, in order, and writes the nights from the day of each change. */
+export function advanceTitration(
+  routine: Routine,
+  checkIns: readonly SkinScores[],
+  today: Day,
+): { routine: Routine; steps: TitrationStep[] } {
+  const product = routine.titration && routineProduct(routine, routine.titration.productId);
+  if (!product) return { routine, steps: [] };
+  if (!canTitrate(product)) return { routine: releaseNights(routine), steps: [] };
+
+  let next = heedReferral(routine, checkIns, today);
+  const steps: TitrationStep[] = [];
+  while (next.titration?.state === 'active' && next.titration.nextStepAt <= today) {
+    const plan = next.titration;
+    const step = judgePeriod(plan, checkIns);
+    steps.push(step);
+    const earlierNights = wantedNights(next, plan, step.date);
+    const judged = { ...plan, ...periodFrom(step.date), earlierNights, steps: [...plan.steps, step] };
+    next = amendLastStep(next, judged, step, step.date);
+  }
+  return { routine: fillSkippedNights(next, today), steps };
+}
