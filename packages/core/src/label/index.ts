@@ -1,2 +1,4 @@
 export type * from './types';
-export { claimsInName, declaredPercents, LIST_LIMITS, readLabel } from './read';
+export { declaredPercents } from './percents';
+export { claimsInName } from './product-name';
+export { LIST_LIMITS, readLabel } from './read';

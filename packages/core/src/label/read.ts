@@ -1,54 +1,75 @@
-import type { ActiveClass, Reference } from '../reference/schema';
-import type { DeclaredPercent, Ingredient, Label, ReadOptions, ReadResult } from './types';
+import type { Reference } from '../reference/schema';
+import { listsOf, type List } from './kits';
+import { labelOf } from './label';
+import { lexiconOf } from './lexicon';
+import { sectionsOf } from './sections';
+import { tokenise } from './tokens';
+import type { ReadOptions, ReadRefusal, ReadResult } from './types';
 
 export const LIST_LIMITS = { characters: 20_000, ingredients: 500 } as const;
 
-export function readLabel(text: string, reference: Reference, options: ReadOptions = {}): ReadResult {
-  if (text.trim() === '')
-    return { ok: false, error: { code: 'empty', message: 'Paste the ingredient list.' } };
-  const ingredients = [...text.matchAll(/(?:[^,;•\n]|(?<=\d),(?=\d))+/g)].map((match, index): Ingredient => {
-    const printed = match[0].trim().replace(/\.$/, '');
-    const amount = /(\d+(?:[.,]\d+)?)\s*%/.exec(printed);
-    const name = printed
-      .replace(/\(.*?\)|[\d.,]+\s*%/g, '')
-      .replace(/\s+/g, ' ')
-      .trim()
-      .toLowerCase();
-    const known = !options.keepAsTyped?.includes(printed);
+/** Room for the commas and full stops of any prose around a list at the limit. */
+const MOST_PIECES = 3 * LIST_LIMITS.ingredients;
+
+const refuse = (code: Exclude<ReadRefusal['code'], 'severalLists'>, message: string): ReadResult => ({
+  ok: false,
+  error: { code, message },
+});
+
+const tooMany = (): ReadResult =>
+  refuse(
+    'tooManyIngredients',
+    `That is more than ${LIST_LIMITS.ingredients} ingredients. Paste one product's list.`,
+  );
+
+function whyUnrecognised(text: string): string {
+  if (/^\s*(?:https?:\/\/|www\.)\S+\s*$/i.test(text)) {
+    return 'That is a web address, and no ingredient was recognised in it. Open the page, and paste the ingredient list itself.';
+  }
+  const otherScript = text.replace(/[^\u0370-\u1dff\u3040-\ud7af]/g, '').length;
+  if (otherScript > text.replace(/[^a-z]/gi, '').length) {
+    return 'No ingredient was recognised, as SkinGrade reads only the Latin alphabet. Look on the pack for the list in INCI names, which often starts with "Aqua" or "Water".';
+  }
+  return 'No ingredient list was recognised in this text. Look on the pack for the list that often starts with "Aqua" or "Water".';
+}
+
+function severalLists(text: string, lists: List[]): ReadResult {
+  const choices = lists.map((list, index) => {
+    const [first] = list;
+    const start = (first?.section === 'main' ? null : first?.heading) ?? first?.tokens[0];
+    const end = list.at(-1)?.tokens.at(-1);
     return {
-      text: printed,
-      name: known ? name : null,
-      substance: null,
-      activeId: reference.actives.find((active) => active.inciAliases.includes(name))?.id ?? null,
-      markerId: reference.markers.find((marker) => marker.names.includes(name))?.id ?? null,
-      position: index + 1,
-      section: 'main',
-      percent: amount?.[1] ? Number(amount[1].replace(',', '.')) : null,
-      suggestions: [],
-      span: [match.index, match.index + match[0].length],
+      title: first?.title?.replace(/\s+/g, ' ').slice(0, 60) ?? `List ${index + 1}`,
+      text: start && end ? text.slice(start.offset + start.part.start, end.offset + end.part.end) : '',
     };
   });
-  return { ok: true, label: { ingredients, repairs: [], alphabetical: false } };
+  const message = `This text holds the lists of ${lists.length} products. Grade one at a time.`;
+  return { ok: false, error: { code: 'severalLists', message, lists: choices } };
 }
 
-export function claimsInName(
-  name: string,
+/** Reads an ingredient list as it was pasted, typed or photographed. */
+export function readLabel(
+  text: string,
   reference: Reference,
-): { activeIds: string[]; classes: ActiveClass[] } {
-  const actives = reference.actives.filter((active) =>
-    active.inciAliases.some((alias) => name.toLowerCase().includes(alias)),
-  );
-  return {
-    activeIds: actives.map(({ id }) => id),
-    classes: [...new Set(actives.map((active) => active.class))],
-  };
-}
+  { keepAsTyped = [] }: ReadOptions = {},
+): ReadResult {
+  if (text.length > LIST_LIMITS.characters) {
+    return refuse(
+      'tooLong',
+      "That is more than 20,000 characters. Paste only one product's ingredient list.",
+    );
+  }
+  if (!/\S/.test(text)) return refuse('empty', 'The ingredient list is empty. Paste or type it first.');
 
-export const declaredPercents: (
-  label: Label | null,
-  name: string | undefined,
-  reference: Reference,
-) => DeclaredPercent[] = (label) =>
-  (label?.ingredients ?? []).flatMap(({ activeId, percent }): DeclaredPercent[] =>
-    activeId && percent !== null ? [{ activeIds: [activeId], percent, source: 'list' }] : [],
-  );
+  const tokens = tokenise(text, { lexicon: lexiconOf(reference), keepAsTyped }, MOST_PIECES);
+  if (!tokens) return tooMany();
+  const blocks = sectionsOf(tokens);
+  if (blocks.reduce((sum, block) => sum + block.tokens.length, 0) > LIST_LIMITS.ingredients) return tooMany();
+  const lists = listsOf(blocks);
+  if (lists.length > 1) return severalLists(text, lists);
+
+  const label = labelOf(lists[0] ?? []);
+  return label.ingredients.some(({ name }) => name !== null)
+    ? { ok: true, label }
+    : refuse('nothingRecognised', whyUnrecognised(text));
+}

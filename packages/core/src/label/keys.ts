@@ -1,0 +1,37 @@
+const NON_ASCII = /[^ -~\n]/;
+
+/** In lower case, without accents, ligatures or invisible characters. */
+export function fold(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss');
+}
+
+/**
+ * A name's letters and digits alone, so that case, spacing, hyphens and line breaks never decide a match.
+ * A slash between digits stays, as `PEG/PPG-1/25` is not `PEG/PPG-12/5`.
+ */
+export const keyOf = (text: string): string =>
+  fold(text).replace(/[^a-z0-9/\u00c0-\u1fff\u3040-\ud7af]+|\/(?!\d)|(?<!\d)\//g, '');
+
+const LOOK_ALIKES: Record<string, string> = { rn: 'm', vv: 'w', 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
+
+/** A key with the characters that a camera confuses made the same. */
+export const shapeOf = (key: string): string =>
+  key.replace(/rn|vv|[01i58]/g, (letters) => LOOK_ALIKES[letters] ?? letters);
+
+export const wordsOf = (text: string): string[] => fold(text).match(/[a-z]+/g) ?? [];
+
+export const hasLetters = (text: string): boolean =>
+  /[A-Za-z\u00c0-\u1fff\u3040-\ud7af\ufb00-\ufeff]/.test(text);
+
+const ACRONYM = /^(?:peg|ppg|edta|pca|bh[at]|ci|[mdt]ea|vp|dmdm|hcl|np|ap|ns|ng|as|eo[ps]|usp|dl|pg)$/;
+
+/** A lower-case name as a label would print it. */
+export const displayName = (name: string): string =>
+  name.replace(/[a-z]+/g, (word) =>
+    ACRONYM.test(word) ? word.toUpperCase() : word.charAt(0).toUpperCase() + word.slice(1),
+  );

@@ -1,0 +1,92 @@
+import { isWater } from './lexicon';
+import type { Token } from './parts';
+import type { Block } from './sections';
+
+/** One product's blocks. */
+export type List = Block[];
+
+const namesOf = (tokens: readonly Token[]): Set<string> =>
+  new Set(tokens.flatMap(({ part }) => (part.percent === null && part.identity ? part.identity.name : [])));
+
+export const mainTokens = (list: List): Token[] =>
+  list.flatMap(({ section, tokens }) => (section === 'main' ? tokens : []));
+
+const shared = (a: Set<string>, b: Set<string>): number => [...a].filter((name) => b.has(name)).length;
+
+/** Cuts a block wherever another list might start: at water, or at a full stop that a run of commas follows. */
+function candidates(block: Block): Block[] {
+  if (block.section !== 'main') return [block];
+  const { tokens } = block;
+  const starts = [0];
+  for (let index = 3; index < tokens.length - 2; index++) {
+    const token = tokens[index];
+    if (!token || token.part.inBlend) continue;
+    if (isWater(token.part.identity) || (token.gap === 'stop' && tokens[index + 1]?.gap === 'comma'))
+      starts.push(index);
+  }
+  if (starts.length === 1) return [block];
+  return starts.map((start, index) => ({
+    ...(index === 0 ? block : { section: 'main', heading: null, title: null }),
+    tokens: tokens.slice(start, starts[index + 1]),
+  }));
+}
+
+/** One formula names an ingredient once, so repeats are the surest sign of a second. A heading or a fresh start with water is another. */
+function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, tokens }: Block): boolean {
+  const later = namesOf(tokens);
+  const [first, second] = tokens;
+  if (!first || earlier.size < 2 || later.size < 2) return false;
+  const repeats = shared(later, earlier);
+  const water = isWater(first.part.identity);
+  if (heading?.part.kind === 'main')
+    return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
+  if (heading) return (water && earlier.size > 2) || repeats > 1 || (wasTitled && repeats > 0);
+  const setApart = first.gap !== 'comma' && first.gap !== 'space' && second?.gap !== first.gap;
+  if (setApart && water) return earlier.has('water') || earlier.size > 4;
+  return setApart ? repeats > 2 && repeats >= later.size / 5 : repeats > 4 && repeats >= later.size * 0.4;
+}
+
+/** The same list printed twice or translated, or a few of its names picked out, is not another product. */
+function restates(list: List, other: List): boolean {
+  const [tokens, otherTokens] = [mainTokens(list), mainTokens(other)];
+  const [names, otherNames] = [namesOf(tokens), namesOf(otherTokens)];
+  const sameLength = Math.abs(tokens.length - otherTokens.length) <= tokens.length / 10;
+  const isExcerpt = !names.has('water') && !list.some(({ heading }) => heading);
+  const unknown = tokens.length - names.size;
+  return (
+    shared(names, otherNames) === names.size &&
+    (names.size === otherNames.size || isExcerpt || (sameLength && unknown > 0))
+  );
+}
+
+/** Divides a text's blocks among the products that it lists. */
+export function listsOf(blocks: readonly Block[]): List[] {
+  const all = blocks.flatMap(candidates);
+  if (all.length < 2) return [all];
+
+  let list: List = [];
+  const lists = [list];
+  let earlier = new Set<string>();
+  for (const block of all) {
+    if (block.section === 'main') {
+      const wasTitled = list.some(({ heading }) => heading?.part.kind === 'title');
+      if (startsAnother(earlier, wasTitled, block)) {
+        // A Drug Facts panel belongs with the list that follows it.
+        const panel = list.at(-1)?.section === 'drugFacts' ? list.splice(-1) : [];
+        lists.push((list = panel));
+        earlier = new Set();
+      }
+      for (const name of namesOf(block.tokens)) earlier.add(name);
+    }
+    list.push(block);
+  }
+  // Only the first few are compared, as text with more lists than that is a kit either way.
+  if (lists.length > 4) return lists;
+  return lists.reduceRight(
+    (kept, one) =>
+      kept.some((other) => other !== one && restates(one, other))
+        ? kept.filter((other) => other !== one)
+        : kept,
+    lists,
+  );
+}

@@ -1,0 +1,71 @@
+import type { Gap } from './cut';
+import type { HeadingKind } from './headings';
+import type { Identity, Lexicon } from './lexicon';
+import type { Repair } from './types';
+
+/** One thing found in a piece of text. Its offsets count from the start of that piece. */
+export interface Part {
+  /** A `title` is any other words before a colon; an `amount` was cut off from the name before it. */
+  kind: 'name' | 'prose' | 'amount' | 'title' | HeadingKind;
+  start: number;
+  end: number;
+  text: string;
+  key: string;
+  /** Null for the first part, which follows whatever the piece follows. */
+  gap: Gap | null;
+  identity: Identity | null;
+  percent: number | null;
+  suggestions: readonly string[];
+  repairs: readonly Repair[];
+  /** It follows another part of the same bracketed blend. */
+  inBlend: boolean;
+  /** Prose follows it directly, so it may be the subject of a sentence. */
+  opensProse: boolean;
+}
+
+/** A part in its place in the whole text. */
+export interface Token {
+  part: Part;
+  /** Where its piece starts. */
+  offset: number;
+  gap: Gap;
+}
+
+export interface Reading {
+  lexicon: Lexicon;
+  keepAsTyped: readonly string[];
+}
+
+const NONE: readonly never[] = [];
+
+export function makePart(kind: Part['kind'], text: string, start: number, end: number): Part {
+  return {
+    kind,
+    start,
+    end,
+    text,
+    key: '',
+    gap: null,
+    identity: null,
+    percent: null,
+    suggestions: NONE,
+    repairs: NONE,
+    inBlend: false,
+    opensProse: false,
+  };
+}
+
+export const shiftRepair = (repair: Repair, by: number): Repair => ({
+  ...repair,
+  span: [repair.span[0] + by, repair.span[1] + by],
+});
+
+/** Moves parts that were read from a slice to where the slice starts. */
+export const shiftParts = (parts: readonly Part[], by: number, gap: Gap | null = null): Part[] =>
+  parts.map((part, index) => ({
+    ...part,
+    start: part.start + by,
+    end: part.end + by,
+    gap: index === 0 ? gap : part.gap,
+    repairs: part.repairs.map((repair) => shiftRepair(repair, by)),
+  }));

@@ -1,0 +1,151 @@
+import type { ActiveClass, Reference } from '../reference/schema';
+import { findAmounts } from './amounts';
+import { blank } from './brackets';
+import { keyOf } from './keys';
+import { lexiconOf, oncePer } from './lexicon';
+
+/** What some words of a product's name stand for: any of a few actives, or a whole class. */
+export type Subject = { activeIds: readonly string[] } | { class: ActiveClass };
+
+export interface Mention {
+  subject: Subject;
+  percent: number | null;
+}
+
+const CLASS_WORDS: Record<ActiveClass, string> = {
+  vitaminC: 'vitamin c, vitamine c, vitamina c, vit c',
+  retinoid: 'retinoid, retinoids, vitamin a, vitamine a, vitamina a, vit a, pro-retinol',
+  aha: 'aha, ahas, alpha hydroxy, alpha hydroxy acid, alpha hydroxy acids',
+  bha: 'bha, bhas, beta hydroxy, beta hydroxy acid',
+  pha: 'pha, phas, polyhydroxy acid, polyhydroxy acids',
+  peptide: 'peptide, peptides, polypeptide',
+};
+
+/** What makers call an active on the front of the pack, and never in the list. */
+const SHORT_NAMES: Record<string, string> = {
+  'hydroxypinacolone-retinoate': 'granactive retinoid, granactive, hpr',
+  'l-ascorbic-acid': 'ascorbic, l-ascorbic',
+  'tetrahexyldecyl-ascorbate': 'thd, thd vitamin c',
+  niacinamide: 'b3, vitamin b3',
+  'glycolic-acid': 'glycolic',
+  'lactic-acid': 'lactic',
+  'mandelic-acid': 'mandelic',
+  'salicylic-acid': 'salicylic',
+  'capryloyl-salicylic-acid': 'lha',
+  'azelaic-acid': 'azelaic',
+  'benzoyl-peroxide': 'bpo',
+  'tranexamic-acid': 'tranexamic, txa',
+  'alpha-arbutin': 'arbutin',
+  arbutin: 'arbutin',
+  'kojic-acid': 'kojic',
+  'palmitoyl-pentapeptide-4': 'matrixyl',
+  'palmitoyl-tripeptide-1-tetrapeptide-7': 'matrixyl, matrixyl 3000',
+  'copper-tripeptide-1': 'copper peptide, copper peptides',
+  ceramides: 'ceramide, ceramides',
+  'hyaluronic-acid': 'hyaluronic, hyaluron, ha',
+  panthenol: 'b5, vitamin b5',
+};
+
+const LONGEST_SUBJECT_IN_WORDS = 4;
+
+const subjectsOf = oncePer((reference: Reference) => {
+  const subjects = new Map<string, Subject>();
+  for (const { key, identity } of lexiconOf(reference).spellings.values()) {
+    if (identity.activeId) subjects.set(key, { activeIds: [identity.activeId] });
+  }
+  for (const { id, class: activeClass } of reference.actives) {
+    for (const key of SHORT_NAMES[id]?.split(',').map(keyOf) ?? []) {
+      const other = subjects.get(key);
+      const others = other && 'activeIds' in other ? other.activeIds.filter((otherId) => otherId !== id) : [];
+      subjects.set(key, { activeIds: [...others, id] });
+    }
+    const words = Object.hasOwn(CLASS_WORDS, activeClass) ? CLASS_WORDS[activeClass] : undefined;
+    for (const key of words?.split(',').map(keyOf) ?? []) subjects.set(key, { class: activeClass });
+  }
+  const openings = new Set(Array.from(subjects.keys(), (key) => key.slice(0, 2)));
+  return { subjects, openings };
+});
+
+/** Words that may stand between a percentage and its active: `10% Waterless Vitamin C`, `Vitamin C Serum 15%`. */
+const FILLER =
+  /^(?:pure|clean|active|waterless|encapsulated|liposomal|stabili[sz]ed|micronized|natural|vegan|multi|acids?|serum|solution|suspension|emulsion|spheres|booster|complex|cream|gel|lotion|toner|liquid|peel|drops|treatment|de|di|of)$/;
+const DENIED_BEFORE = /^(?:no|non|not|without|zero|sans|ohne|sin|senza|bio|phyto|botanical|plant)$/;
+const DENIED_AFTER = /^(?:free|frei|alternative|alt|like|substitute|replacement)$/;
+
+type Item = { mention: Mention } | { percent: number } | { word: string };
+
+function itemsIn(name: string, reference: Reference): Item[] {
+  const { subjects, openings } = subjectsOf(reference);
+  const amounts = findAmounts(name);
+  const text = blank(
+    name,
+    amounts.map(({ start, end }) => [start, end]),
+    '\0',
+  );
+  const words = (text.match(/\0+|[+&|,;]|[^\s\0+&|,;()[\]/:–—®™*-]+/g) ?? []).map(
+    (word) => keyOf(word) || word,
+  );
+  const items: Item[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const word = words[at] ?? '';
+    let found: { subject: Subject; last: number } | null = null;
+    const end =
+      word.length < 2 || openings.has(word.slice(0, 2))
+        ? Math.min(words.length, at + LONGEST_SUBJECT_IN_WORDS)
+        : at;
+    for (let last = at, key = ''; last < end; last++) {
+      const subject = subjects.get((key += words[last] ?? ''));
+      if (subject) found = { subject, last };
+    }
+    const percent = word.startsWith('\0') ? amounts.shift()?.percent : null;
+    if (typeof percent === 'number') items.push({ percent });
+    else if (!found) items.push({ word });
+    else {
+      const before = items.at(-1);
+      const denied =
+        DENIED_BEFORE.test(words[at - 1] ?? '') ||
+        DENIED_AFTER.test(words[found.last + 1] ?? '') ||
+        (before && 'percent' in before && before.percent === 0);
+      items.push(denied ? { word } : { mention: { subject: found.subject, percent: null } });
+      at = found.last;
+    }
+  }
+  return items;
+}
+
+/** The mention that is next to a percentage on one side, across at most `fillers` words. */
+function neighbour(items: Item[], at: number, step: 1 | -1, fillers: number): Mention | null {
+  for (let distance = 1; distance <= fillers + 1; distance++) {
+    const item = items[at + step * distance];
+    if (item && 'mention' in item) return item.mention.percent === null ? item.mention : null;
+    if (!item || !('word' in item) || !FILLER.test(item.word)) return null;
+  }
+  return null;
+}
+
+/** The actives and classes that a product's name speaks of, each with the percentage printed beside it. */
+export function mentionsIn(name: string, reference: Reference): Mention[] {
+  const items = itemsIn(name, reference);
+  items.forEach((item, at) => {
+    if (!('percent' in item) || item.percent === 0) return;
+    const owner = neighbour(items, at, -1, 0) ?? neighbour(items, at, 1, 2) ?? neighbour(items, at, -1, 2);
+    if (owner) owner.percent = item.percent;
+  });
+  return items.flatMap((item) => ('mention' in item ? item.mention : []));
+}
+
+/** The actives that a product's name advertises, and every class that it claims by an active or a class word. */
+export function claimsInName(
+  name: string,
+  reference: Reference,
+): { activeIds: string[]; classes: ActiveClass[] } {
+  const activeIds = new Set<string>();
+  const classes = new Set<ActiveClass>();
+  for (const { subject } of mentionsIn(name, reference)) {
+    if ('class' in subject) classes.add(subject.class);
+    else for (const id of subject.activeIds) activeIds.add(id);
+  }
+  if (activeIds.size > 0)
+    for (const active of reference.actives) if (activeIds.has(active.id)) classes.add(active.class);
+  return { activeIds: [...activeIds], classes: [...classes] };
+}

@@ -1,0 +1,34 @@
+import { wordsOf } from './keys';
+
+const setOf = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
+
+/** Words that hold a sentence together, in the languages that share a pack. No INCI name has them. */
+const GRAMMAR = setOf(`the this that these those an is are was be been has have it its you your our we my
+  with without from for of to in into on by at or not no never if when while than then but also only may can
+  will do does free contain contains containing including includes like such plus
+  avec sans pour sur dans les des une est sont vos votre ne pas par aux contient
+  mit ohne fur und der die das den ist sind nicht von aus auf bei frei enthalt
+  con sin para por los las del una que contiene senza per della che non com sem met zonder voor van bevat`);
+
+/** Words of product names, directions and small print. */
+const PACKAGING = setOf(`serum cream creme lotion cleanser toner moisturizer moisturiser mask masque shampoo
+  treatment sunscreen sunscreens skin face eyes hair peau haut piel pelle night daily step apply use avoid keep
+  rinse store helps help reduces made tested vegan cruelty www http https distributed manufactured questions
+  product products formula ingredients ingredient purpose acne ml oz spf ph alternative certified origin`);
+
+const NEGATION =
+  /\b(?:free\s+(?:from|of)|without|no|not|never|zero|sans|ohne|frei\s+von|sin|libre\s+de|senza|privo\s+di|zonder)\b|\b0\s?%/i;
+
+export const isGrammar = (word: string): boolean => GRAMMAR.has(word);
+
+const LONGEST_NAME_IN_WORDS = 14;
+
+/** Whether text that matched no name is a phrase, and not a name that the vocabulary lacks. */
+export function isProse(text: string): boolean {
+  const words = wordsOf(text);
+  if (words.length > LONGEST_NAME_IN_WORDS && !text.includes('/')) return true;
+  return words.some((word) => GRAMMAR.has(word) || PACKAGING.has(word));
+}
+
+/** Whether a phrase says that what follows is absent. */
+export const isNegation = (text: string): boolean => NEGATION.test(text);

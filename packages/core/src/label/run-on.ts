@@ -1,0 +1,113 @@
+import { findAmounts } from './amounts';
+import { blank, bracketPairs } from './brackets';
+import { fold, keyOf, shapeOf } from './keys';
+import { familyIdentity, isDecisive, oncePer, type Lexicon } from './lexicon';
+import { isProse } from './prose';
+
+export interface Word {
+  start: number;
+  end: number;
+  plain: string;
+  shape: string;
+  /** What parts it from the word before: a space, a line break, a bracket or mark, an amount, or `and`. */
+  after: 'space' | 'line' | 'mark' | 'amount' | 'link';
+}
+
+/** Neighbouring words that make one known name, or that lie between such names. */
+export interface Stretch {
+  words: Word[];
+  known: boolean;
+}
+
+const LONGEST_NAME_IN_WORDS = 8;
+const LINK = /^(?:and|et|und|&|[-+/\\]+)$/;
+
+/** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
+export function wordsIn(text: string): Word[] {
+  const amounts = findAmounts(text).map(({ start, end }) => [start, end] as const);
+  const masked = blank(blank(text, bracketPairs(text), '('), amounts, '%');
+  const words: Word[] = [];
+  let linked = false;
+  for (const { 0: found, index } of masked.matchAll(
+    /(?:[^\s(%*)\]]|(?<=\w-) ?\n)+?(?:(?<=[a-z]{2})(?=[A-Z][a-z]{2})|(?<=\w-)(?! ?\n)(?=\s)|(?<!\w- ?\n?)(?=[\s(%*)\]])|(?=[(%*)\]])|$)/g,
+  )) {
+    const plain = fold(found).replace(/-\s+(?=[a-z])|\s/g, '');
+    if (LINK.test(plain)) {
+      linked = true;
+      continue;
+    }
+    const gap = masked.slice(words.at(-1)?.end ?? 0, index);
+    const punctuation = gap.includes('%')
+      ? 'amount'
+      : gap.includes('\n')
+        ? 'line'
+        : /\S/.test(gap)
+          ? 'mark'
+          : 'space';
+    const after = linked ? 'link' : punctuation;
+    words.push({ start: index, end: index + found.length, plain, shape: shapeOf(keyOf(found)), after });
+    linked = false;
+  }
+  return words;
+}
+
+/** The opening letters of every known name, so that most starts are ruled out by one look-up. */
+const OPENING = 4;
+const openingsOf = oncePer(
+  ({ spellings }: Lexicon) => new Set(Array.from(spellings.keys(), (key) => shapeOf(key).slice(0, OPENING))),
+);
+
+/** How much a way of dividing the words is worth: longer names over shorter, and entries over families. */
+const worth = (perWord: number, words: number): number => perWord * words - 3;
+const [DECISIVE, ENTRY, FAMILY] = [13, 10, 9];
+
+interface Choice {
+  worth: number;
+  /** How many words the name that starts here takes, or 0 if none does. */
+  length: number;
+}
+
+function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
+  const openings = openingsOf(lexicon);
+  const prose = words.map(({ plain }) => isProse(plain));
+  const endsName = words.map(
+    ({ plain }) => /\d$|(?:ate|ide|one)$/.test(plain) || (plain.length > 2 && lexicon.hasWord(plain)),
+  );
+  const choices = new Array<Choice>(words.length + 1).fill({ worth: 0, length: 0 });
+  for (let first = words.length - 1; first >= 0; first--) {
+    let best: Choice = { worth: choices[first + 1]?.worth ?? 0, length: 0 };
+    let [shape, plain, mayBeEntry, mayBeFamily] = ['', '', true, true];
+    for (let length = 1; length <= LONGEST_NAME_IN_WORDS && (mayBeEntry || mayBeFamily); length++) {
+      const word = words[first + length - 1];
+      if (!word || (length > 1 && (word.after === 'amount' || word.after === 'link'))) break;
+      shape += word.shape;
+      plain += length > 1 ? ` ${word.plain}` : word.plain;
+      mayBeEntry &&= shape.length < OPENING || openings.has(shape.slice(0, OPENING));
+      mayBeFamily &&= length <= 6 && !prose[first + length - 1] && word.plain.length > 1;
+      const entry = mayBeEntry ? lexicon.findByShape(shape)?.identity : null;
+      const rest = choices[first + length]?.worth ?? 0;
+      let value = 0;
+      if (entry) value = worth(isDecisive(entry) ? DECISIVE : ENTRY, length) + rest;
+      else if (mayBeFamily && endsName[first + length - 1] && worth(FAMILY, length) + rest > best.worth) {
+        if (familyIdentity(plain)) value = worth(FAMILY, length) + rest;
+      }
+      if (value > best.worth) best = { worth: value, length };
+    }
+    choices[first] = best;
+  }
+  return choices;
+}
+
+/** Divides words that have no commas between them into the known names that cover them best. */
+export function divide(words: Word[], lexicon: Lexicon): Stretch[] {
+  const choices = bestChoices(words, lexicon);
+  const stretches: Stretch[] = [];
+  for (let at = 0; at < words.length;) {
+    const length = choices[at]?.length ?? 0;
+    const taken = words.slice(at, (at += Math.max(1, length)));
+    const last = stretches.at(-1);
+    if (length === 0 && last?.known === false) last.words.push(...taken);
+    else stretches.push({ words: taken, known: length > 0 });
+  }
+  return stretches;
+}

@@ -1,0 +1,87 @@
+import { isWater } from './lexicon';
+import type { Token } from './parts';
+import { isNegation } from './prose';
+
+/** The tokens between two full stops, headings or turns from prose to names. */
+export interface Sentence {
+  heading: Token | null;
+  tokens: Token[];
+}
+
+const isHeading = ({ part }: Token): boolean => part.kind !== 'name' && part.kind !== 'prose';
+
+/** Prose, or a footnote such as `*Organic`, which a name with a leading asterisk differs from by its comma. */
+export const isAside = ({ part, gap }: Token): boolean =>
+  part.kind === 'prose' || (gap !== 'comma' && !part.identity && part.text.startsWith('*'));
+
+export function sentencesOf(tokens: readonly Token[]): Sentence[] {
+  let current: Sentence = { heading: null, tokens: [] };
+  const sentences = [current];
+  let hasProse = false;
+  for (const token of tokens) {
+    const heading = isHeading(token) ? token : null;
+    const aside = !heading && isAside(token);
+    const breaks = token.gap === 'stop' || (token.gap === 'line' && (aside || hasProse));
+    if (heading || (breaks && current.tokens.length > 0)) {
+      sentences.push((current = { heading, tokens: [] }));
+      hasProse = false;
+    }
+    if (!heading) current.tokens.push(token);
+    hasProse ||= aside;
+  }
+  return sentences;
+}
+
+export function countKnown(tokens: readonly Token[]): number {
+  let count = 0;
+  for (const { part } of tokens) if (part.identity) count++;
+  return count;
+}
+
+/** How strongly a token suggests that the list is here. One short remark never outweighs one name. */
+function evidence(token: Token): number {
+  const { part, gap } = token;
+  if (isAside(token)) return part.text.length > 30 ? -2 : -0.9;
+  if (!part.identity) return 0;
+  if (!part.opensProse || part.percent !== null) return 1;
+  return gap === 'comma' ? 0.5 : 0;
+}
+
+/** The stretch with the most evidence, out to the prose on either side. */
+function densest(tokens: Token[]): Token[] {
+  let best = { sum: 0, from: 0, to: 0 };
+  let [sum, from] = [0, 0];
+  tokens.forEach((token, index) => {
+    sum += evidence(token);
+    if (sum < 0) [sum, from] = [0, index + 1];
+    else if (sum >= best.sum && sum > 0) best = { sum, from, to: index + 1 };
+  });
+  return tokens.slice(best.from, best.to);
+}
+
+/** A phrase runs into this many known names only when they are the list itself. */
+const LIST_AFTER_PROSE = 8;
+
+/** The tokens of a sentence that belong to an ingredient list, which for prose are none. */
+export function listedIn({ heading, tokens }: Sentence): Token[] {
+  const [first] = tokens;
+  if (!first) return tokens;
+  const absent = heading?.part.kind === 'other';
+  const isFootnote = !heading && first.gap === 'stop' && first.offset > 0 && /^\*+\S/.test(first.part.text);
+  if (isFootnote && countKnown(tokens) < 4) return [];
+  if (!absent && !tokens.some(isAside)) return tokens;
+
+  const names = densest(tokens);
+  const lead = tokens.slice(0, names[0] ? tokens.indexOf(names[0]) : 0);
+  if (!absent && lead.length === 0) {
+    const proseAfter = tokens.slice(names.length).filter(isAside).length;
+    return countKnown(names) > 2 || countKnown(names) >= proseAfter ? names : [];
+  }
+  // Prose can mention ingredients, and even list them, but only the real list opens with water or an amount.
+  const opening = names.findIndex(({ part }) => isWater(part.identity) || part.percent !== null);
+  const fromOpening = opening < 0 ? [] : names.slice(opening);
+  const negated = absent || lead.some(({ part }) => isNegation(part.text));
+  if (!negated && (countKnown(names) >= LIST_AFTER_PROSE || heading?.part.kind === 'main')) return names;
+  if (!negated && names[0]?.gap === 'space' && opening === 0 && names[0].part.percent !== null) return names;
+  return countKnown(fromOpening) > 2 ? fromOpening : [];
+}

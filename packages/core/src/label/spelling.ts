@@ -1,0 +1,138 @@
+import { keyOf, shapeOf, wordsOf } from './keys';
+import { isDecisive, oncePer, type Lexicon, type Spelling } from './lexicon';
+
+/** Shorter names are too close to each other, and to ordinary words, for an edit to be safe. */
+const SHORTEST_EDITED = 6;
+const SHORTEST_EDITED_TWICE = 13;
+
+/**
+ * Chemistry names a different substance by changing a letter or two: ethyl and methyl, retinol and retinal,
+ * sulfate and sulfite. Each row lists parts that stand in for one another, so a word that differs from a
+ * known one only by these may well be real.
+ */
+const CONTRASTS: readonly RegExp[] = [
+  /^(?:di|tri|iso|bi|de|re|un|n|o|p|m|t|d|l)(?=[a-z]{4})/,
+  /(?:m?eth|prop|but|pent|hex|hept|oct|non|dec|a?cet|cetear|stear|laur|capr(?:yl|o)?|myrist|phen|benz|all|am|vin|ole|coc)(?=o?yl|an|en|ox|at|ic|eth|am|[ao]l)/g,
+  /(?:o?yl|eth)/g,
+  /(?:o?[ai]te|ide|[aeio]ne?|[ao]se|[ao]l|o?ic|ium|ia|is|us|um|a|e)s?$/,
+];
+
+const skeleton = (word: string): string =>
+  CONTRASTS.reduce((rest, contrast, index) => rest.replace(contrast, index === 0 ? '' : '_'), word);
+
+/** One bit for each letter that a key has. An edit changes at most two of them. */
+function lettersOf(key: string): number {
+  let bits = 0;
+  for (let index = 0; index < key.length; index++) bits |= 1 << (key.charCodeAt(index) & 31);
+  return bits;
+}
+
+function hasMoreBitsThan(bits: number, most: number): boolean {
+  let rest = bits;
+  for (let dropped = 0; dropped < most; dropped++) rest &= rest - 1;
+  return rest !== 0;
+}
+
+/** Whether at most `edits` letters added, dropped, changed or swapped turn one key into the other. */
+function within(a: string, b: string, edits: number, from = 0, to = 0): boolean {
+  let [i, j] = [from, to];
+  while (i < a.length && a[i] === b[j]) {
+    i++;
+    j++;
+  }
+  const [restOfA, restOfB] = [a.length - i, b.length - j];
+  if (restOfA <= 0 || restOfB <= 0) return Math.abs(restOfA - restOfB) <= edits;
+  if (edits === 0 || Math.abs(restOfA - restOfB) > edits) return false;
+  return (
+    within(a, b, edits - 1, i + 1, j + 1) ||
+    within(a, b, edits - 1, i + 1, j) ||
+    within(a, b, edits - 1, i, j + 1) ||
+    (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
+  );
+}
+
+type ByLength = { letters: number[]; spellings: Spelling[] }[];
+
+function indexByLength(spellings: Spelling[]): ByLength {
+  const index: ByLength = [];
+  for (const spelling of spellings) {
+    const bucket = (index[spelling.key.length] ??= { letters: [], spellings: [] });
+    bucket.letters.push(lettersOf(spelling.key));
+    bucket.spellings.push(spelling);
+  }
+  return index;
+}
+
+const allNames = oncePer(({ spellings }: Lexicon) => indexByLength([...spellings.values()]));
+const decisiveNames = oncePer(({ spellings }: Lexicon) =>
+  indexByLength([...spellings.values()].filter(({ identity }) => isDecisive(identity))),
+);
+
+function nearest(key: string, index: ByLength): Spelling[] {
+  const letters = lettersOf(key);
+  const edits = key.length >= SHORTEST_EDITED_TWICE ? 2 : 1;
+  const near: Spelling[] = [];
+  for (let length = key.length - edits; length <= key.length + edits; length++) {
+    const bucket = index[length];
+    if (!bucket || length < SHORTEST_EDITED) continue;
+    for (let at = 0; at < bucket.letters.length; at++) {
+      const other = bucket.letters[at] ?? 0;
+      if (hasMoreBitsThan(letters & ~other, edits) || hasMoreBitsThan(other & ~letters, edits)) continue;
+      const spelling = bucket.spellings[at];
+      if (spelling && within(key, spelling.key, edits)) near.push(spelling);
+    }
+  }
+  const closest = near.filter((spelling) => within(key, spelling.key, 1));
+  return closest.length > 0 ? closest : near;
+}
+
+/** Numbers and short codes tell a series apart (`PEG-8`, `Ceramide NP`), so they are never edited. */
+const numbersOf = (name: string): string => name.match(/(?<![a-z])\d+|\d+(?![a-z\d])/g)?.join() ?? '';
+
+/** Whether the typed name can only be a slip, and not a relative of the known one that the vocabulary lacks. */
+function isSlip(name: string, { text }: Spelling, lexicon: Lexicon): boolean {
+  const [typed, known] = [wordsOf(name), wordsOf(text)];
+  const changed = typed.filter((word) => !known.includes(word));
+  const originals = known.filter((word) => !typed.includes(word));
+  if (changed.length === 0 || originals.length === 0) return false;
+  if (changed.length !== originals.length)
+    return within(changed.join(''), originals.join(''), 1) && changed.join('').length > 9;
+  return changed.every((word, index) => {
+    const original = originals[index] ?? '';
+    return (
+      Math.max(word.length, original.length) > 3 &&
+      !lexicon.hasWord(word) &&
+      within(word, original, word.length >= SHORTEST_EDITED_TWICE ? 2 : 1) &&
+      skeleton(word) !== skeleton(original)
+    );
+  });
+}
+
+export interface Correction {
+  /** The one name that was clearly meant. */
+  repair: Spelling | null;
+  /** Otherwise, the names that may have been. */
+  suggestions: Spelling[];
+}
+
+/**
+ * Looks for the known name behind a plain one that matched no entry. A name that a family rule
+ * recognises is checked only against actives and markers.
+ */
+export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Correction {
+  const key = keyOf(name);
+  const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(keyOf(name.replace(/!/g, 'l')))) : null;
+  if (lookAlike && lookAlike.key !== key) return { repair: lookAlike, suggestions: [] };
+
+  const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
+    ({ text }) => numbersOf(text) === numbersOf(name),
+  );
+  const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
+  const distinct = near.filter(
+    (one, index) => near.findIndex((other) => meaning(other) === meaning(one)) === index,
+  );
+  const repair = distinct.length === 1 ? near.find((spelling) => isSlip(name, spelling, lexicon)) : undefined;
+  return repair
+    ? { repair, suggestions: [] }
+    : { repair: null, suggestions: inFamily ? [] : distinct.slice(0, 3) };
+}
