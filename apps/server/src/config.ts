@@ -54,12 +54,11 @@ export interface ConfigOptions {
 }
 
 export function readConfig({ demo = false, dataDir }: ConfigOptions, env = process.env): Config {
-  const given = Object.entries(env).filter(([, value]) => value !== '');
-  const parsed = v.safeParse(settingsSchema, Object.fromEntries(given));
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  if (demo || dataDir !== undefined) delete given.DATABASE_URL;
+  const parsed = v.safeParse(settingsSchema, given, { abortPipeEarly: true });
   if (!parsed.success) {
-    throw new Error(
-      parsed.issues.map((issue) => `${v.getDotPath(issue) ?? ''} ${issue.message}.`).join('\n'),
-    );
+    throw new Error(parsed.issues.map((issue) => `${v.getDotPath(issue) ?? ''} ${issue.message}.`).join(' '));
   }
   const { DATABASE_URL, SMTP_URL, MAIL_FROM, ...settings } = parsed.output;
   if (SMTP_URL && !(MAIL_FROM && (settings.PUBLIC_URL ?? demo))) {
@@ -67,10 +66,9 @@ export function readConfig({ demo = false, dataDir }: ConfigOptions, env = proce
   }
   return {
     demo,
-    database:
-      DATABASE_URL && !demo && dataDir === undefined
-        ? { url: DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE }
-        : { dataDir: resolve(dataDir ?? '.skingrade') },
+    database: DATABASE_URL
+      ? { url: DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE }
+      : { dataDir: resolve(dataDir ?? '.skingrade') },
     publicUrl: settings.PUBLIC_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
     mail: SMTP_URL && MAIL_FROM ? { smtpUrl: SMTP_URL, from: MAIL_FROM } : undefined,

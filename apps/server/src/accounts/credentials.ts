@@ -39,8 +39,8 @@ async function countersFor(db: Knex, ctx: Context, email: string): Promise<Count
       .join('accounts', 'accounts.id', 'account_id')
       .where({ email, token_hash: hashToken(device) })
       .where('expires_at', '>', db.fn.now())
-      .first<unknown>('account_id');
-    if (known) return [['passwordByDevice', email, device]];
+      .pluck('account_id');
+    if (known.length > 0) return [['passwordByDevice', email, device]];
   }
   const network = networkOf(ctx);
   return [

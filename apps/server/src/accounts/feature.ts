@@ -78,9 +78,12 @@ export const accounts: Feature<typeof accountEndpoints> = {
     },
 
     async signOut({ services, ctx, body }) {
-      const refreshToken = body.refreshToken ?? readCookie(ctx, 'refresh');
-      await endAppSession(services.db, { token: bearerToken(ctx), refreshToken });
-      writeCookie(ctx, services.config, 'refresh', null);
+      const cookie = readCookie(ctx, 'refresh');
+      await endAppSession(services.db, {
+        token: bearerToken(ctx),
+        refreshToken: body.refreshToken ?? cookie,
+      });
+      if (cookie) writeCookie(ctx, services.config, 'refresh', null);
       return {};
     },
 

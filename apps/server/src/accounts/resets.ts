@@ -15,7 +15,12 @@ async function sendMail({ config, print }: Services, mail: { to: string; subject
     return;
   }
   const { createTransport } = await import('nodemailer');
-  await createTransport(config.mail.smtpUrl).sendMail({ from: config.mail.from, ...mail });
+  // Nodemailer's own limits of up to ten minutes would outlast the job. It reads options from the address.
+  const address = new URL(config.mail.smtpUrl);
+  for (const limit of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    address.searchParams.set(limit, '15000');
+  }
+  await createTransport(address.href).sendMail({ from: config.mail.from, ...mail });
 }
 
 /** A job, so that the request takes as long without an account as with one, and a failed send is retried. */
@@ -71,11 +76,13 @@ export async function completeReset(db: Knex, token: string, password: string): 
     'This link has expired or was already used. Ask for a new one.',
   );
 
-  if (!(await link(db).first())) throw expired;
+  const owner = await link(db).first('account_id');
+  if (!owner) throw expired;
   const passwordHash = await hashPassword(password);
   return db.transaction(async (trx) => {
-    const [used] = await link(trx).delete().returning('account_id');
-    if (!used) throw expired;
-    return replacePassword(trx, used.account_id, passwordHash);
+    // Of several links used at once, the first one wins and ends the others.
+    await trx('accounts').where({ id: owner.account_id }).forUpdate();
+    if (!(await link(trx).first())) throw expired;
+    return replacePassword(trx, owner.account_id, passwordHash);
   });
 }

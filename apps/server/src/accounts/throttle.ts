@@ -23,9 +23,9 @@ const keyOf = (counter: Counter) => hashToken(JSON.stringify(counter));
 
 /** The caller's address, or for IPv6 its /64, all of which one subscriber holds. */
 export function networkOf({ ip }: Context): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  const address = ipaddr.process(ip);
-  return address.toByteArray().slice(0, 8).join('.');
+  // Some proxies add the caller's port.
+  const address = ip.replace(/^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2');
+  return ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : address;
 }
 
 /** Counts an attempt in one atomic statement. Gives the seconds to wait, or 0 while within the limit. */

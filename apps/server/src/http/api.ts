@@ -34,9 +34,9 @@ export function serveApi<T extends EndpointTable>(
   }
 
   const routes = router.routes() as Middleware;
-  return async (ctx, next) => {
-    if (!/^\/api(\/|$)/.test(ctx.path)) return void (await next());
-    await routes(ctx, () => {
+  return (ctx, next): unknown => {
+    if (!/^\/api(\/|$)/.test(ctx.path)) return next();
+    return routes(ctx, () => {
       const allowed = router.match(ctx.path, ctx.method).path.flatMap(({ methods }) => methods);
       if (allowed.length === 0) throw notFound();
       ctx.set('Allow', allowed.join(', '));

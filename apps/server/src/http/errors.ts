@@ -30,6 +30,10 @@ function toRefusal(error: unknown): HttpError {
   if (/^(22...|54000)$/.test(code)) {
     return new HttpError(400, 'invalid_request', 'A value in the request is out of range.');
   }
+  // A row that another request deleted meanwhile, or a deadlock with one.
+  if (/^(23503|40P01)$/.test(code)) {
+    return new HttpError(409, 'conflict', 'Something else changed at the same time. Try again.');
+  }
   if (OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || name === 'KnexTimeoutError') {
     return new HttpError(503, 'unavailable', 'The server is not available right now. Try again.', {
       retryAfterSeconds: 2,

@@ -11,6 +11,8 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 const invalid = (message: string) => new HttpError(400, 'invalid_request', message);
 
+const notAnObject = () => invalid('The body is not a JSON object.');
+
 function tooLarge(maxBytes: number): HttpError {
   const limit =
     maxBytes < 2 ** 20 ? `${Math.round(maxBytes / 2 ** 10)} kB` : `${Math.round(maxBytes / 2 ** 20)} MB`;
@@ -56,9 +58,7 @@ function jsonReader(maxBytes: number): (ctx: Context) => Promise<unknown> {
     jsonLimit: maxBytes,
     parsedMethods: ['POST', 'PUT', 'PATCH', 'DELETE'],
     onError(error) {
-      throw 'status' in error && error.status === 413
-        ? tooLarge(maxBytes)
-        : invalid('The body is not a JSON object.');
+      throw 'status' in error && error.status === 413 ? tooLarge(maxBytes) : notAnObject();
     },
   });
   return async (ctx) => {
@@ -67,6 +67,7 @@ function jsonReader(maxBytes: number): (ctx: Context) => Promise<unknown> {
       throw new HttpError(415, 'not_json', 'Send the body as application/json.');
     }
     await parser(ctx, () => Promise.resolve());
+    if (Array.isArray(ctx.request.body)) throw notAnObject();
     return ctx.request.body;
   };
 }
