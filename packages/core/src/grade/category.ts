@@ -4,6 +4,9 @@ import type { Category } from './schema';
 const SUNSCREEN =
   /\b(?:spf|fps|lsf)(?![a-z])|sun ?(?:screen|block|cream|protect)|solaire|sonnen(?:creme|schutz)/;
 
+const NOT_SUNSCREEN = /after[- ]?sun|apr[eè]s[- ]sol|remover|(?:no|without) spf|spf[- ]free/;
+const namesSunscreen = (words: string): boolean => SUNSCREEN.test(words) && !NOT_SUNSCREEN.test(words);
+
 /** The first that fits wins: an "eye cream" is no moisturiser, and a "sleeping mask" stays on. */
 const CUES: readonly (readonly [Category, RegExp])[] = [
   ['other', /\b(?:lips?|self[- ]tann\w+|blotting)\b/],
@@ -22,7 +25,7 @@ const CUES: readonly (readonly [Category, RegExp])[] = [
 
 function categoryOf(text: string): Category | undefined {
   const words = text.toLowerCase();
-  return SUNSCREEN.test(words) ? 'sunscreen' : CUES.find(([, cue]) => cue.test(words))?.[0];
+  return namesSunscreen(words) ? 'sunscreen' : CUES.find(([, cue]) => cue.test(words))?.[0];
 }
 
 /** A source's category is read from its narrowest part: "Cleansers / Toners" is a toner. */
@@ -40,7 +43,7 @@ export const isRinseOff = (category: Category): boolean =>
 
 /** A printed SPF or a filter in a Drug Facts panel. A filter in the list may only guard the formula. */
 export const claimsSunProtection = (name: string, label: Label | null): boolean =>
-  SUNSCREEN.test(name.toLowerCase()) ||
+  namesSunscreen(name.toLowerCase()) ||
   (label?.ingredients.some(
     ({ section, substance }) => section === 'drugFacts' && substance?.role === 'UV filter',
   ) ??

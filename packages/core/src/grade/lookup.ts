@@ -1,3 +1,4 @@
+import { oncePer } from '../label/lexicon';
 import type { Active, Reference } from '../reference/schema';
 
 export interface Lookup {
@@ -6,9 +7,7 @@ export interface Lookup {
   groups: ReadonlyMap<string, ReadonlySet<string>>;
 }
 
-const lookups = new WeakMap<Reference, Lookup>();
-
-function build({ actives, ingredientGroups }: Reference): Lookup {
+export const lookupOf = oncePer(({ actives, ingredientGroups }: Reference): Lookup => {
   const spelling = (name: string) => name.trim().toLowerCase();
   const aliases = new Map(
     actives.flatMap(({ inciAliases }) => inciAliases.map((alias) => [spelling(alias), inciAliases] as const)),
@@ -20,10 +19,4 @@ function build({ actives, ingredientGroups }: Reference): Lookup {
       Object.entries(ingredientGroups).map(([group, names]) => [group, new Set(names.flatMap(withAliases))]),
     ),
   };
-}
-
-export function lookupOf(reference: Reference): Lookup {
-  const lookup = lookups.get(reference) ?? build(reference);
-  lookups.set(reference, lookup);
-  return lookup;
-}
+});
