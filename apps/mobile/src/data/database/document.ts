@@ -19,7 +19,6 @@ export function defineDocument<Value>(
     table,
     read,
     put,
-    clear: (transaction: Transaction) => transaction.remove(table, ID),
     update: (change: (value: Value) => Value) => transact(async (transaction) => put(transaction, change(await read()))),
     useValue: () => useStored([name], [table], read),
   };

@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const release = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+if (release && !serverUrl?.startsWith('https://')) {
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https:// address of your SkinGrade server.');
+}
+
+const cameraPermission =
+  'SkinGrade uses the camera to scan barcodes and photograph ingredient lists. Photos stay on this device.';
+
+const config: ExpoConfig = {
+  name: 'SkinGrade',
+  slug: 'skingrade',
+  scheme: 'skingrade',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.skingrade', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.skingrade',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E2B54' },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        ios: { enableSceneSupport: true },
+        android: { extraMavenRepos: ['$rootDir/../../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#FAF6F0', dark: { backgroundColor: '#191513' } },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'SkinGrade reads the ingredient list in a photo that you choose. The photo stays on this device.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { profile } from '../data/profile';
+import { queryClient } from '../data/query-client';
+import { Onboarding } from '../features/onboarding/Onboarding';
+import { COLUMN_WIDTH, useColors } from '../ui/theme';
+import { Toast } from '../ui/toast';
+import { Crashed } from './Crashed';
+import { Navigation } from './Navigation';
+import { Startup } from './Startup';
+
+export function App() {
+  const colors = useColors();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.sunken }}>
+      <QueryClientProvider client={queryClient}>
+        <View role="main" style={[styles.column, { backgroundColor: colors.ground }]}>
+          <ErrorBoundary FallbackComponent={Crashed}>
+            <Startup>
+              <Welcomed />
+            </Startup>
+          </ErrorBoundary>
+          <Toast />
+        </View>
+        <StatusBar style="auto" />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+function Welcomed() {
+  const stored = profile.useValue();
+  if (!stored) return null;
+  return stored.disclaimerAcceptedAt ? <Navigation /> : <Onboarding />;
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

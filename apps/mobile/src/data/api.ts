@@ -1,0 +1,4 @@
+import { createAppClient } from '@skingrade/contract';
+import { serverUrl } from '../platform/server-url';
+
+export const api = createAppClient({ baseUrl: serverUrl });

@@ -1,0 +1,2 @@
+/** The web app calls the server that served it. */
+export const serverUrl: string = location.origin;
