@@ -1,3 +1,4 @@
+import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -5,6 +6,8 @@ const release = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE
 if (release && !serverUrl?.startsWith('https://')) {
   throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https:// address of your SkinGrade server.');
 }
+
+const notifeeLibs = join(dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs');
 
 const cameraPermission =
   'SkinGrade uses the camera to scan barcodes and photograph ingredient lists. Photos stay on this device.';
@@ -30,7 +33,7 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         ios: { enableSceneSupport: true },
-        android: { extraMavenRepos: ['$rootDir/../../../node_modules/@notifee/react-native/android/libs'] },
+        android: { extraMavenRepos: [notifeeLibs] },
       },
     ],
     [

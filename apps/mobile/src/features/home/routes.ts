@@ -1,3 +1,8 @@
+import House from 'lucide-react-native/icons/house';
 import type { FeatureRoutes } from '../../ui/routes';
+import { HomeScreen } from './HomeScreen';
 
-export const routes: FeatureRoutes = { screens: [] };
+export const routes: FeatureRoutes = {
+  tab: { name: 'Home', path: '', icon: House, component: HomeScreen },
+  screens: [],
+};
