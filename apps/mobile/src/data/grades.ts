@@ -1,8 +1,9 @@
 import { gradeProduct, gradeSchema, gradesLeft, isPremium, localDay, spendGrade, type Grade } from '@skingrade/core';
+import { dequal } from 'dequal';
 import * as v from 'valibot';
-import { defineTable, newId, Q, transact, useStored } from './database';
+import { defineTable, newId, Q, transact, useStored, type Transaction } from './database';
 import { clearDraft } from './draft';
-import { entitlement, usePremium } from './entitlement';
+import { entitlement } from './entitlement';
 import { gradeInputOf, products, type NewProduct, type Product } from './products';
 import { readReference } from './reference';
 import { idSchema, instantSchema, now } from './schemas';
@@ -45,16 +46,23 @@ export const storeGrade = (fields: NewProduct | Product, grade: Grade): Promise<
     return id;
   });
 
-/** Saves a product's changes and grades it again with the current reference, which uses no quota. */
-export const regrade = (product: Product): Promise<void> =>
-  transact(async (transaction) => {
-    transaction.put(products, product);
-    for (const stored of await grades.where(Q.where('productId', product.id))) {
-      const result = gradeProduct(gradeInputOf(product), await readReference());
-      if (!result.ok) throw new Error(result.error.message);
-      transaction.put(grades, { ...stored, grade: result.grade });
-    }
-  });
+/** Grades a stored product again with the current reference, if it has a grade. This uses no quota. */
+export async function regrade(transaction: Transaction, product: Product): Promise<void> {
+  for (const stored of await grades.where(Q.where('productId', product.id))) {
+    const result = gradeProduct(gradeInputOf(product), await readReference());
+    if (!result.ok) throw new Error(result.error.message);
+    transaction.put(grades, { ...stored, grade: result.grade });
+  }
+}
+
+/** Writes a product's changes. Its grade is worked out again only if they bear on it. */
+export async function putProduct(transaction: Transaction, product: Product): Promise<void> {
+  const before = await products.find(product.id);
+  transaction.put(products, product);
+  if (before && !dequal(gradeInputOf(before), gradeInputOf(product))) await regrade(transaction, product);
+}
+
+export const saveProduct = (product: Product) => transact((transaction) => putProduct(transaction, product));
 
 async function readReports(...clauses: Q.Clause[]): Promise<Report[]> {
   const found = await grades.where(...clauses);
@@ -71,9 +79,6 @@ export const useReport = (gradeId: string): Report | null | undefined =>
 export const useRecentReports = (count: number): Report[] | undefined =>
   useStored(['reports', count], [grades, products], () => readReports(Q.sortBy('createdAt', Q.desc), Q.take(count)));
 
-/** Whether a report shows only its letter and its actives' names. Undefined until that is known. */
-export function useLocked(stored: Pick<StoredGrade, 'sample' | 'grade'>): boolean | undefined {
-  const premium = usePremium();
-  if (stored.sample || stored.grade.letter === 'none') return false;
-  return premium === undefined ? undefined : !premium;
-}
+/** A locked report shows only its letter, its actives' names and its cautions. */
+export const isLocked = ({ sample, grade }: StoredGrade, premium: boolean): boolean =>
+  !premium && !sample && grade.letter !== 'none';

@@ -1,4 +1,4 @@
-import { categorySchema, inferCategory, parseDecimal, parsePrice, parseSize, priceText, type Parsed } from '@skingrade/core';
+import { categorySchema, inferCategory, labelPercentSchema, parseDecimal, parsePrice, parseSize, priceText, type GradeError, type Parsed } from '@skingrade/core';
 import { set, type FieldErrors, type Resolver } from 'react-hook-form';
 import * as v from 'valibot';
 import type { NewProduct } from './products';
@@ -16,7 +16,7 @@ export const productFormSchema = v.object({
   price: v.string(),
   currency: v.string(),
   size: v.string(),
-  percents: v.array(v.object({ activeId: v.string(), percent: v.string() })),
+  percents: v.array(v.object({ ...labelPercentSchema.entries, percent: v.string() })),
   barcode: v.nullable(v.string()),
   credit: v.nullable(v.string()),
 });
@@ -45,7 +45,7 @@ export const formOf = (product: NewProduct): ProductForm => ({
   price: product.priceMinor === null ? '' : priceText(product.priceMinor, product.currency),
   currency: product.currency,
   size: product.sizeMl === null ? '' : String(Number(product.sizeMl.toFixed(2))),
-  percents: product.labelPercents.map(({ activeId, percent }) => ({ activeId, percent: String(percent) })),
+  percents: product.labelPercents.map((entry) => ({ ...entry, percent: String(entry.percent) })),
   barcode: product.barcode,
   credit: product.credit,
 });
@@ -81,9 +81,9 @@ export const productResolver: Resolver<ProductForm, unknown, NewProduct> = (form
     category: form.category ?? inferCategory({ name }),
     inciText: form.inciText,
     keepAsTyped: form.keepAsTyped,
-    labelPercents: form.percents.flatMap(({ activeId, percent: text }, index) => {
-      const percent = number(`percents.${index}.percent`, text, parsePercent);
-      return percent === null ? [] : { activeId, percent };
+    labelPercents: form.percents.flatMap((entry, index) => {
+      const percent = number(`percents.${index}.percent`, entry.percent, parsePercent);
+      return percent === null ? [] : { ...entry, percent };
     }),
     priceMinor: number('price', form.price, (text) => parsePrice(text, form.currency)),
     currency: form.currency,
@@ -91,3 +91,6 @@ export const productResolver: Resolver<ProductForm, unknown, NewProduct> = (form
   };
   return Object.keys(errors).length > 0 ? { values: {}, errors } : { values: product, errors: {} };
 };
+
+/** The form's field that shows a grading error. */
+export const fieldOf = ({ field }: GradeError) => (field === 'labelPercents' ? 'percents' : field);

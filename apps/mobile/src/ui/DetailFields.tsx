@@ -1,10 +1,11 @@
-import { CATEGORIES, CATEGORY_LABELS, CURRENCIES, inferCategory, type Category } from '@skingrade/core';
+import { CATEGORIES, CURRENCIES, inferCategory, type Category } from '@skingrade/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from './Button';
 import { Chips } from './choices';
 import { FormField } from './Field';
+import { categoryLabel } from './format';
 import { Inline, Stack } from './layout';
 import { Picker } from './Picker';
 
@@ -17,7 +18,7 @@ interface Details {
   size: string;
 }
 
-const categories = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
+const categories = CATEGORIES.map((value) => ({ value, label: categoryLabel(value) }));
 
 export const currencyOptions = CURRENCIES.map((code) => ({ value: code, label: code }));
 

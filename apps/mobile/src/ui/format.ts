@@ -1,4 +1,4 @@
-import { minorUnits } from '@skingrade/core';
+import { minorUnits, type Category } from '@skingrade/core';
 
 /** An amount in major units. Small amounts, such as a price per ml, keep two significant digits. */
 export function formatMoney(amount: number, currency: string): string {
@@ -15,3 +15,5 @@ export const counted = (count: number, noun: string): string => `${count} ${noun
 
 /** Joins the parts that are there, for a line of detail. */
 export const dotted = (...parts: (string | null | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export const categoryLabel = (category: Category): string => category.charAt(0).toUpperCase() + category.slice(1);

@@ -1,3 +1,14 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { HowItWorksScreen } from './HowItWorksScreen';
 
-export const routes: FeatureRoutes = { screens: [] };
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      HowItWorks: undefined;
+    }
+  }
+}
+
+export const routes: FeatureRoutes = {
+  screens: [{ name: 'HowItWorks', title: 'How grading works', path: 'how-grading-works', component: HowItWorksScreen }],
+};

@@ -1,3 +1,14 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { PaywallScreen } from './PaywallScreen';
 
-export const routes: FeatureRoutes = { screens: [] };
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Paywall: { reason: 'quota' | 'report' | 'protocol' | 'coach' } | undefined;
+    }
+  }
+}
+
+export const routes: FeatureRoutes = {
+  screens: [{ name: 'Paywall', title: 'Premium', path: 'premium', component: PaywallScreen }],
+};

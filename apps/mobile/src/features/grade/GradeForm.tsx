@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { saveDraft, startDraft } from '../../data/draft';
+import { productResolver, type ProductForm } from '../../data/product-form';
+import { useReference } from '../../data/reference';
+import { Button } from '../../ui/Button';
+import { DetailFields } from '../../ui/DetailFields';
+import { Section } from '../../ui/layout';
+import { PercentFields } from '../../ui/PercentFields';
+import { Screen } from '../../ui/Screen';
+import { Confirm } from '../../ui/Sheet';
+import { Allowance } from './Allowance';
+import { ListField } from './ListField';
+import { Sources } from './Sources';
+import { useSubmit } from './useSubmit';
+
+export function GradeForm({ initial, revision }: { initial: ProductForm; revision: string }) {
+  const reference = useReference();
+  const form = useForm({ defaultValues: initial, resolver: productResolver });
+  const scroll = useRef<ScrollView>(null);
+  const { submit, busy } = useSubmit(form, (field) => field === 'percents' && scroll.current?.scrollToEnd());
+  const [clearing, setClearing] = useState(false);
+  const clear = useMutation({ mutationFn: () => startDraft({}) });
+
+  const { mutate: keep } = useMutation({ mutationFn: (values: ProductForm) => saveDraft(values, revision) });
+  const { subscribe } = form;
+  useEffect(() => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }), [subscribe, keep]);
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title="Grade"
+        action={<Button kind="quiet" label="Clear" spokenLabel="Clear the form" onPress={() => setClearing(true)} />}
+        scrollRef={scroll}
+        footer={<Button label="Submit" onPress={submit} busy={busy} />}
+      >
+        <Allowance />
+        <Sources />
+        <ListField reference={reference} />
+        <Section title="About the product" hint="Optional. The name can reveal a dose, and a price and size find cheaper dupes.">
+          <DetailFields />
+        </Section>
+        <PercentFields reference={reference} offered={reference.actives.filter(({ graded }) => graded)} />
+      </Screen>
+      {clearing && (
+        <Confirm title="Clear the form?" text="All that you have entered here is removed." action="Clear" onConfirm={clear.mutate} onClose={() => setClearing(false)} />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { DISCLAIMER } from '../../ui/disclaimer';
+import { UnrecognisedNames } from '../../ui/LabelReview';
+import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { Actives, Unscored } from './Actives';
+import { Hero } from './Hero';
+import { IngredientList } from './IngredientList';
+import { LockedActives } from './LockedActives';
+import { MainActions, MoreActions } from './actions';
+import { withReport, type ReportProps } from './withReport';
+
+const cautionTitles = { pregnancy: 'Pregnant or planning to be?', irritation: 'May irritate', prescription: 'Prescription ingredient' };
+
+function ReportView({ report, locked }: ReportProps) {
+  const navigation = useNavigation();
+  const { id: gradeId, grade, product } = report;
+  const unrecognised = grade.ingredients.flatMap(({ name, text }) => (name === null ? text : []));
+  return (
+    <Screen footer={<MainActions report={report} />}>
+      <Hero report={report} locked={locked} />
+      {locked ? <LockedActives grade={grade} /> : <Actives grade={grade} onOpen={(activeId) => navigation.navigate('Receipts', { gradeId, activeId })} />}
+      {grade.cautions.length + grade.notes.length > 0 && (
+        <Stack gap="sm">
+          {grade.cautions.map(({ kind, text }) => (
+            <Notice key={text} tone="caution" title={cautionTitles[kind]} text={text} />
+          ))}
+          {grade.notes.map((note) => (
+            <Notice key={note} text={note} />
+          ))}
+        </Stack>
+      )}
+      {!locked && <Unscored grade={grade} />}
+      {!locked && grade.ingredients.length > 0 && <IngredientList grade={grade} />}
+      {unrecognised.length > 0 && <UnrecognisedNames names={unrecognised} />}
+      <MoreActions report={report} />
+      <Text variant="caption" color="muted">
+        {product.credit !== null && `${product.credit}\n`}
+        {DISCLAIMER}
+      </Text>
+    </Screen>
+  );
+}
+
+export const ReportScreen = withReport(ReportView);
