@@ -40,7 +40,10 @@ const targets: Record<string, Target> = {
   web: {
     title: 'Building the web app (about a minute the first time)',
     sources: ['apps/mobile'],
-    build: (folder) => expo('export', '--platform', 'web', '--output-dir', `../../${folder}`),
+    build: async (folder) => {
+      await expo('export', '--platform', 'web', '--output-dir', `../../${folder}`);
+      await (await import('./vendor')).copyVendorFiles(folder);
+    },
   },
 };
 

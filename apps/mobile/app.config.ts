@@ -38,14 +38,20 @@ const config: ExpoConfig = {
     ],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#FAF6F0', dark: { backgroundColor: '#191513' } },
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FAF6F0',
+        dark: { backgroundColor: '#191513' },
+      },
     ],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'SkinGrade reads the ingredient list in a photo that you choose. The photo stays on this device.',
+        photosPermission:
+          'SkinGrade reads the ingredient list in a photo that you choose. The photo stays on this device.',
         microphonePermission: false,
       },
     ],

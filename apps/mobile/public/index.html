@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="description" content="Find out whether a skincare product's actives are dosed to work." />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FAF6F0" media="(prefers-color-scheme: light)" />
@@ -12,10 +15,22 @@
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; background: light-dark(#faf6f0, #191513); }
-      #root { display: flex; }
-      :focus-visible { outline: 2px solid light-dark(#6e2b54, #e9a9ce); outline-offset: -2px; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#faf6f0, #191513);
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#6e2b54, #e9a9ce);
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

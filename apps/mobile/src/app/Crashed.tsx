@@ -7,7 +7,11 @@ import { EmptyState } from '../ui/states';
 export function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen>
-      <EmptyState icon={CircleAlert} title="Something went wrong" text="This screen could not be shown. What you saved is still on this device.">
+      <EmptyState
+        icon={CircleAlert}
+        title="Something went wrong"
+        text="This screen could not be shown. What you saved is still on this device."
+      >
         <Button label="Try again" onPress={resetErrorBoundary} />
       </EmptyState>
     </Screen>

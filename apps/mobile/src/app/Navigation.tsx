@@ -12,7 +12,8 @@ import { screens, tabs } from './routes';
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const pathsOf = (routes: { name: string; path: string }[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+const pathsOf = (routes: { name: string; path: string }[]) =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   prefixes: ['skingrade://'],
@@ -26,13 +27,22 @@ function themeOf(scheme: 'light' | 'dark'): Theme {
   return {
     dark: scheme === 'dark',
     fonts: { regular, medium: strong, bold: strong, heavy: strong },
-    colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.ground, card: colors.ground, text: colors.ink, border: colors.line },
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.ground,
+      text: colors.ink,
+      border: colors.line,
+    },
   };
 }
 
 const themes = { light: themeOf('light'), dark: themeOf('dark') };
 
-const guarded = ({ children }: { children: React.ReactElement }) => <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+const guarded = ({ children }: { children: React.ReactElement }) => (
+  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+);
 
 function Tabs() {
   const colors = useColors();
@@ -55,7 +65,9 @@ function Tabs() {
           key={name}
           name={name}
           component={component}
-          options={{ tabBarIcon: ({ focused }) => <Icon glyph={icon} size={24} color={focused ? 'accent' : 'muted'} /> }}
+          options={{
+            tabBarIcon: ({ focused }) => <Icon glyph={icon} size={24} color={focused ? 'accent' : 'muted'} />,
+          }}
         />
       ))}
     </Tab.Navigator>
@@ -67,11 +79,18 @@ export function Navigation() {
     <NavigationContainer
       theme={themes[useColorScheme() === 'dark' ? 'dark' : 'light']}
       linking={linking}
-      documentTitle={{ formatter: (options, route) => `${String(options?.title ?? route?.name)} · SkinGrade` }}
+      documentTitle={{
+        formatter: (options, route) => `${String(options?.title ?? route?.name)} · SkinGrade`,
+      }}
     >
       <Stack.Navigator
         screenLayout={guarded}
-        screenOptions={{ headerShadowVisible: false, headerTitleAlign: 'center', headerBackButtonDisplayMode: 'minimal', headerTitleStyle: { fontSize: 17 } }}
+        screenOptions={{
+          headerShadowVisible: false,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          headerTitleStyle: { fontSize: 17 },
+        }}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Home' }} />
         {screens.map(({ name, title, component }) => (

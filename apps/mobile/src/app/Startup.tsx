@@ -18,7 +18,11 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Shows its children once the fonts are in and the database is open, and otherwise says why not. */
 export function Startup({ children }: { children: ReactNode }) {
-  const [fontsLoaded, fontError] = useFonts({ Figtree_400Regular, Figtree_600SemiBold, Newsreader_500Medium });
+  const [fontsLoaded, fontError] = useFonts({
+    Figtree_400Regular,
+    Figtree_600SemiBold,
+    Newsreader_500Medium,
+  });
   const [otherTab, setOtherTab] = useState<{ takeOver: () => void } | null>(null);
   const opening = useQuery({
     queryKey: ['startup'],
@@ -44,7 +48,11 @@ export function Startup({ children }: { children: ReactNode }) {
       {opening.isError ? (
         <EmptyState icon={DatabaseIcon} title="Your data could not be opened" text={opening.error.message} />
       ) : (
-        <EmptyState icon={AppWindow} title="SkinGrade is open in another tab" text="One tab at a time keeps your data safe. Close the other one, or carry on here.">
+        <EmptyState
+          icon={AppWindow}
+          title="SkinGrade is open in another tab"
+          text="One tab at a time keeps your data safe. Close the other one, or carry on here."
+        >
           <Button label="Use it here" onPress={() => otherTab?.takeOver()} />
         </EmptyState>
       )}

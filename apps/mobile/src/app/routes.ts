@@ -15,7 +15,23 @@ import { routes as protocols } from '../features/protocols/routes';
 import { routes as about } from '../features/about/routes';
 
 /** The tab bar follows this order. */
-const features = [home, grade, shelf, calendar, coach, report, capture, dupes, paywall, account, settings, checkin, titration, protocols, about];
+const features = [
+  home,
+  grade,
+  shelf,
+  calendar,
+  coach,
+  report,
+  capture,
+  dupes,
+  paywall,
+  account,
+  settings,
+  checkin,
+  titration,
+  protocols,
+  about,
+];
 
 export const tabs = features.flatMap(({ tab }) => tab ?? []);
 export const screens = features.flatMap((feature) => feature.screens);

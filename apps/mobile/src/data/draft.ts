@@ -32,4 +32,5 @@ export const fillDraft = (fields: Partial<ProductForm>) => rewrite(fields, true)
 export const saveDraft = (form: ProductForm, revision: string) =>
   draft.update((current) => (current.revision === revision ? { form, revision } : current));
 
-export const clearDraft = (transaction: Transaction) => draft.put(transaction, { form: null, revision: newId() });
+export const clearDraft = (transaction: Transaction) =>
+  draft.put(transaction, { form: null, revision: newId() });

@@ -12,7 +12,8 @@ export const entitlement = defineDocument(
   { exported: false },
 );
 
-export const cacheEntitlement = (checked: Entitlement) => entitlement.update(() => ({ ...checked, checkedAt: now() }));
+export const cacheEntitlement = (checked: Entitlement) =>
+  entitlement.update(() => ({ ...checked, checkedAt: now() }));
 
 /** Undefined until the cached entitlement has been read. */
 export function usePremium(): boolean | undefined {

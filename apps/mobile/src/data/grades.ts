@@ -1,4 +1,12 @@
-import { gradeProduct, gradeSchema, gradesLeft, isPremium, localDay, spendGrade, type Grade } from '@skingrade/core';
+import {
+  gradeProduct,
+  gradeSchema,
+  gradesLeft,
+  isPremium,
+  localDay,
+  spendGrade,
+  type Grade,
+} from '@skingrade/core';
 import { dequal } from 'dequal';
 import * as v from 'valibot';
 import { defineTable, newId, Q, transact, useStored, type Transaction } from './database';
@@ -66,7 +74,12 @@ export const saveProduct = (product: Product) => transact((transaction) => putPr
 
 async function readReports(...clauses: Q.Clause[]): Promise<Report[]> {
   const found = await grades.where(...clauses);
-  const byId = new Map((await products.findMany(found.map(({ productId }) => productId))).map((product) => [product.id, product]));
+  const byId = new Map(
+    (await products.findMany(found.map(({ productId }) => productId))).map((product) => [
+      product.id,
+      product,
+    ]),
+  );
   return found.flatMap((stored) => {
     const product = byId.get(stored.productId);
     return product ? { ...stored, product } : [];
@@ -74,10 +87,16 @@ async function readReports(...clauses: Q.Clause[]): Promise<Report[]> {
 }
 
 export const useReport = (gradeId: string): Report | null | undefined =>
-  useStored(['report', gradeId], [grades, products], async () => (await readReports(Q.where('id', gradeId)))[0] ?? null);
+  useStored(
+    ['report', gradeId],
+    [grades, products],
+    async () => (await readReports(Q.where('id', gradeId)))[0] ?? null,
+  );
 
 export const useRecentReports = (count: number): Report[] | undefined =>
-  useStored(['reports', count], [grades, products], () => readReports(Q.sortBy('createdAt', Q.desc), Q.take(count)));
+  useStored(['reports', count], [grades, products], () =>
+    readReports(Q.sortBy('createdAt', Q.desc), Q.take(count)),
+  );
 
 /** A locked report shows only its letter, its actives' names and its cautions. */
 export const isLocked = ({ sample, grade }: StoredGrade, premium: boolean): boolean =>

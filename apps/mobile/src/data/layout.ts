@@ -13,6 +13,15 @@ export const DATABASE_NAME = 'skingrade';
 
 /** Every table of the device's database. A new table or index needs a migration here. */
 export const layout: Layout = {
-  tables: [profile.table, usage.table, entitlement.table, draft.table, products, grades, ...routineTables, ...coachTables],
+  tables: [
+    profile.table,
+    usage.table,
+    entitlement.table,
+    draft.table,
+    products,
+    grades,
+    ...routineTables,
+    ...coachTables,
+  ],
   migrations: schemaMigrations({ migrations: [] }),
 };

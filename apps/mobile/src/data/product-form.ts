@@ -1,4 +1,14 @@
-import { categorySchema, inferCategory, labelPercentSchema, parseDecimal, parsePrice, parseSize, priceText, type GradeError, type Parsed } from '@skingrade/core';
+import {
+  categorySchema,
+  inferCategory,
+  labelPercentSchema,
+  parseDecimal,
+  parsePrice,
+  parseSize,
+  priceText,
+  type GradeError,
+  type Parsed,
+} from '@skingrade/core';
 import { set, type FieldErrors, type Resolver } from 'react-hook-form';
 import * as v from 'valibot';
 import type { NewProduct } from './products';
@@ -59,7 +69,7 @@ function parsePercent(text: string): Parsed {
 /** Turns a form into a product, or into an error for each field at fault. */
 export const productResolver: Resolver<ProductForm, unknown, NewProduct> = (form) => {
   const errors: FieldErrors<ProductForm> = {};
-  const refuse = (field: string, message: string) => void set(errors, field, { type: 'invalid', message });
+  const refuse = (field: string, message: string) => set(errors, field, { type: 'invalid', message });
   const number = (field: string, text: string, parse: (text: string) => Parsed) => {
     if (text.trim() === '') return null;
     const parsed = parse(text);

@@ -27,7 +27,13 @@ export type NewProduct = Omit<Product, 'id' | 'createdAt'>;
 
 export const products = defineTable('products', productSchema);
 
-export const gradeInputOf = ({ inciText, name, category, labelPercents, keepAsTyped }: NewProduct): GradeInput => ({
+export const gradeInputOf = ({
+  inciText,
+  name,
+  category,
+  labelPercents,
+  keepAsTyped,
+}: NewProduct): GradeInput => ({
   inciText,
   name,
   category,

@@ -22,7 +22,8 @@ export const profile = defineDocument('profile', profileSchema, () => ({
   currency: null,
 }));
 
-export const updateProfile = (fields: Partial<Profile>) => profile.update((current) => ({ ...current, ...fields }));
+export const updateProfile = (fields: Partial<Profile>) =>
+  profile.update((current) => ({ ...current, ...fields }));
 
 export const currencyOf = ({ currency }: Profile): string =>
   currency ?? CURRENCIES.find((code) => code === getLocales()[0].currencyCode) ?? 'USD';

@@ -1,2 +1,2 @@
 /** The web app calls the server that served it. */
-export const serverUrl: string = location.origin;
+export const serverUrl = location.origin;

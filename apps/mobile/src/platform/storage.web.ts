@@ -28,13 +28,17 @@ export const storage: Storage = {
     const driver = adapter._driver as Driver;
     // Without IndexedDB the adapter carries on in memory, where a reload would lose everything.
     if (driver.loki.persistenceAdapter.mode !== 'incremental') {
-      throw new Error('This browser does not let SkinGrade store anything. Allow site data, or leave private browsing.');
+      throw new Error(
+        'This browser does not let SkinGrade store anything. Allow site data, or leave private browsing.',
+      );
     }
     return {
       adapter,
       flush: () =>
         new Promise((resolve, reject) => {
-          driver.loki.saveDatabase((cause) => (cause ? reject(new Error('The browser refused the write.', { cause })) : resolve()));
+          driver.loki.saveDatabase((cause) =>
+            cause ? reject(new Error('The browser refused the write.', { cause })) : resolve(),
+          );
         }),
     };
   },

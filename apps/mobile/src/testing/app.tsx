@@ -7,7 +7,11 @@ import { queryClient } from '../data/query-client';
 import { now } from '../data/schemas';
 
 /** Renders the whole app at a path, on an empty SQLite database that `seed` may fill, with the disclaimer accepted. */
-export async function renderApp({ path = '', seed = async (): Promise<unknown> => undefined, onboarded = true } = {}) {
+export async function renderApp({
+  path = '',
+  seed = async (): Promise<unknown> => undefined,
+  onboarded = true,
+} = {}) {
   await openFreshDatabase();
   if (onboarded) await updateProfile({ disclaimerAcceptedAt: now() });
   await seed();
@@ -15,5 +19,9 @@ export async function renderApp({ path = '', seed = async (): Promise<unknown> =
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`skingrade://${path}`);
   render(<App />);
   const user = userEvent.setup();
-  return { user, press: async (name: string | RegExp, role = 'button') => user.press(await screen.findByRole(role, { name })) };
+  return {
+    user,
+    press: async (name: string | RegExp, role = 'button') =>
+      user.press(await screen.findByRole(role, { name })),
+  };
 }

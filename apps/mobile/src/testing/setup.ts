@@ -2,7 +2,10 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 import { configure } from '@testing-library/react-native';
 import { queryClient } from '../data/query-client';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 

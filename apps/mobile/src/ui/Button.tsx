@@ -33,7 +33,11 @@ export function Button({ label, onPress, kind = 'primary', icon, spokenLabel, bu
       aria-label={spokenLabel}
       style={[styles.button, ground && [styles.filled, { backgroundColor: colors[ground] }]]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[text]} /> : icon && <Icon glyph={icon} color={text} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon glyph={icon} color={text} />
+      )}
       <Text variant="strong" color={text} centered>
         {label}
       </Text>
@@ -41,7 +45,12 @@ export function Button({ label, onPress, kind = 'primary', icon, spokenLabel, bu
   );
 }
 
-export function IconButton({ label, icon, onPress, disabled }: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: Glyph }) {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  disabled,
+}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: Glyph }) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.icon}>
       <Icon glyph={icon} size={22} />

@@ -29,7 +29,13 @@ export function DetailFields() {
   const [choosingCurrency, setChoosingCurrency] = useState(false);
   return (
     <Stack gap="lg">
-      <FormField control={control} name="name" label="Product name" autoCapitalize="words" autoCorrect={false} />
+      <FormField
+        control={control}
+        name="name"
+        label="Product name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormField control={control} name="brand" label="Brand" autoCapitalize="words" autoCorrect={false} />
       <Stack gap="none">
         <Inline gap="md" align="flex-start">
@@ -41,12 +47,27 @@ export function DetailFields() {
           </Stack>
         </Inline>
         <Inline>
-          <Button kind="quiet" icon={ChevronDown} label="Change currency" onPress={() => setChoosingCurrency(true)} />
+          <Button
+            kind="quiet"
+            icon={ChevronDown}
+            label="Change currency"
+            onPress={() => setChoosingCurrency(true)}
+          />
         </Inline>
       </Stack>
-      <Chips label="Category" options={categories} selected={category ?? inferCategory({ name })} onPress={(value) => setValue('category', value, { shouldDirty: true })} />
+      <Chips
+        label="Category"
+        options={categories}
+        selected={category ?? inferCategory({ name })}
+        onPress={(value) => setValue('category', value, { shouldDirty: true })}
+      />
       {choosingCurrency && (
-        <Picker title="Currency" options={currencyOptions} onPick={(code) => setValue('currency', code, { shouldDirty: true })} onClose={() => setChoosingCurrency(false)} />
+        <Picker
+          title="Currency"
+          options={currencyOptions}
+          onPick={(code) => setValue('currency', code, { shouldDirty: true })}
+          onClose={() => setChoosingCurrency(false)}
+        />
       )}
     </Stack>
   );

@@ -10,7 +10,8 @@ export function doseText({ estimatedPercent, basis }: Pick<Dose, 'estimatedPerce
   return `${basis === 'label' ? '' : 'about '}${formatPercent(estimatedPercent)}`;
 }
 
-export const spanText = (low: number, high: number): string => `${formatPercent(low)} to ${formatPercent(high)}`;
+export const spanText = (low: number, high: number): string =>
+  `${formatPercent(low)} to ${formatPercent(high)}`;
 
 interface Props {
   item: Dosed & Pick<GradeItem, 'basis'>;
@@ -25,24 +26,41 @@ export function DoseBar({ item, beside = [], compact }: Props) {
   const colors = useColors();
   const { ticks, place } = doseScale([item, ...beside]);
   const { effectiveMin, effectiveMax } = item.thresholds;
-  const across = (low: number, high: number) => ({ left: `${place(low)}%`, width: `${place(high) - place(low)}%` }) as const;
+  const across = (low: number, high: number) =>
+    ({ left: `${place(low)}%`, width: `${place(high) - place(low)}%` }) as const;
   const band = { backgroundColor: colors.goodSoft, borderColor: colors.good };
   const dot = { backgroundColor: colors.ink, borderColor: colors.surface };
-  const labelled = ticks.length > 4 ? ticks.filter((_, index) => (ticks.length - 1 - index) % 2 === 0) : ticks;
+  const labelled =
+    ticks.length > 4 ? ticks.filter((_, index) => (ticks.length - 1 - index) % 2 === 0) : ticks;
 
   return (
-    <Stack gap="xs" accessible role="img" aria-label={`Dose bar: ${doseText(item)}, against an effective range of ${spanText(effectiveMin, effectiveMax)}`}>
+    <Stack
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`Dose bar: ${doseText(item)}, against an effective range of ${spanText(effectiveMin, effectiveMax)}`}
+    >
       <View style={[styles.plot, { height: compact ? 18 : 30 }]}>
         <View style={[styles.track, { backgroundColor: colors.line }]} />
         <View style={[styles.band, band, across(effectiveMin, effectiveMax)]} />
-        {item.range && <View style={[styles.whisker, { backgroundColor: colors.ink }, across(...item.range)]} />}
-        {item.estimatedPercent !== null && <View style={[styles.dot, styles.placed, dot, { left: `${place(item.estimatedPercent)}%` }]} />}
+        {item.range && (
+          <View style={[styles.whisker, { backgroundColor: colors.ink }, across(...item.range)]} />
+        )}
+        {item.estimatedPercent !== null && (
+          <View style={[styles.dot, styles.placed, dot, { left: `${place(item.estimatedPercent)}%` }]} />
+        )}
       </View>
       {!compact && (
         <>
           <View style={styles.axis}>
             {labelled.map((tick) => (
-              <Text key={tick} variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={[styles.tick, tickPlace(place(tick))]}>
+              <Text
+                key={tick}
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={1.2}
+                style={[styles.tick, tickPlace(place(tick))]}
+              >
                 {formatPercent(tick)}
               </Text>
             ))}
@@ -50,7 +68,9 @@ export function DoseBar({ item, beside = [], compact }: Props) {
           <Inline wrap gap="md">
             <Key label="Effective range" swatch={[styles.swatch, band]} />
             {item.estimatedPercent !== null && <Key label="This product" swatch={[styles.dot, dot]} />}
-            {item.range && <Key label="Likely range" swatch={{ width: 14, height: 2, backgroundColor: colors.ink }} />}
+            {item.range && (
+              <Key label="Likely range" swatch={{ width: 14, height: 2, backgroundColor: colors.ink }} />
+            )}
           </Inline>
         </>
       )}

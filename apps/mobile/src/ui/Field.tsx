@@ -27,7 +27,11 @@ export function Field({ label, hint, error, style, ...input }: Props) {
         style={[
           styles.input,
           input.multiline && styles.multiline,
-          { color: colors.ink, backgroundColor: colors.surface, borderColor: error ? colors.bad : colors.outline },
+          {
+            color: colors.ink,
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.bad : colors.outline,
+          },
           style,
         ]}
       />
@@ -65,7 +69,16 @@ export function FormField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  return <Field {...rest} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />;
+  return (
+    <Field
+      {...rest}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

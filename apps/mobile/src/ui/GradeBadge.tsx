@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { fonts, useColors, type Tone } from './theme';
 
-const tones: Record<Letter, Tone> = { A: 'good', B: 'fair', C: 'caution', D: 'poor', F: 'bad', none: 'muted' };
+const tones: Record<Letter, Tone> = {
+  A: 'good',
+  B: 'fair',
+  C: 'caution',
+  D: 'poor',
+  F: 'bad',
+  none: 'muted',
+};
 
 export function GradeBadge({ letter, size = 48 }: { letter: Letter; size?: number }) {
   const colors = useColors();
@@ -15,14 +22,26 @@ export function GradeBadge({ letter, size = 48 }: { letter: Letter; size?: numbe
       aria-label={letter === 'none' ? 'No grade' : `Grade ${letter}`}
       style={[
         styles.badge,
-        { width: size, height: size, borderRadius: size / 2, borderWidth: size / 40, borderColor: colors[tone], backgroundColor: colors[`${tone}Soft`] },
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          borderWidth: size / 40,
+          borderColor: colors[tone],
+          backgroundColor: colors[`${tone}Soft`],
+        },
       ]}
     >
       <Text
         color={tone}
         allowFontScaling={false}
         // The serif's capitals sit high on their line.
-        style={{ fontFamily: fonts.serif, fontSize: size * 0.58, lineHeight: size * 0.7, marginTop: size * 0.12 }}
+        style={{
+          fontFamily: fonts.serif,
+          fontSize: size * 0.58,
+          lineHeight: size * 0.7,
+          marginTop: size * 0.12,
+        }}
       >
         {letter === 'none' ? '–' : letter}
       </Text>

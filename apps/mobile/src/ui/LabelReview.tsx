@@ -34,7 +34,12 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
         <Text variant="label">This text holds several products. Which one do you mean?</Text>
         <List>
           {result.error.lists.map(({ title, text }, index) => (
-            <Row key={index} title={title} detail={`${text.slice(0, 70)}…`} onPress={() => onChange({ inciText: text })} />
+            <Row
+              key={index}
+              title={title}
+              detail={`${text.slice(0, 70)}…`}
+              onPress={() => onChange({ inciText: text })}
+            />
           ))}
         </List>
       </Stack>
@@ -44,7 +49,9 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
   const { ingredients, repairs } = result.label;
   const actives = new Set(ingredients.flatMap(({ activeId }) => activeId ?? [])).size;
   const questions = undecided(result.label, keepAsTyped);
-  const unrecognised = ingredients.filter((ingredient) => ingredient.name === null && !questions.includes(ingredient));
+  const unrecognised = ingredients.filter(
+    (ingredient) => ingredient.name === null && !questions.includes(ingredient),
+  );
   const keep = (text: string) => onChange({ keepAsTyped: [...keepAsTyped, text] });
 
   return (
@@ -52,7 +59,9 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
       <Card gap="sm">
         <Inline>
           <Icon glyph={Check} color="good" size={18} />
-          <Text variant="label">{dotted(counted(ingredients.length, 'ingredient'), counted(actives, 'active'))}</Text>
+          <Text variant="label">
+            {dotted(counted(ingredients.length, 'ingredient'), counted(actives, 'active'))}
+          </Text>
         </Inline>
         {repairs.map(({ from, to, span }) => (
           <Inline key={span.join()} spread>
@@ -65,15 +74,29 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
         {unrecognised.length > 0 && <UnrecognisedNames names={unrecognised.map(({ text }) => text)} />}
         {keepAsTyped.some((text) => inciText.includes(text)) && (
           <Inline>
-            <Button kind="quiet" label="Check the spelling again" onPress={() => onChange({ keepAsTyped: [] })} />
+            <Button
+              kind="quiet"
+              label="Check the spelling again"
+              onPress={() => onChange({ keepAsTyped: [] })}
+            />
           </Inline>
         )}
       </Card>
       {questions.map(({ text, suggestions, span: [start, end] }) => (
-        <Notice key={start} tone="caution" title={`What does “${text}” say on the label?`} text="It is close to more than one active, and the grade depends on which.">
+        <Notice
+          key={start}
+          tone="caution"
+          title={`What does “${text}” say on the label?`}
+          text="It is close to more than one active, and the grade depends on which."
+        >
           <Inline wrap gap="lg">
             {suggestions.map((name) => (
-              <Button key={name} kind="quiet" label={name} onPress={() => onChange({ inciText: inciText.slice(0, start) + name + inciText.slice(end) })} />
+              <Button
+                key={name}
+                kind="quiet"
+                label={name}
+                onPress={() => onChange({ inciText: inciText.slice(0, start) + name + inciText.slice(end) })}
+              />
             ))}
             <Button kind="quiet" label="None of these" onPress={() => keep(text)} />
           </Inline>
@@ -89,7 +112,8 @@ export function UnrecognisedNames({ names }: { names: string[] }) {
     <Text variant="small" color="muted">
       <Text variant="label">Not recognised: </Text>
       {names.slice(0, MOST_NAMES_SHOWN).join(', ')}
-      {more > 0 && ` and ${more} more`}. {names.length === 1 ? 'It keeps its place and is' : 'They keep their places and are'} not scored.
+      {more > 0 && ` and ${more} more`}.{' '}
+      {names.length === 1 ? 'It keeps its place and is' : 'They keep their places and are'} not scored.
     </Text>
   );
 }

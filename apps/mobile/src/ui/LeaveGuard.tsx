@@ -9,7 +9,13 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   return (
     leaving && (
-      <Confirm title="Discard your changes?" text="They have not been saved." action="Discard" onConfirm={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />
+      <Confirm
+        title="Discard your changes?"
+        text="They have not been saved."
+        action="Discard"
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
     )
   );
 }

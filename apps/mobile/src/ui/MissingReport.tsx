@@ -9,7 +9,11 @@ export function MissingReport() {
   const openTab = useOpenTab();
   return (
     <Screen>
-      <EmptyState icon={FileX} title="This report is not here" text="It was deleted, or made on another device. Reports stay on the device that made them.">
+      <EmptyState
+        icon={FileX}
+        title="This report is not here"
+        text="It was deleted, or made on another device. Reports stay on the device that made them."
+      >
         <Button label="Grade a product" onPress={() => openTab('Grade')} />
       </EmptyState>
     </Screen>

@@ -34,7 +34,10 @@ export function PercentFields({ reference, offered }: Props) {
   const errors = useFormState({ control, name: 'percents' }).errors.percents;
   const source = useDeferredValue(useWatch({ control, name: ['inciText', 'name', 'keepAsTyped'] }));
   const [inciText, name, keepAsTyped] = source;
-  const found = useMemo(() => foundPercents({ inciText, name, keepAsTyped }, reference), [inciText, name, keepAsTyped, reference]);
+  const found = useMemo(
+    () => foundPercents({ inciText, name, keepAsTyped }, reference),
+    [inciText, name, keepAsTyped, reference],
+  );
   const [adding, setAdding] = useState(false);
   const [added, setAdded] = useState<string | null>(null);
 
@@ -48,7 +51,12 @@ export function PercentFields({ reference, offered }: Props) {
         const index = typed.findIndex((entry) => entry.activeId === activeId);
         const own = typed[index];
         const title = printed?.name ?? reference.actives.find(({ id }) => id === activeId)?.name ?? activeId;
-        const edit = (percent: string) => onChange(own ? typed.map((entry) => (entry === own ? { ...own, percent } : entry)) : [...typed, { activeId, percent, classTotal: printed?.classTotal }]);
+        const edit = (percent: string) =>
+          onChange(
+            own
+              ? typed.map((entry) => (entry === own ? { ...own, percent } : entry))
+              : [...typed, { activeId, percent, classTotal: printed?.classTotal }],
+          );
         return (
           <Inline key={activeId} gap="xs" align="flex-start">
             <Stack grow>
@@ -65,7 +73,11 @@ export function PercentFields({ reference, offered }: Props) {
             </Stack>
             {own && (
               <Stack style={{ marginTop: 24 }}>
-                <IconButton label={`Remove your percentage for ${title}`} icon={X} onPress={() => onChange(others(activeId))} />
+                <IconButton
+                  label={`Remove your percentage for ${title}`}
+                  icon={X}
+                  onPress={() => onChange(others(activeId))}
+                />
               </Stack>
             )}
           </Inline>
@@ -78,7 +90,9 @@ export function PercentFields({ reference, offered }: Props) {
       {adding && (
         <Picker
           title="Which active?"
-          options={offered.filter(({ id }) => !ids.includes(id)).map((active) => ({ value: active.id, label: active.name, detail: className(active.class) }))}
+          options={offered
+            .filter(({ id }) => !ids.includes(id))
+            .map((active) => ({ value: active.id, label: active.name, detail: className(active.class) }))}
           onPick={(activeId) => {
             onChange([...typed, { activeId, percent: '' }]);
             setAdded(activeId);

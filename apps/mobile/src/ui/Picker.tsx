@@ -17,10 +17,18 @@ interface Props {
 export function Picker({ title, options, onPick, onClose }: Props) {
   const [filter, setFilter] = useState('');
   const wanted = filter.trim().toLowerCase();
-  const shown = options.filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted));
+  const shown = options.filter(({ label, detail = '' }) =>
+    `${label} ${detail}`.toLowerCase().includes(wanted),
+  );
   return (
     <Sheet title={title} onClose={onClose}>
-      <Field label="Search" value={filter} onChangeText={setFilter} autoCorrect={false} autoCapitalize="none" />
+      <Field
+        label="Search"
+        value={filter}
+        onChangeText={setFilter}
+        autoCorrect={false}
+        autoCapitalize="none"
+      />
       {shown.length === 0 ? (
         <Text color="muted">Nothing matches. Try fewer letters.</Text>
       ) : (

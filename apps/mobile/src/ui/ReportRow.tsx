@@ -12,5 +12,12 @@ interface Props {
 }
 
 export function ReportRow({ title, brand, letter, gradedAt, onPress }: Props) {
-  return <Row leading={<GradeBadge letter={letter} />} title={title} detail={dotted(brand, formatDate(new Date(gradedAt)))} onPress={onPress} />;
+  return (
+    <Row
+      leading={<GradeBadge letter={letter} />}
+      title={title}
+      detail={dotted(brand, formatDate(new Date(gradedAt)))}
+      onPress={onPress}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,7 @@ interface Props {
 export function Screen({ title, overline, action, footer, scroll = true, scrollRef, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const inTab = use(BottomTabBarHeightContext) !== undefined;
+  const inTab = use(TabBarLayoutContext) !== undefined;
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const barHeight = inTab ? 0 : headerHeight;
   const bottom = inTab ? 0 : insets.bottom;
@@ -68,7 +68,10 @@ export function Screen({ title, overline, action, footer, scroll = true, scrollR
           </View>
         )}
         {footer && (
-          <Stack gap="sm" style={[styles.footer, { borderColor: colors.line, paddingBottom: space.md + bottom }]}>
+          <Stack
+            gap="sm"
+            style={[styles.footer, { borderColor: colors.line, paddingBottom: space.md + bottom }]}
+          >
             {footer}
           </Stack>
         )}

@@ -19,7 +19,13 @@ export function Sheet({ title, onClose, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[styles.sheet, { backgroundColor: colors.ground }]}>
           <Inline spread style={styles.header}>

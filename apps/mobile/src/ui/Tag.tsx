@@ -17,5 +17,11 @@ export function Tag({ label, tone = 'muted', icon }: { label: string; tone?: Ton
 }
 
 const styles = StyleSheet.create({
-  tag: { alignSelf: 'flex-start', maxWidth: '100%', borderRadius: radius.sm, paddingHorizontal: space.sm, paddingVertical: 2 },
+  tag: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: radius.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+  },
 });

@@ -12,7 +12,12 @@ export function Text({ variant = 'body', color = 'ink', centered, style, ...rest
   return (
     <NativeText
       {...rest}
-      style={[textStyles[variant], { color: colors[color], flexShrink: 1 }, centered && { textAlign: 'center' }, style]}
+      style={[
+        textStyles[variant],
+        { color: colors[color], flexShrink: 1 },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

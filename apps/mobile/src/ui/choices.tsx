@@ -22,7 +22,12 @@ interface ChipsProps<Value> {
   onPress: (value: Value) => void;
 }
 
-export function Chips<Value extends string | number>({ label, options, selected, onPress }: ChipsProps<Value>) {
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  selected,
+  onPress,
+}: ChipsProps<Value>) {
   const colors = useColors();
   const several = Array.isArray(selected);
   return (
@@ -39,7 +44,10 @@ export function Chips<Value extends string | number>({ label, options, selected,
               onPress={() => onPress(option.value)}
               style={[
                 styles.chip,
-                { backgroundColor: on ? colors.accentSoft : colors.surface, borderColor: on ? colors.accent : colors.line },
+                {
+                  backgroundColor: on ? colors.accentSoft : colors.surface,
+                  borderColor: on ? colors.accent : colors.line,
+                },
               ]}
             >
               {on && <Icon glyph={Check} color="accent" size={16} />}
@@ -68,11 +76,19 @@ interface CheckboxProps {
 export function Checkbox({ label, detail, checked, onChange, disabled }: CheckboxProps) {
   const colors = useColors();
   return (
-    <Touchable role="checkbox" aria-checked={checked} disabled={disabled} onPress={() => onChange(!checked)} style={styles.checkbox}>
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={styles.checkbox}
+    >
       <View
         style={[
           styles.box,
-          checked ? { backgroundColor: colors.accent, borderColor: colors.accent } : { borderColor: colors.outline },
+          checked
+            ? { backgroundColor: colors.accent, borderColor: colors.accent }
+            : { borderColor: colors.outline },
         ]}
       >
         {checked && <Icon glyph={Check} color="onAccent" size={18} />}
@@ -100,5 +116,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-  box: { width: 26, height: 26, borderWidth: 1.5, borderRadius: radius.sm, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    width: 26,
+    height: 26,
+    borderWidth: 1.5,
+    borderRadius: radius.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

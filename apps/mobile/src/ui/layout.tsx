@@ -14,14 +14,33 @@ export function Stack({ gap = 'md', align, grow, style, ...rest }: BoxProps) {
   return <View {...rest} style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} />;
 }
 
-export function Inline({ gap = 'sm', align = 'center', wrap, spread, style, ...rest }: BoxProps & { wrap?: boolean; spread?: boolean }) {
-  return <Stack {...rest} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
+export function Inline({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: BoxProps & { wrap?: boolean; spread?: boolean }) {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
 }
 
 export function Card({ tone, style, ...rest }: BoxProps & { tone?: Tone }) {
   const colors = useColors();
   const backgroundColor = tone ? colors[`${tone}Soft`] : colors.surface;
-  return <Stack {...rest} style={[styles.card, { backgroundColor, borderColor: tone ? backgroundColor : colors.line }, style]} />;
+  return (
+    <Stack
+      {...rest}
+      style={[styles.card, { backgroundColor, borderColor: tone ? backgroundColor : colors.line }, style]}
+    />
+  );
 }
 
 export function Divider() {

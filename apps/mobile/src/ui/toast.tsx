@@ -38,7 +38,9 @@ export function Toast() {
   return (
     <View role="status" style={[styles.place, { top: top + space.sm }]}>
       {message && (
-        <View style={[styles.toast, { backgroundColor: message.kind === 'failed' ? colors.bad : colors.ink }]}>
+        <View
+          style={[styles.toast, { backgroundColor: message.kind === 'failed' ? colors.bad : colors.ink }]}
+        >
           <Text variant="label" color="ground">
             {message.text}
           </Text>
@@ -50,5 +52,10 @@ export function Toast() {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: COLUMN_WIDTH - 2 * GUTTER, padding: space.md, paddingHorizontal: space.lg, borderRadius: radius.md },
+  toast: {
+    maxWidth: COLUMN_WIDTH - 2 * GUTTER,
+    padding: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
 });

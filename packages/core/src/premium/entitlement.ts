@@ -12,7 +12,10 @@ export interface CachedEntitlement {
 /** The instant, in milliseconds, at which a cached plan stops counting: its expiry, or a week unchecked. */
 export function premiumUntil({ premium, expiresAt, checkedAt }: CachedEntitlement): number {
   if (!premium) return -Infinity;
-  return Math.min(expiresAt === null ? Infinity : Date.parse(expiresAt), Date.parse(checkedAt) + OFFLINE_GRACE_DAYS * MS_PER_DAY);
+  return Math.min(
+    expiresAt === null ? Infinity : Date.parse(expiresAt),
+    Date.parse(checkedAt) + OFFLINE_GRACE_DAYS * MS_PER_DAY,
+  );
 }
 
 export const isPremium = (cached: CachedEntitlement | null, now: Date): boolean =>

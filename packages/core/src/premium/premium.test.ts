@@ -57,7 +57,9 @@ describe('the cached entitlement', () => {
   });
 
   it("ends at the plan's expiry when that comes first", () => {
-    expect(isPremium({ ...cached, expiresAt: '2027-01-03T00:00:00Z' }, new Date('2027-01-03T00:00:00Z'))).toBe(false);
+    expect(
+      isPremium({ ...cached, expiresAt: '2027-01-03T00:00:00Z' }, new Date('2027-01-03T00:00:00Z')),
+    ).toBe(false);
   });
 
   it('is free when revoked or never checked', () => {

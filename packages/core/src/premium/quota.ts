@@ -14,7 +14,11 @@ export type Usage = v.InferOutput<typeof usageSchema>;
 
 const monthOf = (day: Day) => day.slice(0, 7);
 
-export const freshUsage = (today: Day): Usage => ({ quotaMonth: monthOf(today), gradesUsedMonth: 0, sampleUsed: false });
+export const freshUsage = (today: Day): Usage => ({
+  quotaMonth: monthOf(today),
+  gradesUsedMonth: 0,
+  sampleUsed: false,
+});
 
 function usageOn(usage: Usage, today: Day): Usage {
   // Flying west over a month's end brings the old month back, which is no new month.
@@ -29,7 +33,10 @@ export const gradesLeft = (usage: Usage, today: Day): number =>
 export function spendGrade(usage: Usage, letter: Letter, today: Day): { usage: Usage; sample: boolean } {
   if (letter === 'none') return { usage, sample: false };
   const { quotaMonth, gradesUsedMonth, sampleUsed } = usageOn(usage, today);
-  return { usage: { quotaMonth, gradesUsedMonth: gradesUsedMonth + 1, sampleUsed: true }, sample: !sampleUsed };
+  return {
+    usage: { quotaMonth, gradesUsedMonth: gradesUsedMonth + 1, sampleUsed: true },
+    sample: !sampleUsed,
+  };
 }
 
 /** The usage after an import, which never gives quota or the sample report back. */

@@ -12,14 +12,22 @@ export function defineDocument<Value>(
   initial: () => Value,
   options?: { exported: boolean },
 ) {
-  const table = defineTable(name, v.object({ id: v.literal(ID), value: schema }) as v.GenericSchema<unknown, { id: typeof ID; value: Value }>, options);
+  const table = defineTable(
+    name,
+    v.object({ id: v.literal(ID), value: schema }) as v.GenericSchema<
+      unknown,
+      { id: typeof ID; value: Value }
+    >,
+    options,
+  );
   const read = async () => (await table.find(ID))?.value ?? initial();
   const put = (transaction: Transaction, value: Value) => transaction.put(table, { id: ID, value });
   return {
     table,
     read,
     put,
-    update: (change: (value: Value) => Value) => transact(async (transaction) => put(transaction, change(await read()))),
+    update: (change: (value: Value) => Value) =>
+      transact(async (transaction) => put(transaction, change(await read()))),
     useValue: () => useStored([name], [table], read),
   };
 }

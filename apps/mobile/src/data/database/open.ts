@@ -33,7 +33,10 @@ export async function openDatabase(dbName: string, { tables, migrations }: Layou
  * highest version that has opened it is kept in a second database, whose own version never changes.
  */
 async function guardVersion(dbName: string, version: number): Promise<void> {
-  const { adapter, flush } = await storage.open({ dbName: `${dbName}-version`, schema: appSchema({ version: 1, tables: [] }) });
+  const { adapter, flush } = await storage.open({
+    dbName: `${dbName}-version`,
+    schema: appSchema({ version: 1, tables: [] }),
+  });
   const { localStorage } = new Database({ adapter, modelClasses: [] });
   const highest = (await localStorage.get<number>('highest')) ?? 0;
   if (highest > version) {

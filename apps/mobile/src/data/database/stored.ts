@@ -6,7 +6,11 @@ import type { Table } from './table';
  * Reads from the database, and again whenever one of `tables` changes. The result is undefined only
  * until the first read ends, so `read` gives null for "nothing there".
  */
-export function useStored<Result>(key: readonly unknown[], tables: readonly Table[], read: () => Promise<Result>): Result | undefined {
+export function useStored<Result>(
+  key: readonly unknown[],
+  tables: readonly Table[],
+  read: () => Promise<Result>,
+): Result | undefined {
   return useQuery({
     queryKey: ['stored', ...key],
     queryFn: read,

@@ -18,7 +18,9 @@ type Changes = Map<Table, Map<string, Identified | null>>;
  * Runs `work` with no other writer, then commits all that it put and removed, or none of it. Reads inside
  * see the data as it was before. Resolves when the change is on disk and on screen. Do not nest it.
  */
-export async function transact<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+export async function transact<Result>(
+  work: (transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> {
   const changes: Changes = new Map();
   const record = (table: Table, id: string, row: Identified | null) => {
     changes.set(table, (changes.get(table) ?? new Map<string, Identified | null>()).set(id, row));
@@ -52,7 +54,9 @@ async function commit(changes: Changes): Promise<void> {
         throw error;
       });
   } catch (cause) {
-    throw new Error('That was not saved. Your device may be out of space: free some and try again.', { cause });
+    throw new Error('That was not saved. Your device may be out of space: free some and try again.', {
+      cause,
+    });
   }
 }
 
@@ -60,7 +64,10 @@ async function apply(changes: Changes): Promise<void> {
   const { database } = connection();
   const stored = new Map<Table, Map<string, Model>>();
   for (const [table, rows] of changes) {
-    const records = await database.get(table.name).query(Q.where('id', Q.oneOf([...rows.keys()]))).fetch();
+    const records = await database
+      .get(table.name)
+      .query(Q.where('id', Q.oneOf([...rows.keys()])))
+      .fetch();
     stored.set(table, new Map(records.map((record) => [record.id, record])));
   }
   // WatermelonDB wants no await between preparing a change and committing it.

@@ -21,7 +21,11 @@ export const addToShelf = (productId: string) =>
   });
 
 export const useIsOnShelf = (productId: string): boolean | undefined =>
-  useStored(['on-shelf', productId], [shelfItems], async () => (await shelfItems.count(Q.where('productId', productId))) > 0);
+  useStored(
+    ['on-shelf', productId],
+    [shelfItems],
+    async () => (await shelfItems.count(Q.where('productId', productId))) > 0,
+  );
 
 /** Removes a product and all that points at it. */
 export const deleteProduct = (productId: string) =>

@@ -10,5 +10,12 @@ declare global {
 }
 
 export const routes: FeatureRoutes = {
-  screens: [{ name: 'HowItWorks', title: 'How grading works', path: 'how-grading-works', component: HowItWorksScreen }],
+  screens: [
+    {
+      name: 'HowItWorks',
+      title: 'How grading works',
+      path: 'how-grading-works',
+      component: HowItWorksScreen,
+    },
+  ],
 };

@@ -15,7 +15,11 @@ export function Allowance() {
   if (premium) return <Tag tone="accent" label="Premium: unlimited grades" />;
   if (left > 0) return <Tag label={`${left} of ${FREE_GRADES_PER_MONTH} free grades left this month`} />;
   return (
-    <Notice tone="accent" title="No free grades left this month" text={`You get ${FREE_GRADES_PER_MONTH} more on the 1st. Any product can still go on your shelf and be checked for conflicts.`}>
+    <Notice
+      tone="accent"
+      title="No free grades left this month"
+      text={`You get ${FREE_GRADES_PER_MONTH} more on the 1st. Any product can still go on your shelf and be checked for conflicts.`}
+    >
       <Button label="See Premium" onPress={() => navigation.navigate('Paywall', { reason: 'quota' })} />
     </Notice>
   );

@@ -26,26 +26,40 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
 
   const { mutate: keep } = useMutation({ mutationFn: (values: ProductForm) => saveDraft(values, revision) });
   const { subscribe } = form;
-  useEffect(() => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }), [subscribe, keep]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
+    [subscribe, keep],
+  );
 
   return (
     <FormProvider {...form}>
       <Screen
         title="Grade"
-        action={<Button kind="quiet" label="Clear" spokenLabel="Clear the form" onPress={() => setClearing(true)} />}
+        action={
+          <Button kind="quiet" label="Clear" spokenLabel="Clear the form" onPress={() => setClearing(true)} />
+        }
         scrollRef={scroll}
         footer={<Button label="Submit" onPress={submit} busy={busy} />}
       >
         <Allowance />
         <Sources />
         <ListField reference={reference} />
-        <Section title="About the product" hint="Optional. The name can reveal a dose, and a price and size find cheaper dupes.">
+        <Section
+          title="About the product"
+          hint="Optional. The name can reveal a dose, and a price and size find cheaper dupes."
+        >
           <DetailFields />
         </Section>
         <PercentFields reference={reference} offered={reference.actives.filter(({ graded }) => graded)} />
       </Screen>
       {clearing && (
-        <Confirm title="Clear the form?" text="All that you have entered here is removed." action="Clear" onConfirm={clear.mutate} onClose={() => setClearing(false)} />
+        <Confirm
+          title="Clear the form?"
+          text="All that you have entered here is removed."
+          action="Clear"
+          onConfirm={clear.mutate}
+          onClose={() => setClearing(false)}
+        />
       )}
     </FormProvider>
   );

@@ -8,5 +8,11 @@ export function GradeScreen() {
   const user = profile.useValue();
   if (!stored || !user) return null;
   const currency = currencyOf(user);
-  return <GradeForm key={stored.revision + currency} revision={stored.revision} initial={stored.form ?? emptyForm(currency)} />;
+  return (
+    <GradeForm
+      key={stored.revision + currency}
+      revision={stored.revision}
+      initial={stored.form ?? emptyForm(currency)}
+    />
+  );
 }

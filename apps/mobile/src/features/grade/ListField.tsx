@@ -16,15 +16,24 @@ import { example } from './example';
 
 export function ListField({ reference }: { reference: Reference }) {
   const { control, setValues, clearErrors } = useFormContext<ProductForm>();
-  const [typed, keepAsTyped, name, barcode, credit] = useWatch({ control, name: ['inciText', 'keepAsTyped', 'name', 'barcode', 'credit'] });
+  const [typed, keepAsTyped, name, barcode, credit] = useWatch({
+    control,
+    name: ['inciText', 'keepAsTyped', 'name', 'barcode', 'credit'],
+  });
   const inciText = useDeferredValue(typed);
-  const result = useMemo(() => readLabel(inciText, reference, { keepAsTyped }), [inciText, reference, keepAsTyped]);
+  const result = useMemo(
+    () => readLabel(inciText, reference, { keepAsTyped }),
+    [inciText, reference, keepAsTyped],
+  );
 
   const tryExample = useMutation({ mutationFn: () => startDraft(example) });
   const paste = useMutation({
     mutationFn: async () => {
       const text = await getStringAsync().catch(() => '');
-      if (text === '') throw new Error('Nothing could be read from the clipboard. Copy the list, or paste it into the field.');
+      if (text === '')
+        throw new Error(
+          'Nothing could be read from the clipboard. Copy the list, or paste it into the field.',
+        );
       await fillDraft({ inciText: text });
     },
   });
@@ -44,7 +53,9 @@ export function ListField({ reference }: { reference: Reference }) {
       {typed === '' && (
         <Inline spread wrap>
           <Button kind="quiet" icon={ClipboardPaste} label="Paste" onPress={paste.mutate} />
-          {name === '' && barcode === null && <Button kind="quiet" label="Try an example" onPress={tryExample.mutate} />}
+          {name === '' && barcode === null && (
+            <Button kind="quiet" label="Try an example" onPress={tryExample.mutate} />
+          )}
         </Inline>
       )}
       <LabelReview

@@ -22,7 +22,12 @@ export function Sources() {
   return (
     <Inline align="stretch" wrap>
       {sources.map(({ screen, label, spoken, icon }) => (
-        <Touchable key={screen} aria-label={spoken} onPress={() => navigation.navigate(screen)} style={[styles.tile, { backgroundColor: colors.accentSoft }]}>
+        <Touchable
+          key={screen}
+          aria-label={spoken}
+          onPress={() => navigation.navigate(screen)}
+          style={[styles.tile, { backgroundColor: colors.accentSoft }]}
+        >
           <Icon glyph={icon} color="accent" size={26} />
           <Text variant="label" color="accent">
             {label}
@@ -34,5 +39,12 @@ export function Sources() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 80, alignItems: 'center', gap: space.xs, padding: space.md, borderRadius: radius.lg },
+  tile: {
+    flexGrow: 1,
+    minWidth: 80,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.lg,
+  },
 });

@@ -1,8 +1,8 @@
 import type { ProductForm } from '../../data/product-form';
 
-/** A made-up serum with one active that works and one that is there for the label. */
+/** A made-up serum with two actives that work and one that is there for the label. */
 export const example: Partial<ProductForm> = {
-  name: 'Example Glow Serum with Vitamin C',
+  name: 'Example Glow Serum',
   brand: 'Sample Co',
   price: '48',
   currency: 'USD',

@@ -9,7 +9,10 @@ import { useReference } from '../../data/reference';
 import { undecided } from '../../ui/LabelReview';
 
 /** Grades what is on the form, then opens its report or the Paywall. A refusal lands on its field. */
-export function useSubmit(form: UseFormReturn<ProductForm, unknown, NewProduct>, reveal: (field: string) => void) {
+export function useSubmit(
+  form: UseFormReturn<ProductForm, unknown, NewProduct>,
+  reveal: (field: string) => void,
+) {
   const navigation = useNavigation();
   const reference = useReference();
 

@@ -7,7 +7,10 @@ import { RecentGrades } from './RecentGrades';
 export function HomeScreen() {
   const navigation = useNavigation();
   return (
-    <Screen title="Today" action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}>
+    <Screen
+      title="Today"
+      action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}
+    >
       <RecentGrades />
     </Screen>
   );

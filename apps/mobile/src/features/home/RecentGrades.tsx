@@ -23,7 +23,7 @@ export function RecentGrades() {
         <Stack gap="xs">
           <Heading centered>Is your serum dosed to work?</Heading>
           <Text color="muted" centered>
-            Scan it, photograph the label or paste the list.
+            Scan, photograph or paste its list.
           </Text>
         </Stack>
         <Button label="Grade your first product" onPress={() => openTab('Grade')} />
@@ -32,10 +32,24 @@ export function RecentGrades() {
   }
 
   return (
-    <Section title="Recent grades" action={reports.length > SHOWN && <Button kind="quiet" label="See all" onPress={() => navigation.navigate('Grades')} />}>
+    <Section
+      title="Recent grades"
+      action={
+        reports.length > SHOWN && (
+          <Button kind="quiet" label="See all" onPress={() => navigation.navigate('Grades')} />
+        )
+      }
+    >
       <List>
         {reports.slice(0, SHOWN).map(({ id, product, grade, createdAt }) => (
-          <ReportRow key={id} title={productTitle(product)} brand={product.brand} letter={grade.letter} gradedAt={createdAt} onPress={() => navigation.navigate('Report', { gradeId: id })} />
+          <ReportRow
+            key={id}
+            title={productTitle(product)}
+            brand={product.brand}
+            letter={grade.letter}
+            gradedAt={createdAt}
+            onPress={() => navigation.navigate('Report', { gradeId: id })}
+          />
         ))}
       </List>
     </Section>

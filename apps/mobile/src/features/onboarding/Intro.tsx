@@ -10,17 +10,17 @@ import { radius, TARGET, useColors } from '../../ui/theme';
 const cards = [
   {
     scene: 'dose',
-    title: 'Is there enough in it to work?',
+    title: 'Is it dosed to work?',
     text: 'Scan or paste any ingredient list. SkinGrade estimates the dose of each active, holds it against the studies and grades it from A to F.',
   },
   {
     scene: 'dupe',
-    title: 'The same actives, for less',
+    title: 'Pay less for it',
     text: 'Find cheaper products that are dosed as well as yours, and compare them side by side.',
   },
   {
     scene: 'routine',
-    title: 'A routine that does not clash',
+    title: 'Plan it safely',
     text: 'Plan your mornings and nights, catch conflicts, and build up a retinoid at the pace your skin sets.',
   },
 ] as const;
@@ -51,7 +51,15 @@ export function Intro({ onDone }: { onDone: () => void }) {
       </Stack>
       <Inline accessible role="img" aria-label={`Card ${index + 1} of ${cards.length}`} style={styles.dots}>
         {cards.map(({ scene }) => (
-          <View key={scene} style={[styles.dot, scene === card.scene ? { width: 24, backgroundColor: colors.accent } : { backgroundColor: colors.outline }]} />
+          <View
+            key={scene}
+            style={[
+              styles.dot,
+              scene === card.scene
+                ? { width: 24, backgroundColor: colors.accent }
+                : { backgroundColor: colors.outline },
+            ]}
+          />
         ))}
       </Inline>
     </Screen>

@@ -19,23 +19,41 @@ export function Onboarding() {
 
   if (step === 'disclaimer') {
     return (
-      <Screen key={step} overline="Before you start" title="This is not medical advice" footer={<Button label="I understand and accept" onPress={() => setStep('skin')} />}>
+      <Screen
+        key={step}
+        overline="Before you start"
+        title="This is not medical advice"
+        footer={<Button label="I understand and accept" onPress={() => setStep('skin')} />}
+      >
         <Text variant="lead">{DISCLAIMER}</Text>
         <Card gap="xs">
           <Heading level={3}>A grade is about dose</Heading>
-          <Text color="muted">It says whether the actives are likely to be strong enough to work. It does not say that a product is safe, or right for your skin.</Text>
+          <Text color="muted">
+            It says whether the actives are likely to be strong enough to work. It does not say that a product
+            is safe, or right for your skin.
+          </Text>
         </Card>
         <Card gap="xs">
           <Heading level={3}>Most doses are estimates</Heading>
-          <Text color="muted">Labels seldom print them. Every report says how sure it is, and we publish how often we are wrong.</Text>
+          <Text color="muted">
+            Labels seldom print them. Every report says how sure it is, and we publish how often we are wrong.
+          </Text>
         </Card>
       </Screen>
     );
   }
 
   return (
-    <Screen key={step} overline="Optional" title="Your skin" footer={<Button label="Get started" busy={finish.isPending} onPress={finish.mutate} />}>
-      <Text color="muted">This shapes your cautions and your routine, and never changes a grade. You can leave it empty, or change it later in Settings.</Text>
+    <Screen
+      key={step}
+      overline="Optional"
+      title="Your skin"
+      footer={<Button label="Get started" busy={finish.isPending} onPress={finish.mutate} />}
+    >
+      <Text color="muted">
+        This shapes your cautions and your routine, and never changes a grade. You can leave it empty, or
+        change it later in Settings.
+      </Text>
       <SkinProfileFields value={skin} onChange={setSkin} />
     </Screen>
   );

@@ -18,7 +18,10 @@ export function PaywallScreen() {
     mutationFn: async () => cacheEntitlement(await unwrap(billing.purchase(plan))),
     onSuccess: () => navigation.goBack(),
   });
-  const plans = offerings.data?.items.map(({ productId, title, priceMinor, currency }) => ({ value: productId, label: `${title}, ${formatPrice(priceMinor, currency)}` }));
+  const plans = offerings.data?.items.map(({ productId, title, priceMinor, currency }) => ({
+    value: productId,
+    label: `${title}, ${formatPrice(priceMinor, currency)}`,
+  }));
   return (
     <Screen footer={<Button label="Start Premium" busy={purchase.isPending} onPress={purchase.mutate} />}>
       <Heading level={1}>SkinGrade Premium</Heading>

@@ -14,12 +14,15 @@ export function Actives({ grade: { items }, onOpen }: { grade: Grade; onOpen: (a
           <Row key={item.activeId} title={item.name} onPress={() => onOpen(item.activeId)}>
             <Inline wrap>
               <StatusTag status={item.status} />
-              {item.basis !== 'unknown' && <Text variant="small">{`${doseText(item)}, from its ${item.basis}`}</Text>}
+              {item.basis !== 'unknown' && (
+                <Text variant="small">{`${doseText(item)}, by ${item.basis}`}</Text>
+              )}
             </Inline>
             <DoseBar item={item} compact />
             <Text variant="caption" color="muted">
               Works at {spanText(item.thresholds.effectiveMin, item.thresholds.effectiveMax)}
-              {item.thresholds.estimatedFields.some((field) => field.startsWith('effective')) && ' (estimated)'}
+              {item.thresholds.estimatedFields.some((field) => field.startsWith('effective')) &&
+                ' (estimated)'}
               {item.doubt !== null && '. A close call: see why.'}
             </Text>
           </Row>
@@ -35,10 +38,14 @@ export function Unscored({ grade: { helpers, ungraded } }: { grade: Grade }) {
     <Section title="Also in it" hint="These neither raise nor lower the grade.">
       <List>
         {ungraded.map(({ activeId, name }) => (
-          <Row key={activeId} title={name} detail="Not graded. It still counts when your routine is checked for conflicts." />
+          <Row
+            key={activeId}
+            title={name}
+            detail="Not graded. It still counts when your routine is checked for conflicts."
+          />
         ))}
         {helpers.map((helper) => (
-          <Row key={helper.activeId} title={helper.name} detail={`Formula helper, ${doseText(helper)}. ${helper.role}`} />
+          <Row key={helper.activeId} title={helper.name} detail={`${helper.role}: ${doseText(helper)}`} />
         ))}
       </List>
     </Section>

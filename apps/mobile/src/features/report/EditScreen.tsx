@@ -29,14 +29,22 @@ function EditView({ report: { product, grade } }: ReportProps) {
   function check(fields: NewProduct) {
     const result = gradeProduct(gradeInputOf(fields), reference);
     if (result.ok) save.mutate({ ...product, ...fields });
-    else form.setError(result.error.field === 'name' ? 'name' : 'percents', { message: result.error.message });
+    else
+      form.setError(result.error.field === 'name' ? 'name' : 'percents', { message: result.error.message });
   }
 
   return (
     <FormProvider {...form}>
-      <Screen footer={<Button label="Save" busy={save.isPending} onPress={() => void form.handleSubmit(check)()} />}>
-        <Text color="muted">Corrections are free. If one changes a dose, the report is worked out again.</Text>
-        <PercentFields reference={reference} offered={reference.actives.filter(({ id }) => present.has(id))} />
+      <Screen
+        footer={<Button label="Save" busy={save.isPending} onPress={() => void form.handleSubmit(check)()} />}
+      >
+        <Text color="muted">
+          Corrections are free. If one changes a dose, the report is worked out again.
+        </Text>
+        <PercentFields
+          reference={reference}
+          offered={reference.actives.filter(({ id }) => present.has(id))}
+        />
         <DetailFields />
       </Screen>
       <LeaveGuard unsaved={form.formState.isDirty && !save.isSuccess} />

@@ -35,7 +35,13 @@ export function GradesScreen() {
         ItemSeparatorComponent={Divider}
         onEndReached={() => setCount(reports.length + PAGE)}
         renderItem={({ item: { id, product, grade, createdAt } }) => (
-          <ReportRow title={productTitle(product)} brand={product.brand} letter={grade.letter} gradedAt={createdAt} onPress={() => navigation.navigate('Report', { gradeId: id })} />
+          <ReportRow
+            title={productTitle(product)}
+            brand={product.brand}
+            letter={grade.letter}
+            gradedAt={createdAt}
+            onPress={() => navigation.navigate('Report', { gradeId: id })}
+          />
         )}
       />
     </Screen>

@@ -22,7 +22,12 @@ export function Hero({ report: { id, product, grade, sample }, locked }: ReportP
           {productTitle(product)}
         </Heading>
         <Text variant="small" color="muted">
-          {dotted(brand, category !== 'other' && categoryLabel(category), priceMinor !== null && formatPrice(priceMinor, currency), sizeMl !== null && `${Number(sizeMl.toFixed(1))} ml`)}
+          {dotted(
+            brand,
+            category !== 'other' && categoryLabel(category),
+            priceMinor !== null && formatPrice(priceMinor, currency),
+            sizeMl !== null && `${Number(sizeMl.toFixed(1))} ml`,
+          )}
         </Text>
       </Stack>
       <Card gap="lg">
@@ -32,7 +37,13 @@ export function Hero({ report: { id, product, grade, sample }, locked }: ReportP
             <Text variant="title">No graded actives</Text>
           </Inline>
         ) : (
-          <Touchable onPress={() => (locked ? navigation.navigate('Paywall', { reason: 'report' }) : navigation.navigate('Receipts', { gradeId: id }))}>
+          <Touchable
+            onPress={() =>
+              locked
+                ? navigation.navigate('Paywall', { reason: 'report' })
+                : navigation.navigate('Receipts', { gradeId: id })
+            }
+          >
             <Inline gap="lg">
               <GradeBadge letter={grade.letter} size={104} />
               <Stack gap="xs" grow>
@@ -50,9 +61,18 @@ export function Hero({ report: { id, product, grade, sample }, locked }: ReportP
             </Inline>
           </Touchable>
         )}
-        {!locked && <Text variant="lead">{grade.verdict.replace(/^No graded actives: (.)/, (_, first: string) => first.toUpperCase())}</Text>}
+        {!locked && (
+          <Text variant="lead">
+            {grade.verdict.replace(/^No graded actives: (.)/, (_, first: string) => first.toUpperCase())}
+          </Text>
+        )}
       </Card>
-      {sample && premium === false && <Notice tone="accent" text="This is your full sample report, and it stays open. Later free reports show the letter and the actives’ names." />}
+      {sample && premium === false && (
+        <Notice
+          tone="accent"
+          text="This is your full sample report, and it stays open. Later free reports show the letter and the actives’ names."
+        />
+      )}
     </Stack>
   );
 }

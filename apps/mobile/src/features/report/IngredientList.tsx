@@ -8,7 +8,11 @@ import { useColors } from '../../ui/theme';
 
 type Listed = Grade['ingredients'][number];
 
-const sectionTitles = { drugFacts: 'Drug Facts actives', trace: 'Listed as traces', mayContain: 'May contain' };
+const sectionTitles = {
+  drugFacts: 'Drug Facts actives',
+  trace: 'Listed as traces',
+  mayContain: 'May contain',
+};
 
 /** The list as it was read, with the actives picked out and the 1% line drawn through it. */
 export function IngredientList({ grade }: { grade: Grade }) {
@@ -32,7 +36,13 @@ export function IngredientList({ grade }: { grade: Grade }) {
   const rule = <View style={[styles.rule, { backgroundColor: accent }]} />;
 
   return (
-    <Section title="The list" hint={marker && `${marker.text} is seldom or never used above 1%, so it and all that follows are 1% or less.`}>
+    <Section
+      title="The list"
+      hint={
+        marker &&
+        `${marker.text} is seldom or never used above 1%, so it and all that follows are 1% or less.`
+      }
+    >
       <Card>
         {apart('drugFacts')}
         <Names grade={grade} names={main(ingredients.slice(0, lineIndex ?? undefined))} />
@@ -66,7 +76,9 @@ function Names({ grade, names }: { grade: Grade; names: Listed[] }) {
   return (
     <Text variant="small" color="muted" style={styles.names}>
       {names.map(({ text, activeId }, index) => {
-        const item = grade.items.find((scored) => activeId !== null && [scored.activeId, ...scored.otherActiveIds].includes(activeId));
+        const item = grade.items.find(
+          (scored) => activeId !== null && [scored.activeId, ...scored.otherActiveIds].includes(activeId),
+        );
         const tone = item && statusLooks[item.status].tone;
         return (
           <Fragment key={index}>

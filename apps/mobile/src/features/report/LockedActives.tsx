@@ -10,16 +10,26 @@ import { radius, useColors } from '../../ui/theme';
 
 export function UnlockButton() {
   const navigation = useNavigation();
-  return <Button label="Upgrade to see the full report" onPress={() => navigation.navigate('Paywall', { reason: 'report' })} />;
+  return (
+    <Button
+      label="Upgrade to see the full report"
+      onPress={() => navigation.navigate('Paywall', { reason: 'report' })}
+    />
+  );
 }
 
 /** Names only, from A to Z, over smudges that are the same for every active: nothing locked is rendered. */
 export function LockedActives({ grade }: { grade: Grade }) {
   const { line } = useColors();
   const smudge = { backgroundColor: line, boxShadow: `0 0 6px 3px ${line}` };
-  const names = [...grade.items, ...grade.ungraded].map(({ name }) => name).sort((a, b) => a.localeCompare(b));
+  const names = [...grade.items, ...grade.ungraded]
+    .map(({ name }) => name)
+    .sort((a, b) => a.localeCompare(b));
   return (
-    <Section title="Actives" hint="Premium shows each one’s dose, whether it works, and the studies behind it.">
+    <Section
+      title="Actives"
+      hint="Premium shows each one’s dose, whether it works, and the studies behind it."
+    >
       <List>
         {names.map((name) => (
           <Row key={name} title={name} trailing={<Icon glyph={Lock} color="muted" size={18} />}>

@@ -22,9 +22,16 @@ export function Receipt({ item, grade, onAddPercent }: Props) {
   // Thresholds come from the stored grade. Only the background reading comes from today's reference.
   const active = useReference().actives.find(({ id }) => id === item.activeId);
   const { effectiveMin, effectiveMax, irritationMax, evidenceTier, estimatedFields } = item.thresholds;
-  const guessedEnds = [estimatedFields.includes('effectiveMin') && 'lower', estimatedFields.includes('effectiveMax') && 'upper'].filter(Boolean);
-  const pregnancy = grade.cautions.find(({ kind, activeIds }) => kind === 'pregnancy' && activeIds.includes(item.activeId));
-  const doubt = item.doubt ?? (item.basis === 'unknown' ? 'If the pack prints a percentage, adding it settles this.' : null);
+  const guessedEnds = [
+    estimatedFields.includes('effectiveMin') && 'lower',
+    estimatedFields.includes('effectiveMax') && 'upper',
+  ].filter(Boolean);
+  const pregnancy = grade.cautions.find(
+    ({ kind, activeIds }) => kind === 'pregnancy' && activeIds.includes(item.activeId),
+  );
+  const doubt =
+    item.doubt ??
+    (item.basis === 'unknown' ? 'If the pack prints a percentage, adding it settles this.' : null);
 
   return (
     <Stack gap="lg">
@@ -47,19 +54,24 @@ export function Receipt({ item, grade, onAddPercent }: Props) {
       <List>
         <Fact title="Dose" value={bases[item.basis]}>
           {item.explanation}
-          {item.range && ` Four times in five the true dose would be ${spanText(...item.range)}. Our confidence is ${item.confidence}.`}
+          {item.range &&
+            ` Four times in five the true dose would be ${spanText(...item.range)}. Our confidence is ${item.confidence}.`}
         </Fact>
         <Fact title="Effective range" value={spanText(effectiveMin, effectiveMax)}>
           {guessedEnds.length === 0 && 'Both ends come from published sources.'}
-          {guessedEnds.length === 1 && `The ${guessedEnds.join()} end is our estimate, not a published figure.`}
+          {guessedEnds.length === 1 &&
+            `The ${guessedEnds.join()} end is our estimate, not a published figure.`}
           {guessedEnds.length === 2 && 'Both ends are our estimates, not published figures.'}
-          {irritationMax !== null && ` Irritation is more likely above ${formatPercent(irritationMax)}${estimatedFields.includes('irritationMax') ? ' (estimated)' : ''}.`}
+          {irritationMax !== null &&
+            ` Irritation is more likely above ${formatPercent(irritationMax)}${estimatedFields.includes('irritationMax') ? ' (estimated)' : ''}.`}
         </Fact>
         <Fact title="Evidence" value={`Tier ${evidenceTier}`}>
           {TIER_EXPLANATIONS[evidenceTier]}
         </Fact>
         <Fact title="Stability" value={stabilityOf(item)}>
-          {[...item.instabilities.map(({ reason }) => reason), active?.stabilityNotes].filter(Boolean).join(' ')}
+          {[...item.instabilities.map(({ reason }) => reason), active?.stabilityNotes]
+            .filter(Boolean)
+            .join(' ')}
         </Fact>
       </List>
       {pregnancy && <Notice tone="caution" title="Pregnant or planning to be?" text={pregnancy.text} />}
@@ -70,7 +82,9 @@ export function Receipt({ item, grade, onAddPercent }: Props) {
 
 function stabilityOf({ instabilities }: GradeItem): string {
   if (instabilities.length === 0) return 'No problem seen in the list';
-  return instabilities.some(({ penalised }) => penalised) ? 'At risk, which costs points' : 'A small risk, at no cost in points';
+  return instabilities.some(({ penalised }) => penalised)
+    ? 'At risk, which costs points'
+    : 'A small risk, at no cost in points';
 }
 
 function Fact({ title, value, children }: { title: string; value: string; children: ReactNode }) {

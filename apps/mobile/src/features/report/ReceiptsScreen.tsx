@@ -17,7 +17,11 @@ function ReceiptsView({ report: { id, grade }, locked }: ReportProps) {
   if (locked) {
     return (
       <Screen>
-        <EmptyState icon={Lock} title="Receipts come with Premium" text="See each active’s dose, the range that works and the studies behind it.">
+        <EmptyState
+          icon={Lock}
+          title="Receipts come with Premium"
+          text="See each active’s dose, the range that works and the studies behind it."
+        >
           <UnlockButton />
         </EmptyState>
       </Screen>
@@ -27,7 +31,11 @@ function ReceiptsView({ report: { id, grade }, locked }: ReportProps) {
   const chosen = grade.items.find((item) => item.activeId === activeId);
   const receipts = (chosen ? [chosen] : grade.items).map((item) => (
     <Fragment key={item.activeId}>
-      <Receipt item={item} grade={grade} onAddPercent={() => navigation.navigate('EditReport', { gradeId: id })} />
+      <Receipt
+        item={item}
+        grade={grade}
+        onAddPercent={() => navigation.navigate('EditReport', { gradeId: id })}
+      />
       <Divider />
     </Fragment>
   ));

@@ -12,7 +12,11 @@ import { LockedActives } from './LockedActives';
 import { MainActions, MoreActions } from './actions';
 import { withReport, type ReportProps } from './withReport';
 
-const cautionTitles = { pregnancy: 'Pregnant or planning to be?', irritation: 'May irritate', prescription: 'Prescription ingredient' };
+const cautionTitles = {
+  pregnancy: 'Pregnant or planning to be?',
+  irritation: 'May irritate',
+  prescription: 'Prescription ingredient',
+};
 
 function ReportView({ report, locked }: ReportProps) {
   const navigation = useNavigation();
@@ -21,7 +25,14 @@ function ReportView({ report, locked }: ReportProps) {
   return (
     <Screen footer={<MainActions report={report} />}>
       <Hero report={report} locked={locked} />
-      {locked ? <LockedActives grade={grade} /> : <Actives grade={grade} onOpen={(activeId) => navigation.navigate('Receipts', { gradeId, activeId })} />}
+      {locked ? (
+        <LockedActives grade={grade} />
+      ) : (
+        <Actives
+          grade={grade}
+          onOpen={(activeId) => navigation.navigate('Receipts', { gradeId, activeId })}
+        />
+      )}
       {grade.cautions.length + grade.notes.length > 0 && (
         <Stack gap="sm">
           {grade.cautions.map(({ kind, text }) => (

@@ -23,29 +23,33 @@ export function Studies({ studies }: { studies: Study[] }) {
           We found no published study that we can cite for this one.
         </Text>
       )}
-      {studies.slice(0, all ? undefined : SHOWN_AT_FIRST).map(({ title, authors, year, journal, url, finding }) => {
-        const citation = dotted(title, authors, journal, year?.toString());
-        return (
-          <Stack key={citation} gap="none">
-            <Text>{finding}</Text>
-            {url === null ? (
-              <Text variant="small" color="muted">
-                {citation}
-              </Text>
-            ) : (
-              <Touchable role="link" onPress={() => open.mutate(url)}>
-                <Inline spread>
-                  <Text variant="small" color="accent">
-                    {citation}
-                  </Text>
-                  <Icon glyph={ExternalLink} color="accent" size={16} />
-                </Inline>
-              </Touchable>
-            )}
-          </Stack>
-        );
-      })}
-      {!all && studies.length > SHOWN_AT_FIRST && <Button kind="secondary" label={`Show all ${studies.length} sources`} onPress={() => setAll(true)} />}
+      {studies
+        .slice(0, all ? undefined : SHOWN_AT_FIRST)
+        .map(({ title, authors, year, journal, url, finding }) => {
+          const citation = dotted(title, authors, journal, year?.toString());
+          return (
+            <Stack key={citation} gap="none">
+              <Text>{finding}</Text>
+              {url === null ? (
+                <Text variant="small" color="muted">
+                  {citation}
+                </Text>
+              ) : (
+                <Touchable role="link" onPress={() => open.mutate(url)}>
+                  <Inline spread>
+                    <Text variant="small" color="accent">
+                      {citation}
+                    </Text>
+                    <Icon glyph={ExternalLink} color="accent" size={16} />
+                  </Inline>
+                </Touchable>
+              )}
+            </Stack>
+          );
+        })}
+      {!all && studies.length > SHOWN_AT_FIRST && (
+        <Button kind="secondary" label={`Show all ${studies.length} sources`} onPress={() => setAll(true)} />
+      )}
     </Stack>
   );
 }

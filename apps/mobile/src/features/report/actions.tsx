@@ -46,9 +46,21 @@ export function MoreActions({ report: { id, productId } }: { report: Report }) {
   return (
     <Stack>
       <List>
-        <Row title="Edit details" detail="Name, price, size or a printed percentage" onPress={() => navigation.navigate('EditReport', { gradeId: id })} />
-        <Row title="Compare" detail="Side by side with another product" onPress={() => navigation.navigate('Compare', { productId })} />
-        <Row title="How grading works" detail="And how often we are wrong" onPress={() => navigation.navigate('HowItWorks')} />
+        <Row
+          title="Edit details"
+          detail="Name, price, size or a printed percentage"
+          onPress={() => navigation.navigate('EditReport', { gradeId: id })}
+        />
+        <Row
+          title="Compare"
+          detail="Side by side with another product"
+          onPress={() => navigation.navigate('Compare', { productId })}
+        />
+        <Row
+          title="How grading works"
+          detail="And how often we are wrong"
+          onPress={() => navigation.navigate('HowItWorks')}
+        />
       </List>
       <Button kind="danger" icon={Trash} label="Delete" onPress={() => setConfirming(true)} />
       {confirming && (
