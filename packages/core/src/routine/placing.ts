@@ -28,6 +28,8 @@ export interface StepCheck {
   nearestFree: Placement | null;
 }
 
+export type Added = { ok: true; routine: Routine } | { ok: false; blocks: Clash<Block>[] };
+
 /** Later before earlier, since tomorrow is always still to come. */
 const NEAREST_FIRST = [1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7];
 
@@ -97,7 +99,7 @@ export function addStep(
   wanted: Placement,
   today: Day,
   useAnyway?: 'once' | 'always',
-): { ok: true; routine: Routine } | { ok: false; blocks: Clash<Block>[] } {
+): Added {
   const schedule = intersect(wanted.schedule, dailyFrom(today));
   if (!schedule) return { ok: true, routine };
   const placement = { ...wanted, schedule };
@@ -109,6 +111,19 @@ export function addStep(
   return blocks.length > 0
     ? { ok: false, blocks }
     : { ok: true, routine: assign(allowed, placement, USER_SOURCE) };
+}
+
+/** Makes a product repeat on just these weekdays of a slot. Only the days that it gains are checked. */
+export function setRepeatDays(
+  routine: Routine,
+  { product, slot, weekdays }: { product: RoutineProduct; slot: Slot; weekdays: readonly number[] },
+  today: Day,
+  useAnyway?: 'always',
+): Added {
+  const before = repeatDays(routine, product.id, slot);
+  const on = (days: readonly number[]) => ({ product, slot, schedule: weeklyFrom(today, days) });
+  const thinned = removeStep(routine, on(before.filter((day) => !weekdays.includes(day))), today);
+  return addStep(thinned, on(weekdays.filter((day) => !before.includes(day))), today, useAnyway);
 }
 
 /** An automatic write: it skips the days that would be blocked, and says which. */

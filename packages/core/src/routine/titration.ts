@@ -55,7 +55,7 @@ export function startTitration(routine: Routine, product: RoutineProduct, today:
   const cleared = unassign(
     stopTitration(routine, today),
     dailyFrom(today),
-    ({ productId }) => productId === product.id,
+    ({ productId, slot }) => productId === product.id && slot === 'AM',
   );
   return rewritten(withProduct(cleared, product), plan, today);
 }

@@ -1,7 +1,7 @@
 import { gradeProduct, inferCategory, type Grade, type GradeInput } from '../grade';
-import { claimsInName } from '../label';
+import { claimsSunProtection } from '../grade/category';
+import { claimsInName, readLabel } from '../label';
 import type { ActiveClass, Reference } from '../reference';
-import { vocabulary } from '../vocabulary';
 import type { Traits } from './schema';
 
 export interface TraitsInput extends Partial<GradeInput> {
@@ -12,32 +12,17 @@ export interface TraitsInput extends Partial<GradeInput> {
 }
 
 const ASCORBIC_ACID = 'l-ascorbic-acid';
-const PRINTED_SPF = /(?:^|[^a-z])(?:spf|fps|lsf)[\s:-]*\d/i;
-const ADVICE = /\b(?:use|using|apply|wear|follow)\b[^.\n]*/gi;
 
-let filterNames: ReadonlySet<string | null> | undefined;
-
-function uvFilters(grade: Grade | null): Grade['ingredients'] {
-  const names = (filterNames ??= new Set(
-    vocabulary()
-      .filter(({ role }) => role === 'UV filter')
-      .map(({ name }) => name),
-  ));
-  return (grade?.ingredients ?? []).filter(
-    ({ name, section }) => section !== 'mayContain' && names.has(name),
-  );
-}
-
-/** A false "yes" would silence the sun warning, so filters alone only raise the question. */
-function sunscreenOf(input: TraitsInput, category: Traits['category'], grade: Grade | null) {
-  if (category === 'sunscreen' || PRINTED_SPF.test(input.name ?? '')) return 'yes';
+/** A false "yes" would silence the sun warning, so filters in the list only raise the question. */
+function sunscreenOf(input: TraitsInput, reference: Reference): Traits['sunscreen'] {
+  const read = readLabel(input.inciText ?? '', reference, { keepAsTyped: input.keepAsTyped });
+  const label = read.ok ? read.label : null;
+  if (claimsSunProtection(input.name ?? '', label)) return 'yes';
   if (typeof input.sunscreen === 'boolean') return input.sunscreen ? 'yes' : 'no';
-  const filters = uvFilters(grade);
-  if (filters.length === 0) return 'no';
-  const printed =
-    filters.some(({ section }) => section === 'drugFacts') ||
-    PRINTED_SPF.test((input.inciText ?? '').replace(ADVICE, ''));
-  return printed ? 'yes' : 'ask';
+  const listsFilter = label?.ingredients.some(
+    ({ substance, section }) => section !== 'mayContain' && substance?.role === 'UV filter',
+  );
+  return listsFilter ? 'ask' : 'no';
 }
 
 function gradeOf({ inciText = '', ...rest }: TraitsInput, reference: Reference): Grade | null {
@@ -48,19 +33,22 @@ function gradeOf({ inciText = '', ...rest }: TraitsInput, reference: Reference):
   return listAlone.ok ? listAlone.grade : null;
 }
 
-const carriedActives = (grade: Grade) => [
-  ...grade.items.filter(({ traceOnly }) => !traceOnly),
-  ...grade.ungraded,
-  ...grade.helpers.filter((helper) => helper.basis === 'unknown' && ['aha', 'bha'].includes(helper.class)),
-];
+function carriedIds({ items, helpers, ungraded }: Grade): string[] {
+  const unknownAcids = [...items, ...helpers].filter(
+    (active) => active.basis === 'unknown' && ['aha', 'bha'].includes(active.class),
+  );
+  return [
+    ...items.filter(({ traceOnly }) => !traceOnly).flatMap((item) => [item.activeId, ...item.otherActiveIds]),
+    ...[...ungraded, ...unknownAcids].map(({ activeId }) => activeId),
+  ];
+}
 
 /** What a product carries into a routine. Without a readable list, its name and the ticks decide. */
 export function productTraits(input: TraitsInput, reference: Reference): Traits {
   const { name = '', ticks = [] } = input;
   const grade = gradeOf(input, reference);
   const claims = claimsInName(name, reference);
-  const carried = grade ? carriedActives(grade) : [];
-  const ids = new Set([...carried.map(({ activeId }) => activeId), ...claims.activeIds]);
+  const ids = new Set([...(grade ? carriedIds(grade) : []), ...claims.activeIds]);
   const actives = reference.actives.filter(({ id }) => ids.has(id));
   const classes = new Set([...actives.map((active) => active.class), ...claims.classes, ...ticks]);
   const ofClass = (activeClass: ActiveClass) => actives.filter((active) => active.class === activeClass);
@@ -77,6 +65,6 @@ export function productTraits(input: TraitsInput, reference: Reference): Traits 
     // Vitamin C of no known form is taken for the acid, which errs towards the warning.
     acidVitaminC: ids.has(ASCORBIC_ACID) || (classes.has('vitaminC') && ofClass('vitaminC').length === 0),
     retinoid,
-    sunscreen: sunscreenOf(input, category, grade),
+    sunscreen: category === 'sunscreen' ? 'yes' : sunscreenOf(input, reference),
   };
 }
