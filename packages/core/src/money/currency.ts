@@ -20,18 +20,23 @@ export const settle = (amount: number): number => Number(amount.toPrecision(12))
 
 export type ExchangeRates = Reference['exchangeRates'];
 
-function perUsd(currency: string, rates: ExchangeRates): number | undefined {
-  if (currency === 'USD') return 1;
+function newestRate(currency: string, rates: ExchangeRates) {
   let newest: ExchangeRates[number] | undefined;
   for (const rate of rates) {
     if (rate.currency === currency && (!newest || rate.date > newest.date)) newest = rate;
   }
-  return newest?.perUsd;
+  return newest;
 }
 
 /** Converts an amount in major units at the newest rates. Null where a rate is missing. */
 export function exchange(amount: number, from: string, to: string, rates: ExchangeRates): number | null {
   if (from === to) return amount;
-  const [source, target] = [perUsd(from, rates), perUsd(to, rates)];
+  const [source, target] = [from, to].map((code) => (code === 'USD' ? 1 : newestRate(code, rates)?.perUsd));
   return source && target ? settle((amount * target) / source) : null;
+}
+
+/** The date of the older rate behind a conversion. Null where it needs none. */
+export function rateDate(from: string, to: string, rates: ExchangeRates): string | null {
+  const converted = from === to ? [] : [from, to].filter((code) => code !== 'USD');
+  return converted.flatMap((code) => newestRate(code, rates)?.date ?? []).sort()[0] ?? null;
 }

@@ -23,6 +23,11 @@ const MEASURE = new RegExp(
   'g',
 );
 
+/** `unmeasured` marks a fair description of a pack that gives no one measure: `60 pads`, `30 ml + 15 ml`. */
+type ParsedSize = Parsed & { unmeasured?: true };
+
+const unmeasured = (message: string): ParsedSize => ({ ok: false, message, unmeasured: true });
+
 function amounts(number: string): number[] {
   const fraction = /^(?:(\d+) )?(\d)\/(\d)$/.exec(number);
   return fraction ? [Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3])] : readings(number);
@@ -38,7 +43,7 @@ function millilitres(number: string, unitMl: number): Parsed {
 }
 
 /** Reads a size as packs print it (`1 oz / 30 mL`, `50 g`, `3 x 5 ml`) into ml. A bare number is in ml. */
-export function parseSize(text: string): Parsed & { /** As in `60 pads`. */ unmeasured?: true } {
+export function parseSize(text: string): ParsedSize {
   const typed = plainDigits(text.replace(/(\d)([¼½¾])/, '$1 $2'));
   if (typed === '') return refuse('Enter a size.');
   if (typed.length > 200) return refuse('That is too long for a size. Write it like 30 ml.');
@@ -53,10 +58,7 @@ export function parseSize(text: string): Parsed & { /** As in `60 pads`. */ unme
     UNITS.flatMap((unit, index) => (spellings[index] ? [{ number, ...unit }] : [])),
   );
   const [best, next] = measures.sort((a, b) => a.rank - b.rank);
-  if (!best) {
-    const message = `"${typed}" gives no volume or weight. Write it like 30 ml, 1 fl oz or 50 g.`;
-    return { ok: false, message, unmeasured: true };
-  }
+  if (!best) return unmeasured(`"${typed}" gives no volume or weight. Write it like 30 ml, 1 fl oz or 50 g.`);
 
   const rest = size.replace(MEASURE, '§');
   const pack = /(?:^|\s)(\d+) × §|§[.)]? × (\d+)(?![\d.,])/.exec(rest);
@@ -64,6 +66,6 @@ export function parseSize(text: string): Parsed & { /** As in `60 pads`. */ unme
   // Any other number may count pieces, each of that size or all together.
   const unexplained = /^[-−]§|\+|[02-9]|1\S*\d|1 ?[-–] ?§/.test(rest.replace(pack?.[0] ?? '', ''));
   if (rival || unexplained)
-    return refuse(`"${typed}" could mean several sizes. Write the total, like 60 ml.`);
+    return unmeasured(`"${typed}" could mean several sizes. Write the total, like 60 ml.`);
   return millilitres(best.number, best.ml * Number(pack?.[1] ?? pack?.[2] ?? 1));
 }
