@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import type { AdminProduct, ProductForm } from '@skingrade/contract/admin';
+import { priceText, readBarcode } from '@skingrade/core';
+import type { Knex } from 'knex';
+import { recordAudit } from '../curation/audit';
+import { currentReference } from '../curation/current';
+import { readPage } from '../curation/paging';
+import { HttpError, invalidField, notFound } from '../http/errors';
+import { matchKey } from './keys';
+import {
+  ALL_COLUMNS,
+  changedFacts,
+  factsOf,
+  presented,
+  productTitle,
+  rate,
+  type Facts,
+  type Product,
+  type StoredProduct,
+} from './product';
+import { exactQuery, tolerantQuery, typedWords } from './search';
+import { lockCatalog, removeSamples, saveProducts, selectProducts } from './store';
+
+interface Target {
+  id: string;
+  revision: number;
+}
+
+export const forCurators = (product: StoredProduct): AdminProduct => ({
+  ...presented(product),
+  price: product.priceMinor && product.currency ? priceText(product.priceMinor, product.currency) : '',
+  updatedAt: product.updatedAt.toISOString(),
+});
+
+/** Misspellings are tried only when nothing matches as typed. */
+export async function listProducts(db: Knex, { q, page }: { q: string; page: number }) {
+  async function list(condition: string, ...bindings: string[]) {
+    const query = db('catalog_products').select(db.raw(ALL_COLUMNS)).whereRaw(condition, bindings);
+    const { rows, total } = await readPage<StoredProduct>(
+      query.orderByRaw(`match_key, coalesce(barcode, '')`),
+      page,
+    );
+    return { items: rows.map(forCurators), total };
+  }
+
+  const [barcode, words] = [readBarcode(q), typedWords(q)];
+  if (barcode.ok) return list('barcode in (?, ?)', barcode.gtin, barcode.alternative ?? '');
+  if (words.length === 0) return list('true');
+  const exact = await list('words @@ ?::tsquery', exactQuery(words));
+  return exact.total > 0 ? exact : list('words @@ ?::tsquery', await tolerantQuery(db, words));
+}
+
+export async function getProduct(db: Knex, id: string): Promise<StoredProduct> {
+  const [product] = await selectProducts(db, 'where id = ?', [id]);
+  if (!product) throw notFound('This product is no longer in the catalog.');
+  return product;
+}
+
+async function lockUnchanged(trx: Knex.Transaction, { id, revision }: Target): Promise<StoredProduct> {
+  await lockCatalog(trx);
+  const product = await getProduct(trx, id);
+  if (product.revision === revision) return product;
+  throw new HttpError(409, 'conflict', 'This product was changed after you opened it. Reload it to see how.');
+}
+
+async function save(trx: Knex.Transaction, facts: Facts, { id, origin }: Pick<Product, 'id' | 'origin'>) {
+  const rated = rate(facts, await currentReference(trx));
+  if (!rated.ok) throw invalidField(rated.error.field, rated.error.message);
+
+  const [twin] = facts.barcode
+    ? await selectProducts(trx, 'where barcode = ? and id <> ?', [facts.barcode, id])
+    : await selectProducts(trx, 'where match_key = ? and barcode is null and id <> ?', [matchKey(facts), id]);
+  if (twin) {
+    const [field, what] = facts.barcode ? ['barcode', 'barcode'] : ['name', 'brand, name and size'];
+    const message = `"${productTitle(twin)}" already has this ${what}.`;
+    throw new HttpError(409, 'duplicate', message, { fields: { [field]: message } });
+  }
+  await saveProducts(trx, [{ ...facts, ...rated.rating, id, origin }]);
+  return forCurators(await getProduct(trx, id));
+}
+
+export const addProduct = (db: Knex, actor: string, form: ProductForm) =>
+  db.transaction(async (trx) => {
+    await lockCatalog(trx);
+    await removeSamples(trx);
+    await recordAudit(trx, { actor, action: 'Added product', subject: productTitle(form) });
+    return save(trx, factsOf(form), { id: randomUUID(), origin: 'admin' });
+  });
+
+const FIELD_NAMES: Record<keyof Facts, string> = {
+  name: 'name',
+  brand: 'brand',
+  barcode: 'barcode',
+  inciText: 'ingredients',
+  labelPercents: 'label percentages',
+  category: 'category',
+  priceMinor: 'price',
+  currency: 'currency',
+  priceDate: 'price date',
+  size: 'size',
+  sizeMl: 'size',
+  source: 'source',
+  licence: 'licence',
+};
+
+export const editProduct = (db: Knex, actor: string, target: Target, form: ProductForm) =>
+  db.transaction(async (trx) => {
+    const stored = await lockUnchanged(trx, target);
+    const facts = factsOf(form, stored);
+    const changed = new Set(changedFacts(stored, facts).map((field) => FIELD_NAMES[field]));
+    if (changed.size === 0) return forCurators(stored);
+
+    const detail = `Changed ${[...changed].join(', ')}.`;
+    await recordAudit(trx, { actor, action: 'Edited product', subject: productTitle(facts), detail });
+    return save(trx, facts, { id: stored.id, origin: stored.origin === 'sample' ? 'sample' : 'admin' });
+  });
+
+export const deleteProduct = (db: Knex, actor: string, target: Target) =>
+  db.transaction(async (trx) => {
+    const stored = await lockUnchanged(trx, target);
+    await trx('catalog_products').where({ id: stored.id }).delete();
+    await recordAudit(trx, { actor, action: 'Deleted product', subject: productTitle(stored) });
+    return {};
+  });

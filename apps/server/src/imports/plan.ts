@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import type { CatalogImport, ProductForm } from '@skingrade/contract/admin';
+import type { Reference } from '@skingrade/core';
+import type { Knex } from 'knex';
+import { matchKey } from '../catalog/keys';
+import {
+  changedFacts,
+  factsOf,
+  rate,
+  type Facts,
+  type Product,
+  type Rated,
+  type StoredProduct,
+} from '../catalog/product';
+import { SAMPLE_SOURCE } from '../catalog/samples/products';
+import { selectProducts } from '../catalog/store';
+
+/** A row that has been graded as it stands, before the catalog is locked. */
+export interface GradedRow {
+  form: ProductForm;
+  facts: Facts;
+  rated: Rated;
+}
+
+export type Outcome =
+  | { kind: 'added' | 'updated'; product: Product; note?: string }
+  | { kind: 'unchanged' }
+  | { kind: 'rejected'; cause: string };
+
+// A product that the file also lists under its own identity belongs to that row.
+const BY_NAME = `
+  where match_key = any(?) and not exists (
+    select from import_identities where import_id = ? and identity = coalesce(barcode, match_key) offset 0
+  ) order by barcode`;
+
+const isSample = ({ source }: Facts) => source === SAMPLE_SOURCE;
+
+/**
+ * Gives each row's stored product: the one with its barcode or, where either has none, with its brand,
+ * name and size. Only a row that is credited as a sample stands for a sample.
+ */
+export async function storedProducts(trx: Knex.Transaction, importId: number, rows: GradedRow[]) {
+  const keys = rows.map(({ facts }) => matchKey(facts));
+  const barcodes = rows.flatMap(({ facts }) => facts.barcode ?? []);
+  const bareKeys = keys.filter((_, index) => !rows[index]?.facts.barcode);
+  const [withBarcode, without, namesakes] = [
+    await selectProducts(trx, 'where barcode = any(?)', [barcodes]),
+    await selectProducts(trx, 'where match_key = any(?) and barcode is null', [bareKeys]),
+    await selectProducts(trx, BY_NAME, [keys, importId]),
+  ];
+  const byIdentity = new Map(
+    [...withBarcode, ...without].map((found) => [found.barcode ?? matchKey(found), found]),
+  );
+  const unclaimed = new Map(namesakes.map((found) => [found, matchKey(found)]));
+
+  return rows.map(({ facts }, index) => {
+    const key = keys[index] ?? '';
+    const found =
+      byIdentity.get(facts.barcode ?? key) ??
+      [...unclaimed].find(([other, otherKey]) => otherKey === key && !(other.barcode && facts.barcode))?.[0];
+    if (found) unclaimed.delete(found);
+    return found?.origin === 'sample' && !isSample(facts) ? undefined : found;
+  });
+}
+
+/** An empty cell erases nothing. Label percentages belong to a list, though, and a price to a size. */
+function merged(form: ProductForm, stored: Facts): Facts {
+  const facts = factsOf(form, stored);
+  const { size, sizeMl } = form.size ? facts : stored;
+  const { priceMinor, currency, priceDate } =
+    form.price || (stored.sizeMl && sizeMl !== stored.sizeMl) ? facts : stored;
+  const keepsPercents = form.labelPercents.length === 0 && form.inciText === stored.inciText;
+  return {
+    name: facts.name,
+    brand: facts.brand || stored.brand,
+    barcode: facts.barcode ?? stored.barcode,
+    inciText: facts.inciText,
+    labelPercents: keepsPercents ? stored.labelPercents : facts.labelPercents,
+    category: form.category ?? stored.category,
+    priceMinor,
+    currency,
+    priceDate,
+    size,
+    sizeMl,
+    source: form.source || stored.source,
+    licence: facts.licence ?? (form.source && form.source !== stored.source ? null : stored.licence),
+  };
+}
+
+export function outcomeOf(
+  row: GradedRow,
+  stored: StoredProduct | undefined,
+  { format, reference }: { format: CatalogImport['format']; reference: Reference },
+): Outcome {
+  if (!stored && isSample(row.facts)) {
+    return {
+      kind: 'rejected',
+      cause: 'It is a fictional sample, which is never imported beside real products.',
+    };
+  }
+  const facts = stored ? merged(row.form, stored) : row.facts;
+  if (stored && changedFacts(stored, facts).length === 0) return { kind: 'unchanged' };
+  if (format === 'openBeautyFacts' && stored && stored.origin !== format) {
+    return {
+      kind: 'rejected',
+      cause: "The catalog has a curator's version of this product, which was kept.",
+    };
+  }
+
+  const gradedAlike =
+    facts.category === row.facts.category && facts.labelPercents.length === row.form.labelPercents.length;
+  const rated = gradedAlike ? row.rated : rate(facts, reference);
+  if (!rated.ok) return { kind: 'rejected', cause: rated.error.message };
+
+  const origin = stored?.origin === 'sample' ? 'sample' : format;
+  return {
+    kind: stored ? 'updated' : 'added',
+    product: { ...facts, ...rated.rating, id: stored?.id ?? randomUUID(), origin },
+    note: stored?.origin === 'admin' ? 'It replaces what a curator last saved in the admin.' : undefined,
+  };
+}

@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { CatalogImport } from '@skingrade/contract/admin';
+import type { Services } from '../services';
+import { runNextBatch } from './batch';
+import { refreshStatistics, tidyImports } from './queue';
+import { getImport } from './records';
+import { stageImport, type ImportRequest } from './stage';
+
+/** One batch is graded here while Postgres writes another. */
+const BATCHES_AT_ONCE = 2;
+
+export type ImportProgress = { read: number } | { done: number; total: number };
+
+/** Imports a file to its end, sharing the batches with any servers on the same database. */
+export async function runImport(
+  services: Services,
+  request: ImportRequest,
+  onProgress: (progress: ImportProgress) => void,
+): Promise<CatalogImport> {
+  const { db } = services;
+  const id = await stageImport(services, request, (read) => onProgress({ read }));
+
+  async function work(): Promise<void> {
+    for (;;) {
+      const worked = await runNextBatch(db);
+      const { state, total, added, updated, unchanged, rejected } = await getImport(db, id);
+      onProgress({ done: added + updated + unchanged + rejected, total });
+      if (state !== 'running') return;
+      if (!worked) await sleep(50);
+    }
+  }
+  await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, work));
+  await refreshStatistics(db);
+  await tidyImports(db);
+  return getImport(db, id);
+}
