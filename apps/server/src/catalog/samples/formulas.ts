@@ -34,7 +34,7 @@ const OTHERS: Record<Category, Row[]> = {
     ['Niacinamide 4% + Panthenol 2% Serum', 'Barrier Calm Niacinamide Serum', 'Niacinamide, Panthenol', 'Bisabolol', 50, 8],
     ['Retinal 0.1% Serum', 'Retinal Renewal Serum', 'Squalane, Cyclodextrin', 'Retinal, Tocopherol', 30, 11],
     ['Retinol 0.5% + Niacinamide 4% Serum', 'Overnight Retinol Niacinamide Serum', 'Niacinamide, Squalane', 'Retinol, Tocopherol, Lecithin', 30, 9],
-    ['Retinol 0.3% + Ceramides Serum', 'Gentle Retinol Serum', 'Squalane, Cholesterol', 'Ceramide NP, Retinol, Tocopherol', 30, 9],
+    ['Retinol 0.3% + Ceramides 0.2% Serum', 'Gentle Retinol Serum', 'Squalane, Cholesterol', 'Ceramide NP, Retinol, Tocopherol', 30, 9],
     ['Retinol 0.2% + Peptides Serum', 'Firming Retinol Peptide Serum', 'Squalane', 'Retinol, Palmitoyl Pentapeptide-4, Tocopherol', 30, 10],
     ['Bakuchiol 1% Serum', 'Botanical Bakuchiol Serum', 'Squalane, Bakuchiol', 'Tocopherol', 30, 8],
     ['Ascorbyl Glucoside 10% Serum', 'Soft Light Vitamin C Serum', 'Ascorbyl Glucoside, Sodium Hydroxide', 'Disodium EDTA', 30, 9],
@@ -48,7 +48,7 @@ const OTHERS: Record<Category, Row[]> = {
     ['Azelaic Acid 10% Serum', 'Azelaic Redness Serum', 'Azelaic Acid, Dimethicone', 'Tocopherol', 30, 9],
     ['Alpha-Arbutin 2% Serum', 'Dark Spot Arbutin Serum', 'Alpha-Arbutin', 'Disodium EDTA', 30, 8],
     ['Tranexamic Acid 3% + Niacinamide 5% Serum', 'Even Tone Serum', 'Niacinamide, Tranexamic Acid', 'Allantoin', 30, 10],
-    ['Multi-Peptide Serum', 'Peptide Lift Serum', 'Betaine', 'Acetyl Hexapeptide-8, Palmitoyl Pentapeptide-4', 30, 12],
+    ['Acetyl Hexapeptide-8 0.005% Serum', 'Peptide Lift Serum', 'Betaine', 'Acetyl Hexapeptide-8', 30, 12],
     ['Ectoin 2% Serum', 'Comfort Serum', 'Ectoin', 'Madecassoside', 30, 10],
   ],
   toner: [
@@ -58,8 +58,8 @@ const OTHERS: Record<Category, Row[]> = {
     ['Niacinamide 2% Toner', 'Rice Water Niacinamide Essence', 'Niacinamide', 'Oryza Sativa Bran Extract', 150, 8],
   ],
   moisturiser: [
-    ['Ceramide Moisturiser', 'Ceramide Barrier Cream', 'Petrolatum, Cholesterol', 'Ceramide NP, Ceramide AP, Phytosphingosine', 100, 9],
-    ['Niacinamide 4% Ceramide Lotion', 'Daily Niacinamide Ceramide Lotion', 'Niacinamide, Dimethicone', 'Ceramide NP, Cholesterol', 90, 10],
+    ['Ceramides 0.5% Moisturiser', 'Ceramide Barrier Cream', 'Petrolatum, Cholesterol', 'Ceramide NP, Ceramide AP, Phytosphingosine', 100, 9],
+    ['Niacinamide 4% + Ceramides 0.2% Lotion', 'Daily Niacinamide Ceramide Lotion', 'Niacinamide, Dimethicone', 'Ceramide NP, Cholesterol', 90, 10],
     ['Urea 10% Cream', 'Urea Repair Cream', 'Urea, Sodium Lactate', 'Sodium Citrate, Citric Acid', 100, 7],
     ['Retinol 0.1% Night Cream', 'Youth Retinol Night Cream', 'Butyrospermum Parkii Butter', 'Retinol, Tocopherol', 50, 10],
     ['Plain Moisturiser', 'Cloud Cream', 'Squalane, Dimethicone', 'Tocopherol', 50, 5],
