@@ -1,6 +1,7 @@
 import {
   bundledReference,
   CATEGORIES,
+  findActive,
   gradeProduct,
   parseDecimal,
   type Category,
@@ -35,15 +36,11 @@ Exit codes:
   1  the list was refused, or the file could not be read
   2  the options are wrong`;
 
-const spelling = (name: string): string => name.toLowerCase().replace(/[\s_-]+/g, '');
-
 function addPercent(text: string, earlier: LabelPercent[] = []): LabelPercent[] {
   const [name = '', figure, ...surplus] = text.split('=');
   if (figure === undefined || surplus.length > 0)
     throw new InvalidArgumentError('Write it like retinol=0.3.');
-  const active = bundledReference.actives.find((each) =>
-    [each.id, each.name, ...each.inciAliases].map(spelling).includes(spelling(name)),
-  );
+  const active = findActive(name, bundledReference);
   if (!active)
     throw new InvalidArgumentError(
       'No active has that name. Give it as the list does (ascorbic acid), or put a class total in --name ("Vitamin C 15%").',

@@ -19,6 +19,7 @@ it.each([
   [null, 'AHA 30% Peeling Solution', 'peel'],
   [null, 'Glycolic Toning Solution', 'toner'],
   [null, 'Crème Riche', 'moisturiser'],
+  [null, 'Cre\u0300me Riche', 'moisturiser'],
   [null, 'No. 7', 'other'],
 ])('files %s, %s under %s', (sourceCategory, name, category) => {
   expect(inferCategory({ name, sourceCategory })).toBe(category);

@@ -5,7 +5,6 @@ const SUNSCREEN =
   /\b(?:spf|fps|lsf)(?![a-z])|sun ?(?:screen|block|cream|protect)|solaire|sonnen(?:creme|schutz)/;
 
 const NOT_SUNSCREEN = /after[- ]?sun|apr[eè]s[- ]sol|remover|(?:no|without) spf|spf[- ]free/;
-const namesSunscreen = (words: string): boolean => SUNSCREEN.test(words) && !NOT_SUNSCREEN.test(words);
 
 /** The first that fits wins: an "eye cream" is no moisturiser, and a "sleeping mask" stays on. */
 const CUES: readonly (readonly [Category, RegExp])[] = [
@@ -24,8 +23,9 @@ const CUES: readonly (readonly [Category, RegExp])[] = [
 ];
 
 function categoryOf(text: string): Category | undefined {
-  const words = text.toLowerCase();
-  return namesSunscreen(words) ? 'sunscreen' : CUES.find(([, cue]) => cue.test(words))?.[0];
+  const words = text.normalize('NFKC').toLowerCase();
+  if (SUNSCREEN.test(words) && !NOT_SUNSCREEN.test(words)) return 'sunscreen';
+  return CUES.find(([, cue]) => cue.test(words))?.[0];
 }
 
 /** A source's category is read from its narrowest part: "Cleansers / Toners" is a toner. */
@@ -43,7 +43,7 @@ export const isRinseOff = (category: Category): boolean =>
 
 /** A printed SPF or a filter in a Drug Facts panel. A filter in the list may only guard the formula. */
 export const claimsSunProtection = (name: string, label: Label | null): boolean =>
-  namesSunscreen(name.toLowerCase()) ||
+  categoryOf(name) === 'sunscreen' ||
   (label?.ingredients.some(
     ({ section, substance }) => section === 'drugFacts' && substance?.role === 'UV filter',
   ) ??

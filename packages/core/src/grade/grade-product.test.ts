@@ -234,6 +234,20 @@ describe('label percentages', () => {
     expect(ids(grade(BASE, { percents: { niacinamide: 5 } }).items)).toEqual(['niacinamide']);
   });
 
+  it.each(['l-ascorbic-acid', ' L-Ascorbic-Acid.', 'ascorbic acid'])(
+    'takes "%s" for an active’s id',
+    (id) => {
+      expect(ids(grade('', { percents: { [id]: 10 } }).items)).toEqual(['l-ascorbic-acid']);
+    },
+  );
+
+  it('leaves the rest of a class total to the members with no figure of their own', () => {
+    expect(grade(acids, { name: 'AHA 30% Peel', percents: { 'lactic-acid': 8 } }).items).toMatchObject([
+      { activeId: 'glycolic-acid', estimatedPercent: 22 },
+      { activeId: 'lactic-acid', estimatedPercent: 8 },
+    ]);
+  });
+
   it('judges a class total as one item, under the first one’s thresholds', () => {
     expect(grade(acids, { name: 'AHA 30% Peel' })).toMatchObject({
       items: [
@@ -313,6 +327,7 @@ describe('what a report adds', () => {
 
   it.each([
     ['Clay Mask', 'leave-on use'],
+    ['Retinol + Vitamin C Serum', 'the list has no vitamin C or retinol that we score'],
     ['Fluid SPF50', 'Sun protection is not graded'],
   ])('says what the grade of a %s leaves out', (name, note) => {
     expect(grade(SERUM, { name }).notes).toEqual([expect.stringContaining(note)]);

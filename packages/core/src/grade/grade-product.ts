@@ -54,7 +54,6 @@ export function gradeProduct(input: GradeInput, reference: Reference): GradeResu
   const claims = name === '' ? NO_CLAIMS : claimsInName(name, reference);
   const { items, helpers } = separateHelpers(judged, claims, !sunscreen && category !== 'cleanser');
   const { score, letter } = explainScore({ items });
-  const { lineIndex } = formula;
 
   return {
     ok: true,
@@ -68,10 +67,10 @@ export function gradeProduct(input: GradeInput, reference: Reference): GradeResu
       helpers,
       ungraded,
       ingredients: formula.ingredients.map(listed),
-      lineIndex,
+      lineIndex: formula.lineIndex,
       repairs: label?.repairs.map(({ from, to }) => ({ from, to })) ?? [],
       cautions: cautionsFor(formula.found, items),
-      notes: notesFor({ label, lineIndex, items, category, sunscreen }),
+      notes: notesFor({ label, formula, claims, items, category, sunscreen }, reference),
     },
   };
 }

@@ -1,6 +1,7 @@
 export * from './schema';
 export { inferCategory, isRinseOff } from './category';
 export { gradeProduct, rulesetVersion } from './grade-product';
+export { findActive } from './lookup';
 export { foundPercents, type FoundPercent } from './percents';
 export { explainScore, GRADE_BANDS, type ScoreBreakdown } from './score';
 export { className, formatPercent, STATUS_LABELS, TIER_EXPLANATIONS } from './words';

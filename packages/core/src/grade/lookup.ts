@@ -1,3 +1,4 @@
+import { keyOf } from '../label/keys';
 import { oncePer } from '../label/lexicon';
 import type { Active, Reference } from '../reference/schema';
 
@@ -20,3 +21,16 @@ export const lookupOf = oncePer(({ actives, ingredientGroups }: Reference): Look
     ),
   };
 });
+
+const activesByKey = oncePer(
+  ({ actives }: Reference) =>
+    new Map(
+      actives.flatMap((active) =>
+        [active.id, active.name, ...active.inciAliases].map((name) => [keyOf(name), active] as const),
+      ),
+    ),
+);
+
+/** The active with this id or, failing that, this name or alias in any case and spacing. */
+export const findActive = (name: string, reference: Reference): Active | undefined =>
+  lookupOf(reference).actives.get(name) ?? activesByKey(reference).get(keyOf(name));

@@ -1,17 +1,35 @@
 import type { Label } from '../label';
+import type { Reference } from '../reference/schema';
 import { isRinseOff } from './category';
+import type { Formula } from './formula';
+import type { Claims } from './helpers';
 import type { Category, GradeItem } from './schema';
+import { className, midSentence } from './words';
 
 interface Circumstances {
   label: Label | null;
-  lineIndex: number | null;
+  formula: Formula;
+  claims: Claims;
   items: readonly GradeItem[];
   category: Category;
   sunscreen: boolean;
 }
 
+/** What the name advertises where the list has nothing of that class. */
+function unmetClaims({ activeIds, classes }: Claims, { found }: Formula, { actives }: Reference): string[] {
+  return classes
+    .filter((claimed) => !found.some(({ active }) => active.class === claimed))
+    .map((claimed) => {
+      const named = actives.find((active) => active.class === claimed && activeIds.includes(active.id));
+      return midSentence(named?.name ?? className(claimed));
+    });
+}
+
 /** What the grade does not cover. */
-export function notesFor({ label, lineIndex, items, category, sunscreen }: Circumstances): string[] {
+export function notesFor(
+  { label, formula, claims, items, category, sunscreen }: Circumstances,
+  reference: Reference,
+): string[] {
   const notes: string[] = [];
   if (sunscreen)
     notes.push('Sun protection is not graded. For that, go by the SPF and UVA rating on the pack.');
@@ -25,7 +43,9 @@ export function notesFor({ label, lineIndex, items, category, sunscreen }: Circu
     );
     return notes;
   }
-  if (lineIndex === null && items.some(({ basis }) => basis === 'unknown'))
+  const unmet = unmetClaims(claims, formula, reference);
+  if (unmet.length > 0) notes.push(`Despite the name, the list has no ${unmet.join(' or ')} that we score.`);
+  if (formula.lineIndex === null && items.some(({ basis }) => basis === 'unknown'))
     notes.push(
       label.alphabetical
         ? 'This list is in alphabetical order, so it says nothing about amounts.'

@@ -1,6 +1,6 @@
 import { declaredPercents, readLabel, type DeclaredPercent, type Label } from '../label';
 import type { Active, Reference } from '../reference/schema';
-import { lookupOf } from './lookup';
+import { findActive, lookupOf } from './lookup';
 import type { GradeError, GradeInput, LabelPercent } from './schema';
 import { className, formatPercent } from './words';
 
@@ -27,26 +27,30 @@ const refusal = (code: string, source: Source, message: string): GradeError => (
   message,
 });
 
-function formError(labelPercents: readonly LabelPercent[], reference: Reference): GradeError | null {
-  const seen = new Map<string, number>();
-  for (const { activeId, percent } of labelPercents) {
-    const active = lookupOf(reference).actives.get(activeId);
-    if (!active)
-      return refusal('unknownActive', 'form', `There is no active called “${activeId.slice(0, 60)}”.`);
-    if (!Object.is(seen.get(activeId) ?? percent, percent))
-      return refusal('repeatedActive', 'form', `${active.name} has two different percentages. Keep one.`);
-    seen.set(activeId, percent);
-  }
-  return null;
-}
-
-function fromForm(entry: LabelPercent, label: Label | null, reference: Reference): DeclaredPercent {
+function classmates({ class: activeClass }: Active, label: Label | null, reference: Reference): string[] {
   const { actives } = lookupOf(reference);
-  const activeClass = actives.get(entry.activeId)?.class;
-  const classmates = (entry.classTotal ? (label?.ingredients ?? []) : []).flatMap(({ activeId }) =>
+  return (label?.ingredients ?? []).flatMap(({ activeId }) =>
     activeId !== null && actives.get(activeId)?.class === activeClass ? [activeId] : [],
   );
-  return { activeIds: [entry.activeId, ...classmates], percent: entry.percent, source: 'form' };
+}
+
+/** The form's figures, with single actives ahead of class totals. */
+function fromForm(
+  entries: readonly LabelPercent[],
+  label: Label | null,
+  reference: Reference,
+): DeclaredPercent[] | GradeError {
+  const typed = new Map<Active, DeclaredPercent>();
+  for (const { activeId, percent, classTotal } of entries) {
+    const active = findActive(activeId, reference);
+    if (!active)
+      return refusal('unknownActive', 'form', `There is no active called “${activeId.slice(0, 60)}”.`);
+    if (!Object.is(typed.get(active)?.percent ?? percent, percent))
+      return refusal('repeatedActive', 'form', `${active.name} has two different percentages. Keep one.`);
+    const others = classTotal ? classmates(active, label, reference) : [];
+    typed.set(active, { activeIds: [active.id, ...others], percent, source: 'form' });
+  }
+  return [...typed.values()].sort((a, b) => a.activeIds.length - b.activeIds.length);
 }
 
 /** The first figure for an active wins. A class total keeps what is left once its other members are known. */
@@ -89,10 +93,8 @@ export function statedPercents(
   label: Label | null,
   reference: Reference,
 ): Stated[] | GradeError {
-  const error = formError(labelPercents, reference);
-  if (error) return error;
-  const typed = labelPercents.map((entry) => fromForm(entry, label, reference));
-  typed.sort((a, b) => a.activeIds.length - b.activeIds.length);
+  const typed = fromForm(labelPercents, label, reference);
+  if (!Array.isArray(typed)) return typed;
   const stated = settle([...typed, ...declaredPercents(label, name, reference)], reference);
   return rangeError(stated) ?? stated;
 }
