@@ -56,6 +56,12 @@ function byTranslatedFamily(name: string, lexicon: Lexicon): Identity | null {
     : (byFamily(parts[0] ?? '') ?? entries.find((identity) => identity !== null) ?? null);
 }
 
+/** A colour's number with its `CI` left off, as in a run of them, or misread. */
+function byColourIndex(name: string): Identity | null {
+  const number = /^(?:c[l1] ?)?(\d{5})$/.exec(name)?.[1];
+  return number ? familyIdentity(`ci ${number}`) : null;
+}
+
 /** The text outside brackets, and inside each pair. A bracket left open near the end closes there. */
 export function splitBrackets(text: string): { outer: string; remarks: string[] } {
   if (!/[([{<]/.test(text)) return { outer: text, remarks: [] };
@@ -93,7 +99,7 @@ export function identify(text: string, lexicon: Lexicon): Identity | null {
     (bare === name ? null : byEntry(bare, lexicon)) ??
     byFamily(bare) ??
     byTranslatedFamily(bare, lexicon) ??
-    (/^\d{5}$/.test(name) ? familyIdentity(`ci ${name}`) : null) ??
+    byColourIndex(name) ??
     (remarkEndsIt && !isProse(name) ? inBrackets() : null)
   );
 }

@@ -41,10 +41,11 @@ export function labelOf(list: List): Label {
   const keys: string[] = [];
   let position = 0;
   for (const block of list) {
-    const panel = block.section === 'main' ? panelAround(block.tokens) : null;
+    const tokens = block.tokens.filter(({ part }) => !part.isRemark);
+ const panel = block.section === 'main' ? panelAround(tokens) : null;
     // A list that is all in brackets is no blend.
-    const allOneBlend = block.tokens.every(({ part }, index) => index === 0 || part.inBlend);
-    for (const token of block.tokens) {
+    const allOneBlend = tokens.every(({ part }, index) => index === 0 || part.inBlend);
+    for (const token of tokens) {
       const { part, offset } = token;
       const { identity } = part;
       const section = panel?.has(token)

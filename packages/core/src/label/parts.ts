@@ -21,6 +21,8 @@ export interface Part {
   inBlend: boolean;
   /** Prose follows it directly, so it may be the subject of a sentence. */
   opensProse: boolean;
+ /** It describes the name beside it, and takes no place in the list. */
+ isRemark: boolean;
 }
 
 /** A part in its place in the whole text. */
@@ -51,7 +53,7 @@ export function makePart(kind: Part['kind'], text: string, start: number, end: n
     suggestions: NONE,
     repairs: NONE,
     inBlend: false,
-    opensProse: false,
+    opensProse: false, isRemark: false,
   };
 }
 
@@ -60,12 +62,11 @@ export const shiftRepair = (repair: Repair, by: number): Repair => ({
   span: [repair.span[0] + by, repair.span[1] + by],
 });
 
-/** Moves parts that were read from a slice to where the slice starts. */
-export const shiftParts = (parts: readonly Part[], by: number, gap: Gap | null = null): Part[] =>
-  parts.map((part, index) => ({
-    ...part,
-    start: part.start + by,
-    end: part.end + by,
-    gap: index === 0 ? gap : part.gap,
-    repairs: part.repairs.map((repair) => shiftRepair(repair, by)),
-  }));
+/** Moves a part that was read from a slice to where the slice starts. */
+export const shiftPart = (part: Part, by: number, gap = part.gap): Part => ({
+  ...part,
+  start: part.start + by,
+  end: part.end + by,
+  gap,
+  repairs: part.repairs.map((repair) => shiftRepair(repair, by)),
+});

@@ -6,7 +6,7 @@ import { hasLetters, wordsOf } from './keys';
 import { isDecisive, oncePer, type Lexicon } from './lexicon';
 import { restoreCommas } from './lost-commas';
 import { isByFamily, readName } from './name';
-import { makePart, shiftParts, type Part, type Reading } from './parts';
+import { makePart, shiftPart, type Part, type Reading } from './parts';
 
 type Reader = (text: string, reading: Reading) => Part[];
 
@@ -21,7 +21,9 @@ function readSlice(
 ): Part[] {
   const slice = text.slice(from, to);
   const trimmed = slice.trim();
-  return trimmed === '' ? [] : shiftParts(read(trimmed, reading), from + slice.indexOf(trimmed), gap);
+  if (trimmed === '') return [];
+  const start = from + slice.indexOf(trimmed);
+  return read(trimmed, reading).map((part) => shiftPart(part, start, part.gap ?? gap));
 }
 
 /** `Repair Complex (Water, Niacinamide, Zinc PCA)`: the names in the brackets, which share a position. */
@@ -31,9 +33,7 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
     const content = inside(text, pair);
     const pieces = cut(content, false);
     if (pieces.length < 2) continue;
-    const names = pieces.flatMap(({ start, end }) =>
-      shiftParts([readName(content.slice(start, end), reading)], pair[0] + 1 + start, 'comma'),
-    );
+    const names = pieces.map(({ start, end }) => shiftPart(readName(content.slice(start, end), reading), pair[0] + 1 + start, 'comma'));
     const known = names.flatMap(({ identity }) => identity ?? []);
     // After a known name, brackets translate or describe it, unless they hold an active of their own.
     const addsActive = known.some(
@@ -55,10 +55,8 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
 
 /** `Retinol/Tocopherol`: known names that are not translations of each other. */
 function readSlashed(text: string, reading: Reading): Part[] | null {
-  if (!text.includes('/')) return null;
-  const names = Array.from(text.matchAll(/[^/\s][^/]*/g)).flatMap(({ 0: name, index }) =>
-    shiftParts([readName(name.trim(), reading)], index, index > 0 ? 'comma' : null),
-  );
+  if (!text.includes('/') || /polymer|ferment/i.test(text)) return null;
+  const names = Array.from(text.matchAll(/[^/\s][^/]*/g), ({ 0: name, index }) => shiftPart(readName(name.trim(), reading), index, index > 0 ? 'comma' : null));
   const allEntries = names.every(
     (name) => name.identity && name.repairs.length === 0 && !isByFamily(name, reading.lexicon),
   );
@@ -76,25 +74,24 @@ const decisiveWordsOf = oncePer(
     ),
 );
 
-/** A family rule can take in a neighbour that lost its comma: `Panthenol Rosa Canina Seed Oil`. */
-function mayHideAnother(part: Part, lexicon: Lexicon): boolean {
+/** A family rule or a translation can take in a neighbour that lost its comma: `Aqua/Eau Panthenol`. */
+function mayHideAnother(text: string, { identity }: Part, lexicon: Lexicon): boolean {
+  const { outer } = splitBrackets(text);
+  if (!/\S\s+\S/.test(outer) || lexicon.find(outer) === identity) return false;
   const decisiveWords = decisiveWordsOf(lexicon);
-  const words = wordsOf(part.identity?.name ?? '');
-  return (
-    words.length > 2 &&
-    words.some((word, index) => decisiveWords.has(word) || (index < words.length - 2 && word === 'extract'))
-  );
+  return wordsOf(outer).some((word) => decisiveWords.has(word)) || /(?:extract|oil)\s+\w+\s/i.test(outer);
 }
 
 function readNames(text: string, reading: Reading): Part[] {
   const whole = readName(text, reading);
   const blend = readBlend(text, whole, reading);
   if (blend) return blend;
-  if (whole.kind === 'amount' || (whole.identity && !isByFamily(whole, reading.lexicon))) return [whole];
+  if (whole.kind === 'amount' || whole.repairs.length > 0) return [whole];
   if (whole.identity) {
-    const divided =
-      text.includes('\n') || mayHideAnother(whole, reading.lexicon) ? restoreCommas(text, reading) : null;
-    return divided?.every(({ identity }) => identity) ? divided : [whole];
+    const divided = mayHideAnother(text, whole, reading.lexicon) ? restoreCommas(text, reading) : null;
+    const known = divided?.flatMap(({ identity }) => identity ?? []) ?? [];
+    const revealsMore = known.some((identity) => identity.name !== whole.identity?.name && isDecisive(identity));
+    return divided && (revealsMore || (known.length === divided.length && !text.includes('/'))) ? divided : [whole];
   }
   // What is left of a list's numbering, or a batch code in brackets.
   if (!hasLetters(splitBrackets(text).outer)) return [];
@@ -109,12 +106,13 @@ function readTitled(text: string, reading: Reading): Part[] {
   for (const { index } of blank(text, bracketPairs(text)).matchAll(/:(?!\s*[\d.,]+\s?(?:%|pp[mb])|\/\/)/g)) {
     const before = readSlice(readNames, text, from, index, reading, from > 0 ? 'comma' : null);
     const last = before.at(-1);
-    if (last?.identity) last.opensProse = true;
-    else if (last) last.kind = 'title';
+    if (last && !last.identity) last.kind = 'title';
     parts.push(...before);
     from = index + 1;
   }
-  return [...parts, ...readSlice(readNames, text, from, text.length, reading, from > 0 ? 'comma' : null)];
+  const rest = readSlice(readNames, text, from, text.length, reading, from > 0 ? 'comma' : null);
+  if (rest[0] && !rest[0].identity && parts.at(-1)?.identity) rest[0].isRemark = true;
+  return [...parts, ...rest];
 }
 
 /** Reads the text between two separators: nearly always one name, but at times a heading, prose or several names. */

@@ -1,36 +1,40 @@
 import { findAmounts } from './amounts';
 import { blank, bracketPairs } from './brackets';
+import { identify } from './identify';
 import { fold, keyOf, shapeOf } from './keys';
-import { familyIdentity, isDecisive, oncePer, type Lexicon } from './lexicon';
+import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from './lexicon';
 import { isProse } from './prose';
 
 export interface Word {
+ index: number;
   start: number;
   end: number;
   plain: string;
   shape: string;
+ /** What it stands for, if it is one name in several languages: `Aqua/Water`. */
+ translated: Identity | null;
   /** What parts it from the word before: a space, a line break, a bracket or mark, an amount, or `and`. */
   after: 'space' | 'line' | 'mark' | 'amount' | 'link';
 }
 
 /** Neighbouring words that make one known name, or that lie between such names. */
 export interface Stretch {
-  words: Word[];
-  known: boolean;
+  first: Word;
+ last: Word;
+ known: boolean;
 }
 
 const LONGEST_NAME_IN_WORDS = 8;
+const WORD = /(?:[^\s(%*)\]A-Z]|(?<![a-z]{2})[A-Z]|[A-Z](?![a-z]{2})|(?<=\w-) ?\n)+|[A-Z](?:[^\s(%*)\]A-Z]|(?<=\w-) ?\n)+/g;
 const LINK = /^(?:and|et|und|&|[-+/\\]+)$/;
 
 /** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
-export function wordsIn(text: string): Word[] {
+export function wordsIn(text: string, lexicon: Lexicon): Word[] {
   const amounts = findAmounts(text).map(({ start, end }) => [start, end] as const);
   const masked = blank(blank(text, bracketPairs(text), '('), amounts, '%');
   const words: Word[] = [];
   let linked = false;
-  for (const { 0: found, index } of masked.matchAll(
-    /(?:[^\s(%*)\]]|(?<=\w-) ?\n)+?(?:(?<=[a-z]{2})(?=[A-Z][a-z]{2})|(?<=\w-)(?! ?\n)(?=\s)|(?<!\w- ?\n?)(?=[\s(%*)\]])|(?=[(%*)\]])|$)/g,
-  )) {
+  for (const { 0: found, index } of masked.matchAll(WORD)) {
     const plain = fold(found).replace(/-\s+(?=[a-z])|\s/g, '');
     if (LINK.test(plain)) {
       linked = true;
@@ -45,7 +49,7 @@ export function wordsIn(text: string): Word[] {
           ? 'mark'
           : 'space';
     const after = linked ? 'link' : punctuation;
-    words.push({ start: index, end: index + found.length, plain, shape: shapeOf(keyOf(found)), after });
+    words.push({ index: words.length, start: index, end: index + found.length, plain, shape: shapeOf(keyOf(found)), translated: /[/\\]/.test(plain) ? identify(plain, lexicon) : null, after });
     linked = false;
   }
   return words;
@@ -84,7 +88,7 @@ function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
       plain += length > 1 ? ` ${word.plain}` : word.plain;
       mayBeEntry &&= shape.length < OPENING || openings.has(shape.slice(0, OPENING));
       mayBeFamily &&= length <= 6 && !prose[first + length - 1] && word.plain.length > 1;
-      const entry = mayBeEntry ? lexicon.findByShape(shape)?.identity : null;
+      const entry = (mayBeEntry ? lexicon.findByShape(shape)?.identity : null) ?? (length === 1 ? word.translated : null);
       const rest = choices[first + length]?.worth ?? 0;
       let value = 0;
       if (entry) value = worth(isDecisive(entry) ? DECISIVE : ENTRY, length) + rest;
@@ -102,12 +106,13 @@ function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
 export function divide(words: Word[], lexicon: Lexicon): Stretch[] {
   const choices = bestChoices(words, lexicon);
   const stretches: Stretch[] = [];
-  for (let at = 0; at < words.length;) {
-    const length = choices[at]?.length ?? 0;
-    const taken = words.slice(at, (at += Math.max(1, length)));
-    const last = stretches.at(-1);
-    if (length === 0 && last?.known === false) last.words.push(...taken);
-    else stretches.push({ words: taken, known: length > 0 });
+  for (let first = words[0]; first; ) {
+    const length = choices[first.index]?.length ?? 0;
+    const last: Word = words[first.index + Math.max(0, length - 1)] ?? first;
+    const before = stretches.at(-1);
+    if (length === 0 && before?.known === false) before.last = last;
+    else stretches.push({ first, last, known: length > 0 });
+    first = words[last.index + 1];
   }
   return stretches;
 }

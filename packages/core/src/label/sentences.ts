@@ -75,7 +75,8 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
   const lead = tokens.slice(0, names[0] ? tokens.indexOf(names[0]) : 0);
   if (!absent && lead.length === 0) {
     const proseAfter = tokens.slice(names.length).filter(isAside).length;
-    return countKnown(names) > 2 || countKnown(names) >= proseAfter ? names : [];
+    const known = countKnown(names);
+ return known > 2 || known >= proseAfter || first.part.percent !== null ? names : [];
   }
   // Prose can mention ingredients, and even list them, but only the real list opens with water or an amount.
   const opening = names.findIndex(({ part }) => isWater(part.identity) || part.percent !== null);

@@ -11,9 +11,9 @@ const SHORTEST_EDITED_TWICE = 13;
  * known one only by these may well be real.
  */
 const CONTRASTS: readonly RegExp[] = [
-  /^(?:di|tri|iso|bi|de|re|un|n|o|p|m|t|d|l)(?=[a-z]{4})/,
+  /^(?:di|tri|iso|bi)+(?=[a-z]{4})/,
   /(?:m?eth|prop|but|pent|hex|hept|oct|non|dec|a?cet|cetear|stear|laur|capr(?:yl|o)?|myrist|phen|benz|all|am|vin|ole|coc)(?=o?yl|an|en|ox|at|ic|eth|am|[ao]l)/g,
-  /(?:o?yl|eth)/g,
+  /o?yl|oil|eth|[ae]n(?=oic|oate|di|ol)/g,
   /(?:o?[ai]te|ide|[aeio]ne?|[ao]se|[ao]l|o?ic|ium|ia|is|us|um|a|e)s?$/,
 ];
 
@@ -33,7 +33,10 @@ function hasMoreBitsThan(bits: number, most: number): boolean {
   return rest !== 0;
 }
 
-/** Whether at most `edits` letters added, dropped, changed or swapped turn one key into the other. */
+/** Pairs of narrow letters that a camera sees as one. */
+const MERGED = 'u=li u=ci q=ci a=ci o=ci d=cl n=ri n=ii m=ni m=in m=rn x=ic h=li ';
+
+/** Whether at most `edits` letters added, dropped, changed, swapped or merged turn one key into the other. */
 function within(a: string, b: string, edits: number, from = 0, to = 0): boolean {
   let [i, j] = [from, to];
   while (i < a.length && a[i] === b[j]) {
@@ -47,7 +50,8 @@ function within(a: string, b: string, edits: number, from = 0, to = 0): boolean 
     within(a, b, edits - 1, i + 1, j + 1) ||
     within(a, b, edits - 1, i + 1, j) ||
     within(a, b, edits - 1, i, j + 1) ||
-    (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
+    (MERGED.includes(`${a.charAt(i)}=${b.slice(j, j + 2)} `) && within(a, b, edits - 1, i + 1, j + 2)) ||
+(a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
   );
 }
 
@@ -77,7 +81,7 @@ function nearest(key: string, index: ByLength): Spelling[] {
     if (!bucket || length < SHORTEST_EDITED) continue;
     for (let at = 0; at < bucket.letters.length; at++) {
       const other = bucket.letters[at] ?? 0;
-      if (hasMoreBitsThan(letters & ~other, edits) || hasMoreBitsThan(other & ~letters, edits)) continue;
+      if (hasMoreBitsThan(letters & ~other, edits) || hasMoreBitsThan(other & ~letters, edits + 1)) continue;
       const spelling = bucket.spellings[at];
       if (spelling && within(key, spelling.key, edits)) near.push(spelling);
     }
@@ -89,23 +93,29 @@ function nearest(key: string, index: ByLength): Spelling[] {
 /** Numbers and short codes tell a series apart (`PEG-8`, `Ceramide NP`), so they are never edited. */
 const numbersOf = (name: string): string => name.match(/(?<![a-z])\d+|\d+(?![a-z\d])/g)?.join() ?? '';
 
+const CHEMICAL_ENDING = /(?:ic|ine?|ol|al|one|ane|ene|ate|ide|ose|ase)$/;
+
+/** Whether one word is another mistyped. Actives and markers get more leeway, as their relatives are all known. */
+function isMistyped(word: string, original: string, decisive: boolean, lexicon: Lexicon): boolean {
+  if (lexicon.hasWord(word) || skeleton(word) === skeleton(original)) return false;
+  if (within(word, original, 1)) {
+    const mayBeReal = CHEMICAL_ENDING.test(word) && word.length < 10 && !decisive;
+    return !mayBeReal && (original.length > 4 || /^(?:acid|seed|leaf|root|oil|gum)$/.test(original));
+  }
+  const alike = decisive || (word.length === original.length && word.slice(0, 2) === original.slice(0, 2));
+  return alike && word.length >= SHORTEST_EDITED_TWICE && within(word, original, 2);
+}
+
 /** Whether the typed name can only be a slip, and not a relative of the known one that the vocabulary lacks. */
-function isSlip(name: string, { text }: Spelling, lexicon: Lexicon): boolean {
+function isSlip(name: string, { text, identity }: Spelling, lexicon: Lexicon): boolean {
   const [typed, known] = [wordsOf(name), wordsOf(text)];
   const changed = typed.filter((word) => !known.includes(word));
   const originals = known.filter((word) => !typed.includes(word));
   if (changed.length === 0 || originals.length === 0) return false;
-  if (changed.length !== originals.length)
-    return within(changed.join(''), originals.join(''), 1) && changed.join('').length > 9;
-  return changed.every((word, index) => {
-    const original = originals[index] ?? '';
-    return (
-      Math.max(word.length, original.length) > 3 &&
-      !lexicon.hasWord(word) &&
-      within(word, original, word.length >= SHORTEST_EDITED_TWICE ? 2 : 1) &&
-      skeleton(word) !== skeleton(original)
-    );
-  });
+  const mistyped = (word: string, original = ''): boolean => isMistyped(word, original, isDecisive(identity), lexicon);
+  if (changed.length === originals.length) return changed.every((word, index) => mistyped(word, originals[index]));
+  // A space was lost or gained as well.
+  return changed.join('').length > 9 && mistyped(changed.join(''), originals.join(''));
 }
 
 export interface Correction {
@@ -122,7 +132,8 @@ export interface Correction {
 export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Correction {
   const key = keyOf(name);
   const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(keyOf(name.replace(/!/g, 'l')))) : null;
-  if (lookAlike && lookAlike.key !== key) return { repair: lookAlike, suggestions: [] };
+  const keepsNumber = !/-\d+$/.test(name) || /\d$/.test(lookAlike?.key ?? '');
+ if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
   const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
     ({ text }) => numbersOf(text) === numbersOf(name),
