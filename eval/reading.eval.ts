@@ -30,7 +30,10 @@ const breakdown = (what: string, parts: [string, Tally][], least: number): Figur
   ...parts.map(([part, tally]) => share(`${what}, ${part}`, tally)),
 ];
 
-const count = (what: string, { total, misses }: Tally): Figure => ({ what, measured: `${misses.length} of ${total}` });
+const count = (what: string, { total, misses }: Tally): Figure => ({
+  what,
+  measured: `${misses.length} of ${total}`,
+});
 
 if (hasRealData) {
   const sources = Object.entries(realLists());
@@ -46,6 +49,10 @@ if (hasRealData) {
     count('CosIng names repaired into others', repairs),
     count('CosIng names not read as one ingredient', whole),
     ...breakdown('Names recognised', bySource(namesRecognised), 95),
-    ...breakdown('Same grade when retyped', Object.entries(sameGrade(sources.flatMap(([, lists]) => lists))), 99),
+    ...breakdown(
+      'Same grade when retyped',
+      Object.entries(sameGrade(sources.flatMap(([, lists]) => lists))),
+      99,
+    ),
   ]);
 }

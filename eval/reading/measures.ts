@@ -19,12 +19,13 @@ export const realLists = (): Record<'catalog' | 'dose cases' | 'Open Beauty Fact
 function ingredientsOf(text: string): Ingredient[] {
   const result = readLabel(text, bundledReference);
   if (result.ok) return result.label.ingredients;
-  return result.error.code === 'severalLists' ? result.error.lists.flatMap((list) => ingredientsOf(list.text)) : [];
+  return result.error.code === 'severalLists'
+    ? result.error.lists.flatMap((list) => ingredientsOf(list.text))
+    : [];
 }
 
 /** Words between single spaces, with a comma as a word of its own. It shares no code with the reader. */
-const spaced = (text: string): string =>
-  ` ${(text.toLowerCase().match(/[a-z0-9αβ]+|,/g) ?? []).join(' ')} `;
+const spaced = (text: string): string => ` ${(text.toLowerCase().match(/[a-z0-9αβ]+|,/g) ?? []).join(' ')} `;
 
 const aliases = bundledReference.actives.flatMap(({ id, inciAliases }) =>
   inciAliases.filter((alias) => !alias.endsWith(')')).map((alias) => ({ id, words: spaced(alias) })),
@@ -46,7 +47,8 @@ export function activesFound(lists: string[]): Tally {
     const text = spaced(list);
     const present = searches.filter(
       ({ words, longer }) =>
-        text.includes(words) && longer.reduce((rest, name) => rest.replaceAll(name, ' , '), text).includes(words),
+        text.includes(words) &&
+        longer.reduce((rest, name) => rest.replaceAll(name, ' , '), text).includes(words),
     );
     const found = new Set(ingredientsOf(list).map(({ activeId }) => activeId));
     for (const [id, words] of new Map(present.map((search) => [search.id, search.words]))) {
@@ -81,7 +83,10 @@ export function cosingReadings(): Record<'actives' | 'repairs' | 'whole', Tally>
 
 export function namesRecognised(lists: string[]): Tally {
   const ingredients = lists.flatMap(ingredientsOf);
-  return { total: ingredients.length, misses: ingredients.flatMap(({ name, text }) => (name === null ? text : [])) };
+  return {
+    total: ingredients.length,
+    misses: ingredients.flatMap(({ name, text }) => (name === null ? text : [])),
+  };
 }
 
 function outcomeOf(inciText: string): string {
@@ -103,7 +108,9 @@ export function sameGrade(lists: string[]): Record<string, Tally> {
       way,
       {
         total: clean.length,
-        misses: clean.flatMap(({ names, outcome }) => (outcomeOf(retype(names)) === outcome ? [] : names.join(', '))),
+        misses: clean.flatMap(({ names, outcome }) =>
+          outcomeOf(retype(names)) === outcome ? [] : names.join(', '),
+        ),
       },
     ]),
   );

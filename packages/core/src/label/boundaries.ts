@@ -25,7 +25,10 @@ const SUFFIX =
 const DERIVATIVES: readonly (readonly [left: RegExp, right: RegExp])[] = [
   [/./, /^(?:pca|[mdt]ea|betaine|edta|[dr]na|beta-glucan)$/],
   [/./, /^(?:\S+yl|\S+-\d+) ether\b|^(?!jojoba).*esters?$|^(?:dimer \S+|\S+ate[ /]\S+ate)$/],
-  [/^(?:arginine|lysine|chitosan|silica|gold|silver|pvp|paba|tallow|rosin)$/, /oyl |silylate|phosphate|sulfate|^alcohol$|peptide/],
+  [
+    /^(?:arginine|lysine|chitosan|silica|gold|silver|pvp|paba|tallow|rosin)$/,
+    /oyl |silylate|phosphate|sulfate|^alcohol$|peptide/,
+  ],
   [/(?:amine|idine|\d)$/, /^(?:urea|citrulline)$/],
   [/(?:^| )(?:\S*p[ep]g-\d+|sorbeth-\d+|quaternium-\d+)$/, /^(?!phenoxy|parfum|fragrance)/],
   [/peptide-\d+$|hyaluronate$|vulgaris$/, /^(?:\S+ )?\S*peptide-\d+/],
@@ -39,7 +42,8 @@ function isDerivative(left: Part, right: Part): boolean {
 }
 
 /** Beside unknown words, only a long name that a grade can turn on is worth the risk of splitting. */
-const standsOut = ({ identity, key }: Part): boolean => identity !== null && isDecisive(identity) && key.length > 7;
+const standsOut = ({ identity, key }: Part): boolean =>
+  identity !== null && isDecisive(identity) && key.length > 7;
 
 /** Whether a known name really ends where the unknown words after it begin. */
 function endsBefore(name: Segment, rest: Segment, isFirst: boolean, bare: boolean): boolean {
@@ -62,7 +66,11 @@ function beginsAfter(rest: Segment, name: Segment, bare: boolean): boolean {
   }
   if (after === 'link' || after === 'amount' || /^\W*\d{3}/.test(rest.last.plain)) return true;
   if (PREFIX.test(rest.last.plain) || isDerivative(rest.part, name.part)) return false;
-  return bare || (after === 'line' && !name.part.text.includes('/')) || (rest.first !== rest.last && standsOut(name.part));
+  return (
+    bare ||
+    (after === 'line' && !name.part.text.includes('/')) ||
+    (rest.first !== rest.last && standsOut(name.part))
+  );
 }
 
 /**

@@ -40,7 +40,8 @@ function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, toke
   const water = isWater(first.part.identity);
   if (heading?.part.kind === 'main')
     return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
-  if (heading) return (water && earlier.size > 2) || repeats > 1 || (wasTitled && earlier.size > 2 && later.size > 2);
+  if (heading)
+    return (water && earlier.size > 2) || repeats > 1 || (wasTitled && earlier.size > 2 && later.size > 2);
   const setApart = first.gap !== 'comma' && first.gap !== 'space' && second?.gap !== first.gap;
   if (setApart && water) return earlier.has('water') || earlier.size > 4;
   return setApart ? repeats > 2 && repeats >= later.size / 5 : repeats > 4 && repeats >= later.size * 0.4;

@@ -42,7 +42,7 @@ export function labelOf(list: List): Label {
   let position = 0;
   for (const block of list) {
     const tokens = block.tokens.filter(({ part }) => !part.isRemark);
- const panel = block.section === 'main' ? panelAround(tokens) : null;
+    const panel = block.section === 'main' ? panelAround(tokens) : null;
     // A list that is all in brackets is no blend.
     const allOneBlend = tokens.every(({ part }, index) => index === 0 || part.inBlend);
     for (const token of tokens) {

@@ -9,6 +9,7 @@ import { divide, wordsIn, type Stretch, type Word } from './run-on';
 const BARE_LIST = { names: 4, share: 0.6 };
 /** Fused peptides and mixed ferments string many known names into one. */
 const CHAIN = /peptide-\d+ \S*peptide|\/.*(?:ferment|filtrate|lysate|polymer)(?: \w+)?$/i;
+const MIXED_FERMENT = /(?:\/[^/]{1,80}){3}ferment(?:\s\w+){0,3}$/i;
 const LONGEST_CHAIN = 400;
 
 function isBare(text: string, stretches: Stretch[], wordCount: number): boolean {
@@ -69,6 +70,7 @@ const GAPS: Record<Word['after'], Gap> = {
 
 /** Reads text that is no single name as several, or gives null if it cannot safely be divided. */
 export function restoreCommas(text: string, reading: Reading): Part[] | null {
+  if (MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN))) return null;
   const segments = segmentsOf(text, reading);
   if (segments.length < 2) return null;
 
@@ -78,7 +80,7 @@ export function restoreCommas(text: string, reading: Reading): Part[] | null {
     parts.push(part);
     part.isRemark = part.kind === 'prose';
     if (left) part.gap = GAPS[first.after];
- if (!left?.identity) continue;
+    if (!left?.identity) continue;
     // `Niacinamide - evens tone`
     if (first.after === 'link' && !part.identity && /^[A-Z].* - [a-z]/.test(text)) part.isRemark = true;
     if (part.kind === 'prose') left.opensProse = first.after === 'space';

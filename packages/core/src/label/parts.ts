@@ -21,8 +21,8 @@ export interface Part {
   inBlend: boolean;
   /** Prose follows it directly, so it may be the subject of a sentence. */
   opensProse: boolean;
- /** It describes the name beside it, and takes no place in the list. */
- isRemark: boolean;
+  /** It describes the name beside it, and takes no place in the list. */
+  isRemark: boolean;
 }
 
 /** A part in its place in the whole text. */
@@ -53,7 +53,8 @@ export function makePart(kind: Part['kind'], text: string, start: number, end: n
     suggestions: NONE,
     repairs: NONE,
     inBlend: false,
-    opensProse: false, isRemark: false,
+    opensProse: false,
+    isRemark: false,
   };
 }
 

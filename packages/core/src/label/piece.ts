@@ -33,7 +33,9 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
     const content = inside(text, pair);
     const pieces = cut(content, false);
     if (pieces.length < 2) continue;
-    const names = pieces.map(({ start, end }) => shiftPart(readName(content.slice(start, end), reading), pair[0] + 1 + start, 'comma'));
+    const names = pieces.map(({ start, end }) =>
+      shiftPart(readName(content.slice(start, end), reading), pair[0] + 1 + start, 'comma'),
+    );
     const known = names.flatMap(({ identity }) => identity ?? []);
     // After a known name, brackets translate or describe it, unless they hold an active of their own.
     const addsActive = known.some(
@@ -56,7 +58,9 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
 /** `Retinol/Tocopherol`: known names that are not translations of each other. */
 function readSlashed(text: string, reading: Reading): Part[] | null {
   if (!text.includes('/') || /polymer|ferment/i.test(text)) return null;
-  const names = Array.from(text.matchAll(/[^/\s][^/]*/g), ({ 0: name, index }) => shiftPart(readName(name.trim(), reading), index, index > 0 ? 'comma' : null));
+  const names = Array.from(text.matchAll(/[^/\s][^/]*/g), ({ 0: name, index }) =>
+    shiftPart(readName(name.trim(), reading), index, index > 0 ? 'comma' : null),
+  );
   const allEntries = names.every(
     (name) => name.identity && name.repairs.length === 0 && !isByFamily(name, reading.lexicon),
   );
@@ -90,8 +94,12 @@ function readNames(text: string, reading: Reading): Part[] {
   if (whole.identity) {
     const divided = mayHideAnother(text, whole, reading.lexicon) ? restoreCommas(text, reading) : null;
     const known = divided?.flatMap(({ identity }) => identity ?? []) ?? [];
-    const revealsMore = known.some((identity) => identity.name !== whole.identity?.name && isDecisive(identity));
-    return divided && (revealsMore || (known.length === divided.length && !text.includes('/'))) ? divided : [whole];
+    const revealsMore = known.some(
+      (identity) => identity.name !== whole.identity?.name && isDecisive(identity),
+    );
+    return divided && (revealsMore || (known.length === divided.length && !text.includes('/')))
+      ? divided
+      : [whole];
   }
   // What is left of a list's numbering, or a batch code in brackets.
   if (!hasLetters(splitBrackets(text).outer)) return [];

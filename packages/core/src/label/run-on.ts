@@ -6,13 +6,13 @@ import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from
 import { isProse } from './prose';
 
 export interface Word {
- index: number;
+  index: number;
   start: number;
   end: number;
   plain: string;
   shape: string;
- /** What it stands for, if it is one name in several languages: `Aqua/Water`. */
- translated: Identity | null;
+  /** What it stands for, if it is one name in several languages: `Aqua/Water`. */
+  translated: Identity | null;
   /** What parts it from the word before: a space, a line break, a bracket or mark, an amount, or `and`. */
   after: 'space' | 'line' | 'mark' | 'amount' | 'link';
 }
@@ -20,12 +20,13 @@ export interface Word {
 /** Neighbouring words that make one known name, or that lie between such names. */
 export interface Stretch {
   first: Word;
- last: Word;
- known: boolean;
+  last: Word;
+  known: boolean;
 }
 
 const LONGEST_NAME_IN_WORDS = 8;
-const WORD = /(?:[^\s(%*)\]A-Z]|(?<![a-z]{2})[A-Z]|[A-Z](?![a-z]{2})|(?<=\w-) ?\n)+|[A-Z](?:[^\s(%*)\]A-Z]|(?<=\w-) ?\n)+/g;
+const WORD =
+  /(?:[^\s(%*)\]A-Z]|(?<![a-z]{2})[A-Z]|[A-Z](?![a-z]{2})|(?<=\w-) ?\n)+|[A-Z](?:[^\s(%*)\]A-Z]|(?<=\w-) ?\n)+/g;
 const LINK = /^(?:and|et|und|&|[-+/\\]+)$/;
 
 /** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
@@ -49,7 +50,15 @@ export function wordsIn(text: string, lexicon: Lexicon): Word[] {
           ? 'mark'
           : 'space';
     const after = linked ? 'link' : punctuation;
-    words.push({ index: words.length, start: index, end: index + found.length, plain, shape: shapeOf(keyOf(found)), translated: /[/\\]/.test(plain) ? identify(plain, lexicon) : null, after });
+    words.push({
+      index: words.length,
+      start: index,
+      end: index + found.length,
+      plain,
+      shape: shapeOf(keyOf(found)),
+      translated: /[/\\]/.test(plain) ? identify(plain, lexicon) : null,
+      after,
+    });
     linked = false;
   }
   return words;
@@ -88,7 +97,8 @@ function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
       plain += length > 1 ? ` ${word.plain}` : word.plain;
       mayBeEntry &&= shape.length < OPENING || openings.has(shape.slice(0, OPENING));
       mayBeFamily &&= length <= 6 && !prose[first + length - 1] && word.plain.length > 1;
-      const entry = (mayBeEntry ? lexicon.findByShape(shape)?.identity : null) ?? (length === 1 ? word.translated : null);
+      const entry =
+        (mayBeEntry ? lexicon.findByShape(shape)?.identity : null) ?? (length === 1 ? word.translated : null);
       const rest = choices[first + length]?.worth ?? 0;
       let value = 0;
       if (entry) value = worth(isDecisive(entry) ? DECISIVE : ENTRY, length) + rest;
@@ -106,7 +116,7 @@ function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
 export function divide(words: Word[], lexicon: Lexicon): Stretch[] {
   const choices = bestChoices(words, lexicon);
   const stretches: Stretch[] = [];
-  for (let first = words[0]; first; ) {
+  for (let first = words[0]; first;) {
     const length = choices[first.index]?.length ?? 0;
     const last: Word = words[first.index + Math.max(0, length - 1)] ?? first;
     const before = stretches.at(-1);

@@ -8,6 +8,8 @@ export interface Sentence {
   tokens: Token[];
 }
 
+const LONG_PHRASE = 30;
+
 const isHeading = ({ part }: Token): boolean => part.kind !== 'name' && part.kind !== 'prose';
 
 /** Prose, or a footnote such as `*Organic`, which a name with a leading asterisk differs from by its comma. */
@@ -21,7 +23,12 @@ export function sentencesOf(tokens: readonly Token[]): Sentence[] {
   for (const token of tokens) {
     const heading = isHeading(token) ? token : null;
     const aside = !heading && isAside(token);
-    const breaks = token.gap === 'stop' || (token.gap === 'line' && (aside || hasProse));
+    // A Drug Facts panel runs on from a drug's strength into its purpose and warnings.
+    const leavesPanel =
+      aside &&
+      token.part.text.length > LONG_PHRASE &&
+      typeof current.tokens.at(-1)?.part.percent === 'number';
+    const breaks = token.gap === 'stop' || (token.gap === 'line' && (aside || hasProse)) || leavesPanel;
     if (heading || (breaks && current.tokens.length > 0)) {
       sentences.push((current = { heading, tokens: [] }));
       hasProse = false;
@@ -41,7 +48,7 @@ export function countKnown(tokens: readonly Token[]): number {
 /** How strongly a token suggests that the list is here. One short remark never outweighs one name. */
 function evidence(token: Token): number {
   const { part, gap } = token;
-  if (isAside(token)) return part.text.length > 30 ? -2 : -0.9;
+  if (isAside(token)) return part.text.length > LONG_PHRASE ? -2 : -0.9;
   if (!part.identity) return 0;
   if (!part.opensProse || part.percent !== null) return 1;
   return gap === 'comma' ? 0.5 : 0;
@@ -76,12 +83,14 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
   if (!absent && lead.length === 0) {
     const proseAfter = tokens.slice(names.length).filter(isAside).length;
     const known = countKnown(names);
- return known > 2 || known >= proseAfter || first.part.percent !== null ? names : [];
+    return known > 2 || known >= proseAfter || first.part.percent !== null ? names : [];
   }
   // Prose can mention ingredients, and even list them, but only the real list opens with water or an amount.
   const opening = names.findIndex(({ part }) => isWater(part.identity) || part.percent !== null);
   const fromOpening = opening < 0 ? [] : names.slice(opening);
-  const negated = absent || lead.some(({ part }) => isNegation(part.text));
+  const negated =
+    (absent || isNegation(lead.at(-1)?.part.text.slice(-60) ?? '')) &&
+    countKnown(names) < 2 * LIST_AFTER_PROSE;
   if (!negated && (countKnown(names) >= LIST_AFTER_PROSE || heading?.part.kind === 'main')) return names;
   if (!negated && names[0]?.gap === 'space' && opening === 0 && names[0].part.percent !== null) return names;
   return countKnown(fromOpening) > 2 ? fromOpening : [];

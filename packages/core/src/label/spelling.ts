@@ -13,7 +13,7 @@ const SHORTEST_EDITED_TWICE = 13;
 const CONTRASTS: readonly RegExp[] = [
   /^(?:di|tri|iso|bi)+(?=[a-z]{4})/,
   /(?:m?eth|prop|but|pent|hex|hept|oct|non|dec|a?cet|cetear|stear|laur|capr(?:yl|o)?|myrist|phen|benz|all|am|vin|ole|coc)(?=o?yl|an|en|ox|at|ic|eth|am|[ao]l)/g,
-  /o?yl|oil|eth|[ae]n(?=oic|oate|di|ol)/g,
+  /o?yl|oil|eth|d[ei]hydro|[ae]n(?=oic|oate|di|ol)/g,
   /(?:o?[ai]te|ide|[aeio]ne?|[ao]se|[ao]l|o?ic|ium|ia|is|us|um|a|e)s?$/,
 ];
 
@@ -51,7 +51,7 @@ function within(a: string, b: string, edits: number, from = 0, to = 0): boolean 
     within(a, b, edits - 1, i + 1, j) ||
     within(a, b, edits - 1, i, j + 1) ||
     (MERGED.includes(`${a.charAt(i)}=${b.slice(j, j + 2)} `) && within(a, b, edits - 1, i + 1, j + 2)) ||
-(a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
+    (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
   );
 }
 
@@ -112,8 +112,10 @@ function isSlip(name: string, { text, identity }: Spelling, lexicon: Lexicon): b
   const changed = typed.filter((word) => !known.includes(word));
   const originals = known.filter((word) => !typed.includes(word));
   if (changed.length === 0 || originals.length === 0) return false;
-  const mistyped = (word: string, original = ''): boolean => isMistyped(word, original, isDecisive(identity), lexicon);
-  if (changed.length === originals.length) return changed.every((word, index) => mistyped(word, originals[index]));
+  const mistyped = (word: string, original = ''): boolean =>
+    isMistyped(word, original, isDecisive(identity), lexicon);
+  if (changed.length === originals.length)
+    return changed.every((word, index) => mistyped(word, originals[index]));
   // A space was lost or gained as well.
   return changed.join('').length > 9 && mistyped(changed.join(''), originals.join(''));
 }
@@ -133,7 +135,7 @@ export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Corr
   const key = keyOf(name);
   const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(keyOf(name.replace(/!/g, 'l')))) : null;
   const keepsNumber = !/-\d+$/.test(name) || /\d$/.test(lookAlike?.key ?? '');
- if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
+  if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
   const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
     ({ text }) => numbersOf(text) === numbersOf(name),
