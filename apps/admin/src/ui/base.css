@@ -7,7 +7,7 @@ html {
   scroll-padding-block: 5rem 8rem;
 }
 
-h1:focus {
+:is(h1, main):focus {
   outline: none;
 }
 
@@ -102,4 +102,90 @@ h1:focus {
 
 .skip-link:not(:focus) {
   transform: translateY(-200%);
+}
+
+.field-change {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.125rem 1rem;
+}
+
+.field-change dt {
+  flex: 0 0 11rem;
+}
+
+.field-change dd {
+  display: flex;
+  flex: 1 1 14rem;
+  flex-wrap: wrap;
+  gap: 0.25rem;
+  overflow-wrap: anywhere;
+}
+
+.field-change :is(del, ins) {
+  padding-inline: 0.375rem;
+  border-radius: 0.25rem;
+}
+
+.field-change del {
+  background: var(--bad-wash);
+  color: var(--bad);
+}
+
+.field-change ins {
+  background: var(--good-wash);
+  color: var(--good);
+  text-decoration: none;
+}
+
+.mantine-Fieldset-root {
+  border-color: var(--line);
+  background: none;
+}
+
+.mantine-Fieldset-legend {
+  padding-inline: 0.375rem;
+  color: var(--muted);
+  font-weight: 600;
+}
+
+.nav-link {
+  border-radius: var(--mantine-radius-md);
+  font-weight: 500;
+}
+
+.shell :is(.mantine-AppShell-header, .mantine-AppShell-navbar) {
+  border-color: var(--line);
+  background: var(--ground);
+}
+
+.shell .mantine-AppShell-navbar {
+  overflow-y: auto;
+}
+
+/* What the narrow layout moves off screen or covers must not take the focus. */
+@media (width < 48em) {
+  .shell .mantine-AppShell-navbar:not([data-opened]),
+  .shell .mantine-AppShell-navbar[data-opened] + main {
+    visibility: hidden;
+  }
+}
+
+.file-input {
+  height: auto;
+  padding: 1.25rem;
+  border-style: dashed;
+  cursor: pointer;
+  line-height: 1.5;
+}
+
+.file-input::file-selector-button {
+  margin-right: 1rem;
+  padding: 0.5rem 1rem;
+  border: 0;
+  border-radius: var(--mantine-radius-md);
+  background: var(--accent-wash);
+  color: var(--accent);
+  font: inherit;
+  font-weight: 600;
 }

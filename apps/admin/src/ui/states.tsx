@@ -42,11 +42,14 @@ export function Loading({ label = 'Loading' }: { label?: string }) {
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
+  /** Waits for the server even if an earlier reply is at hand, as a form must that starts from it. */
+  fresh?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, or its loading or failed state. Data that is on screen stays through a failed refresh. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>) {
+  if (fresh && !query.isFetchedAfterMount) return <Loading />;
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Loading />;
   return (

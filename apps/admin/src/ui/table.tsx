@@ -21,7 +21,14 @@ interface DataTableProps<Row> {
 export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<Row>) {
   return (
     // A narrow window scrolls the table sideways, which the keyboard must reach.
-    <Paper withBorder role="group" aria-label={label} tabIndex={0} pos="relative" style={{ overflowX: 'auto' }}>
+    <Paper
+      withBorder
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      pos="relative"
+      style={{ overflowX: 'auto' }}
+    >
       <Table aria-label={label} miw={columns.length * 110}>
         <Table.Thead>
           <Table.Tr>
@@ -70,5 +77,16 @@ export function Pager({ page, pageSize, total, onChange }: PagerProps) {
         getControlProps={(control) => ({ 'aria-label': control === 'next' ? 'Next page' : 'Previous page' })}
       />
     </Group>
+  );
+}
+
+export function TwoLines({ children, below }: { children: ReactNode; below: ReactNode }) {
+  return (
+    <div style={{ overflowWrap: 'anywhere' }}>
+      {children}
+      <Text inherit c="dimmed">
+        {below}
+      </Text>
+    </div>
   );
 }

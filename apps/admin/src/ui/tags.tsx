@@ -1,4 +1,5 @@
 import { Badge, Center } from '@mantine/core';
+import type { Change } from '@skingrade/contract/admin';
 import type { Letter } from '@skingrade/core';
 import type { ReactNode } from 'react';
 
@@ -43,4 +44,9 @@ export function LetterBadge({ letter, size = 32 }: { letter: Letter; size?: numb
       {letter === 'none' ? '–' : letter}
     </Center>
   );
+}
+
+export function ChangeTag({ change }: { change: Change }) {
+  if (!change.before) return <Tag tone="good">New</Tag>;
+  return change.after ? <Tag tone="accent">Edited</Tag> : <Tag tone="bad">Removed</Tag>;
 }
