@@ -59,23 +59,19 @@ export const withDraft = <T>(db: Knex, work: (draft: OpenDraft, trx: Knex.Transa
     return work(await readDraft(trx), trx);
   });
 
-/** Makes `next` the draft on top of `published`. An entry that stays as it was keeps its editor. */
+/** Makes `next` the draft on top of `published`. `editor` made the entries in `edited`, and the rest keep theirs. */
 export async function writeDraft(
   trx: Knex.Transaction,
-  { changes: earlier }: Draft,
-  { published, next, editor }: { published: Reference; next: Reference; editor: string | null },
+  earlier: Draft,
+  published: Reference,
+  next: Reference,
+  { editor = null, edited = [] }: { editor?: string | null; edited?: Change[] } = {},
 ): Promise<void> {
   const rows = changesBetween(published, next).map(({ section, key, after }) => {
-    const kept = earlier.find(
-      (old) => old.section === section && old.key === key && isDeepStrictEqual(old.after, after),
-    );
-    return {
-      section,
-      key,
-      entry: after && JSON.stringify(after),
-      edited_by: kept ? kept.editedBy : editor,
-      edited_at: kept?.editedAt,
-    };
+    const same = (other: Change) => other.section === section && other.key === key;
+    const kept = edited.some(same) ? undefined : earlier.changes.find(same);
+    const entry = after && JSON.stringify(after);
+    return { section, key, entry, edited_by: kept ? kept.editedBy : editor, edited_at: kept?.editedAt };
   });
   await trx('reference_draft').delete();
   if (rows.length > 0) await trx('reference_draft').insert(rows);
@@ -127,9 +123,9 @@ export const editDraft = (db: Knex, actor: string, changes: Change[]) =>
 
     // Parsing drops the fields that an entry should not have, even if other entries are still to be mended.
     const next = v.safeParse(referenceSchema, applyChanges(draft.reference, changes)).output as Reference;
-    await writeDraft(trx, draft, { published: draft.published, next, editor: actor });
-    for (const change of changesBetween(draft.reference, next))
-      await recordAudit(trx, { actor, ...auditOf(change) });
+    const edited = changesBetween(draft.reference, next);
+    await writeDraft(trx, draft, draft.published, next, { editor: actor, edited });
+    for (const change of edited) await recordAudit(trx, { actor, ...auditOf(change) });
     return readDraft(trx);
   });
 

@@ -27,11 +27,7 @@ export async function takeBundle(db: Knex, bundle: Reference): Promise<void> {
       problemsOf(merged).length === 0
         ? [merged, 'The reference of a new release, with curators’ edits kept.']
         : [draft.published, 'A new release’s changes clash with curators’ edits, and wait in the draft.'];
-    await writeDraft(trx, draft, {
-      published: content,
-      next: carryChanges(draft.changes, merged),
-      editor: null,
-    });
+    await writeDraft(trx, draft, content, carryChanges(draft.changes, merged));
     await addVersion(trx, { ...release, content, note });
   });
 }

@@ -108,11 +108,7 @@ export const rollBack = (
     }
     refuseProblems(problemsOf(content));
 
-    await writeDraft(trx, draft, {
-      published: content,
-      next: carryChanges(draft.changes, content),
-      editor: actor,
-    });
+    await writeDraft(trx, draft, content, carryChanges(draft.changes, content));
     const [edition, note] = [editionOf(published.version), `Back to the content of ${version}.`];
     return addVersion(trx, { kind: 'rollback', content, note, edition, actor });
   });

@@ -133,16 +133,11 @@ export function problemsOf(reference: Reference): Problem[] {
   return (v.safeParse(referenceSchema, reference).issues ?? []).map(({ path, message }) => {
     const [list, item, ...inner] = path ?? [];
     const section = list?.key as Section;
+    if (!item) return { section, key: '', field: '', message };
     if (section === 'ingredientGroups') {
-      return {
-        section,
-        key: (item?.key ?? '') as string,
-        field: item?.origin === 'key' ? 'id' : 'names',
-        message,
-      };
+      return { section, key: String(item.key), field: item.origin === 'key' ? 'id' : 'names', message };
     }
-    const entry = item && reference[section][item.key as number];
-    const key = entry ? keyOf(section, entry) : '';
+    const key = keyOf(section, reference[section][item.key as number] as Entry);
     return { section, key, field: inner.map((step) => String(step.key)).join('.'), message };
   });
 }
