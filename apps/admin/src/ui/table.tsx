@@ -1,4 +1,5 @@
 import { Group, Pagination, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
+import { CURATION_PAGE_SIZE } from '@skingrade/contract/admin';
 import type { ReactNode } from 'react';
 import { count } from './format';
 
@@ -57,12 +58,12 @@ export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<R
 
 interface PagerProps {
   page: number;
-  pageSize: number;
+  pageSize?: number;
   total: number;
   onChange: (page: number) => void;
 }
 
-export function Pager({ page, pageSize, total, onChange }: PagerProps) {
+export function Pager({ page, pageSize = CURATION_PAGE_SIZE, total, onChange }: PagerProps) {
   return (
     <Group justify="space-between">
       <Text size="sm" c="dimmed" role="status">

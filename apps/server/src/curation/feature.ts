@@ -1,10 +1,11 @@
 import type { referenceEndpoints } from '@skingrade/contract';
-import type { curationEndpoints } from '@skingrade/contract/admin';
+import { problemsOf, type curationEndpoints } from '@skingrade/contract/admin';
 import { bundledReference } from '@skingrade/core';
+import { previewGrades } from '../catalog/regrade';
 import type { Feature } from '../feature';
 import { listAudit } from './audit';
 import { currentReference } from './current';
-import { discardDraft, editDraft, withDraft } from './draft';
+import { discardDraft, editDraft, refuseProblems, withDraft } from './draft';
 import { endPlan, grantMonths, listMembers } from './members';
 import { migrations } from './migrations';
 import { takeBundle } from './release';
@@ -19,6 +20,11 @@ export const curation: Feature<typeof referenceEndpoints & typeof curationEndpoi
     getDraft: ({ services }) => withDraft(services.db, (draft) => draft),
     editDraft: ({ services, account, body }) => editDraft(services.db, account.email, body.changes),
     discardDraft: ({ services, account, body }) => discardDraft(services.db, account.email, body.fingerprint),
+    async previewDraft({ services }) {
+      const { reference } = await withDraft(services.db, (draft) => draft);
+      refuseProblems(problemsOf(reference));
+      return previewGrades(services, reference);
+    },
     publishDraft: ({ services, account, body }) => publishDraft(services, account.email, body),
 
     listVersions: ({ services, query }) => listVersions(services.db, query.page),

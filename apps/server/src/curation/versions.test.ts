@@ -118,3 +118,23 @@ it('gives one object until the reference changes, even where another process cha
   });
   expect((await currentReference(db)).version).toBe('elsewhere');
 });
+
+it('previews the letters that publishing then gives the catalog, and that rolling back takes away', async () => {
+  const inciText = 'Aqua, Glycerin, Retinol 0.1%, Tocopherol, Phenoxyethanol';
+  const { id } = await unwrap(api.addProduct({ body: { name: 'Night Serum', inciText } }));
+  const letter = async () => {
+    await server.services.jobs.drain();
+    return (await unwrap(api.getProduct({ params: { id } }))).letter;
+  };
+  await unwrap(edit(api, 'actives', 'retinol', { effectiveMin: 0.2 }));
+
+  expect(await unwrap(api.previewDraft())).toMatchObject({
+    moved: 1,
+    examples: [{ id, from: 'A', to: 'D' }],
+  });
+  expect(await letter()).toBe('A');
+  await unwrap(publish(api));
+  expect(await letter()).toBe('D');
+  await unwrap(rollBack(1));
+  expect(await letter()).toBe('A');
+});

@@ -2,6 +2,7 @@ import { editionOf } from '@skingrade/contract';
 import { carryChanges, changesBetween, problemsOf, type ReferenceVersion } from '@skingrade/contract/admin';
 import type { Reference } from '@skingrade/core';
 import type { Knex } from 'knex';
+import { startRegrade } from '../catalog/regrade';
 import { HttpError, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { recordAudit } from './audit';
@@ -73,6 +74,7 @@ export const publishDraft = (
     refuseProblems(problemsOf(draft.reference));
 
     await trx('reference_draft').delete();
+    await startRegrade(services, trx);
     const edition = editionOf(draft.published.version);
     return addVersion(trx, {
       kind: 'publication',
@@ -109,6 +111,7 @@ export const rollBack = (
     refuseProblems(problemsOf(content));
 
     await writeDraft(trx, draft, content, carryChanges(draft.changes, content));
+    await startRegrade(services, trx);
     const [edition, note] = [editionOf(published.version), `Back to the content of ${version}.`];
     return addVersion(trx, { kind: 'rollback', content, note, edition, actor });
   });

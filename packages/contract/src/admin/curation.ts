@@ -1,4 +1,4 @@
-import { referenceSchema } from '@skingrade/core';
+import { letterSchema, referenceSchema } from '@skingrade/core';
 import * as v from 'valibot';
 import { entitlementSchema, productIdSchema } from '../app/billing';
 import { defineEndpoints, integerParam } from '../endpoint';
@@ -28,6 +28,17 @@ const draftSchema = v.object({
 export type Draft = v.InferOutput<typeof draftSchema>;
 
 const fingerprint = typedText(100);
+
+const move = { from: letterSchema, to: letterSchema };
+const gradePreviewSchema = v.object({
+  total: v.number(),
+  /** Fewer than `total` in a large catalog, of which a random sample is graded. */
+  checked: v.number(),
+  moved: v.number(),
+  moves: v.array(v.object({ ...move, count: v.number() })),
+  examples: v.array(v.object({ ...move, id: v.string(), brand: v.string(), name: v.string() })),
+});
+export type GradePreview = v.InferOutput<typeof gradePreviewSchema>;
 
 export const publicationFormSchema = v.object({
   note: v.pipe(typedText(500), v.nonEmpty('Say what changed and why, for the history.')),
@@ -97,6 +108,14 @@ export const curationEndpoints = defineEndpoints({
     summary: 'Drop every change. 409 if the draft has changed since `fingerprint`',
     body: v.object({ fingerprint }),
     reply: draftSchema,
+  },
+  previewDraft: {
+    method: 'GET',
+    path: '/api/admin/draft/preview',
+    access: 'curator',
+    summary: 'The catalog products whose letter the draft would change',
+    timeoutMs: 120_000,
+    reply: gradePreviewSchema,
   },
   publishDraft: {
     method: 'POST',

@@ -1,5 +1,4 @@
 import { unwrap } from '@skingrade/contract';
-import { CURATION_PAGE_SIZE } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ScrollText } from 'lucide-react';
 import { api } from '../../data/api';
@@ -49,12 +48,7 @@ export function AuditPage() {
                   },
                 ]}
               />
-              <Pager
-                page={query.page}
-                pageSize={CURATION_PAGE_SIZE}
-                total={total}
-                onChange={listing.turnTo}
-              />
+              <Pager page={query.page} total={total} onChange={listing.turnTo} />
             </>
           )
         }

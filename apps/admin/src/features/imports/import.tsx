@@ -1,6 +1,6 @@
 import { Button, Paper, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
-import { CATALOG_PAGE_SIZE, type CatalogImport, type ImportProblem } from '@skingrade/contract/admin';
+import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link, useParams } from 'react-router';
@@ -43,7 +43,7 @@ function Problems({ run, kind }: { run: CatalogImport; kind: ImportProblem['kind
                 { title: 'Cause', cell: ({ cause }) => cause },
               ]}
             />
-            <Pager page={page} pageSize={CATALOG_PAGE_SIZE} total={total} onChange={setPage} />
+            <Pager page={page} total={total} onChange={setPage} />
           </>
         )}
       </Loaded>

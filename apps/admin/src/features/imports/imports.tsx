@@ -1,6 +1,6 @@
 import { Anchor } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
-import { CATALOG_PAGE_SIZE, type CatalogImport } from '@skingrade/contract/admin';
+import type { CatalogImport } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { FileUp } from 'lucide-react';
 import { Link } from 'react-router';
@@ -55,7 +55,7 @@ export function ImportsPage() {
           ) : (
             <>
               <DataTable label="Imports" rows={items} keyOf={({ id }) => id} columns={COLUMNS} />
-              <Pager page={page} pageSize={CATALOG_PAGE_SIZE} total={total} onChange={turnTo} />
+              <Pager page={page} total={total} onChange={turnTo} />
             </>
           )
         }

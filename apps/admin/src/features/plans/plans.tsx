@@ -1,6 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import { PLANS, unwrap, type Entitlement } from '@skingrade/contract';
-import { CURATION_PAGE_SIZE, type Member } from '@skingrade/contract/admin';
+import type { Member } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { UserRoundSearch } from 'lucide-react';
 import { api } from '../../data/api';
@@ -100,12 +100,7 @@ export function PlansPage() {
                   },
                 ]}
               />
-              <Pager
-                page={query.page}
-                pageSize={CURATION_PAGE_SIZE}
-                total={total}
-                onChange={listing.turnTo}
-              />
+              <Pager page={query.page} total={total} onChange={listing.turnTo} />
             </>
           )
         }

@@ -1,7 +1,7 @@
 import { Checkbox, Input, NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { upperFirst } from '@mantine/hooks';
-import { CATEGORIES, CURRENCIES, inferCategory, type Reference } from '@skingrade/core';
+import { CATEGORIES, CURRENCIES, inferCategory, parseSize, type Reference } from '@skingrade/core';
 import { bind, bindCheckbox } from '../../forms/bind';
 import { DecimalField } from '../../forms/fields';
 import { Repeated } from '../../forms/repeated';
@@ -25,9 +25,9 @@ function PercentFields({ form, reference }: ProductFieldsProps) {
         field="labelPercents"
         noun="percentage"
         items={form.values.labelPercents}
-        blank={{ activeId: actives[0]?.value }}
+        blank={{ activeId: actives[0]?.value ?? '' }}
       >
-        {(path, { activeId = '' }) => (
+        {(path, { activeId }) => (
           <>
             <SimpleGrid cols={{ base: 1, xs: 2 }}>
               <NativeSelect
@@ -46,7 +46,7 @@ function PercentFields({ form, reference }: ProductFieldsProps) {
 }
 
 export function ProductFields({ form, reference }: ProductFieldsProps) {
-  const { name, currency } = form.values;
+  const { name, currency, size } = form.values;
   const price = bind(form, 'price');
   return (
     <>
@@ -83,7 +83,14 @@ export function ProductFields({ form, reference }: ProductFieldsProps) {
             }}
           />
           <NativeSelect {...bind(form, 'currency')} data={[...new Set([...CURRENCIES, currency])]} />
-          <TextInput {...bind(form, 'size')} description="Such as 30 ml, 1.7 fl oz or 50 g." />
+          <TextInput
+            {...bind(form, 'size')}
+            description={
+              size && !parseSize(size).ok
+                ? 'This gives no price per ml.'
+                : 'Such as 30 ml, 1.7 fl oz or 50 g.'
+            }
+          />
           <TextInput
             {...bind(form, 'priceDate')}
             type="date"

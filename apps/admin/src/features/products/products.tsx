@@ -1,7 +1,7 @@
 import { Anchor, Button, Group, Text } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import { pathOf, unwrap } from '@skingrade/contract';
-import { CATALOG_PAGE_SIZE, endpoints, type AdminProduct } from '@skingrade/contract/admin';
+import { endpoints, type AdminProduct } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Download, PackageOpen, Plus, SearchX } from 'lucide-react';
 import { Link } from 'react-router';
@@ -117,7 +117,7 @@ export function ProductsPage() {
           ) : (
             <>
               <DataTable label="Products" rows={items} keyOf={({ id }) => id} columns={COLUMNS} />
-              <Pager page={query.page} pageSize={CATALOG_PAGE_SIZE} total={total} onChange={listing.turnTo} />
+              <Pager page={query.page} total={total} onChange={listing.turnTo} />
             </>
           )
         }

@@ -1,6 +1,6 @@
 import { Anchor, Group, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
-import { CURATION_PAGE_SIZE, type ReferenceVersion } from '@skingrade/contract/admin';
+import type { ReferenceVersion } from '@skingrade/contract/admin';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Link, useNavigate, useParams } from 'react-router';
 import { api, queryClient } from '../../data/api';
@@ -59,7 +59,7 @@ export function VersionsPage() {
                 { title: 'When', cell: ({ publishedAt }) => formatMoment(publishedAt), width: 180 },
               ]}
             />
-            <Pager page={page} pageSize={CURATION_PAGE_SIZE} total={total} onChange={turnTo} />
+            <Pager page={page} total={total} onChange={turnTo} />
           </>
         )}
       </Loaded>
