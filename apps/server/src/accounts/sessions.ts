@@ -15,14 +15,6 @@ export interface Tokens {
   refreshToken: string;
 }
 
-interface RefreshRow extends AccountRow {
-  session_id: string;
-  refresh_hash: Buffer;
-  previous_refresh_hash: Buffer | null;
-  /** The last rotation's salt while that rotation is recent. */
-  recent_salt: string | null;
-}
-
 const familyOf = (refreshToken: string) => refreshToken.replace(/\..*/s, '');
 
 const tokenColumns = (db: Knex, { token, refreshToken }: Tokens) => ({
@@ -32,21 +24,17 @@ const tokenColumns = (db: Knex, { token, refreshToken }: Tokens) => ({
   expires_at: secondsFromNow(db, LIFETIME_SECONDS.refreshToken),
 });
 
-const sessionsWithAccounts = (db: Knex) =>
-  db('sessions')
-    .join('accounts', 'accounts.id', 'sessions.account_id')
-    .select('accounts.*', 'sessions.id as session_id');
-
 export async function findSession(
   db: Knex,
   kind: 'app' | 'admin',
   token?: string,
 ): Promise<SignedIn | undefined> {
   if (!token) return undefined;
-  const row = await sessionsWithAccounts(db)
+  const row = await db('sessions')
+    .join('accounts', 'accounts.id', 'account_id')
     .where({ kind, token_hash: hashToken(token) })
     .where('token_expires_at', '>', db.fn.now())
-    .first<(AccountRow & { session_id: string }) | undefined>();
+    .first<(AccountRow & { session_id: string }) | undefined>('accounts.*', 'sessions.id as session_id');
   return row && { account: toAccount(row), sessionId: row.session_id };
 }
 
@@ -75,55 +63,53 @@ export async function startAdminSession(db: Knex, accountId: string): Promise<st
   return token;
 }
 
+const successorOf = (refreshToken: string, salt: string): Tokens => ({
+  token: deriveToken(refreshToken, `token ${salt}`),
+  refreshToken: `${familyOf(refreshToken)}.${deriveToken(refreshToken, `refresh ${salt}`)}`,
+});
+
 /**
  * Trades a refresh token for a new pair. The token before the current one still works, because the
  * reply that replaced it may never have arrived. Any other token of the family means that two
  * parties hold the session, and ends it.
  */
-export function rotateSession(
+export async function rotateSession(
   db: Knex,
   presented: string,
 ): Promise<{ account: Account; tokens: Tokens } | undefined> {
-  const family = familyOf(presented);
-  const presentedHash = hashToken(presented);
-  return db.transaction(async (trx) => {
-    const row = await sessionsWithAccounts(trx)
-      .select(
-        trx.raw('case when rotated_at > ? then rotation_salt end as recent_salt', [
-          secondsFromNow(trx, -LIFETIME_SECONDS.refreshReply),
-        ]),
-        'refresh_hash',
-        'previous_refresh_hash',
-      )
-      .where({ family_hash: hashToken(family) })
-      .where('expires_at', '>', trx.fn.now())
-      .forUpdate('sessions')
-      .first<RefreshRow | undefined>();
-    if (!row) return undefined;
+  const hash = hashToken(presented);
+  const session = () =>
+    db('sessions')
+      .where({ family_hash: hashToken(familyOf(presented)) })
+      .where('expires_at', '>', db.fn.now());
 
-    const session = trx('sessions').where({ id: row.session_id });
-    const repeated = row.previous_refresh_hash?.equals(presentedHash) ?? false;
-    if (!repeated && !row.refresh_hash.equals(presentedHash)) {
-      await session.delete();
-      return undefined;
-    }
+  const salt = newToken();
+  const tokens = successorOf(presented, salt);
+  const [rotated] = await session()
+    .whereRaw('(refresh_hash = :hash or (previous_refresh_hash = :hash and rotated_at < :recent))', {
+      hash,
+      recent: secondsFromNow(db, -LIFETIME_SECONDS.refreshReply),
+    })
+    .update({
+      ...tokenColumns(db, tokens),
+      previous_refresh_hash: hash,
+      rotation_salt: salt,
+      rotated_at: db.fn.now(),
+    })
+    .updateFrom('accounts')
+    .whereRaw('accounts.id = account_id')
+    .returning<AccountRow[]>('accounts.*');
+  if (rotated) return { account: toAccount(rotated), tokens };
 
-    // Refreshes that race derive one and the same pair, so it does not matter whose reply is kept.
-    const salt = (repeated ? row.recent_salt : null) ?? newToken();
-    const tokens = {
-      token: deriveToken(presented, `token ${salt}`),
-      refreshToken: `${family}.${deriveToken(presented, `refresh ${salt}`)}`,
-    };
-    if (salt !== row.recent_salt) {
-      await session.update({
-        ...tokenColumns(trx, tokens),
-        previous_refresh_hash: presentedHash,
-        rotation_salt: salt,
-        rotated_at: trx.fn.now(),
-      });
-    }
-    return { account: toAccount(row), tokens };
-  });
+  // Refreshes that race get one and the same pair, so it does not matter whose reply is kept.
+  const raced = await session()
+    .join('accounts', 'accounts.id', 'account_id')
+    .where({ previous_refresh_hash: hash })
+    .first<(AccountRow & { rotation_salt: string }) | undefined>('accounts.*', 'rotation_salt');
+  if (raced) return { account: toAccount(raced), tokens: successorOf(presented, raced.rotation_salt) };
+
+  await session().delete();
+  return undefined;
 }
 
 export async function endAppSession(

@@ -55,10 +55,11 @@ export async function throttle(db: Knex, ...counters: Counter[]): Promise<void> 
 
 /** Takes back an attempt that succeeded. Counting first is what stops a burst of parallel guesses. */
 export async function forgive(db: Knex, ...counters: Counter[]): Promise<void> {
-  for (const counter of counters) {
-    await db('throttles')
-      .where({ key_hash: keyOf(counter) })
-      .where('count', '>', 0)
-      .decrement('count');
-  }
+  // Locked in one order, since two sign-ins can share several counters.
+  const held = db('throttles')
+    .select('key_hash')
+    .whereIn('key_hash', counters.map(keyOf))
+    .orderBy('key_hash')
+    .forUpdate();
+  await db('throttles').whereIn('key_hash', held).where('count', '>', 0).decrement('count');
 }

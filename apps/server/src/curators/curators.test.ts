@@ -80,3 +80,11 @@ it('shuts out a removed curator at once', async () => {
   expect((await api.getCuratorSession()).failure.status).toBe(403);
   expect(await removeCurator(db, email)).toBe(false);
 });
+
+it('records in the audit log who became a curator and who was removed', async () => {
+  const email = 'audited@example.com';
+  await setUp(await inviteCurator(db, email), email);
+  await removeCurator(db, email);
+  const { value } = await (await server.signIn('curator')).api.listAudit({ query: { q: email } });
+  expect(value.items.map(({ action }) => action)).toEqual(['Removed curator', 'Added curator']);
+});

@@ -4,6 +4,7 @@ import { replacePassword } from '../accounts/credentials';
 import { LIFETIME_SECONDS } from '../accounts/lifetimes';
 import { hashPassword } from '../accounts/passwords';
 import { hashToken, newToken } from '../accounts/tokens';
+import { recordAudit } from '../curation/audit';
 import { secondsFromNow } from '../database/time';
 import { HttpError, invalidField } from '../http/errors';
 
@@ -29,11 +30,16 @@ export const inviteFirstCurator = async (db: Knex): Promise<string | undefined> 
   (await listCurators(db)).length === 0 ? inviteCurator(db, null) : undefined;
 
 /** Takes away the role and any open invitation, and says whether there was either. The account stays. */
-export async function removeCurator(db: Knex, email: string): Promise<boolean> {
-  const invited = await invitations(db).where({ email }).delete();
-  const demoted = await db('accounts').where({ email, curator: true }).update({ curator: false });
-  return invited + demoted > 0;
-}
+export const removeCurator = (db: Knex, email: string): Promise<boolean> =>
+  db.transaction(async (trx) => {
+    const invited = await invitations(trx).where({ email }).delete();
+    const [demoted] = await trx<AccountRow>('accounts')
+      .where({ email, curator: true })
+      .update({ curator: false }, ['id']);
+    if (demoted)
+      await recordAudit(trx, { actor: null, action: 'Removed curator', subject: { accountId: demoted.id } });
+    return invited > 0 || demoted !== undefined;
+  });
 
 /**
  * Nobody proves an email at registration, so an existing account may be a stranger's. It therefore
@@ -65,6 +71,7 @@ export async function acceptInvitation(
       .onConflict('email')
       .merge(['curator'])
       .returning('id')) as [{ id: string }];
+    await recordAudit(trx, { actor: null, action: 'Added curator', subject: { accountId: id } });
     return replacePassword(trx, id, passwordHash);
   });
 }
