@@ -1,0 +1,21 @@
+import type { CatalogProduct } from '@skingrade/contract';
+import { printedBarcode } from '@skingrade/core';
+import { formOf, type ProductForm } from '../../data/product-form';
+
+export function creditOf({ sample, source, licence }: CatalogProduct): string {
+  if (sample) return 'A fictional sample product';
+  return `From ${source}${licence === null ? '' : ` (${licence})`}`;
+}
+
+/** A catalog product as the grade form's fields. One without a price leaves the form's own. */
+export function fieldsOf(product: CatalogProduct): Partial<ProductForm> {
+  const { price, currency, ...fields } = formOf({
+    ...product,
+    source: 'catalog',
+    credit: creditOf(product) + (product.priceDate === null ? '' : `, with its price of ${product.priceDate}`),
+    barcode: product.barcode && printedBarcode(product.barcode),
+    currency: product.currency ?? '',
+    keepAsTyped: [],
+  });
+  return price === '' ? fields : { ...fields, price, currency };
+}
