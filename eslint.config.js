@@ -6,14 +6,14 @@ import tseslint from 'typescript-eslint';
 
 const untyped = [
   '**/*.test.{ts,tsx}',
-  '**/testing/**',
+  '**/{testing,__mocks__}/**',
   'e2e/**',
   '**/*.{js,cjs,mjs}',
   'apps/*/vite.config.ts',
 ];
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', 'apps/mobile/{ios,android,public/vendor}', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'apps/mobile/{ios,android}', 'test-results'] },
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {

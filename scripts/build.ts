@@ -1,14 +1,16 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import manifest from '../package.json';
-import { expo, run, step } from './shell';
+import { run, step } from './shell';
 
 interface Target {
   title: string;
   sources: string[];
-  build: (folder: string) => Promise<unknown>;
+  build: (folder: string, revision: string) => Promise<unknown>;
 }
 
 const targets: Record<string, Target> = {
@@ -40,10 +42,7 @@ const targets: Record<string, Target> = {
   web: {
     title: 'Building the web app (about a minute the first time)',
     sources: ['apps/mobile'],
-    build: async (folder) => {
-      await expo('export', '--platform', 'web', '--output-dir', `../../${folder}`);
-      await (await import('./vendor')).copyVendorFiles(folder);
-    },
+    build: async (folder, revision) => (await import('./build-web')).buildWeb(folder, revision),
   },
 };
 
@@ -56,6 +55,13 @@ async function fingerprint(sources: string[]): Promise<string> {
   return hash.digest('hex');
 }
 
+/** The server sends FILE.br where there is one, and that can be squeezed harder than a reply on the fly. */
+async function precompress(folder: string): Promise<void> {
+  const files = await glob('**/*.{js,css,ttf}', { cwd: folder, absolute: true, ignore: 'vendor' });
+  const compress = promisify(brotliCompress);
+  await Promise.all(files.map(async (file) => writeFile(`${file}.br`, await compress(await readFile(file)))));
+}
+
 const wanted = process.argv.slice(2);
 for (const [name, target] of Object.entries(targets)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue;
@@ -66,6 +72,9 @@ for (const [name, target] of Object.entries(targets)) {
 
   await Promise.all([rm(stamp, { force: true }), rm(folder, { recursive: true, force: true })]);
   await mkdir(folder, { recursive: true });
-  await step(target.title, () => target.build(folder));
+  await step(target.title, async () => {
+    await target.build(folder, current);
+    if (name !== 'cli') await precompress(folder);
+  });
   await writeFile(stamp, current);
 }

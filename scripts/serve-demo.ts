@@ -11,11 +11,11 @@ export interface Demo {
   stop: () => Promise<void>;
 }
 
-/** Starts the built `skingrade serve --demo` on a free port and an empty data folder. */
-export async function serveDemo(): Promise<Demo> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'skingrade-'));
+/** Starts the built `skingrade serve --demo` on a free port and, unless one is given, an empty data folder. */
+export async function serveDemo(options: { bin?: string; dataDir?: string } = {}): Promise<Demo> {
+  const dataDir = options.dataDir ?? (await mkdtemp(join(tmpdir(), 'skingrade-')));
   const args = ['serve', '--demo', '--port', '0', '--data-dir', dataDir];
-  const server = execaNode('dist/cli/skingrade.js', args, { all: true, reject: false });
+  const server = execaNode(options.bin ?? 'dist/cli/skingrade.js', args, { all: true, reject: false });
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     server.all.on('data', (chunk: Buffer) => {
