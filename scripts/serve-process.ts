@@ -4,6 +4,7 @@ import { execaNode } from 'execa';
 export async function serveProcess(env: Record<string, string>) {
   const child = execaNode('dist/cli/skingrade.js', ['serve', '--port', '0'], {
     env: { LOG_LEVEL: 'silent', ...env },
+    nodeOptions: [],
     stderr: 'inherit',
     reject: false,
   });
