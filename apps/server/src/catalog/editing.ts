@@ -106,13 +106,14 @@ const FIELD_NAMES: Record<keyof Facts, string> = {
 export const editProduct = (db: Knex, actor: string, target: Target, form: ProductForm) =>
   db.transaction(async (trx) => {
     const stored = await lockUnchanged(trx, target);
-    const facts = factsOf(form, stored);
+    const sample = stored.origin === 'sample';
+    const facts = factsOf(sample ? { ...form, source: stored.source } : form, stored);
     const changed = new Set(changedFacts(stored, facts).map((field) => FIELD_NAMES[field]));
     if (changed.size === 0) return forCurators(stored);
 
     const detail = `Changed ${[...changed].join(', ')}.`;
     await recordAudit(trx, { actor, action: 'Edited product', subject: productTitle(facts), detail });
-    return save(trx, facts, { id: stored.id, origin: stored.origin === 'sample' ? 'sample' : 'admin' });
+    return save(trx, facts, { id: stored.id, origin: sample ? 'sample' : 'admin' });
   });
 
 export const deleteProduct = (db: Knex, actor: string, target: Target) =>

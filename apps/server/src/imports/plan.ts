@@ -59,7 +59,7 @@ export async function storedProducts(trx: Knex.Transaction, importId: number, ro
       byIdentity.get(facts.barcode ?? key) ??
       [...unclaimed].find(([other, otherKey]) => otherKey === key && !(other.barcode && facts.barcode))?.[0];
     if (found) unclaimed.delete(found);
-    return found?.origin === 'sample' && !isSample(facts) ? undefined : found;
+    return found && isSample(found) === isSample(facts) ? found : undefined;
   });
 }
 

@@ -9,7 +9,7 @@ import {
 import * as v from 'valibot';
 import { currencyCodeSchema } from '../app/catalog';
 
-const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\ufffd]/gu;
 
 const typed = (what: string, most: number, tidy: (text: string) => string) =>
   v.pipe(v.string(), v.transform(tidy), v.maxLength(most, `${what} has at most ${most} characters.`));

@@ -63,6 +63,7 @@ const OTHERS: Record<Category, Row[]> = {
     ['Urea 10% Cream', 'Urea Repair Cream', 'Urea, Sodium Lactate', 'Sodium Citrate, Citric Acid', 100, 7],
     ['Retinol 0.1% Night Cream', 'Youth Retinol Night Cream', 'Butyrospermum Parkii Butter', 'Retinol, Tocopherol', 50, 10],
     ['Plain Moisturiser', 'Cloud Cream', 'Squalane, Dimethicone', 'Tocopherol', 50, 5],
+    ['Niacinamide 5% + Ceramides 0.01% Gel', 'Water Gel with Niacinamide', 'Niacinamide', 'Ceramide NP', 50, 7],
   ],
   eye: [
     ['Caffeine 3% Eye Gel', 'Wide Awake Caffeine Eye Gel', 'Caffeine', 'Camellia Sinensis Leaf Extract', 15, 6],

@@ -46,11 +46,14 @@ function readPercents(cell: string): LabelPercent[] | null {
   return percents;
 }
 
+const NOTHING = /^(?:#?n\/?a|null|none|nan|[-–—])$/i;
+
 type Places = Partial<Record<Column, { index: number; unit?: string }>>;
 
 function readRow(places: Places, cells: string[], defaults: ImportDefaults): Draft {
-  const text = (column: Column) => fromPlainCell(cells[places[column]?.index ?? -1]?.trim() ?? '');
-  const value = (column: Column) => text(column).replace(/^(#?n\/?a|null|none|nan|[-–—])$/i, '');
+  const cell = (column: Column) => cells[places[column]?.index ?? -1]?.trim() ?? '';
+  const text = (column: Column) => fromPlainCell(cell(column));
+  const value = (column: Column) => (NOTHING.test(cell(column)) ? '' : text(column));
 
   const [name, category, price, size] = [text('name'), text('category'), value('price'), value('size')];
   const barcode = value('barcode').replace(/^'|^="|"$|\.0$/g, '');
@@ -76,7 +79,7 @@ function readRow(places: Places, cells: string[], defaults: ImportDefaults): Dra
   };
 
   const problems = [
-    COLUMNS.some((column) => text(column).includes('\ufffd')) &&
+    COLUMNS.some((column) => cell(column).includes('\ufffd')) &&
       'It holds characters that are not UTF-8. Save the file as "CSV UTF-8" or as xlsx.',
     /\dE\+?\d/i.test(barcode) &&
       `A spreadsheet rounded the barcode to ${barcode}. Format that column as text and enter it again.`,

@@ -9,12 +9,8 @@ const ENTITIES: Record<string, string> = {
   '&#39;': "'",
 };
 
-/** Contributors' text holds HTML escapes and characters that were lost before it was exported. */
-const tidy = (cell: string) =>
-  cell
-    .replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? entity)
-    .replaceAll('\ufffd', '')
-    .trim();
+/** Contributors' text holds HTML escapes. */
+const tidy = (cell: string) => cell.replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? entity).trim();
 
 /**
  * The layout of an Open Beauty Facts export, if this row is its header. The full export has one name and one
