@@ -46,7 +46,9 @@ const api = createClient(table, { baseUrl, credentials: () => ({}) });
 it('carries any text in a path, and numbers in a query', async () => {
   const name = 'a/b?c#d%20 é';
   expect(await unwrap(api.echo({ params: { name }, query: { page: 2 } }))).toEqual({ value: [name, 2] });
-  expect((await api.echo({ params: { name }, query: { page: 10 } })).failure.fields).toHaveProperty('page');
+  expect((await api.echo({ params: { name }, query: { page: 10 } })).failure.fields).toEqual({
+    page: 'The value must be <=9.',
+  });
 });
 
 it('sends only the fields that the reply lists, and lets no cache keep them', async () => {

@@ -31,11 +31,12 @@ function refuseUnstorable(value: unknown, depth = 0): void {
 }
 
 /** Valibot's own wording quotes the value, which may be a password. */
-const plainly: v.ErrorMessage<v.BaseIssue<unknown>> = (issue) => {
-  if (issue.input === undefined) return 'This is required.';
-  return issue.expected
-    ? `Expected ${issue.type.replaceAll('_', ' ')}: ${issue.expected}.`
-    : `Not a valid ${issue.type}.`;
+const plainly: v.ErrorMessage<v.BaseIssue<unknown>> = ({ kind, type, input, expected }) => {
+  if (input === undefined) return 'This is required.';
+  if (kind === 'schema' && expected) return `Expected ${expected}.`;
+  if (type.endsWith('_value') && expected) return `The value must be ${expected}.`;
+  if (type.endsWith('_length') && expected) return `The length must be ${expected}.`;
+  return type === 'integer' ? 'Give a whole number.' : 'This is not in the right form.';
 };
 
 function parse(schema: v.GenericSchema | undefined, value: unknown): unknown {
