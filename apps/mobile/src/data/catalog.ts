@@ -23,7 +23,8 @@ export function lookUpBarcode(gtin: string): Promise<CatalogProduct | null> {
 export function useCatalogSearch(text: string) {
   return useQuery({
     queryKey: ['catalog', 'search', text],
-    queryFn: async ({ signal }) => (await unwrap(api.searchCatalog({ query: { q: text } }, { signal }))).items,
+    queryFn: async ({ signal }) =>
+      (await unwrap(api.searchCatalog({ query: { q: text } }, { signal }))).items,
     enabled: text.length >= SHORTEST_SEARCH,
     placeholderData: keepPreviousData,
     staleTime: FRESH_MS,

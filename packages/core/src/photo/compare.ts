@@ -1,42 +1,44 @@
 import { readLabel } from '../label';
 import type { Reference } from '../reference';
+import { knownWords, wordsIn } from './words';
 
-const lettersIn = (text: string) => text.replace(/[^\p{L}\d]/gu, '').length;
+const lettersIn = (text: string) => wordsIn(text).join('').length;
+const NAME_WORTH = 4;
+const REPAIR_COST = 3;
 
-/** How many letters of the rows are in recognised names and in unrecognised ones, and how many repairs that took. */
-function tally(rows: readonly string[], reference: Reference) {
-  const read = readLabel(rows.join('\n'), reference);
-  if (!read.ok) {
-    const letters = lettersIn(rows.join(''));
-    const several = read.error.code === 'severalLists';
-    return { known: several ? letters : 0, unknown: several ? 0 : letters, repairs: 0 };
-  }
-  let [known, unknown] = [0, 0];
-  for (const { name, text } of read.label.ingredients) {
-    if (name === null) unknown += lettersIn(text);
-    else known += lettersIn(text);
-  }
-  return { known, unknown, repairs: read.label.repairs.length };
-}
-
-/** Ranks readings of one text. Leaving out an unreadable name gains nothing, and a repair costs a little. */
+/**
+ * Ranks readings of one text by the names in them. Leaving out an unreadable name gains nothing. A family rule
+ * accepts any word before "Extract", so a word that no entry has counts for little, and a speck counts against.
+ */
 export function readingScore(rows: readonly string[], reference: Reference): number {
-  const { known, repairs } = tally(rows, reference);
-  return known - repairs * 3;
+  const read = readLabel(rows.join('\n'), reference);
+  if (!read.ok) return read.error.code === 'severalLists' ? lettersIn(rows.join('')) : 0;
+  const known = knownWords(reference);
+  const worth = (word: string) => (word.length < 3 ? -1 : known.has(word) ? word.length : 3);
+  const names = read.label.ingredients.flatMap(({ name }) => name ?? []);
+  const words = wordsIn(names.join(' ')).reduce((sum, word) => sum + worth(word), 0);
+  return names.length * NAME_WORTH + words - read.label.repairs.length * REPAIR_COST;
 }
 
 /** Whether the rows are a list, and not what is made of print that is upside down or out of focus. */
 export function isLegible(rows: readonly string[], reference: Reference): boolean {
-  const { known, unknown } = tally(rows, reference);
-  return known >= 20 && known > unknown;
+  const read = readLabel(rows.join('\n'), reference);
+  if (!read.ok) return read.error.code === 'severalLists';
+  const { ingredients } = read.label;
+  const recognised = ingredients.filter(({ name }) => name !== null).length;
+  return recognised >= 2 && recognised * 2 > ingredients.length;
 }
 
-/** The indices of the rows that hold an unrecognised name or a repair. */
+/** The indices of the rows that hold an unrecognised name, an unknown word or a repair. */
 export function doubtfulRows(rows: readonly string[], reference: Reference): number[] {
   const read = readLabel(rows.join('\n'), reference);
   if (!read.ok) return [...rows.keys()];
   const { ingredients, repairs } = read.label;
-  const doubts = [...ingredients.filter(({ name }) => name === null), ...repairs];
+  const known = knownWords(reference);
+  const doubts = [
+    ...ingredients.filter(({ name }) => name === null || !wordsIn(name).every(known.has)),
+    ...repairs,
+  ];
   let end = -1;
   return rows.flatMap((row, index) => {
     const start = end + 1;

@@ -1,5 +1,5 @@
 import type { Reference } from '../reference';
-import { vocabulary } from '../vocabulary';
+import { knownWords, wordsIn, type KnownWords } from './words';
 
 const HEADING =
   /(?:\b(?:in)?active\s+|\bother\s+)?\S{0,3}gr[eé]d[il1]?[eé]nt|\binci\b|zutaten|inhaltsstoffe|sk[lł]adniki/i;
@@ -8,32 +8,16 @@ const AFTER_DRUG_FACTS = /^\W*(?:uses?|warnings?|directions)\b/i;
 const OTHER_TEXT =
   /^\W*(?:directions|how to use|usage|caution|warnings?|made in|distributed|manufactured)\b/i;
 
-const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
-/** A word is known by either end, so that misread and broken ones count too. */
-const endsOf = (word: string) => [`${word.slice(0, 6)}-`, `-${word.slice(-6)}`];
-
-const knownEnds = new WeakMap<Reference, ReadonlySet<string>>();
-
-function endsKnownTo(reference: Reference): ReadonlySet<string> {
-  let ends = knownEnds.get(reference);
-  if (!ends) {
-    const names = [
-      ...vocabulary().flatMap(({ name, synonyms }) => [name, ...synonyms]),
-      ...reference.actives.flatMap((active) => active.inciAliases),
-    ];
-    ends = new Set([...new Set(wordsOf(names.join(' ')))].flatMap(endsOf));
-    knownEnds.set(reference, ends);
-  }
-  return ends;
-}
-
 /** Above 0 for a row that is made of ingredients' words, and below it for prose. */
-function listLikeness(row: string, known: ReadonlySet<string>): number {
+function listLikeness(row: string, known: KnownWords): number {
   const separators = row.match(/[,•;()]/g)?.length ?? 0;
-  return wordsOf(row).reduce((sum, word) => {
-    const isKnown = word.length > 3 && endsOf(word).some((end) => known.has(end));
-    return sum + (isKnown ? word.length : -Math.min(word.length, 6));
-  }, separators * 2);
+  return wordsIn(row)
+    .filter((word) => /\p{L}{3}/u.test(word))
+    .reduce(
+      (sum, word) =>
+        sum + (word.length > 3 && known.resembles(word) ? word.length : -Math.min(word.length, 6)),
+      separators * 2,
+    );
 }
 
 /** The run of rows with the highest total. */
@@ -50,7 +34,7 @@ function bestRun(scores: readonly number[]): [first: number, last: number] | nul
 
 /** The indices of the rows that hold the ingredients, out of all that a label says. */
 export function findListRows(rows: readonly string[], reference: Reference): number[] {
-  const known = endsKnownTo(reference);
+  const known = knownWords(reference);
   const row = (index: number) => rows[index] ?? '';
   const scores = rows.map((text) => listLikeness(text, known));
   const run = bestRun(scores);

@@ -2,7 +2,7 @@ import type { Reference } from '../reference';
 import { betterRow, doubtfulRows } from './compare';
 import { findListRows, fromHeading } from './find';
 import { inReadingOrder, type PlacedText } from './order';
-import { tidyRow, usesBullets, withoutMargins } from './tidy';
+import { tidyRow, usesBullets, secondGuess } from './tidy';
 
 /** The ingredient list in a photo: its rows, and the pieces that each was made of. */
 export interface PhotoList<Piece> {
@@ -24,24 +24,36 @@ export function listInPhoto<Piece extends PlacedText>(
   const list = printed.filter((_, index) => kept.includes(index));
   const bullets = usesBullets(list.join(' '));
   const rows = list.map((row, index) => tidyRow(index === 0 ? fromHeading(row) : row, bullets));
-  // A speck in the margin is read as a letter or two, but so is the end of a broken word: the names decide.
   for (const index of doubtfulRows(rows, reference)) {
-    rows[index] = betterRow(rows, index, withoutMargins(rows[index] ?? ''), reference);
+    rows[index] = betterRow(rows, index, secondGuess(rows[index] ?? ''), reference);
   }
   return { rows, pieces: pieces.filter((_, index) => kept.includes(index)) };
 }
 
-/** Has each doubtful row read again, and keeps whatever the new reading gets right. */
+/**
+ * Has the doubtful rows read again in each of several ways, and keeps whatever a new reading gets right. A row
+ * that reads the same twice is settled.
+ */
 export async function rereadDoubts<Piece>(
-  list: PhotoList<Piece>,
-  readAgain: (pieces: Piece[]) => Promise<string>,
+  { rows: firstReading, pieces }: PhotoList<Piece>,
+  ways: readonly ((row: Piece[]) => Promise<string>)[],
   reference: Reference,
-): Promise<PhotoList<Piece>> {
-  const rows = [...list.rows];
+  onProgress: (share: number) => void,
+): Promise<string[]> {
+  const rows = [...firstReading];
   const bullets = usesBullets(rows.join(' '));
-  for (const index of doubtfulRows(rows, reference)) {
-    const text = await readAgain(list.pieces[index] ?? []);
-    rows[index] = betterRow(rows, index, tidyRow(index === 0 ? fromHeading(text) : text, bullets), reference);
+  const settled = new Set<number>();
+  for (const [done, readAgain] of ways.entries()) {
+    for (const index of doubtfulRows(rows, reference)) {
+      if (settled.has(index)) continue;
+      const text = await readAgain(pieces[index] ?? []);
+      const other = tidyRow(index === 0 ? fromHeading(text) : text, bullets);
+      if (other === rows[index]) settled.add(index);
+      else
+        for (const candidate of new Set([other, secondGuess(other)]))
+          rows[index] = betterRow(rows, index, candidate, reference);
+      onProgress((done + (index + 1) / rows.length) / ways.length);
+    }
   }
-  return { ...list, rows };
+  return rows;
 }

@@ -20,6 +20,11 @@ export function tidyRow(row: string, bullets: boolean): string {
     .trim();
 }
 
-/** The row without a stray character or two at either end. */
-export const withoutMargins = (row: string) =>
-  row.replace(/^(?:[^\s•]{1,2} ){1,2}|(?: [^\s•]{1,2}){1,2}$|\.$/g, '');
+/**
+ * The row as it would be if a character or two at either end were specks in the margin, and each bracket that
+ * never closes were a C. They may as well be parts of names that run on, so this is only a guess to try.
+ */
+export const secondGuess = (row: string) =>
+  row
+    .replace(/^(?:[^\s•]{1,2}\W? ){1,2}|(?: [^\s•]{1,2}){1,2}$|\.$/g, '')
+    .replace(/\((?=\p{L}[^)]*(?:[,•(]|$))(?![^(,•]*\))/gu, 'C');

@@ -6,5 +6,7 @@ import { Button } from '../../ui/Button';
 /** The way to the system's settings, where the app can open them. */
 export function OpenSettings() {
   const { mutate } = useMutation({ mutationFn: async () => camera.openSettings?.() });
-  return camera.openSettings && <Button kind="secondary" icon={Settings} label="Open Settings" onPress={mutate} />;
+  return (
+    camera.openSettings && <Button kind="secondary" icon={Settings} label="Open Settings" onPress={mutate} />
+  );
 }

@@ -19,9 +19,19 @@ export function OtherWays({ known = {}, best, withoutPhoto }: Props) {
   return (
     <>
       {!withoutPhoto && (
-        <Button kind={kindOf('photo')} icon={Camera} label="Read a photo of the label" onPress={() => handOver(known, 'photo')} />
+        <Button
+          kind={kindOf('photo')}
+          icon={Camera}
+          label="Read a photo of the label"
+          onPress={() => handOver(known, 'photo')}
+        />
       )}
-      <Button kind={kindOf('paste')} icon={ClipboardPaste} label="Paste the ingredients" onPress={() => handOver(known)} />
+      <Button
+        kind={kindOf('paste')}
+        icon={ClipboardPaste}
+        label="Paste the ingredients"
+        onPress={() => handOver(known)}
+      />
       {question}
     </>
   );

@@ -12,7 +12,8 @@ export function fieldsOf(product: CatalogProduct): Partial<ProductForm> {
   const { price, currency, ...fields } = formOf({
     ...product,
     source: 'catalog',
-    credit: creditOf(product) + (product.priceDate === null ? '' : `, with its price of ${product.priceDate}`),
+    credit:
+      creditOf(product) + (product.priceDate === null ? '' : `, with its price of ${product.priceDate}`),
     barcode: product.barcode && printedBarcode(product.barcode),
     currency: product.currency ?? '',
     keepAsTyped: [],

@@ -50,5 +50,8 @@ export function useHandOver() {
       onClose={() => setAsking(null)}
     />
   );
-  return { handOver: (fields: HandOver['fields'], to: HandOver['to'] = 'form') => mutate({ fields, to }), question };
+  return {
+    handOver: (fields: HandOver['fields'], to: HandOver['to'] = 'form') => mutate({ fields, to }),
+    question,
+  };
 }

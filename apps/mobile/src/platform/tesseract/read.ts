@@ -57,17 +57,13 @@ async function readPage(
     onProgress(0.2 + (0.5 * pieces.length) / strips.length);
   }
 
-  let list = listInPhoto(pieces, reference);
-  for (const [done, rendering] of FURTHER_LOOKS.entries()) {
-    list = await rereadDoubts(
-      list,
-      async (row) =>
-        (await Promise.all(row.map(({ strip }) => read(strip, rendering)))).map(({ text }) => text).join(' '),
-      reference,
-    );
-    onProgress(0.7 + (0.3 * (done + 1)) / FURTHER_LOOKS.length);
-  }
-  return list.rows;
+  const ways = FURTHER_LOOKS.map((rendering) => async (row: { strip: Strip }[]) => {
+    const parts = await Promise.all(row.map(({ strip }) => read(strip, rendering)));
+    return parts.map(({ text }) => text).join(' ');
+  });
+  return rereadDoubts(listInPhoto(pieces, reference), ways, reference, (share) =>
+    onProgress(0.7 + 0.3 * share),
+  );
 }
 
 /**

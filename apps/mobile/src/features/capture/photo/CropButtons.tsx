@@ -20,7 +20,11 @@ export function CropButtons({ crop, onChange }: { crop: Crop; onChange: (crop: C
     <Inline wrap spread gap="none">
       {EDGES.map(({ edge, label, inwards }) => (
         <Inline key={edge} gap="none">
-          <IconButton icon={Minus} label={`Cut less from the ${edge}`} onPress={() => onChange(moveEdge(crop, edge, -inwards))} />
+          <IconButton
+            icon={Minus}
+            label={`Cut less from the ${edge}`}
+            onPress={() => onChange(moveEdge(crop, edge, -inwards))}
+          />
           <Stack gap="none" align="center" style={{ minWidth: 44 }}>
             <Text variant="caption" color="muted">
               {label}
@@ -29,7 +33,11 @@ export function CropButtons({ crop, onChange }: { crop: Crop; onChange: (crop: C
               {Math.round(Math.abs(crop[edge] - WHOLE[edge]) * 100)}%
             </Text>
           </Stack>
-          <IconButton icon={Plus} label={`Cut more from the ${edge}`} onPress={() => onChange(moveEdge(crop, edge, inwards))} />
+          <IconButton
+            icon={Plus}
+            label={`Cut more from the ${edge}`}
+            onPress={() => onChange(moveEdge(crop, edge, inwards))}
+          />
         </Inline>
       ))}
     </Inline>

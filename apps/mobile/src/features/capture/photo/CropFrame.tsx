@@ -37,7 +37,11 @@ export function CropFrame({ crop, size: { width, height }, onChange }: Props) {
         <View
           key={side + end}
           testID={`crop-${end}-${side}`}
-          style={[styles.handle, noBrowserPanning, { left: crop[side] * width - TARGET / 2, top: crop[end] * height - TARGET / 2 }]}
+          style={[
+            styles.handle,
+            noBrowserPanning,
+            { left: crop[side] * width - TARGET / 2, top: crop[end] * height - TARGET / 2 },
+          ]}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
@@ -66,6 +70,12 @@ const styles = StyleSheet.create({
     borderColor: palettes.dark.ink,
     boxShadow: `0 0 0 999px ${palettes.dark.scrim}`,
   },
-  handle: { position: 'absolute', width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    position: 'absolute',
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   knob: { width: 22, height: 22, borderWidth: 3, borderRadius: radius.round, borderColor: palettes.dark.ink },
 });

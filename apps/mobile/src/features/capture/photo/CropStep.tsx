@@ -72,7 +72,11 @@ export function CropStep({ photo, onRead, onRetake }: Props) {
   return (
     <Screen scroll={false} footer={footer}>
       <View style={[styles.table, { backgroundColor: colors.sunken }]}>
-        <FittedPhoto photo={photo} turns={turns} overlay={(size) => <CropFrame crop={crop} size={size} onChange={setCrop} />} />
+        <FittedPhoto
+          photo={photo}
+          turns={turns}
+          overlay={(size) => <CropFrame crop={crop} size={size} onChange={setCrop} />}
+        />
       </View>
       {!reading.isPending && (
         <ScrollView style={styles.tools} contentContainerStyle={styles.toolsContent}>
@@ -86,7 +90,12 @@ export function CropStep({ photo, onRead, onRetake }: Props) {
           <Inline wrap spread>
             <Button kind="quiet" icon={RefreshCcw} label="Retake" onPress={onRetake} />
             <Button kind="quiet" icon={RotateCw} label="Rotate" onPress={turn} />
-            <Button kind="quiet" icon={CropIcon} label={byButtons ? 'Done' : 'Crop'} onPress={() => setByButtons(!byButtons)} />
+            <Button
+              kind="quiet"
+              icon={CropIcon}
+              label={byButtons ? 'Done' : 'Crop'}
+              onPress={() => setByButtons(!byButtons)}
+            />
           </Inline>
         </ScrollView>
       )}

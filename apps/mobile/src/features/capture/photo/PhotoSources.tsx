@@ -17,7 +17,12 @@ export function PhotoSources({ onPick }: { onPick: (photo: Photo) => void }) {
   return (
     <Stack gap="sm">
       {picking.data === 'refused' && (
-        <Notice tone="caution" icon={CameraOff} title="Camera access is off" text={`${camera.howToAllow} A photo from your library works without it.`}>
+        <Notice
+          tone="caution"
+          icon={CameraOff}
+          title="Camera access is off"
+          text={`${camera.howToAllow} A photo from your library works without it.`}
+        >
           <OpenSettings />
         </Notice>
       )}
@@ -25,7 +30,12 @@ export function PhotoSources({ onPick }: { onPick: (photo: Photo) => void }) {
         <Notice tone="bad" text="That photo could not be opened. Try another, such as a JPEG or a PNG." />
       )}
       <Button icon={Camera} label="Take a photo" onPress={() => pick('camera')} />
-      <Button kind="secondary" icon={Images} label="Choose from your photos" onPress={() => pick('library')} />
+      <Button
+        kind="secondary"
+        icon={Images}
+        label="Choose from your photos"
+        onPress={() => pick('library')}
+      />
     </Stack>
   );
 }

@@ -40,11 +40,18 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
   const [adding, setAdding] = useState(false);
   const { photo, turns, keepAsTyped, unjoined } = review;
   const inciText = useDeferredValue(review.inciText);
-  const result = useMemo(() => readLabel(inciText, reference, { keepAsTyped }), [inciText, reference, keepAsTyped]);
+  const result = useMemo(
+    () => readLabel(inciText, reference, { keepAsTyped }),
+    [inciText, reference, keepAsTyped],
+  );
   const legible = useMemo(() => isLegible([inciText], reference), [inciText, reference]);
 
   return (
-    <Screen footer={<Button label="Use this list" onPress={() => handOver({ inciText: review.inciText, keepAsTyped })} />}>
+    <Screen
+      footer={
+        <Button label="Use this list" onPress={() => handOver({ inciText: review.inciText, keepAsTyped })} />
+      }
+    >
       <View style={[styles.photo, { backgroundColor: colors.sunken }]}>
         <FittedPhoto photo={photo} turns={turns} />
       </View>
@@ -56,7 +63,10 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
         />
       )}
       {!legible && result.ok && (
-        <Notice tone="caution" text="Much of this photo was hard to read. Correct the text, or start again with a sharper one." />
+        <Notice
+          tone="caution"
+          text="Much of this photo was hard to read. Correct the text, or start again with a sharper one."
+        />
       )}
       <Stack gap="sm">
         <Field
@@ -74,14 +84,19 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
         <LabelReview result={result} inciText={inciText} keepAsTyped={keepAsTyped} onChange={onChange} />
       </Stack>
       <Stack gap="sm">
-        <Button kind="secondary" icon={ImagePlus} label="Add a photo of the rest" onPress={() => setAdding(true)} />
+        <Button
+          kind="secondary"
+          icon={ImagePlus}
+          label="Add a photo of the rest"
+          onPress={() => setAdding(true)}
+        />
         <Button kind="quiet" label="Start again" onPress={onStartAgain} />
       </Stack>
       {adding && (
         <Sheet title="The rest of the list" onClose={() => setAdding(false)}>
           <Text color="muted">
-            Turn the bottle, or move down the pack. Keep a word or two of each line from the last photo in view, so
-            that the two can be joined.
+            Turn the bottle, or move down the pack. Keep a word or two of each line from the last photo in
+            view, so that the two can be joined.
           </Text>
           <PhotoSources onPick={onPick} />
         </Sheet>

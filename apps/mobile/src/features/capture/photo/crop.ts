@@ -18,6 +18,11 @@ export function moveEdge(crop: Crop, edge: Edge, by: number): Crop {
 }
 
 /** The same part of the photo after a clockwise quarter turn. */
-export const turnCrop = ({ left, top, right, bottom }: Crop): Crop => ({ left: 1 - bottom, top: left, right: 1 - top, bottom: right });
+export const turnCrop = ({ left, top, right, bottom }: Crop): Crop => ({
+  left: 1 - bottom,
+  top: left,
+  right: 1 - top,
+  bottom: right,
+});
 
 export const isWhole = ({ left, top, right, bottom }: Crop) => right - left === 1 && bottom - top === 1;

@@ -18,7 +18,9 @@ export function useReading(photo: Photo) {
       setProgress(0);
       // A second attempt at the photo starts its own count again.
       const onProgress = (share: number) => setProgress((shown) => Math.max(shown, share));
-      return withEditedPhoto(photo, edit, (edited) => readListInPhoto(edited, { reference, onProgress, signal }));
+      return withEditedPhoto(photo, edit, (edited) =>
+        readListInPhoto(edited, { reference, onProgress, signal }),
+      );
     },
     meta: { showsOwnError: true },
   });

@@ -32,7 +32,11 @@ export function ScanScreen() {
     if (!reading) return focused && <Scanner onRead={look} />;
     if (!reading.ok) {
       return (
-        <EmptyState icon={ScanBarcode} title="The barcode was misread" text="Its digits do not add up. Flatten the pack, avoid glare and try once more.">
+        <EmptyState
+          icon={ScanBarcode}
+          title="The barcode was misread"
+          text="Its digits do not add up. Flatten the pack, avoid glare and try once more."
+        >
           <Button label="Scan again" onPress={lookup.reset} />
           <OtherWays />
         </EmptyState>

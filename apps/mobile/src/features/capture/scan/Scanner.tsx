@@ -36,13 +36,21 @@ export function Scanner({ onRead }: { onRead: (reading: BarcodeReading) => void 
       >
         <OtherWays best="paste" />
         {digits}
-        {permission.canAskAgain ? <Button kind="quiet" label="Ask for the camera again" onPress={ask} /> : <OpenSettings />}
+        {permission.canAskAgain ? (
+          <Button kind="quiet" label="Ask for the camera again" onPress={ask} />
+        ) : (
+          <OpenSettings />
+        )}
       </EmptyState>
     );
   }
   if (failed) {
     return (
-      <EmptyState icon={CameraOff} title="The scanner did not start" text="Another app may be using the camera. You can go on without it.">
+      <EmptyState
+        icon={CameraOff}
+        title="The scanner did not start"
+        text="Another app may be using the camera. You can go on without it."
+      >
         <OtherWays best="paste" />
         {digits}
         <Button kind="quiet" label="Try again" onPress={() => setFailed(false)} />
@@ -51,7 +59,11 @@ export function Scanner({ onRead }: { onRead: (reading: BarcodeReading) => void 
   }
   return (
     <>
-      {permission ? <Viewfinder onRead={onRead} onFailure={fail} /> : <Loading label="Waiting for the camera" />}
+      {permission ? (
+        <Viewfinder onRead={onRead} onFailure={fail} />
+      ) : (
+        <Loading label="Waiting for the camera" />
+      )}
       <Stack gap="sm">
         <Text variant="small" color="muted" centered>
           Hold the barcode in the frame. It is read by itself.

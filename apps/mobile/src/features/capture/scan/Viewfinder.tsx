@@ -72,7 +72,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: palettes.dark.surface,
   },
-  aim: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingTop: space.xxl },
+  aim: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.xxl,
+  },
   target: {
     width: '78%',
     height: 140,

@@ -42,11 +42,21 @@ function Results({ text }: { text: string }) {
   const { handOver, question } = useHandOver();
 
   if (text.length < SHORTEST_SEARCH) {
-    return <EmptyState icon={Search} title="Find it by name" text="A few letters of the brand or the product will do. Spelling need not be perfect." />;
+    return (
+      <EmptyState
+        icon={Search}
+        title="Find it by name"
+        text="A few letters of the brand or the product will do. Spelling need not be perfect."
+      />
+    );
   }
   if (error && !products) {
     return (
-      <EmptyState icon={WifiOff} title="Search needs a connection" text={`${error.message} Grading a label works without one.`}>
+      <EmptyState
+        icon={WifiOff}
+        title="Search needs a connection"
+        text={`${error.message} Grading a label works without one.`}
+      >
         <OtherWays best="photo" />
         <Button kind="quiet" label="Try again" onPress={() => void refetch()} />
       </EmptyState>
@@ -55,7 +65,11 @@ function Results({ text }: { text: string }) {
   if (!products) return <Loading label="Searching" />;
   if (products.length === 0) {
     return (
-      <EmptyState icon={PackageSearch} title="Not in the catalog yet" text="Try fewer words. Or use the ingredient list, which is all that a grade needs.">
+      <EmptyState
+        icon={PackageSearch}
+        title="Not in the catalog yet"
+        text="Try fewer words. Or use the ingredient list, which is all that a grade needs."
+      >
         <OtherWays best="photo" />
       </EmptyState>
     );
