@@ -1,5 +1,4 @@
 import type { CatalogProduct } from '@skingrade/contract';
-import { printedBarcode } from '@skingrade/core';
 import { formOf, type ProductForm } from '../../data/product-form';
 
 export function creditOf({ sample, source, licence }: CatalogProduct): string {
@@ -14,7 +13,6 @@ export function fieldsOf(product: CatalogProduct): Partial<ProductForm> {
     source: 'catalog',
     credit:
       creditOf(product) + (product.priceDate === null ? '' : `, with its price of ${product.priceDate}`),
-    barcode: product.barcode && printedBarcode(product.barcode),
     currency: product.currency ?? '',
     keepAsTyped: [],
   });
