@@ -6,6 +6,7 @@ import { listOf, midSentence } from './words';
 
 type Caution = Grade['cautions'][number];
 
+const KINDS = ['prescription', 'irritation', 'pregnancy'] as const;
 const TEXTS: Record<Caution['kind'], (names: string) => string> = {
   prescription: (names) =>
     `This contains ${names}, which usually needs a prescription. Use it only as your doctor directs.`,
@@ -17,19 +18,18 @@ const TEXTS: Record<Caution['kind'], (names: string) => string> = {
 
 /** Warnings for every active present, scored or not. They show on locked reports, so they name no dose. */
 export function cautionsFor(found: readonly Found[], items: readonly GradeItem[]): Caution[] {
-  const actives = found.flatMap(({ active, others }) => [active, ...others]);
-  const irritating = items.filter(isIrritating).flatMap((item) => [item.activeId, ...item.otherActiveIds]);
-
-  function caution(kind: Caution['kind'], applies: (active: Active) => boolean): Caution[] {
-    const about = actives.filter(applies);
-    if (about.length === 0) return [];
-    const names = listOf(about.map(({ name }) => midSentence(name)));
-    return [{ kind, activeIds: about.map(({ id }) => id), text: TEXTS[kind](names) }];
+  const about: Record<Caution['kind'], Active[]> = { prescription: [], irritation: [], pregnancy: [] };
+  for (const { active: first, others } of found) {
+    const irritates = items.some((item) => item.activeId === first.id && isIrritating(item));
+    for (const active of [first, ...others]) {
+      if (!active.graded && active.class === 'retinoid') about.prescription.push(active);
+      if (irritates) about.irritation.push(active);
+      if (active.pregnancyCaution) about.pregnancy.push(active);
+    }
   }
-
-  return [
-    ...caution('prescription', (active) => !active.graded && active.class === 'retinoid'),
-    ...caution('irritation', (active) => irritating.includes(active.id)),
-    ...caution('pregnancy', (active) => active.pregnancyCaution),
-  ];
+  return KINDS.filter((kind) => about[kind].length > 0).map((kind) => ({
+    kind,
+    activeIds: about[kind].map(({ id }) => id),
+    text: TEXTS[kind](listOf(about[kind].map(({ name }) => midSentence(name)))),
+  }));
 }

@@ -211,6 +211,14 @@ describe('formula helpers', () => {
     expect(grade(`${BASE}, Ascorbic Acid`, options).letter).toBe('none'),
   );
 
+  it('holds a name that claims a class to its leading form', () => {
+    const list = `${BASE}, Ascorbic Acid, Sodium Ascorbyl Phosphate, Ascorbyl Glucoside`;
+    expect(ids(grade(list, { name: 'Vitamin C Serum' }).items)).toEqual([
+      'l-ascorbic-acid',
+      'ascorbyl-glucoside',
+    ]);
+  });
+
   it('counts the forms of one active once', () => {
     expect(ids(grade(`${BASE}, Ceramide NP, Ceramide AP, Ceramide EOP`).items)).toEqual(['ceramides']);
   });

@@ -3,8 +3,8 @@ import type { Reference } from '../reference/schema';
 import { claimsSunProtection, inferCategory } from './category';
 import { cautionsFor } from './cautions';
 import { describeFormula } from './formula';
-import { separateHelpers, type Claims, type Judged } from './helpers';
-import { itemFor } from './item';
+import { separateHelpers, type Claims } from './helpers';
+import { judge, type Judged } from './item';
 import { notesFor } from './notes';
 import { statedPercents } from './percents';
 import type { Grade, GradeInput, GradeResult } from './schema';
@@ -43,8 +43,8 @@ export function gradeProduct(input: GradeInput, reference: Reference): GradeResu
   const judged: Judged[] = [];
   const ungraded: Grade['ungraded'] = [];
   for (const found of formula.found) {
-    const item = itemFor(found, formula);
-    if (item) judged.push({ ...found, item });
+    const measured = judge(found);
+    if (measured) judged.push(measured);
     else ungraded.push({ activeId: found.active.id, name: found.active.name, class: found.active.class });
   }
 
@@ -52,7 +52,7 @@ export function gradeProduct(input: GradeInput, reference: Reference): GradeResu
   const category = input.category ?? (protects ? 'sunscreen' : inferCategory({ name }));
   const sunscreen = protects || category === 'sunscreen';
   const claims = name === '' ? NO_CLAIMS : claimsInName(name, reference);
-  const { items, helpers } = separateHelpers(judged, claims, !sunscreen && category !== 'cleanser');
+  const { items, helpers } = separateHelpers(judged, formula, claims, !sunscreen && category !== 'cleanser');
   const { score, letter } = explainScore({ items });
 
   return {

@@ -1,11 +1,8 @@
-import type { ActiveClass } from '../reference/schema';
-import type { Found } from './formula';
+import type { Active, ActiveClass } from '../reference/schema';
+import type { Formula } from './formula';
+import { itemFor, type Judged } from './item';
 import type { GradeItem, Helper } from './schema';
 import { className, midSentence } from './words';
-
-export interface Judged extends Found {
-  item: GradeItem;
-}
 
 /** What the product's name advertises. */
 export interface Claims {
@@ -19,30 +16,50 @@ const UBIQUITOUS = new Set(['hyaluronic-acid', 'adenosine']);
 const BACKGROUND_AFTER_LINE = new Set(['panthenol', 'urea', 'caffeine']);
 const LEADING_NAMES = 5;
 
-const fallsShort = ({ status }: GradeItem): boolean => status === 'underDosed' || status === 'decorative';
+const fallsShort = ({ level }: Judged): boolean => level === 'low' || level === 'trace';
 
-const hasLabelAppeal = ({ active }: Judged): boolean =>
-  active.class === 'vitaminC' ||
-  active.class === 'ceramide' ||
-  active.id === 'retinyl-esters' ||
-  active.id === 'glycolic-acid';
+const hasLabelAppeal = ({ id, class: activeClass }: Active): boolean =>
+  activeClass === 'vitaminC' ||
+  activeClass === 'ceramide' ||
+  id === 'retinyl-esters' ||
+  id === 'glycolic-acid';
 
-function servesFormula({ active, item, rank, afterLine }: Judged): boolean {
-  const percent = item.estimatedPercent;
+function servesFormula(judged: Judged): boolean {
+  const { active, dose, rank, afterLine } = judged.found;
+  const percent = dose.estimatedPercent;
   const doubles = active.nonActiveRole !== null;
   const exfoliates = (active.class === 'aha' || active.class === 'pha') && percent !== null && percent >= 1;
-  if (doubles && fallsShort(item) && !exfoliates) return true;
+  if (doubles && fallsShort(judged) && !exfoliates) return true;
   if (UBIQUITOUS.has(active.id) || (doubles && percent === null)) return rank > LEADING_NAMES;
   return afterLine && BACKGROUND_AFTER_LINE.has(active.id);
 }
 
-function asHelper({ active, dose }: Judged, classWorks: boolean): Helper {
+/** A name that claims only a class ("Vitamin C Serum") is held to its leading form, not to every trace. */
+function leadsClaimedClass(each: Judged, judged: readonly Judged[], claims: Claims): boolean {
+  const activeClass = each.found.active.class;
+  if (!claims.classes.includes(activeClass)) return false;
+  const forms = judged.filter(({ found }) => found.active.class === activeClass);
+  return forms[0] === each && !forms.some(({ found }) => claims.activeIds.includes(found.active.id));
+}
+
+function asHelper({ found: { active, dose } }: Judged): Helper {
   const role =
     active.nonActiveRole ??
-    (classWorks
-      ? `A lesser form, beside another ${midSentence(className(active.class))} that works`
-      : 'A background ingredient, found in many formulas');
-  return { activeId: active.id, name: active.name, class: active.class, ...dose, role };
+    (UBIQUITOUS.has(active.id)
+      ? 'A background ingredient, found in many formulas'
+      : `A weaker form, beside another ${midSentence(className(active.class))} that works`);
+  const { estimatedPercent, range, confidence, basis, explanation } = dose;
+  return {
+    activeId: active.id,
+    name: active.name,
+    class: active.class,
+    estimatedPercent,
+    range,
+    confidence,
+    basis,
+    explanation,
+    role,
+  };
 }
 
 /**
@@ -51,27 +68,24 @@ function asHelper({ active, dose }: Judged, classWorks: boolean): Helper {
  */
 export function separateHelpers(
   judged: readonly Judged[],
+  formula: Formula,
   claims: Claims,
   showLabelAppeal: boolean,
 ): { items: GradeItem[]; helpers: Helper[] } {
-  const promised = (each: Judged) => each.stated || claims.activeIds.includes(each.active.id);
-  const candidates = judged.filter((each) => promised(each) || !servesFormula(each));
-  const classWorks = ({ active }: Judged) =>
-    candidates.some(({ item }) => item.class === active.class && item.status === 'working');
-  const scored = new Set(
-    candidates.filter((each) => promised(each) || !(fallsShort(each.item) && classWorks(each))),
+  const promised = ({ found }: Judged) => found.stated || claims.activeIds.includes(found.active.id);
+  const certain = judged.map((each) =>
+    promised(each) || !(fallsShort(each) || servesFormula(each)) ? itemFor(each, formula) : null,
   );
+  const classWorks = ({ found }: Judged) =>
+    certain.some((item) => item?.status === 'working' && item.class === found.active.class);
+  const counts = (each: Judged) =>
+    !classWorks(each) && (!servesFormula(each) || leadsClaimedClass(each, judged, claims));
 
-  // A name that claims a class ("Vitamin C serum") is held to its leading form, not to every trace.
-  for (const claimed of claims.classes) {
-    const forms = judged.filter(({ active }) => active.class === claimed);
-    if (forms[0] && !forms.some((form) => scored.has(form))) scored.add(forms[0]);
-  }
-
-  const traceOnly = scored.size === 0 && showLabelAppeal;
-  const isScored = (each: Judged) => (traceOnly ? hasLabelAppeal(each) : scored.has(each));
+  let scored = judged.map((each, index) => certain[index] ?? (counts(each) ? itemFor(each, formula) : null));
+  if (showLabelAppeal && scored.every((item) => item === null))
+    scored = judged.map((each) => (hasLabelAppeal(each.found.active) ? itemFor(each, formula, true) : null));
   return {
-    items: judged.filter(isScored).map(({ item }) => (traceOnly ? { ...item, traceOnly } : item)),
-    helpers: judged.filter((each) => !isScored(each)).map((each) => asHelper(each, classWorks(each))),
+    items: scored.filter((item) => item !== null),
+    helpers: judged.filter((_, index) => scored[index] === null).map(asHelper),
   };
 }

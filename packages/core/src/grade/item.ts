@@ -39,13 +39,27 @@ function doubtAbout(level: Level, { range }: Dose, thresholds: Thresholds): stri
   return `It could be anywhere from ${formatPercent(low)} to ${formatPercent(high)}, so it may ${turn}. ${INVITATION}`;
 }
 
-/** Judges an active as if it were scored. Null for one that the reference does not grade. */
-export function itemFor({ active, others, dose }: Found, formula: Formula): GradeItem | null {
-  const { effectiveMin, effectiveMax, irritationMax, evidenceTier, estimatedFields } = active;
-  if (!active.graded || effectiveMin === null || effectiveMax === null || evidenceTier === null) return null;
-  const thresholds = { effectiveMin, effectiveMax, irritationMax, evidenceTier, estimatedFields };
+/** A graded active, measured against its thresholds. */
+export interface Judged {
+  found: Found;
+  thresholds: Thresholds;
+  level: Level;
+}
 
-  const level = levelOf(dose.estimatedPercent, thresholds);
+/** Null for an active that the reference does not grade. */
+export function judge(found: Found): Judged | null {
+  const { graded, effectiveMin, effectiveMax, irritationMax, evidenceTier, estimatedFields } = found.active;
+  if (!graded || effectiveMin === null || effectiveMax === null || evidenceTier === null) return null;
+  const thresholds = { effectiveMin, effectiveMax, irritationMax, evidenceTier, estimatedFields };
+  return { found, thresholds, level: levelOf(found.dose.estimatedPercent, thresholds) };
+}
+
+export function itemFor(
+  { found, thresholds, level }: Judged,
+  formula: Formula,
+  traceOnly = false,
+): GradeItem {
+  const { active, others, dose } = found;
   const instabilities = instabilitiesOf(active, formula);
   const unstable = instabilities.some(({ penalised }) => penalised);
   const { status, subscore } = outcomeOf(level, unstable);
@@ -65,10 +79,10 @@ export function itemFor({ active, others, dose }: Found, formula: Formula): Grad
     otherActiveIds: others.map(({ id }) => id),
     status,
     subscore,
-    weight: TIER_WEIGHTS[evidenceTier],
+    weight: TIER_WEIGHTS[thresholds.evidenceTier],
     reason: reasonFor(level, dose, thresholds) + penalty,
     doubt: doubtAbout(level, dose, thresholds),
-    traceOnly: false,
+    traceOnly,
     instabilities,
     thresholds,
   };

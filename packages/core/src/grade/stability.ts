@@ -5,12 +5,12 @@ import type { GradeItem } from './schema';
 
 const WATERY = /\b(?:water|juice|ferment filtrate)$/i;
 
-function inGroup({ name }: Ingredient, group: string, formula: Formula): boolean {
-  return name !== null && (formula.groups.get(group)?.has(name) ?? false);
+function hasWater({ ingredients, groups }: Formula): boolean {
+  const water = groups.get('water');
+  return ingredients.some(
+    ({ name, text }) => (name !== null && water?.has(name)) || WATERY.test(name ?? text),
+  );
 }
-
-const hasWater = (formula: Formula): boolean =>
-  formula.ingredients.some((each) => inGroup(each, 'water', formula) || WATERY.test(each.name ?? each.text));
 
 /** A stated amount outranks position, as it does everywhere else. */
 function isAboveLine({ activeId, percent }: Ingredient, index: number, formula: Formula): boolean {
@@ -20,13 +20,17 @@ function isAboveLine({ activeId, percent }: Ingredient, index: number, formula: 
 
 function fails(rule: StabilityRule, active: Active, formula: Formula): boolean {
   if (rule.anhydrousExempt && !hasWater(formula)) return false;
-  const listed = formula.ingredients.some(
-    (ingredient, index) =>
-      ingredient.activeId !== active.id &&
-      ingredient.section !== 'mayContain' &&
-      rule.groups.some((group) => inGroup(ingredient, group, formula)) &&
-      (!rule.onlyAboveOnePercentLine || isAboveLine(ingredient, index, formula)),
-  );
+  const listed = rule.groups.some((group) => {
+    const names = formula.groups.get(group);
+    return formula.ingredients.some(
+      (ingredient, index) =>
+        ingredient.name !== null &&
+        names?.has(ingredient.name) &&
+        ingredient.activeId !== active.id &&
+        ingredient.section !== 'mayContain' &&
+        (!rule.onlyAboveOnePercentLine || isAboveLine(ingredient, index, formula)),
+    );
+  });
   return listed === (rule.rule === 'conflictsWithAnyOf');
 }
 

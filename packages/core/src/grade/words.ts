@@ -33,13 +33,17 @@ export const className = (activeClass: ActiveClass): string =>
 
 /** "4%", "0.075%": at most four significant digits, and never an exponent. */
 export function formatPercent(percent: number): string {
+  const plain = String(percent);
+  if (plain.length <= 5 && percent >= 1e-6) return `${plain}%`;
   const rounded = Number(percent.toPrecision(4));
   return `${rounded < 1e-6 ? rounded.toFixed(12).replace(/\.?0+$/, '') : rounded}%`;
 }
 
 /** A name for the middle of a sentence: "retinal" for "Retinal (retinaldehyde)", but "L-ascorbic acid". */
-export const midSentence = (name: string): string =>
-  name.replace(/ \(.*?\)/g, '').replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+export function midSentence(name: string): string {
+  const short = name.includes('(') ? name.replace(/ \(.*?\)/g, '') : name;
+  return /^[A-Z][a-z]/.test(short) ? short.charAt(0).toLowerCase() + short.slice(1) : short;
+}
 
 /** "a, b and c", or "a, b and 4 more" past the limit. */
 export function listOf(words: readonly string[], limit = Infinity): string {
