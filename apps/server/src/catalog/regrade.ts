@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
 import type { Job, Services } from '../services';
+import { mapPolitely } from './politely';
 import { rate, type Facts, type Rating } from './product';
 import { lockCatalog, saveProducts, selectProducts } from './store';
 
@@ -39,7 +40,10 @@ export const regradeJob: Job = {
     const reference = await currentReference(services.db);
     const outdated = await someOutdated(services.db, rulesetVersion(reference));
     if (outdated.length === 0) return;
-    const regraded = outdated.map((product) => ({ ...product, ...rerate(product, reference) }));
+    const regraded = await mapPolitely(outdated, (product) => ({
+      ...product,
+      ...rerate(product, reference),
+    }));
 
     await services.db.transaction(async (trx) => {
       await lockCatalog(trx);
@@ -80,13 +84,13 @@ export async function previewGrades({ db }: Pick<Services, 'db'>, draft: Referen
     after && checked < PREVIEW_ROWS;
   ) {
     const batch = await selectProducts(db, `where id > ? order by id limit ${BATCH_ROWS}`, [after]);
-    for (const product of batch) {
+    const compared = await mapPolitely(batch, (product) => {
       const { id, brand, name } = product;
-      const { letter: from } =
+      const current =
         product.rulesetVersion === rulesetVersion(published) ? product : rerate(product, published);
-      const { letter: to } = rerate(product, draft);
-      if (from !== to) movers.push({ id, brand, name, from, to });
-    }
+      return { id, brand, name, from: current.letter, to: rerate(product, draft).letter };
+    });
+    movers.push(...compared.filter(({ from, to }) => from !== to));
     checked += batch.length;
     after = batch.at(-1)?.id;
   }

@@ -1,6 +1,7 @@
 import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
 import type { Knex } from 'knex';
-import { factsOf, productTitle, rate, type Product } from '../catalog/product';
+import { mapPolitely } from '../catalog/politely';
+import { productTitle, rate, type Product } from '../catalog/product';
 import { lockCatalog, removeSamples, saveProducts } from '../catalog/store';
 import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
@@ -38,11 +39,11 @@ async function runBatch(
 ): Promise<void> {
   const rows = JSON.parse(text) as FileRow[];
   const reference = await currentReference(trx);
-  const graded = rows.flatMap((entry) => {
-    if (!('form' in entry)) return [];
-    const facts = factsOf(entry.form);
-    return [{ ...entry, facts, rated: rate(facts, reference) }];
-  });
+  const productRows = rows.filter((entry) => 'facts' in entry);
+  const graded = await mapPolitely(productRows, (entry) => ({
+    ...entry,
+    rated: rate(entry.facts, reference),
+  }));
 
   await lockCatalog(trx);
   const stored = await storedProducts(trx, id, graded);
@@ -54,7 +55,7 @@ async function runBatch(
   for (const [index, entry] of graded.entries()) {
     const outcome = outcomeOf(entry, stored[index], { format, reference });
     const remark = (kind: ImportProblem['kind'], cause: string) => {
-      if (cause) problems.push({ row: entry.row, kind, product: productTitle(entry.form), cause });
+      if (cause) problems.push({ row: entry.row, kind, product: productTitle(entry.facts), cause });
     };
     counts[outcome.kind]++;
     if (outcome.kind === 'rejected') remark('rejected', outcome.cause);

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { CatalogImport, ProductForm } from '@skingrade/contract/admin';
+import type { CatalogImport } from '@skingrade/contract/admin';
 import type { Reference } from '@skingrade/core';
 import type { Knex } from 'knex';
 import { matchKey } from '../catalog/keys';
 import {
   changedFacts,
-  factsOf,
   rate,
   type Facts,
   type Product,
@@ -14,13 +13,10 @@ import {
 } from '../catalog/product';
 import { SAMPLE_SOURCE } from '../catalog/samples/products';
 import { selectProducts } from '../catalog/store';
+import type { ProductRow } from './file/rows';
 
 /** A row that has been graded as it stands, before the catalog is locked. */
-export interface GradedRow {
-  form: ProductForm;
-  facts: Facts;
-  rated: Rated;
-}
+export type GradedRow = ProductRow & { rated: Rated };
 
 export type Outcome =
   | { kind: 'added' | 'updated'; product: Product; note?: string }
@@ -64,26 +60,28 @@ export async function storedProducts(trx: Knex.Transaction, importId: number, ro
 }
 
 /** An empty cell erases nothing. Label percentages belong to a list, though, and a price to a size. */
-function merged(form: ProductForm, stored: Facts): Facts {
-  const facts = factsOf(form, stored);
-  const { size, sizeMl } = form.size ? facts : stored;
-  const { priceMinor, currency, priceDate } =
-    form.price || (stored.sizeMl && sizeMl !== stored.sizeMl) ? facts : stored;
-  const keepsPercents = form.labelPercents.length === 0 && form.inciText === stored.inciText;
+function merged({ facts, unstated }: ProductRow, stored: Facts): Facts {
+  const { size, sizeMl } = facts.size ? facts : stored;
+  const resized = stored.sizeMl !== null && sizeMl !== stored.sizeMl;
+  const samePrice = facts.priceMinor === stored.priceMinor && facts.currency === stored.currency;
+  const keepsPrice = facts.priceMinor ? samePrice && unstated.includes('priceDate') : !resized;
+  const { priceMinor, currency, priceDate } = keepsPrice ? stored : facts;
+  const keepsPercents = facts.labelPercents.length === 0 && facts.inciText === stored.inciText;
+  const { source } = unstated.includes('source') ? stored : facts;
   return {
     name: facts.name,
     brand: facts.brand || stored.brand,
     barcode: facts.barcode ?? stored.barcode,
     inciText: facts.inciText,
     labelPercents: keepsPercents ? stored.labelPercents : facts.labelPercents,
-    category: form.category ?? stored.category,
+    category: unstated.includes('category') ? stored.category : facts.category,
     priceMinor,
     currency,
     priceDate,
     size,
     sizeMl,
-    source: form.source || stored.source,
-    licence: facts.licence ?? (form.source && form.source !== stored.source ? null : stored.licence),
+    source,
+    licence: facts.licence ?? (source === stored.source ? stored.licence : null),
   };
 }
 
@@ -98,7 +96,7 @@ export function outcomeOf(
       cause: 'It is a fictional sample, which is never imported beside real products.',
     };
   }
-  const facts = stored ? merged(row.form, stored) : row.facts;
+  const facts = stored ? merged(row, stored) : row.facts;
   if (stored && changedFacts(stored, facts).length === 0) return { kind: 'unchanged' };
   if (format === 'openBeautyFacts' && stored && stored.origin !== format) {
     return {
@@ -108,7 +106,7 @@ export function outcomeOf(
   }
 
   const gradedAlike =
-    facts.category === row.facts.category && facts.labelPercents.length === row.form.labelPercents.length;
+    facts.category === row.facts.category && facts.labelPercents.length === row.facts.labelPercents.length;
   const rated = gradedAlike ? row.rated : rate(facts, reference);
   if (!rated.ok) return { kind: 'rejected', cause: rated.error.message };
 

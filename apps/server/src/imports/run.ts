@@ -6,8 +6,8 @@ import { refreshStatistics, tidyImports } from './queue';
 import { getImport } from './records';
 import { stageImport, type ImportRequest } from './stage';
 
-/** One batch is graded here while Postgres writes another. */
-const BATCHES_AT_ONCE = 2;
+/** Some batches are graded here while Postgres writes another. */
+const BATCHES_AT_ONCE = 3;
 
 export type ImportProgress = { read: number } | { done: number; total: number };
 

@@ -1,7 +1,8 @@
+import { Readable } from 'node:stream';
 import type { ImportDefaults } from '@skingrade/contract/admin';
 import type { Knex } from 'knex';
 import { identityOf } from '../catalog/keys';
-import { factsOf, productTitle } from '../catalog/product';
+import { productTitle } from '../catalog/product';
 import { selectRows } from '../database/rows';
 import type { Services } from '../services';
 import { UnreadableFile } from './file/layout';
@@ -9,7 +10,6 @@ import { readRows, type FileRow } from './file/rows';
 import { openTable } from './file/table';
 import { INTERRUPTED, queueImport } from './queue';
 
-/** Few enough that grading them holds up a server's other requests only briefly. */
 const BATCH_ROWS = 250;
 
 export interface ImportRequest {
@@ -24,7 +24,7 @@ export interface ImportRequest {
 /** Rejects rows whose product came earlier in the file. The batches can then be written in any order. */
 async function withoutRepeats(db: Knex, id: number, rows: FileRow[]): Promise<FileRow[]> {
   const keyed = rows.flatMap((entry) =>
-    'form' in entry ? [{ row: entry.row, identity: identityOf(factsOf(entry.form)) }] : [],
+    'facts' in entry ? [{ row: entry.row, identity: identityOf(entry.facts) }] : [],
   );
   const firsts = await selectRows<{ identity: string; row: number }>(
     db,
@@ -41,11 +41,11 @@ async function withoutRepeats(db: Knex, id: number, rows: FileRow[]): Promise<Fi
   return rows.map((entry) => {
     const { row } = entry;
     const first = earlier.get(row);
-    if (!('form' in entry) || first === row) return entry;
-    const what = entry.form.barcode ? 'barcode' : 'brand, name and size';
+    if (!('facts' in entry) || first === row) return entry;
+    const what = entry.facts.barcode ? 'barcode' : 'brand, name and size';
     return {
       row,
-      product: productTitle(entry.form),
+      product: productTitle(entry.facts),
       cause: `It repeats the ${what} of row ${String(first)}.`,
     };
   });
@@ -66,17 +66,19 @@ async function stageRows(
   rows: AsyncIterable<FileRow>,
   onProgress?: (rows: number) => void,
 ) {
-  let batch: FileRow[] = [];
+  async function* batches() {
+    const batch: FileRow[] = [];
+    for await (const row of rows) if (batch.push(row) === BATCH_ROWS) yield batch.splice(0);
+    if (batch.length > 0) yield batch;
+  }
   let count = 0;
-  for await (const row of rows) {
-    batch.push(row);
-    if (++count % BATCH_ROWS > 0) continue;
+  // A stream reads one batch ahead while Postgres takes the last.
+  for await (const batch of Readable.from(batches(), { highWaterMark: 1 }) as AsyncIterable<FileRow[]>) {
     await stageBatch(db, id, batch);
-    batch = [];
+    count += batch.length;
     onProgress?.(count);
   }
   if (count === 0) throw new UnreadableFile('The file has a header, but no rows beneath it.');
-  if (batch.length > 0) await stageBatch(db, id, batch);
 }
 
 /**

@@ -16,7 +16,8 @@ export function minorUnits(currency: string): number {
 }
 
 /** Drops floating-point noise, so that prices which are equal on paper compare as equal. */
-export const settle = (amount: number): number => Number(amount.toPrecision(12));
+export const settle = (amount: number): number =>
+  Number.isInteger(amount) ? amount : Number(amount.toPrecision(12));
 
 export type ExchangeRates = Reference['exchangeRates'];
 

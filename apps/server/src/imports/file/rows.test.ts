@@ -4,7 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import exceljs from 'exceljs';
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { factsOf } from '../../catalog/product';
+
 import { possibleDays } from './dates';
 import { readRows } from './rows';
 import { openTable } from './table';
@@ -37,7 +37,7 @@ async function read(content, defaults = {}) {
     licence: '',
     ...defaults,
   })) {
-    rows.push(row.form ? { ...row, ...factsOf(row.form) } : row);
+    rows.push({ ...row, ...row.facts });
   }
   return rows;
 }

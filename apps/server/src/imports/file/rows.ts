@@ -1,16 +1,24 @@
-import { productFormSchema, type ImportDefaults, type ProductForm } from '@skingrade/contract/admin';
+import { productFormSchema, type ImportDefaults } from '@skingrade/contract/admin';
 import { parseSize } from '@skingrade/core';
 import * as v from 'valibot';
-import { productTitle } from '../../catalog/product';
+import { factsOf, productTitle, type Facts } from '../../catalog/product';
 import { UnreadableFile, type Draft } from './layout';
 import type { Table } from './table';
 
 const MAX_ROWS = 5_000_000;
 
-export type FileRow = {
+/** Facts that have a default, which gives way to what the catalog already holds. */
+const DEFAULTED = ['category', 'priceDate', 'source'] as const;
+
+export interface ProductRow {
   /** As a spreadsheet numbers it. */
   row: number;
-} & ({ form: ProductForm; notes: string[] } | { product: string; cause: string });
+  facts: Facts;
+  unstated: (typeof DEFAULTED)[number][];
+  notes: string[];
+}
+
+export type FileRow = ProductRow | { row: number; product: string; cause: string };
 
 /** Postgres stores neither a NUL nor half a surrogate pair. */
 const storable = (text: string) => text.replace(/[\p{Cc}\p{Cs}]/gu, ' ');
@@ -26,13 +34,10 @@ function checkRow(row: number, { fields, problem, notes = [] }: Draft): FileRow 
   const checked = v.safeParse(productFormSchema, fields);
   if (!checked.success) return refuse([...new Set(checked.issues.map(({ message }) => message))].join(' '));
 
-  const form = checked.output;
-  const size = parseSize(form.size);
-  const unpriced =
-    form.price && !size.ok
-      ? [`It has no price per ml. ${form.size ? size.message : 'The size is missing.'}`]
-      : [];
-  return { row, form, notes: [...notes, ...unpriced] };
+  const facts = factsOf(checked.output);
+  const size = facts.priceMinor && !facts.sizeMl ? parseSize(facts.size) : null;
+  if (size?.ok === false) notes.push(`It has no price per ml. ${size.message}`);
+  return { row, facts, unstated: DEFAULTED.filter((field) => !checked.output[field]), notes };
 }
 
 /** Each row beneath the header that holds anything, as a product or as the cause of its rejection. */
