@@ -2,7 +2,7 @@
 const BULLET = /\s*[•·«»©®¢°=]+[+*]?\s*|\s*[+*]+(?!\/)(?:\s+|$)|(?:^|\s+)[+*]\s*(?!\/)|\s+[-e]\s+/g;
 /** `CI` before a five-digit colour index, whose narrow letters pass for digits and brackets. */
 const COLOUR_INDEX =
-  /(?<![\p{L}\d])(?:[C(][1Il|!]?|[0OQGa]|1)[ '’]?((?:1\d|4[2-7]|6[01]|7[3-7])\d{3})(?![\d\p{L}])/gu;
+  /(?<![\p{L}\d])(?:[C(][1Il|!]?|[0OQGa]|1)[ '’]?((?:1\d|4[2-7]|6[01]|7[3-7])\d{3})(?![\d\p{L}]| ?(?:pp[mb]|PP[MB]|IU))/gu;
 
 export const usesBullets = (text: string) =>
   (text.match(BULLET)?.length ?? 0) > Math.max(2, text.split(',').length);
@@ -14,7 +14,7 @@ export function tidyRow(row: string, bullets: boolean): string {
     .replace(/(?<!\S)[|\\_~—‘’“”"'`!{}[\]¥§]+(?!\S)/g, ' ')
     .replace(/\b[Q0](?=il\b|IL\b)/g, 'O')
     .replace(COLOUR_INDEX, 'CI $1');
-  return (bullets ? tidied.replace(BULLET, ' • ') : tidied)
+  return (bullets ? tidied.replace(BULLET, ' • ').replace(/•(?:\s+•)+/g, '•') : tidied)
     .replace(/^[\s.,:;©®‘’“”"'`|]+/, '')
     .replace(/\s+/g, ' ')
     .trim();
