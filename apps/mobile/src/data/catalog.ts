@@ -8,7 +8,7 @@ export const SHORTEST_SEARCH = 2;
 
 /** The catalog's product with this barcode, or null. */
 export function lookUpBarcode(gtin: string): Promise<CatalogProduct | null> {
-  return queryClient.fetchQuery({
+  return queryClient.query({
     queryKey: ['catalog', 'barcode', gtin],
     queryFn: async () => {
       const reply = await unwrap(api.lookUpBarcode({ params: { barcode: gtin } }));

@@ -41,8 +41,7 @@ function FramedLabel() {
       >
         <Circle cx={160} cy={98} r={90} fill={colors.accentSoft} />
         <Rect
-          x={140}
-          y={14}
+          transform="translate(140 14)"
           width={40}
           height={26}
           rx={4}
@@ -51,8 +50,7 @@ function FramedLabel() {
           strokeWidth={2}
         />
         <Rect
-          x={114}
-          y={40}
+          transform="translate(114 40)"
           width={92}
           height={138}
           rx={16}
