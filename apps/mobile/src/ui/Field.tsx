@@ -50,7 +50,7 @@ export function Field({ label, hint, error, style, ...input }: Props) {
 
 export function FieldError({ message }: { message: string }) {
   return (
-    <Inline role="alert" align="flex-start">
+    <Inline accessible role="alert" align="flex-start">
       <Icon glyph={CircleAlert} color="bad" size={18} />
       <Text variant="small" color="bad">
         {message}
