@@ -48,6 +48,3 @@ export interface VocabularyEntry extends Substance {
 
 /** Ingredients of one role and level. `;` parts them, and `=` leads each synonym. */
 export type Group = readonly [role: Role, low: number, high: number, names: string];
-
-/** The role and usual level that a family's members share. */
-export type Kind = readonly [role: Role, low: number, high: number];

@@ -58,7 +58,7 @@ export const CONDITIONERS: readonly Group[] = [
     saccharomyces ferment filtrate; galactomyces ferment filtrate; lactococcus ferment lysate; bacillus ferment;
     leuconostoc/radish root ferment filtrate; leuconostoc ferment filtrate; rice ferment filtrate; micrococcus lysate;
     yeast extract = faex extract = faex = extrait de levure; yeast`],
-  ['extract', 0.002, 1, `centella asiatica extract; centella asiatica leaf extract; camellia sinensis leaf extract
+  ['extract', 0.0001, 0.3, `centella asiatica extract; centella asiatica leaf extract; camellia sinensis leaf extract
     = green tea extract; glycyrrhiza glabra root extract = licorice root extract; aloe barbadensis leaf extract;
     aloe barbadensis leaf juice powder; rosmarinus officinalis leaf extract = rosemary leaf extract;
     chamomilla recutita flower extract; calendula officinalis flower extract; cucumis sativus fruit extract;

@@ -1,13 +1,13 @@
-import type { Kind } from '../types';
+import { kind, type Kind } from './kind';
 import { AROMATIC_GENERA, COMMON_WORDS, GENERA, MICROBES, PLANT_PARTS } from './organisms';
 
-const EXTRACT: Kind = ['extract', 0.0005, 0.5];
-const FERMENT: Kind = ['ferment', 0.002, 2];
-const PLANT_WATER: Kind = ['plant water', 0.05, 30];
-const CARRIER_OIL: Kind = ['oil', 0.02, 3];
-const ESSENTIAL_OIL: Kind = ['fragrance', 0.003, 0.15];
+const EXTRACT = kind('extract', 0.00005, 0.1);
+const FERMENT = kind('ferment', 0.002, 2);
+const PLANT_WATER = kind('plant water', 0.05, 30);
+const CARRIER_OIL = kind('oil', 0.02, 3);
+const ESSENTIAL_OIL = kind('fragrance', 0.003, 0.15);
 
-const formsOf = (words: string, kind: Kind) => words.split(' ').map((word) => [word, kind] as const);
+const formsOf = (words: string, form: Kind) => words.split(' ').map((word) => [word, form] as const);
 
 /** The words that close a botanical's name and say what was made from the plant. */
 const FORMS = new Map([
@@ -16,10 +16,10 @@ const FORMS = new Map([
   ...formsOf('ferment filtrate lysate', FERMENT),
   ...formsOf('water juice distillate', PLANT_WATER),
   ...formsOf('oil butter oleosomes', CARRIER_OIL),
-  ...formsOf('wax cera', ['wax', 0.05, 2]),
-  ...formsOf('powder flour starch', ['powder', 0.005, 1.5]),
-  ...formsOf('unsaponifiables sterol sterols lipids glycerides esters', ['lipid', 0.01, 1]),
-  ...formsOf('protein peptide amino acids', ['protein', 0.0005, 0.3]),
+  ...formsOf('wax cera', kind('wax', 0.05, 2)),
+  ...formsOf('powder flour starch', kind('powder', 0.005, 1.5)),
+  ...formsOf('unsaponifiables sterol sterols lipids glycerides esters', kind('lipid', 0.01, 1)),
+  ...formsOf('protein peptide amino acids', kind('protein', 0.0005, 0.3)),
 ]);
 
 const TREATMENTS = new Set(['hydrolyzed', 'hydrolysed', 'hydrogenated', 'oxidized', 'organic', 'palmitoyl']);

@@ -1,4 +1,4 @@
-import type { Kind } from '../types';
+import { kind, type Kind } from './kind';
 
 const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
 
@@ -38,7 +38,9 @@ const COMPONENT = new RegExp(
 );
 
 const ending = (pattern: string): RegExp => new RegExp(`(?:^|[ /])(?:${pattern})$`);
-const EMULSIFIER: Kind = ['emulsifier', 0.1, 2];
+const EMULSIFIER = kind('emulsifier', 0.1, 2);
+const SURFACTANT = kind('surfactant', 0.1, 4);
+const SALT = kind('salt', 0.005, 0.5);
 const ETHOXYLATED = new RegExp(`(?:^|[ /-])${ETHOXYLATE}`);
 /** An acid's name is complete, so other words after it belong to the next ingredient. */
 const ENDS_AT_ACID = / acid (?!(?:co|cross)polymer|esters?$|(?:tri)?glycerides?$)/;
@@ -48,13 +50,13 @@ const SALT_FIRST = new RegExp(`^(?:${COUNT}?${METAL}|tea|mea)[ -]`);
 const SERIES: readonly (readonly [RegExp, Kind])[] = [
   [
     /^(?:c\.?i\.? ?\d{5}(?::\d)?|(?:ext\.? )?(?:f?d ?& ?c )?(?:red|yellow|blue|green|orange|violet|black|brown) (?:no\.? ?|#)?\d{1,2})(?: (?:aluminum |al )?lake)?$/,
-    ['colourant', 0.00005, 0.05],
+    kind('colourant', 0.00005, 0.05),
   ],
   [
     /^(?:polyacrylate(?: crosspolymer)?|polyurethane|polyester|polyamide|polysilicone|nylon)-\d{1,3}$/,
-    ['film former', 0.1, 2],
+    kind('film former', 0.1, 2),
   ],
-  [/^(?:poly)?quaternium-\d{1,3}$/, ['hair conditioner', 0.02, 0.5]],
+  [/^(?:poly)?quaternium-\d{1,3}$/, kind('hair conditioner', 0.02, 0.5)],
   [/^(?:poloxamer \d{3}|polysorbate \d{2})$/, EMULSIFIER],
 ];
 
@@ -64,22 +66,22 @@ const HEADS: readonly (readonly [RegExp, Kind])[] = [
     ending(
       `(?:[rs]h?-)?(?:${COUNT}{1,2}|oligo)peptide-\\d+(?: (?:amide|acetate|hcl|palmitate|trifluoroacetate))?`,
     ),
-    ['peptide', 0.00001, 0.003],
+    kind('peptide', 0.00001, 0.003),
   ],
-  [ending('(?:co|cross)polymer(?:-\\d+)?'), ['film former', 0.1, 2]],
-  [ending(`${COUNT}?(?:methicone|methiconol|siloxane)|silane`), ['silicone', 0.2, 4]],
+  [ending('(?:co|cross)polymer(?:-\\d+)?'), kind('film former', 0.1, 2)],
+  [ending(`${COUNT}?(?:methicone|methiconol|siloxane)|silane`), kind('silicone', 0.2, 4)],
   [
     ending(`${ESTER}|(?:tri|poly)?glycerides?|esters?|ether|alkanes?|isoalkane|isoparaffin`),
-    ['emollient', 0.3, 5],
+    kind('emollient', 0.3, 5),
   ],
-  [ending('glucoside|betaine|hydroxysultaine'), ['surfactant', 0.2, 4]],
+  [ending('glucoside|betaine|hydroxysultaine'), SURFACTANT],
   [ending(`${ETHOXYLATE}(?:-${ETHOXYLATE})?|castor oil`), EMULSIFIER],
 ];
 
-function refine(kind: Kind, name: string): Kind {
-  if (kind[0] !== 'emollient' && kind[0] !== 'silicone') return kind;
-  if (SALT_FIRST.test(name)) return /yl |eth[- ]/.test(name) ? ['surfactant', 0.1, 4] : ['salt', 0.005, 0.5];
-  return ETHOXYLATED.test(name) || /^(?:sorbitan|sucrose) /.test(name) ? EMULSIFIER : kind;
+function refine(head: Kind, name: string): Kind {
+  if (head.role !== 'emollient' && head.role !== 'silicone') return head;
+  if (SALT_FIRST.test(name)) return /yl |eth[- ]/.test(name) ? SURFACTANT : SALT;
+  return ETHOXYLATED.test(name) || /^(?:sorbitan|sucrose) /.test(name) ? EMULSIFIER : head;
 }
 
 /** Reads a name by the grammar of INCI chemistry: qualifiers, then a word for the kind of compound. */
@@ -87,13 +89,13 @@ export function chemicalKind(name: string): Kind | undefined {
   const series = SERIES.find(([pattern]) => pattern.test(name));
   if (series) return series[1];
   if (ENDS_AT_ACID.test(name)) return undefined;
-  for (const [pattern, kind] of HEADS) {
+  for (const [pattern, head] of HEADS) {
     const at = name.search(pattern);
     if (at < 0) continue;
-    if (at === 0) return /(?:peptide|th|peg|ppg|glycerin)-\d/.test(name) ? kind : undefined;
+    if (at === 0) return /(?:peptide|th|peg|ppg|glycerin)-\d/.test(name) ? head : undefined;
     const words = name.slice(0, at).split(/[ /]+/);
     return words.every((word) => QUALIFIER.test(word) || COMPONENT.test(word))
-      ? refine(kind, name)
+      ? refine(head, name)
       : undefined;
   }
   return undefined;
