@@ -13,9 +13,6 @@ export const UNKNOWN_BECAUSE = {
   noRange: 'It has no usual level in cosmetics to estimate from.',
 } as const;
 
-export const UNDER_TRACE_HEADING =
-  'It is listed under the heading for trace ingredients, which means 0.1% or less.';
-
 const nameOf = ({ name, text }: Ingredient): string => name ?? text;
 
 function ordinal(position: number): string {
@@ -26,7 +23,7 @@ function ordinal(position: number): string {
 function because(excuse: Excuse): string {
   switch (excuse.kind) {
     case 'neverThatHigh':
-      return 'it is hardly ever used at 1% or more';
+      return 'it is hardly ever used above 1%';
     case 'farDown':
       return 'it is too far down the list to reach 1%';
     case 'lowerDoseAhead':

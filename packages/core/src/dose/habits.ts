@@ -1,6 +1,6 @@
 import type { Active } from '../reference/schema';
 import { COMMON_DOSES } from './common-doses';
-import { exp, LEVELS, log, LOG_LEVELS, sum, type PerLevel } from './levels';
+import { exp, log, LOG_LEVELS, sum, type PerLevel } from './levels';
 
 export const K = { tok: 0.1, tokN: 0.1, tau: 5, spike: 0.6, lean: 0, wide: 60, blur: 0.25 };
 

@@ -1,18 +1,6 @@
 import type { Ingredient } from '../label/types';
 import type { Role } from '../vocabulary/types';
-
-export const J = {
-  trace: 0.5,
-  promo: 0.5,
-  run: 0.5,
-  kor: 0.6,
-  dry: 2,
-  far: 8,
-  r1: 1.4,
-  rw: 2,
-  up: 0,
-  rlo: 0,
-};
+import { COEFFICIENTS } from './coefficients';
 
 /** What makers like to show early whatever its level, and what suppliers sell as blends of many names. */
 const FOR_SHOW: ReadonlySet<Role> = new Set<Role>([
@@ -59,10 +47,7 @@ export function layoutOf(ingredients: readonly Ingredient[], line: number): Layo
   );
   const baseEnd = Math.max(water, firstBulk);
   const firstTrace = beforeLine(
-    ({ substance }, index) =>
-      index > baseEnd &&
-      !!substance &&
-      (substance.usual[1] <= J.trace || (isForShow(substance.role) && substance.usual[1] <= 0.5)),
+    ({ substance }, index) => index > baseEnd && !!substance && substance.usual[1] <= COEFFICIENTS.traceLevel,
   );
   return {
     water,

@@ -1,6 +1,7 @@
 import type { Ingredient } from '../label/types';
+import { COEFFICIENTS } from './coefficients';
 import type { Knowledge } from './knowledge';
-import { isForShow, J, type Layout } from './layout';
+import { isForShow, type Layout } from './layout';
 import type { Vote } from './neighbours';
 
 /** An ingredient of the ordered list, as evidence of the level of those around it. */
@@ -43,7 +44,7 @@ export function neighboursOf(
     } else {
       const role = substance?.role;
       if (isForShow(role))
-        weight = index < layout.baseEnd ? 0 : role === previousRole ? J.promo * J.run : J.promo;
+        weight = index < layout.baseEnd ? 0 : COEFFICIENTS.weightForShow ** (role === previousRole ? 2 : 1);
       previousRole = role;
     }
     if (stated !== null && !isRanked(stated, index, line, layout)) continue;
