@@ -35,7 +35,7 @@ const skingradeImport = (...args) =>
 describe('skingrade import', { timeout: 180_000 }, () => {
   it('takes a URL and a file alike, and names each rejected row', async () => {
     const first = await skingradeImport(`${origin}/latest`, '--currency', 'usd');
-    expect(first.exitCode).toBe(0);
+    expect(first.exitCode, first.stderr).toBe(0);
     expect(first.stdout.split('\n')).toEqual([
       'Rejected row 3 (No list): A product needs an ingredient list.',
       'Ignored columns: colour.',

@@ -16,9 +16,10 @@ interface Options {
 
 const count = (number: number) => number.toLocaleString('en');
 
-async function* download(body: AsyncIterable<Uint8Array>): AsyncIterable<Buffer> {
+/** Holds the response itself, since fetch cancels the unread body of one that is garbage collected. */
+async function* download(response: Response): AsyncIterable<Buffer> {
   try {
-    for await (const chunk of body) yield Buffer.from(chunk);
+    for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) yield Buffer.from(chunk);
   } catch (cause) {
     throw new Error('The download broke off, so nothing was imported.', { cause });
   }
@@ -41,7 +42,7 @@ async function openSource(source: string): Promise<{ fileName: string; bytes: As
     throw new Error(`Cannot reach ${host}.`, { cause });
   });
   if (!response.ok || !response.body) throw new Error(`${host} answered ${response.status} for ${pathname}.`);
-  return { fileName: host + pathname, bytes: download(response.body) };
+  return { fileName: host + pathname, bytes: download(response) };
 }
 
 /** Rewrites one line on a terminal, and adds a line every few seconds to a log. */
