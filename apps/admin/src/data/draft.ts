@@ -21,7 +21,7 @@ const draftQuery = queryOptions({
 
 export const useDraft = () => useQuery(draftQuery);
 
-export const freshDraft = () => queryClient.fetchQuery(draftQuery);
+export const freshDraft = () => queryClient.query(draftQuery);
 
 /** Runs a call that replies with the draft. If it is refused, the draft is read again, as it may have moved on. */
 async function changeDraft(call: Promise<Draft>): Promise<void> {

@@ -43,11 +43,11 @@ export function grantMonths(
   const { actor, accountId, plan, months, reason } = grant;
   return db.transaction(async (trx): Promise<Member> => {
     const member = await lockMember(trx, grant);
-    const { end } = (await trx('accounts')
+    const { end } = await trx('accounts')
       .where({ id: accountId })
-      .first(trx.raw('greatest(plan_expires_at, now()) + make_interval(months => ?) as end', [months]))) as {
-      end: Date;
-    };
+      .first<{ end: Date }>(
+        trx.raw('greatest(plan_expires_at, now()) + make_interval(months => ?) as end', [months]),
+      );
     const entitlement = await grantPlan(trx, accountId, plan, end);
     const detail = `${PLANS[plan].title}, until ${end.toISOString().slice(0, 10)}. ${reason}`.trim();
     await recordAudit(trx, { actor, action: 'Granted plan', subject: { accountId }, detail });

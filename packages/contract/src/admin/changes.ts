@@ -87,7 +87,9 @@ export function applyChanges(reference: Reference, changes: readonly Omit<Change
     ...reference,
     actives: changed('actives'),
     markers: changed('markers'),
-    ingredientGroups: Object.fromEntries(changed('ingredientGroups').map(({ id, names }) => [id, names])),
+    ingredientGroups: Object.fromEntries(
+      changed('ingredientGroups').map(({ id, names }) => [String(id), names] as const),
+    ),
     exchangeRates: changed('exchangeRates'),
   } as Reference;
 }

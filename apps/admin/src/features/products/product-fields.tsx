@@ -25,7 +25,7 @@ function PercentFields({ form, reference }: ProductFieldsProps) {
         field="labelPercents"
         noun="percentage"
         items={form.values.labelPercents}
-        blank={{ activeId: actives[0]?.value ?? '' }}
+        blank={{ activeId: actives[0]?.value ?? '', percent: NaN }}
       >
         {(path, { activeId }) => (
           <>

@@ -36,7 +36,7 @@ export function gradeOf(values: ProductValues, reference: Reference) {
 export function checkProduct(values: ProductValues, reference: Reference): Errors {
   const result = gradeOf(values, reference);
   return {
-    ...(!result.ok && { [result.error.field ?? 'inciText']: result.error.message }),
+    ...(!result.ok && { [result.error.field]: result.error.message }),
     ...checkWith(productFormSchema)(bodyOf(values)),
   };
 }

@@ -60,7 +60,7 @@ function ProductEditor({
       toast(`${name} is saved.`);
       await list.returnTo();
     },
-    reload: () => queryClient.fetchQuery(productQuery(id)),
+    reload: () => queryClient.query(productQuery(id)),
   });
   const { base, form } = editor;
 

@@ -26,7 +26,7 @@ import { toast } from '../../ui/toast';
 import { ChangeList } from './change-list';
 import { GradePreviewCard } from './grade-preview';
 
-function ChangeActions({ editedBy, editedAt, ...change }: Draft['changes'][number]) {
+function ChangeActions({ entry: { editedBy, editedAt, ...change } }: { entry: Draft['changes'][number] }) {
   const name = nameOf(change);
   return (
     <Group gap={4}>
@@ -129,7 +129,7 @@ function Review({ draft }: { draft: OpenDraft }) {
           </ConfirmButton>
         }
       >
-        <ChangeList changes={changes} aside={(change) => <ChangeActions {...change} />} />
+        <ChangeList changes={changes} aside={(change) => <ChangeActions entry={change} />} />
       </Card>
       {problems.length === 0 && (
         <>
