@@ -15,7 +15,11 @@ export interface Demo {
 export async function serveDemo(options: { bin?: string; dataDir?: string } = {}): Promise<Demo> {
   const dataDir = options.dataDir ?? (await mkdtemp(join(tmpdir(), 'skingrade-')));
   const args = ['serve', '--demo', '--port', '0', '--data-dir', dataDir];
-  const server = execaNode(options.bin ?? 'dist/cli/skingrade.js', args, { all: true, reject: false });
+  const server = execaNode(options.bin ?? 'dist/cli/skingrade.js', args, {
+    all: true,
+    nodeOptions: [],
+    reject: false,
+  });
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     server.all.on('data', (chunk: Buffer) => {

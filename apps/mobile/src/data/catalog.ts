@@ -1,5 +1,5 @@
-import { unwrap, type CatalogProduct } from '@skingrade/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { unwrap, type CatalogProduct, type DupeQuery } from '@skingrade/contract';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient } from './query-client';
 
@@ -28,5 +28,18 @@ export function useCatalogSearch(text: string) {
     enabled: text.length >= SHORTEST_SEARCH,
     placeholderData: keepPreviousData,
     staleTime: FRESH_MS,
+  });
+}
+
+export function creditOf({ sample, source, licence }: CatalogProduct): string {
+  if (sample) return 'A fictional sample product';
+  return `From ${source}${licence === null ? '' : ` (${licence})`}`;
+}
+
+/** Null asks nothing. */
+export function useDupes(body: DupeQuery | null) {
+  return useQuery({
+    queryKey: ['catalog', 'dupes', body],
+    queryFn: body ? ({ signal }) => unwrap(api.findDupes({ body }, { signal })) : skipToken,
   });
 }

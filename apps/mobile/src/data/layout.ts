@@ -1,5 +1,4 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import { coachTables } from './coach/tables';
 import type { Layout } from './database/open';
 import { draft } from './draft';
 import { entitlement } from './entitlement';
@@ -13,15 +12,6 @@ export const DATABASE_NAME = 'skingrade';
 
 /** Every table of the device's database. A new table or index needs a migration here. */
 export const layout: Layout = {
-  tables: [
-    profile.table,
-    usage.table,
-    entitlement.table,
-    draft.table,
-    products,
-    grades,
-    ...routineTables,
-    ...coachTables,
-  ],
+  tables: [profile.table, usage.table, entitlement.table, draft.table, products, grades, ...routineTables],
   migrations: schemaMigrations({ migrations: [] }),
 };

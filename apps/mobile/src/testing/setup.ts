@@ -8,6 +8,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 logger.silence();
 configure({ asyncUtilTimeout: 20_000 });

@@ -6,6 +6,7 @@ import { mergeClashes, type Block, type Clash } from './conflicts';
 import { placeAround } from './placing';
 import { ALL_WEEKDAYS, bestWeekdays, countShared, dailyFrom, unevenness, weeklyFrom } from './schedule';
 import { SLOTS, type Routine, type RoutineProduct, type Slot } from './schema';
+import { canTitrate } from './titration';
 import { chooseNights, writeNights } from './titration-nights';
 import { FIRST_LEVEL } from './titration-period';
 
@@ -29,6 +30,8 @@ const BASICS = ['cleanser', 'moisturiser', 'sunscreen'] as const;
 
 export interface CyclePlan {
   routine: Routine;
+  /** The products that it plans around and never moves: a prescription, and the retinoid under titration. */
+  fixedIds: string[];
   leftOut: { product: RoutineProduct; reason: string }[];
   /** Days given up to a step that planning does not move: a protocol's, a prescription, or one already taken. */
   skipped: Clash<Block>[];
@@ -52,6 +55,15 @@ export function suggestForCycle<T extends RoutineProduct>(
   }
   return chosen;
 }
+
+/** The days that a product gets when it is first given a slot: all of them, but two for a new retinoid. */
+export const startingWeekdays = (
+  routine: Routine,
+  product: RoutineProduct,
+  slot: Slot,
+  today: Day,
+): number[] =>
+  slot === 'PM' && canTitrate(product) ? chooseNights(routine, product, FIRST_LEVEL, today) : ALL_WEEKDAYS;
 
 const without = (weekdays: readonly number[]) => ALL_WEEKDAYS.filter((day) => !weekdays.includes(day));
 
@@ -170,6 +182,7 @@ export function planCycle(
 
   return {
     routine: next,
+    fixedIds,
     leftOut,
     skipped: mergeClashes(skipped),
     missing: BASICS.filter((role) => having(role).length === 0),

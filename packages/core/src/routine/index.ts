@@ -26,7 +26,15 @@ export {
   type Warning,
 } from './conflicts';
 export * from './entries';
-export { addStep, canMoveToOtherSlot, checkStep, moveAside, setRepeatDays, type Added, type StepCheck } from './placing';
+export {
+  addStep,
+  canMoveToOtherSlot,
+  checkStep,
+  moveAside,
+  setRepeatDays,
+  type Added,
+  type StepCheck,
+} from './placing';
 export * from './cycle';
 export * from './check-ins';
 export * from './purge';

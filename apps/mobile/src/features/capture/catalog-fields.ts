@@ -1,10 +1,6 @@
 import type { CatalogProduct } from '@skingrade/contract';
+import { creditOf } from '../../data/catalog';
 import { formOf, type ProductForm } from '../../data/product-form';
-
-export function creditOf({ sample, source, licence }: CatalogProduct): string {
-  if (sample) return 'A fictional sample product';
-  return `From ${source}${licence === null ? '' : ` (${licence})`}`;
-}
 
 /** A catalog product as the grade form's fields. One without a price leaves the form's own. */
 export function fieldsOf(product: CatalogProduct): Partial<ProductForm> {

@@ -1,12 +1,14 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { DupesScreen } from './DupesScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Dupes: { gradeId: string };
-      Compare: { productId: string };
     }
   }
 }
 
-export const routes: FeatureRoutes = { screens: [] };
+export const routes: FeatureRoutes = {
+  screens: [{ name: 'Dupes', title: 'Dupes', path: 'report/:gradeId/dupes', component: DupesScreen }],
+};

@@ -1,17 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
+import { routineEntry, SLOTS } from '@skingrade/core';
 import Settings from 'lucide-react-native/icons/settings';
+import { useToday } from '../../data/clock';
+import { useRoutine, type RoutineView } from '../../data/routine/store';
 import { IconButton } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
+import { formatWeekday } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
+import { Alerts, Referral } from './Alerts';
+import { CheckInCard } from './CheckInCard';
 import { RecentGrades } from './RecentGrades';
+import { StartRoutine } from './StartRoutine';
+import { Steps } from './Steps';
+import { Tonight } from './Tonight';
 
 export function HomeScreen() {
   const navigation = useNavigation();
+  const today = useToday();
+  const view = useRoutine();
   return (
     <Screen
       title="Today"
+      overline={formatWeekday(today)}
       action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}
     >
-      <RecentGrades />
+      {view && <Referral view={view} />}
+      {view && (view.inUse.length > 0 ? <Today view={view} /> : <FirstDay view={view} />)}
     </Screen>
+  );
+}
+
+function FirstDay({ view }: { view: RoutineView }) {
+  return (
+    <>
+      <RecentGrades />
+      <StartRoutine />
+      <CheckInCard view={view} />
+    </>
+  );
+}
+
+function Today({ view }: { view: RoutineView }) {
+  const entries = SLOTS.map((slot) => routineEntry(view.routine, view.today, slot));
+  return (
+    <>
+      <Stack>
+        <Tonight view={view} />
+        <CheckInCard view={view} />
+        <Alerts view={view} />
+      </Stack>
+      <Stack>
+        {entries
+          .filter(({ steps }) => steps.length > 0)
+          .map((entry) => (
+            <Steps key={entry.date + entry.slot} entry={entry} routine={view.routine} />
+          ))}
+      </Stack>
+      <RecentGrades />
+    </>
   );
 }

@@ -16,12 +16,12 @@ const cards = [
   {
     scene: 'dupe',
     title: 'Pay less for it',
-    text: 'Find cheaper products that are dosed as well as yours, and compare them side by side.',
+    text: 'Find cheaper products that are dosed as well as yours.',
   },
   {
     scene: 'routine',
     title: 'Plan it safely',
-    text: 'Plan your mornings and nights, catch conflicts, and build up a retinoid at the pace your skin sets.',
+    text: 'Plan your mornings and nights, and catch products that clash before they reach your skin.',
   },
 ] as const;
 

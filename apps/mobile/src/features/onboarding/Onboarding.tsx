@@ -51,8 +51,8 @@ export function Onboarding() {
       footer={<Button label="Get started" busy={finish.isPending} onPress={finish.mutate} />}
     >
       <Text color="muted">
-        This shapes your cautions and your routine, and never changes a grade. You can leave it empty, or
-        change it later in Settings.
+        This shapes your routine, and never changes a grade. You can leave it empty, or change it later in
+        Settings.
       </Text>
       <SkinProfileFields value={skin} onChange={setSkin} />
     </Screen>

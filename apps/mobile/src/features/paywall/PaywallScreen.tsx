@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { unwrap, type ProductId } from '@skingrade/contract';
+import { OFFLINE_GRACE_DAYS } from '@skingrade/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { billing } from '../../data/billing';
@@ -25,8 +26,12 @@ export function PaywallScreen() {
   return (
     <Screen footer={<Button label="Start Premium" busy={purchase.isPending} onPress={purchase.mutate} />}>
       <Heading level={1}>SkinGrade Premium</Heading>
-      <Text>Unlimited grades, full reports with receipts, every protocol and the coach.</Text>
+      <Text>Unlimited grades, and every report in full with its receipts.</Text>
       <Chips label="Plan" options={plans ?? []} selected={plan} onPress={setPlan} />
+      <Text variant="small" color="muted">
+        This is a sandbox: nothing is charged and nothing renews. The plan is kept on this device, for at most{' '}
+        {OFFLINE_GRACE_DAYS} days.
+      </Text>
     </Screen>
   );
 }

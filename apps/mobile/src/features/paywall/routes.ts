@@ -4,7 +4,7 @@ import { PaywallScreen } from './PaywallScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Paywall: { reason: 'quota' | 'report' | 'protocol' | 'coach' } | undefined;
+      Paywall: { reason: 'quota' | 'report' } | undefined;
     }
   }
 }

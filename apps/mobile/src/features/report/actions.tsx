@@ -51,14 +51,10 @@ export function MoreActions({ report: { id, productId } }: { report: Report }) {
           detail="Name, price, size or a printed percentage"
           onPress={() => navigation.navigate('EditReport', { gradeId: id })}
         />
-        <Row
-          title="Compare"
-          detail="Side by side with another product"
-          onPress={() => navigation.navigate('Compare', { productId })}
-        />
+
         <Row
           title="How grading works"
-          detail="And how often we are wrong"
+
           onPress={() => navigation.navigate('HowItWorks')}
         />
       </List>

@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { SettingsScreen } from './SettingsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const routes: FeatureRoutes = { screens: [] };
+export const routes: FeatureRoutes = {
+  screens: [{ name: 'Settings', title: 'Settings', path: 'settings', component: SettingsScreen }],
+};

@@ -3,7 +3,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { SHORTEST_SEARCH, useCatalogSearch } from '../../../data/catalog';
+import { creditOf, SHORTEST_SEARCH, useCatalogSearch } from '../../../data/catalog';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/Field';
 import { categoryLabel, counted, dotted, formatPrice } from '../../../ui/format';
@@ -13,7 +13,7 @@ import { Screen } from '../../../ui/Screen';
 import { EmptyState, Loading } from '../../../ui/states';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
-import { creditOf, fieldsOf } from '../catalog-fields';
+import { fieldsOf } from '../catalog-fields';
 import { OtherWays } from '../OtherWays';
 import { useHandOver } from '../useHandOver';
 

@@ -1,3 +1,0 @@
-import type { Table } from '../database';
-
-export const coachTables: Table[] = [];

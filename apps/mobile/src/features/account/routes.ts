@@ -1,3 +1,0 @@
-import type { FeatureRoutes } from '../../ui/routes';
-
-export const routes: FeatureRoutes = { screens: [] };

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { addDays, daysFrom, routineEntry, SLOTS, startOfWeek, weekday, type Day } from '@skingrade/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState } from 'react';
+import { useToday } from '../../data/clock';
+import { useRoutine } from '../../data/routine/store';
+import { Button, IconButton } from '../../ui/Button';
+import { Card, Inline, Section, Stack } from '../../ui/layout';
+import { formatDay, formatWeekday } from '../../ui/routine-format';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { Attention } from './Attention';
+import { SlotCard } from './SlotCard';
+import { WeekGrid } from './WeekGrid';
+
+export function CalendarScreen() {
+  const navigation = useNavigation();
+  const today = useToday();
+  /** Null follows today, past midnight too. */
+  const [picked, setPicked] = useState<Day | null>(null);
+  const wanted = picked ?? today;
+  // The eighth day holds the morning after Sunday night.
+  const view = useRoutine({ from: startOfWeek(wanted), until: addDays(startOfWeek(wanted), 7) });
+  if (!view?.window) return <Screen title="Routine" />;
+
+  const { routine } = view;
+  const monday = view.window.from;
+  const selected = addDays(monday, weekday(wanted));
+  const week = daysFrom(monday, 7).map((date) => ({
+    date,
+    AM: routineEntry(routine, date, 'AM'),
+    PM: routineEntry(routine, date, 'PM'),
+  }));
+  const pick = (date: Day) => setPicked(date === today ? null : date);
+  const empty = routine.assignments.length === 0 && monday === startOfWeek(today);
+  const plan = () => navigation.navigate('PlanCycle');
+
+  return (
+    <Screen
+      title="Routine"
+      action={picked !== null && <Button kind="quiet" label="Today" onPress={() => setPicked(null)} />}
+    >
+      {empty && (
+        <Card tone="accent">
+          <Heading>Let your shelf plan the week</Heading>
+          <Text>
+            Retinoid, exfoliation and recovery nights, with nothing that clashes. Or add steps yourself below.
+          </Text>
+          <Button icon={WandSparkles} label="Plan my cycle" onPress={plan} />
+        </Card>
+      )}
+      <Attention view={view} />
+      <Stack gap="xs">
+        <Inline spread>
+          <IconButton label="Previous week" icon={ChevronLeft} onPress={() => pick(addDays(wanted, -7))} />
+          <Text variant="strong" aria-live="polite">
+            {formatDay(monday)} – {formatDay(addDays(monday, 6))}
+          </Text>
+          <IconButton label="Next week" icon={ChevronRight} onPress={() => pick(addDays(wanted, 7))} />
+        </Inline>
+        <WeekGrid week={week} today={today} selected={selected} onSelect={pick} />
+      </Stack>
+      <Section
+        title={formatWeekday(selected)}
+        hint={selected < today ? 'A past day shows what was planned and ticked.' : undefined}
+      >
+        {SLOTS.map((slot) => (
+          <SlotCard key={selected + slot} entry={routineEntry(routine, selected, slot)} view={view} />
+        ))}
+      </Section>
+      {!empty && <Button kind="secondary" label="Plan my cycle" onPress={plan} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { inOrderOfApplication, repeatDays, SLOTS, type CyclePlan } from '@skingrade/core';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import type { ShelfProduct } from '../../data/routine/shelf-products';
+import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/choices';
+import { Card, Section } from '../../ui/layout';
+import { Picker } from '../../ui/Picker';
+import { describeRepeat, describeTraits } from '../../ui/routine-format';
+
+interface Props {
+  shelf: ShelfProduct[];
+  /** Those that have a checkbox. */
+  listed: ShelfProduct[];
+  chosen: ShelfProduct[];
+  plan: CyclePlan;
+  onTick: (productId: string, on: boolean) => void;
+}
+
+export function PlanProducts({ shelf, listed, chosen, plan, onTick }: Props) {
+  const navigation = useNavigation();
+  const [picking, setPicking] = useState(false);
+  const others = shelf.filter((product) => !listed.includes(product));
+
+  function placeOf({ id }: ShelfProduct): string {
+    const places = SLOTS.flatMap((slot) => {
+      const weekdays = repeatDays(plan.routine, id, slot);
+      return weekdays.length > 0 ? describeRepeat(slot, weekdays) : [];
+    });
+    if (places.length > 0) return `Used ${places.join(' and ')}`;
+    return `Left out. ${plan.leftOut.find(({ product }) => product.id === id)?.reason ?? ''}`;
+  }
+
+  return (
+    <Section title="Products">
+      <Card gap="sm">
+        {inOrderOfApplication(listed).map((product) => {
+          const fixed = plan.fixedIds.includes(product.id);
+          return (
+            <Checkbox
+              key={product.id}
+              label={product.name}
+              detail={placeOf(product)}
+              checked={fixed || chosen.includes(product)}
+              disabled={fixed}
+              onChange={(on) => onTick(product.id, on)}
+            />
+          );
+        })}
+      </Card>
+      {others.length > 0 && (
+        <Button kind="secondary" label="Include another from your shelf" onPress={() => setPicking(true)} />
+      )}
+      <Button
+        kind="quiet"
+        icon={Plus}
+        label="New product"
+        onPress={() => navigation.navigate('NewShelfItem')}
+      />
+      {picking && (
+        <Picker
+          title="Your shelf"
+          options={others.map(({ id, name, traits }) => ({
+            value: id,
+            label: name,
+            detail: describeTraits(traits),
+          }))}
+          onPick={(id) => onTick(id, true)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { conflictKey, planCycle, SKIN_TYPE_LABELS, suggestForCycle, type SkinType } from '@skingrade/core';
+import { useMutation } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState } from 'react';
+import { profile, updateProfile } from '../../data/profile';
+import { useShelfProducts } from '../../data/routine/shelf';
+import type { ShelfProduct } from '../../data/routine/shelf-products';
+import { changeRoutine, useRoutine, type RoutineView } from '../../data/routine/store';
+import { Button } from '../../ui/Button';
+import { Chips, optionsOf } from '../../ui/choices';
+import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { useOpenTab } from '../../ui/routes';
+import { describeClash } from '../../ui/routine-format';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { PlanProducts } from './PlanProducts';
+import { PlanWeek } from './PlanWeek';
+
+const MISSING = {
+  cleanser: 'There is no gentle cleanser for the evenings.',
+  moisturiser: 'There is no moisturiser, which recovery nights rely on.',
+  sunscreen: 'There is no sunscreen, which matters most after a retinoid or an acid.',
+};
+
+export function PlanScreen() {
+  const navigation = useNavigation();
+  const view = useRoutine();
+  const shelf = useShelfProducts();
+  const user = profile.useValue();
+  if (!view || !shelf || !user) return null;
+  if (shelf.length > 0) return <Plan view={view} shelf={shelf} skinType={user.skinType} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon={WandSparkles}
+        title="First, what do you use?"
+        text="The plan is made from your shelf. A name is enough for each product."
+      >
+        <Button icon={Plus} label="Add a product" onPress={() => navigation.navigate('NewShelfItem')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function Plan({
+  view,
+  shelf,
+  skinType,
+}: {
+  view: RoutineView;
+  shelf: ShelfProduct[];
+  skinType: SkinType | null;
+}) {
+  const openTab = useOpenTab();
+  const { routine, today } = view;
+  /** The user's own ticks, over the suggestion. */
+  const [ticks, setTicks] = useState<Partial<Record<string, boolean>>>({});
+  const suggested = suggestForCycle(routine, shelf, today);
+  const chosen = [...new Set([...suggested, ...shelf])].filter(
+    (one) => ticks[one.id] ?? suggested.includes(one),
+  );
+  const plan = planCycle(routine, chosen, skinType, today);
+
+  const setSkinType = useMutation({ mutationFn: (type: SkinType) => updateProfile({ skinType: type }) });
+  const apply = useMutation({
+    mutationFn: () => changeRoutine((stored, date) => planCycle(stored, chosen, skinType, date).routine),
+    onSuccess: () => {
+      openTab('Routine');
+      showToast('Your week is planned');
+    },
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          {routine.assignments.length > 0 && (
+            <Text variant="small" color="muted" centered>
+              It replaces your own steps from today on.
+            </Text>
+          )}
+          <Button
+            label="Use this plan"
+            busy={apply.isPending}
+            disabled={chosen.length === 0}
+            onPress={apply.mutate}
+          />
+        </>
+      }
+    >
+      <PlanWeek routine={plan.routine} today={today} />
+      {(plan.missing.length > 0 || plan.skipped.length > 0) && (
+        <Stack gap="sm">
+          {plan.skipped.map((clash) => (
+            <Notice
+              key={clash.slot + conflictKey(clash)}
+              tone="caution"
+              title="Skipped where it would clash"
+              text={`${clash.message}\n${describeClash(clash)}`}
+            />
+          ))}
+          {plan.missing.length > 0 && (
+            <Notice title="Worth adding" text={plan.missing.map((basic) => MISSING[basic]).join(' ')} />
+          )}
+        </Stack>
+      )}
+      <Chips
+        label="Your skin, which sets how often acids come round"
+        options={optionsOf(SKIN_TYPE_LABELS)}
+        selected={skinType}
+        onPress={setSkinType.mutate}
+      />
+      <PlanProducts
+        shelf={shelf}
+        listed={shelf.filter((one) => one.id in ticks || suggested.includes(one))}
+        chosen={chosen}
+        plan={plan}
+        onTick={(id, on) => setTicks({ ...ticks, [id]: on })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { withdrawOverride, type Block, type RoutineEntry, type RoutineProduct } from '@skingrade/core';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { changeRoutine, type RoutineView } from '../../data/routine/store';
+import { Button } from '../../ui/Button';
+import { ConflictNotice } from '../../ui/conflicts';
+import { CycleTag, SlotHeader } from '../../ui/cycle';
+import { Icon } from '../../ui/Icon';
+import { Inline, List, Stack } from '../../ui/layout';
+import { describeTraits, SLOT_LABELS } from '../../ui/routine-format';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { radius, space, useColors } from '../../ui/theme';
+import { StepSheet } from './StepSheet';
+
+export function SlotCard({ entry, view }: { entry: RoutineEntry; view: RoutineView }) {
+  const navigation = useNavigation();
+  const { date, slot, steps, conflicts } = entry;
+  const editable = date >= view.today;
+  const [opened, setOpened] = useState<RoutineProduct | null>(null);
+  const withdraw = useMutation({
+    mutationFn: (block: Block) => changeRoutine((routine) => withdrawOverride(routine, block, date)),
+  });
+
+  return (
+    <Stack gap="sm" role="group" aria-label={SLOT_LABELS[slot]}>
+      <List>
+        <SlotHeader slot={slot}>
+          {slot === 'PM' && steps.length > 0 && <CycleTag type={entry.cycleType} />}
+          {steps.length === 0 && (
+            <Text variant="small" color="muted">
+              Nothing planned
+            </Text>
+          )}
+        </SlotHeader>
+        {steps.map(({ product, done }, index) => (
+          <Row
+            key={product.id}
+            leading={<StepNumber number={index + 1} done={done} />}
+            title={product.name}
+            detail={describeTraits(product.traits)}
+            trailing={editable && <Icon glyph={Ellipsis} color="muted" />}
+            onPress={editable ? () => setOpened(product) : undefined}
+          />
+        ))}
+        {editable && (
+          <Button
+            kind="quiet"
+            icon={Plus}
+            label={`Add to the ${SLOT_LABELS[slot].toLowerCase()}`}
+            onPress={() => navigation.navigate('AddStep', { date, slot })}
+          />
+        )}
+      </List>
+      {conflicts.map((conflict) => (
+        <ConflictNotice key={conflict.key} conflict={conflict}>
+          {editable && conflict.severity === 'block' && conflict.overridden && (
+            <Inline style={styles.undo}>
+              <Button kind="quiet" label="Take that back" onPress={() => withdraw.mutate(conflict)} />
+            </Inline>
+          )}
+        </ConflictNotice>
+      ))}
+      {opened && (
+        <StepSheet product={opened} entry={entry} routine={view.routine} onClose={() => setOpened(null)} />
+      )}
+    </Stack>
+  );
+}
+
+function StepNumber({ number, done }: { number: number; done: boolean }) {
+  const colors = useColors();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${number}${done ? ', done' : ''}`}
+      style={[styles.number, { backgroundColor: done ? colors.goodSoft : colors.sunken }]}
+    >
+      {done ? (
+        <Icon glyph={Check} color="good" size={16} />
+      ) : (
+        <Text variant="label" color="muted">
+          {number}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: {
+    minWidth: 28,
+    minHeight: 28,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  undo: { marginLeft: space.xxl, marginVertical: -space.md },
+});

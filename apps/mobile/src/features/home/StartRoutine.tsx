@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useShelfSize } from '../../data/routine/shelf';
+import { counted } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
+import { List, Section } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+
+export function StartRoutine() {
+  const navigation = useNavigation();
+  const size = useShelfSize() ?? 0;
+  return (
+    <Section title="Set up your routine" hint="Today’s steps will appear here, in order.">
+      <List>
+        <Row
+          leading={<Icon glyph={Plus} color="accent" />}
+          title="Add what you use"
+          detail={size > 0 ? `${counted(size, 'product')} on your shelf` : 'A name is enough'}
+          onPress={() => navigation.navigate('NewShelfItem')}
+        />
+        <Row
+          leading={<Icon glyph={WandSparkles} color="accent" />}
+          title="Plan my cycle"
+          detail="A week without clashes, from your shelf"
+          onPress={() => navigation.navigate('PlanCycle')}
+        />
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeWeekdays, jarUseBy, nextUse, repeatDays, SLOTS } from '@skingrade/core';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useReference } from '../../data/reference';
+import { shelfProductOf, type ShelfEntry } from '../../data/routine/shelf-products';
+import type { RoutineView } from '../../data/routine/store';
+import { CategoryIcon } from '../../ui/CategoryIcon';
+import { SLOT_ICONS } from '../../ui/cycle';
+import { dotted } from '../../ui/format';
+import { Inline } from '../../ui/layout';
+import { describeTraits, describeUseBy, formatDay } from '../../ui/routine-format';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+
+export function ShelfRow({ entry, view: { routine, today } }: { entry: ShelfEntry; view: RoutineView }) {
+  const navigation = useNavigation();
+  const { id, name, traits, product, item } = shelfProductOf(entry, useReference());
+  const repeats = SLOTS.map((slot) => ({ slot, weekdays: repeatDays(routine, id, slot) })).filter(
+    ({ weekdays }) => weekdays.length > 0,
+  );
+  const next = nextUse(routine, id, today);
+  const useBy = jarUseBy(item, today);
+  return (
+    <Row
+      leading={<CategoryIcon category={traits.category} />}
+      title={name}
+      detail={dotted(product.brand, describeTraits(traits))}
+      onPress={() => navigation.navigate('ShelfItem', { productId: id })}
+    >
+      <Inline wrap gap="xs">
+        {repeats.map(({ slot, weekdays }) => (
+          <Tag
+            key={slot}
+            tone="accent"
+            icon={SLOT_ICONS[slot]}
+            label={dotted(slot, weekdays.length < 7 && describeWeekdays(weekdays))}
+          />
+        ))}
+        {repeats.length === 0 && <Tag label={next ? `Next on ${formatDay(next)}` : 'Not in your routine'} />}
+        {useBy && useBy.status !== 'fresh' && (
+          <Tag
+            tone={useBy.status === 'past' ? 'bad' : 'caution'}
+            icon={Hourglass}
+            label={describeUseBy(useBy)}
+          />
+        )}
+        {traits.sunscreen === 'ask' && (
+          <Tag tone="caution" icon={CircleQuestionMark} label="Is it a sunscreen?" />
+        )}
+      </Inline>
+    </Row>
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useShelf } from '../../data/routine/shelf';
+import { matchesSearch } from '../../data/routine/shelf-products';
+import { useRoutine } from '../../data/routine/store';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { counted } from '../../ui/format';
+import { Card, Stack } from '../../ui/layout';
+import { useOpenTab } from '../../ui/routes';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { GUTTER, space } from '../../ui/theme';
+import { ShelfRow } from './ShelfRow';
+
+const SEARCH_FROM = 9;
+const PLAN_FROM = 2;
+
+export function ShelfScreen() {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const shelf = useShelf();
+  const view = useRoutine();
+  const [search, setSearch] = useState('');
+  const add = () => navigation.navigate('NewShelfItem');
+
+  if (!shelf || !view) return <Screen title="Shelf" />;
+  if (shelf.length === 0) {
+    return (
+      <Screen title="Shelf">
+        <EmptyState
+          icon={ShelvingUnit}
+          title="What is in your bathroom?"
+          text="Add what you use, and SkinGrade puts it in order and keeps apart what clashes. It is free, and needs no grade."
+        >
+          <Button icon={Plus} label="Add a product" onPress={add} />
+          <Button kind="quiet" label="Scan or grade one" onPress={() => openTab('Grade')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const searchable = shelf.length >= SEARCH_FROM;
+  const inUse = new Set(view.inUse.map(({ id }) => id));
+  const shown = shelf
+    .filter((entry) => !searchable || matchesSearch(entry, search))
+    .sort((a, b) => Number(inUse.has(b.item.id)) - Number(inUse.has(a.item.id)));
+
+  return (
+    <Screen
+      title="Shelf"
+      overline={counted(shelf.length, 'product')}
+      action={<Button kind="secondary" icon={Plus} label="Add" spokenLabel="Add a product" onPress={add} />}
+      scroll={false}
+    >
+      <FlatList
+        data={shown}
+        keyExtractor={({ item }) => item.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          searchable ? (
+            <Field label="Search your shelf" value={search} onChangeText={setSearch} autoCorrect={false} />
+          ) : null
+        }
+        ListEmptyComponent={<Text color="muted">Nothing matches. Try fewer letters.</Text>}
+        ListFooterComponent={
+          shelf.length >= PLAN_FROM && search === '' ? (
+            <Stack style={styles.footer}>
+              <Button
+                kind={inUse.size === 0 ? 'primary' : 'quiet'}
+                icon={WandSparkles}
+                label="Plan my cycle"
+                onPress={() => navigation.navigate('PlanCycle')}
+              />
+            </Stack>
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <Card style={styles.card}>
+            <ShelfRow entry={item} view={view} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.xxl, gap: space.sm },
+  card: { padding: 0 },
+  footer: { paddingTop: space.md },
+});

@@ -1,0 +1,77 @@
+import type { Conflict, Obstacle, RoutineEntry, StepCheck } from '@skingrade/core';
+import { conflictKey } from '@skingrade/core';
+import type { ReactNode } from 'react';
+import { Button } from './Button';
+import { Stack } from './layout';
+import { Notice } from './Notice';
+import { describeClash } from './routine-format';
+
+const WARNING_TITLES = {
+  twoAcids: 'Two acids at once',
+  vitaminCWithAcid: 'Vitamin C with an acid',
+  noSunscreen: 'Sunscreen needed',
+};
+
+interface Props {
+  conflict: Conflict & Partial<Pick<RoutineEntry['conflicts'][number], 'overridden'>>;
+  /** The days on which it stands, where the screen does not already say. */
+  when?: string;
+  children?: ReactNode;
+}
+
+export function ConflictNotice({ conflict, when, children }: Props) {
+  let title = conflict.severity === 'block' ? 'Blocking conflict' : WARNING_TITLES[conflict.rule];
+  if (conflict.overridden)
+    title = `You chose to use these anyway${conflict.overridden === 'always' ? ', always' : ''}`;
+  return (
+    <Notice
+      tone={conflict.severity === 'block' && !conflict.overridden ? 'bad' : 'caution'}
+      title={title}
+      text={when ? `${conflict.message}\n${when}` : conflict.message}
+    >
+      {children}
+    </Notice>
+  );
+}
+
+/** All that a step would meet, blocks first. */
+export function StepConflicts({
+  check: { blocks, warnings },
+  accepted,
+}: {
+  check: StepCheck;
+  accepted?: boolean;
+}) {
+  return [...blocks, ...warnings].map((clash) => (
+    <ConflictNotice
+      key={conflictKey(clash)}
+      conflict={{ ...clash, overridden: accepted && clash.severity === 'block' ? 'always' : null }}
+      when={describeClash(clash)}
+    />
+  ));
+}
+
+interface ObstacleProps {
+  obstacle: Obstacle;
+  canMove: boolean;
+  onMove: (to: 'otherSlot' | 'off') => void;
+}
+
+/** Says which nights titration skipped, and offers to move what is in their way. */
+export function ObstacleNotice({ obstacle, canMove, onMove }: ObstacleProps) {
+  const { name } = obstacle.inTheWay;
+  return (
+    <Notice
+      tone="caution"
+      title="Titration is skipping some nights"
+      text={`${obstacle.message}\n${describeClash(obstacle)}`}
+    >
+      <Stack gap="none">
+        {canMove && (
+          <Button kind="quiet" label={`Move ${name} to the morning`} onPress={() => onMove('otherSlot')} />
+        )}
+        <Button kind="quiet" label={`Take ${name} off those nights`} onPress={() => onMove('off')} />
+      </Stack>
+    </Notice>
+  );
+}
