@@ -68,6 +68,7 @@ test('typing outlasts a stray click, a lost connection and an ended session', as
   await expect(heading(admin, 'This could not be loaded')).toBeVisible();
   await expectAccessible(admin);
   await admin.context().setOffline(false);
+  await button(admin, 'Try again').click();
   await expect(admin.getByRole('row', { name: /Edited active Retinol stabilityNotes/ })).toBeVisible();
 });
 

@@ -38,7 +38,7 @@ test('a product is added with a live grade, edited by two curators and deleted',
   await expect(grade).toContainText('decorative');
 
   await field(admin, 'Barcode').fill('2000000000016');
-  await field(admin, 'Price').fill('19,99');
+  await admin.getByRole('textbox', { name: 'Price', exact: true }).fill('19,99');
   await field(admin, 'Size').fill('7,5 ml');
   await button(admin, 'Save product').click();
   await expect(field(admin, 'Barcode')).toHaveAccessibleDescription(/digit/);
@@ -54,7 +54,7 @@ test('a product is added with a live grade, edited by two curators and deleted',
   await link(admin, 'Plain Serum').click();
   await field(admin, 'Brand').fill('Test Brand');
   await colleague.goto(admin.url());
-  await field(colleague, 'Price').fill('25');
+  await colleague.getByRole('textbox', { name: 'Price', exact: true }).fill('25');
   await saveProduct(colleague);
   await button(admin, 'Save product').click();
   await expect(admin.getByRole('alert')).toContainText('Another curator changed this');

@@ -18,11 +18,7 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({ onError: recheckSession }),
   defaultOptions: {
     // Without a connection a call fails and says so, and does not wait in silence.
-    queries: {
-      networkMode: 'always',
-      refetchOnReconnect: true,
-      retry: (failures, error) => failures < 1 && !refusalOf(error),
-    },
+    queries: { networkMode: 'always', retry: (failures, error) => failures < 1 && !refusalOf(error) },
     mutations: { networkMode: 'always' },
   },
 });
