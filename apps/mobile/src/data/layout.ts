@@ -1,4 +1,5 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { coachTables } from './coach/tables';
 import type { Layout } from './database/open';
 import { draft } from './draft';
 import { entitlement } from './entitlement';
@@ -12,6 +13,15 @@ export const DATABASE_NAME = 'skingrade';
 
 /** Every table of the device's database. A new table or index needs a migration here. */
 export const layout: Layout = {
-  tables: [profile.table, usage.table, entitlement.table, draft.table, products, grades, ...routineTables],
+  tables: [
+    profile.table,
+    usage.table,
+    entitlement.table,
+    draft.table,
+    products,
+    grades,
+    ...routineTables,
+    ...coachTables,
+  ],
   migrations: schemaMigrations({ migrations: [] }),
 };

@@ -5,6 +5,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       CheckIn: undefined;
+      History: undefined;
     }
   }
 }

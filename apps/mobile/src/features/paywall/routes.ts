@@ -4,7 +4,7 @@ import { PaywallScreen } from './PaywallScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Paywall: { reason: 'quota' | 'report' } | undefined;
+      Paywall: { reason: 'quota' | 'report' | 'coach' | 'protocol' } | undefined;
     }
   }
 }

@@ -1,0 +1,3 @@
+import type { Table } from '../database';
+
+export const coachTables: Table[] = [];

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../../ui/routes';
+
+export const routes: FeatureRoutes = { screens: [] };
