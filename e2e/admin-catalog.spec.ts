@@ -33,6 +33,7 @@ test('a product is added with a live grade, edited by two curators and deleted',
   await field(admin, 'Ingredient list').fill(LIST);
   await expect(grade.getByRole('img', { name: 'Grade A' })).toBeVisible();
   await button(admin, 'Add percentage').click();
+  await expect(field(admin, 'Percent')).toHaveValue('');
   await field(admin, 'Active').selectOption('Niacinamide');
   await field(admin, 'Percent').fill('0,1');
   await expect(grade).toContainText('decorative');

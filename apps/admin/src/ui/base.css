@@ -20,7 +20,7 @@ html {
   --paper-border-color: var(--line) !important;
 }
 
-.mantine-Input-wrapper:not([data-error]) {
+:root .mantine-Input-wrapper:not([data-error]) {
   --input-bd: var(--field-line);
   --input-bd-focus: var(--accent);
 }

@@ -10,6 +10,8 @@ export interface Column<Row> {
   width?: number | string;
   /** For a column of buttons, whose title only a screen reader needs. */
   untitled?: boolean;
+  /** Left out of a narrow window, where the row's own page gives it. */
+  minor?: boolean;
 }
 
 interface DataTableProps<Row> {
@@ -30,11 +32,11 @@ export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<R
       pos="relative"
       style={{ overflowX: 'auto' }}
     >
-      <Table aria-label={label} miw={columns.length * 110}>
+      <Table aria-label={label} miw={columns.filter(({ minor }) => !minor).length * 110}>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ title, align, width, untitled }) => (
-              <Table.Th key={title} ta={align} w={width}>
+            {columns.map(({ title, align, width, untitled, minor }) => (
+              <Table.Th key={title} ta={align} w={width} visibleFrom={minor ? 'md' : undefined}>
                 {untitled ? <VisuallyHidden>{title}</VisuallyHidden> : title}
               </Table.Th>
             ))}
@@ -43,8 +45,8 @@ export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<R
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={keyOf(row)}>
-              {columns.map(({ title, align, cell }) => (
-                <Table.Td key={title} ta={align}>
+              {columns.map(({ title, align, cell, minor }) => (
+                <Table.Td key={title} ta={align} visibleFrom={minor ? 'md' : undefined}>
                   {cell(row)}
                 </Table.Td>
               ))}

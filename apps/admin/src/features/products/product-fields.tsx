@@ -20,12 +20,12 @@ function PercentFields({ form, reference }: ProductFieldsProps) {
     .toSorted((a, b) => a.label.localeCompare(b.label));
   return (
     <Card title={LABELS.labelPercents} lead="Only those that neither the name nor the list states.">
-      <Repeated
+      <Repeated<ProductValues, { activeId: string; percent: number | null }>
         form={form}
         field="labelPercents"
         noun="percentage"
         items={form.values.labelPercents}
-        blank={{ activeId: actives[0]?.value ?? '', percent: NaN }}
+        blank={{ activeId: actives[0]?.value ?? '', percent: null }}
       >
         {(path, { activeId }) => (
           <>

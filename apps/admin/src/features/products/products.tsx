@@ -31,9 +31,10 @@ const COLUMNS: Column<AdminProduct>[] = [
       </TwoLines>
     ),
   },
-  { title: 'Category', cell: ({ category }) => upperFirst(category) },
+  { title: 'Category', cell: ({ category }) => upperFirst(category), minor: true },
   {
     title: 'Size',
+    minor: true,
     cell: ({ size }) => (
       <Text inherit lineClamp={2}>
         {size}

@@ -9,7 +9,7 @@ import { EntryPage } from './entry-page';
 function EffectiveRange({ graded, effectiveMin, effectiveMax }: Active) {
   if (!graded || effectiveMin === null || effectiveMax === null) return <Tag>Not graded</Tag>;
   return (
-    <Group gap="sm" wrap="nowrap">
+    <Group gap="sm" style={{ rowGap: 0 }}>
       <DoseBar band={[effectiveMin, effectiveMax]} width={120} />
       <Text inherit span style={{ whiteSpace: 'nowrap' }}>
         {formatPercent(effectiveMin)} to {formatPercent(effectiveMax)}
@@ -25,10 +25,14 @@ export function ActivesPage() {
       lead="The ingredients that are graded, with the doses at which they are shown to work. Edits wait in the draft until it is published."
       searchedWords={(active) => [active.name, className(active.class), ...active.inciAliases]}
       columns={() => [
-        { title: 'Class', cell: (active) => className(active.class) },
+        { title: 'Class', cell: (active) => className(active.class), minor: true },
         { title: 'Effective range', cell: (active) => <EffectiveRange {...active} /> },
-        { title: 'Evidence', cell: ({ evidenceTier }) => evidenceTier && `Tier ${evidenceTier}` },
-        { title: 'Studies', cell: ({ studies }) => studies.length, align: 'right' },
+        {
+          title: 'Evidence',
+          cell: ({ evidenceTier }) => evidenceTier && `Tier ${evidenceTier}`,
+          minor: true,
+        },
+        { title: 'Studies', cell: ({ studies }) => studies.length, align: 'right', minor: true },
       ]}
     />
   );
