@@ -50,7 +50,9 @@ async function fingerprint(sources: string[]): Promise<string> {
   const files = await glob([...sources, 'packages', 'scripts', 'package-lock.json'], {
     ignore: ['**/node_modules', '**/*.test.*', '**/*.tsbuildinfo', 'apps/mobile/{ios,android,dist}'],
   });
-  const hash = createHash('sha256');
+  // Expo writes these settings into the app's code.
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
   for (const file of files.sort()) hash.update(file).update(await readFile(file));
   return hash.digest('hex');
 }

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keepStoredData } from '../platform/offline';
 import { Icon } from '../ui/Icon';
 import { fonts, palettes, useColors } from '../ui/theme';
 import { Crashed } from './Crashed';
@@ -75,6 +77,7 @@ function Tabs() {
 }
 
 export function Navigation() {
+  useEffect(keepStoredData, []);
   return (
     <NavigationContainer
       theme={themes[useColorScheme() === 'dark' ? 'dark' : 'light']}

@@ -2,3 +2,7 @@
 export function prepareOffline(): void {
   // Nothing to prepare.
 }
+
+export function keepStoredData(): void {
+  // A phone never clears an app's data by itself.
+}

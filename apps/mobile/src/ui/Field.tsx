@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
+import { scaledText } from './text-scale';
 import { radius, space, TARGET, textStyles, useColors } from './theme';
 
 interface Props extends TextInputProps {
@@ -24,7 +25,7 @@ export function Field({ label, hint, error, style, ...input }: Props) {
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
         {...input}
-        style={[
+        style={scaledText([
           styles.input,
           input.multiline && styles.multiline,
           {
@@ -33,7 +34,7 @@ export function Field({ label, hint, error, style, ...input }: Props) {
             borderColor: error ? colors.bad : colors.outline,
           },
           style,
-        ]}
+        ])}
       />
       {error !== undefined ? (
         <FieldError message={error} />

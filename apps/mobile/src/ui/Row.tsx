@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
+import { useLargeText } from './text-scale';
 import { space } from './theme';
 import { Touchable } from './Touchable';
 
@@ -20,6 +21,7 @@ interface Props {
 
 /** One row of a `List`. */
 export function Row({ title, detail, leading, trailing, children, onPress }: Props) {
+  const stacked = useLargeText() && !!trailing;
   const content = (
     <>
       {leading}
@@ -33,8 +35,9 @@ export function Row({ title, detail, leading, trailing, children, onPress }: Pro
           )}
         </View>
         {children}
+        {stacked && <Stack align="flex-start">{trailing}</Stack>}
       </Stack>
-      {trailing ?? (onPress && <Icon glyph={ChevronRight} color="muted" />)}
+      {(!stacked && trailing) || (onPress && <Icon glyph={ChevronRight} color="muted" />)}
     </>
   );
   return onPress ? (

@@ -1,6 +1,9 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { COLUMN_WIDTH, GUTTER, radius, space, useColors } from './theme';
 
@@ -41,6 +44,7 @@ export function Toast() {
         <View
           style={[styles.toast, { backgroundColor: message.kind === 'failed' ? colors.bad : colors.ink }]}
         >
+          <Icon glyph={message.kind === 'failed' ? CircleAlert : CircleCheck} color="ground" />
           <Text variant="label" color="ground">
             {message.text}
           </Text>
@@ -53,6 +57,11 @@ export function Toast() {
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'none' },
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    width: '100%',
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
     maxWidth: COLUMN_WIDTH - 2 * GUTTER,
     padding: space.md,
     paddingHorizontal: space.lg,
