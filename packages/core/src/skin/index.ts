@@ -1,1 +1,3 @@
+export * from './cautions';
+export * from './goals';
 export * from './profile';
