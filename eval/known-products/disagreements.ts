@@ -6,8 +6,12 @@ export const disagreements: Record<string, { letter?: string; classes?: string[]
     letter: 'C',
     why: 'Both acids work, but a trace of niacinamide, which is never a helper, scores 0 at full weight.',
   },
-  'Alpha Beta Extra Strength Daily Peel Pads': { letter: 'severalLists', classes: [], why: TWO_STEPS },
-  'Triple Acid Signature Peel': { letter: 'severalLists', classes: [], why: TWO_STEPS },
+  'Alpha Beta Extra Strength Daily Peel Pads': {
+    letter: 'severalLists',
+    classes: ['aha', 'bha', 'retinoid'],
+    why: `${TWO_STEPS} The second step lists retinol, which counts at any dose.`,
+  },
+  'Triple Acid Signature Peel': { letter: 'severalLists', why: TWO_STEPS },
   'Banana Bright 15% Vitamin C Serum': {
     letter: 'C',
     classes: ['vitaminC'],

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readLabel } from '../label';
 import { bundledReference } from '../reference';
 import { productTraits } from '.';
 
@@ -37,11 +38,21 @@ test('retinoids are told apart', () => {
   expect(kinds).toEqual(['cosmetic', 'adapalene', 'prescription', null]);
 });
 
+test('vitamin C is the acid unless a derivative is listed', () => {
+  const lists = ['', 'Aqua, Ascorbic Acid, Phenoxyethanol', 'Aqua, Ascorbyl Glucoside, Phenoxyethanol'];
+  expect(lists.map((inciText) => traits({ name: 'Vitamin C serum', inciText }).acidVitaminC)).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
 const FILTERS = 'Aqua, Zinc Oxide, Octocrylene, Glycerin, Phenoxyethanol';
 
 test.each([
   [{ category: 'sunscreen' }, 'yes'],
   [{ name: 'Day Cream SPF30', category: 'moisturiser' }, 'yes'],
+  [{ inciText: 'Active ingredients: Avobenzone 3%. Inactive ingredients: Water, Glycerin' }, 'yes'],
   [{ inciText: FILTERS }, 'ask'],
   [{ inciText: `Ingredients: ${FILTERS}. Always use SPF 30 the next day.` }, 'ask'],
   [{ inciText: FILTERS, sunscreen: true }, 'yes'],
@@ -49,4 +60,27 @@ test.each([
   [{ inciText: 'Aqua, Glycerin, Phenoxyethanol. May contain: Titanium Dioxide' }, 'no'],
 ])('%j is a sunscreen: %s', (input, expected) => {
   expect(traits(input).sunscreen).toBe(expected);
+});
+
+const PEEL =
+  'Step 1: Aqua, Glycolic Acid, Salicylic Acid, Glycerin, Phenoxyethanol. ' +
+  'Step 2: Aqua, Sodium Bicarbonate, Glycerin, Retinol, Phenoxyethanol.';
+
+test('a kit carries what any of its lists does', () => {
+  expect(readLabel(PEEL, bundledReference).error.code).toBe('severalLists');
+  expect(traits({ inciText: PEEL })).toMatchObject({
+    classes: ['aha', 'bha', 'retinoid'],
+    retinoid: 'cosmetic',
+  });
+});
+
+test('a kit with a sunscreen in it is not taken for one unasked', () => {
+  const inciText =
+    'Cleanser: Aqua, Glycerin, Decyl Glucoside, Phenoxyethanol. ' +
+    'Day cream: Aqua, Octocrylene, Glycerin, Dimethicone, Phenoxyethanol.';
+  expect(traits({ inciText }).sunscreen).toBe('ask');
+});
+
+test('a misspelling that could only be a retinoid counts as one', () => {
+  expect(traits({ inciText: 'Aqua, Glycerin, Retinl, Phenoxyethanol' }).classes).toEqual(['retinoid']);
 });

@@ -1,6 +1,7 @@
 import { gradeProduct, inferCategory, type Grade, type GradeInput } from '../grade';
 import { claimsSunProtection } from '../grade/category';
-import { claimsInName, readLabel } from '../label';
+import { findActive } from '../grade/lookup';
+import { claimsInName, readLabel, type Label } from '../label';
 import type { ActiveClass, Reference } from '../reference';
 import type { Traits } from './schema';
 
@@ -11,27 +12,47 @@ export interface TraitsInput extends Partial<GradeInput> {
   sunscreen?: boolean | null;
 }
 
+interface List {
+  inciText: string;
+  label: Label | null;
+}
+
 const ASCORBIC_ACID = 'l-ascorbic-acid';
 
-/** A false "yes" would silence the sun warning, so filters in the list only raise the question. */
-function sunscreenOf(input: TraitsInput, reference: Reference): Traits['sunscreen'] {
-  const read = readLabel(input.inciText ?? '', reference, { keepAsTyped: input.keepAsTyped });
-  const label = read.ok ? read.label : null;
-  if (claimsSunProtection(input.name ?? '', label)) return 'yes';
-  if (typeof input.sunscreen === 'boolean') return input.sunscreen ? 'yes' : 'no';
-  const listsFilter = label?.ingredients.some(
-    ({ substance, section }) => section !== 'mayContain' && substance?.role === 'UV filter',
+/** The text's one list, or each of a kit's: both steps of a two-step peel go on the same skin. */
+function listsOf({ inciText = '', keepAsTyped }: TraitsInput, reference: Reference): List[] {
+  const read = readLabel(inciText, reference, { keepAsTyped });
+  if (read.ok) return [{ inciText, label: read.label }];
+  if (read.error.code !== 'severalLists') return [{ inciText: '', label: null }];
+  return read.error.lists.flatMap(({ text }) =>
+    listsOf({ inciText: text.length < inciText.length ? text : '', keepAsTyped }, reference),
   );
+}
+
+/** A false "yes" would silence the sun warning, so filters in the list, or in one part of a kit, only raise the question. */
+function sunscreenOf({ name = '', sunscreen }: TraitsInput, lists: List[]): Traits['sunscreen'] {
+  if (lists.every(({ label }) => claimsSunProtection(name, label))) return 'yes';
+  if (typeof sunscreen === 'boolean') return sunscreen ? 'yes' : 'no';
+  const listsFilter = lists
+    .flatMap(({ label }) => label?.ingredients ?? [])
+    .some(({ substance, section }) => section !== 'mayContain' && substance?.role === 'UV filter');
   return listsFilter ? 'ask' : 'no';
 }
 
-function gradeOf({ inciText = '', ...rest }: TraitsInput, reference: Reference): Grade | null {
-  const whole = gradeProduct({ ...rest, inciText }, reference);
+function gradeOf(input: GradeInput, reference: Reference): Grade | null {
+  const whole = gradeProduct(input, reference);
   if (whole.ok) return whole.grade;
   // An impossible percentage must not hide the actives that the list names.
-  const listAlone = gradeProduct({ inciText, keepAsTyped: rest.keepAsTyped }, reference);
+  const listAlone = gradeProduct({ inciText: input.inciText, keepAsTyped: input.keepAsTyped }, reference);
   return listAlone.ok ? listAlone.grade : null;
 }
+
+/** `Retinl` may be retinol or retinal, and is a retinoid either way. */
+const misspeltClasses = ({ label }: List, reference: Reference): ActiveClass[] =>
+  (label?.ingredients ?? []).flatMap(({ suggestions }) => {
+    const [first, ...others] = suggestions.map((name) => findActive(name, reference)?.class);
+    return first !== undefined && others.every((other) => other === first) ? first : [];
+  });
 
 function carriedIds({ items, helpers, ungraded }: Grade): string[] {
   const unknownAcids = [...items, ...helpers].filter(
@@ -46,11 +67,17 @@ function carriedIds({ items, helpers, ungraded }: Grade): string[] {
 /** What a product carries into a routine. Without a readable list, its name and the ticks decide. */
 export function productTraits(input: TraitsInput, reference: Reference): Traits {
   const { name = '', ticks = [] } = input;
-  const grade = gradeOf(input, reference);
+  const lists = listsOf(input, reference);
+  const grades = lists.flatMap(({ inciText }) => gradeOf({ ...input, inciText }, reference) ?? []);
   const claims = claimsInName(name, reference);
-  const ids = new Set([...(grade ? carriedIds(grade) : []), ...claims.activeIds]);
+  const ids = new Set([...grades.flatMap(carriedIds), ...claims.activeIds]);
   const actives = reference.actives.filter(({ id }) => ids.has(id));
-  const classes = new Set([...actives.map((active) => active.class), ...claims.classes, ...ticks]);
+  const classes = new Set([
+    ...actives.map((active) => active.class),
+    ...lists.flatMap((list) => misspeltClasses(list, reference)),
+    ...claims.classes,
+    ...ticks,
+  ]);
   const ofClass = (activeClass: ActiveClass) => actives.filter((active) => active.class === activeClass);
   const category = input.category ?? inferCategory({ name });
 
@@ -65,6 +92,6 @@ export function productTraits(input: TraitsInput, reference: Reference): Traits 
     // Vitamin C of no known form is taken for the acid, which errs towards the warning.
     acidVitaminC: ids.has(ASCORBIC_ACID) || (classes.has('vitaminC') && ofClass('vitaminC').length === 0),
     retinoid,
-    sunscreen: category === 'sunscreen' ? 'yes' : sunscreenOf(input, reference),
+    sunscreen: category === 'sunscreen' ? 'yes' : sunscreenOf(input, lists),
   };
 }

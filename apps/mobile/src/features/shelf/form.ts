@@ -46,14 +46,15 @@ export const productOf = (form: ShelfForm, base: Product): Product => ({
   category: form.category ?? inferCategory({ name: form.name }),
 });
 
-/** A product's own rules, and two more: it needs a name, and a list that is given must be readable. */
+/** A product's own rules, and two more: it needs a name, and a list that is given must be readable. A kit's may stay whole. */
 export const shelfResolver =
   (base: Product, reference: Reference): Resolver<ShelfForm> =>
   async (form) => {
     const options = { fields: {}, shouldUseNativeValidation: false };
     const { name, brand } = (await productResolver(formOf(productOf(form, base)), undefined, options)).errors;
     const read = readLabel(form.inciText, reference, { keepAsTyped: form.keepAsTyped });
-    const unread = !read.ok && read.error.code !== 'empty' && form.inciText !== base.inciText;
+    const unread =
+      !read.ok && !['empty', 'severalLists'].includes(read.error.code) && form.inciText !== base.inciText;
     const errors = {
       ...(name && { name }),
       ...(brand && { brand }),
