@@ -8,9 +8,9 @@ import {
   type Slot,
 } from '@skingrade/core';
 import { useToday } from '../clock';
-import { Q, transact, useStored } from '../database';
+import { newId, Q, transact, useStored } from '../database';
 import { grades, putProduct } from '../grades';
-import { products } from '../products';
+import { products, type NewProduct } from '../products';
 import { readReference, useReference } from '../reference';
 import { now } from '../schemas';
 import { fromRows, putChanges, toRows } from './rows';
@@ -32,6 +32,15 @@ export const newShelfItem = (id: string): tables.ShelfItem => ({
 export const addToShelf = (productId: string) =>
   transact(async (transaction) => {
     if (!(await shelfItems.find(productId))) transaction.put(shelfItems, newShelfItem(productId));
+  });
+
+/** Stores a product that has no record yet, such as a dupe, and shelves it. Resolves to its id. */
+export const shelveNewProduct = (fields: NewProduct): Promise<string> =>
+  transact((transaction) => {
+    const id = newId();
+    transaction.put(products, { ...fields, id, createdAt: now() });
+    transaction.put(shelfItems, newShelfItem(id));
+    return id;
   });
 
 export const useIsOnShelf = (productId: string): boolean | undefined =>
