@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { notifier } from '../platform/reminders';
+import type { Delivery } from '../platform/reminders.types';
+import { profile, updateProfile } from './profile';
+import { queryClient } from './query-client';
+
+const DELIVERY = ['reminder-delivery'];
+
+/** Makes what the phone has scheduled match the profile, in the phone's present time zone. */
+export async function syncReminder(): Promise<void> {
+  await notifier?.schedule((await profile.read()).reminderTime);
+  await queryClient.invalidateQueries({ queryKey: DELIVERY });
+}
+
+/** A time is kept even if notifications are refused, so that allowing them later is all it takes. */
+export async function setReminder(reminderTime: string | null): Promise<void> {
+  if (reminderTime) await notifier?.askPermission();
+  await updateProfile({ reminderTime });
+  await syncReminder();
+}
+
+/** Whether the phone will show a reminder. Null on the web, and undefined until it is known. */
+export const useDelivery = (): Delivery | null | undefined =>
+  useQuery({ queryKey: DELIVERY, queryFn: async () => (await notifier?.delivery()) ?? null }).data;
