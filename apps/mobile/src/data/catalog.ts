@@ -1,6 +1,7 @@
-import { unwrap, type CatalogProduct, type DupeQuery } from '@skingrade/contract';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { unwrap, type CatalogProduct } from '@skingrade/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from './api';
+import type { NewProduct } from './products';
 import { queryClient } from './query-client';
 
 const FRESH_MS = 5 * 60_000;
@@ -36,10 +37,18 @@ export function creditOf({ sample, source, licence }: CatalogProduct): string {
   return `From ${source}${licence === null ? '' : ` (${licence})`}`;
 }
 
-/** Null asks nothing. */
-export function useDupes(body: DupeQuery | null) {
-  return useQuery({
-    queryKey: ['catalog', 'dupes', body],
-    queryFn: body ? ({ signal }) => unwrap(api.findDupes({ body }, { signal })) : skipToken,
-  });
-}
+/** A catalog product as the user's own. `currency` stands where it has no price. */
+export const productOf = (listed: CatalogProduct, currency: string): NewProduct => ({
+  source: 'catalog',
+  credit: creditOf(listed) + (listed.priceDate === null ? '' : `, with its price of ${listed.priceDate}`),
+  name: listed.name,
+  brand: listed.brand,
+  barcode: listed.barcode,
+  category: listed.category,
+  inciText: listed.inciText,
+  labelPercents: listed.labelPercents,
+  keepAsTyped: [],
+  priceMinor: listed.priceMinor,
+  currency: listed.currency ?? currency,
+  sizeMl: listed.sizeMl,
+});

@@ -1,4 +1,4 @@
-import { categorySchema, labelPercentSchema, type GradeInput } from '@skingrade/core';
+import { categorySchema, labelPercentSchema, pricePerMl, type GradeInput } from '@skingrade/core';
 import * as v from 'valibot';
 import { defineTable } from './database';
 import { currencySchema, idSchema, instantSchema } from './schemas';
@@ -43,3 +43,7 @@ export const gradeInputOf = ({
 
 export const productTitle = ({ name, category }: Pick<Product, 'name' | 'category'>): string =>
   name || `Unnamed ${category === 'other' || category === 'eye' ? 'product' : category}`;
+
+/** In major units of its own currency. Null without a price and a size. */
+export const perMlOf = ({ priceMinor, currency, sizeMl }: NewProduct): number | null =>
+  priceMinor === null || sizeMl === null ? null : pricePerMl(priceMinor, currency, sizeMl);

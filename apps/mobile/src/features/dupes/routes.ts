@@ -1,10 +1,11 @@
+import type { DupeScope } from '../../data/dupes';
 import type { FeatureRoutes } from '../../ui/routes';
 import { DupesScreen } from './DupesScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Dupes: { gradeId: string };
+      Dupes: { gradeId: string } & DupeScope;
     }
   }
 }
