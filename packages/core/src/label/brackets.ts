@@ -26,3 +26,25 @@ export function blank(text: string, spans: readonly Span[], filler = ' '): strin
 }
 
 export const inside = (text: string, [start, end]: Span): string => text.slice(start + 1, end - 1);
+
+export interface Bracketed {
+  /** The text with its brackets blanked out. */
+  outer: string;
+  remarks: string[];
+  endsInRemark: boolean;
+}
+
+/** Parts a name from the remarks in its brackets. A bracket left open near the end closes there. */
+export function splitBrackets(text: string): Bracketed {
+  if (!/[([{<]/.test(text)) return { outer: text, remarks: [], endsInRemark: false };
+  const pairs = bracketPairs(text);
+  const outer = blank(text, pairs);
+  const remarks = pairs.map((pair) => inside(text, pair));
+  const open = Math.max(outer.lastIndexOf('('), outer.lastIndexOf('['));
+  if (open > 0 && outer.slice(open).split(' ').length <= 3) {
+    return { outer: outer.slice(0, open), remarks: [...remarks, outer.slice(open + 1)], endsInRemark: false };
+  }
+  const last = pairs.at(-1);
+  const endsInRemark = last !== undefined && /^\s?$/.test(text.charAt(last[0] - 1)) && /^[\s*]*$/.test(text.slice(last[1]));
+  return { outer, remarks, endsInRemark };
+}

@@ -1,4 +1,4 @@
-import { blank, bracketPairs, inside } from './brackets';
+import type { Bracketed } from './brackets';
 import { fold } from './keys';
 import { familyIdentity, isDecisive, isWater, type Identity, type Lexicon } from './lexicon';
 import { isProse } from './prose';
@@ -12,12 +12,15 @@ const COMPOUND =
   /polymer|ferment|filtrate|lysate|peptide|esters?\b|glycerides?\b|conjugate|condensate|complex|reaction|resin\b|amides\b/;
 
 /** The name in the form that family rules take: lower case, single spaces, and no marks at either end. */
-export const plainName = (text: string): string =>
-  fold(text)
+export function plainName(text: string): string {
+  const name = fold(text).replace(/\s\s+/g, ' ').trim();
+  if (/^[a-z][a-z\d -]*[a-z\d]$/.test(name)) return name;
+  return name
     .replace(/\*+\d?|^\d{1,3}\) /g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[^a-z0-9]+|[ '`^+#_~:.)\]-]{1,9}$/g, '')
     .replace(/ ?[/\\] ?/g, '/');
+}
 
 const byFamily = (name: string): Identity | null => {
   const identity = familyIdentity(name);
@@ -41,7 +44,7 @@ function byTranslation(name: string, lexicon: Lexicon): Identity | null {
   return found[0] ?? decisive ?? (/^(?:aqua|eau|water)\b/.test(first) ? known.find(isWater) : null) ?? null;
 }
 
-function byEntry(name: string, lexicon: Lexicon): Identity | null {
+export function byEntry(name: string, lexicon: Lexicon): Identity | null {
   return lexicon.find(name) ?? (name.includes('/') ? byTranslation(name, lexicon) : null);
 }
 
@@ -62,44 +65,29 @@ function byColourIndex(name: string): Identity | null {
   return number ? familyIdentity(`ci ${number}`) : null;
 }
 
-/** The text outside brackets, and inside each pair. A bracket left open near the end closes there. */
-export function splitBrackets(text: string): { outer: string; remarks: string[] } {
-  if (!/[([{<]/.test(text)) return { outer: text, remarks: [] };
-  const pairs = bracketPairs(text);
-  const outer = blank(text, pairs);
-  const remarks = pairs.map((pair) => inside(text, pair));
-  const unclosed = /(?<=\S ?)[([](\S*(?: \S+){0,2})$/.exec(outer.length > 300 ? '' : outer);
-  return unclosed
-    ? { outer: outer.slice(0, unclosed.index), remarks: [...remarks, unclosed[1] ?? ''] }
-    : { outer, remarks };
+function byRemark({ remarks }: Bracketed, lexicon: Lexicon): Identity | null {
+  for (const remark of remarks) {
+    const identity = byEntry(plainName(remark), lexicon);
+    if (identity) return identity;
+  }
+  return null;
 }
 
-/** What one whole name, printed without its amount, stands for. Nothing is matched by substring, or repaired. */
-export function identify(text: string, lexicon: Lexicon): Identity | null {
-  const exact = lexicon.find(text);
-  if (exact) return exact;
+/** `Vitamin C (Ascorbyl Glucoside)` gives the nickname first. */
+const NICKNAME = /^(?:pro-?)?vitamine? [a-k]\d{0,2}$/;
 
-  const { outer, remarks } = splitBrackets(text);
-  const name = plainName(outer);
+/** What one whole name stands for, given its plain form and its brackets. Nothing matches by substring. */
+export function identify(name: string, bracketed: Bracketed, lexicon: Lexicon): Identity | null {
   const bare = name.replace(QUALIFIERS, '');
-  const inBrackets = (): Identity | null => {
-    for (const remark of remarks) {
-      const identity = byEntry(plainName(remark), lexicon);
-      if (identity) return identity;
-    }
-    return null;
-  };
-  // `Vitamin C (Ascorbyl Glucoside)` gives the nickname first.
-  const nicknamed = /^(?:pro-?)?vitamine? [a-k]\d{0,2}$/.test(bare) ? inBrackets() : null;
-  // Brackets in the middle of a name, as in `Poly(Lactic Acid)` or `Foo (Urea) Copolymer`, name only a part of it.
-  const remarkEndsIt = /(?:^|\s)[([][^()[\]]*[)\]][\s*]*$/.test(text) && !/\b(?:poly|bis|tris)$/.test(name);
-  return (
-    nicknamed ??
+  const identity =
+    (NICKNAME.test(bare) ? byRemark(bracketed, lexicon) : null) ??
     byEntry(name, lexicon) ??
     (bare === name ? null : byEntry(bare, lexicon)) ??
     byFamily(bare) ??
     byTranslatedFamily(bare, lexicon) ??
-    byColourIndex(name) ??
-    (remarkEndsIt && !isProse(name) ? inBrackets() : null)
-  );
+    byColourIndex(name);
+  if (identity) return identity;
+  // A trade name may have the real one after it, but in `Poly (Lactic Acid)` the brackets hold only a part.
+  const isTradeName = bracketed.endsInRemark && !/\b(?:poly|bis|tris)$/.test(name) && !isProse(name);
+  return isTradeName ? byRemark(bracketed, lexicon) : null;
 }

@@ -17,11 +17,13 @@ export function fold(text: string): string {
 export const keyOf = (text: string): string =>
   fold(text).replace(/[^a-z0-9/\u00c0-\u1fff\u3040-\ud7af]+|\/(?!\d)|(?<!\d)\//g, '');
 
-const LOOK_ALIKES: Record<string, string> = { rn: 'm', vv: 'w', 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
-
 /** A key with the characters that a camera confuses made the same. */
-export const shapeOf = (key: string): string =>
-  key.replace(/rn|vv|[01i58]/g, (letters) => LOOK_ALIKES[letters] ?? letters);
+export function shapeOf(key: string): string {
+  const letters = key.replace(/i/g, 'l').replace(/rn/g, 'm');
+  return /[0158]|vv/.test(key)
+    ? letters.replace(/1/g, 'l').replace(/0/g, 'o').replace(/5/g, 's').replace(/8/g, 'b').replace(/vv/g, 'w')
+    : letters;
+}
 
 export const wordsOf = (text: string): string[] => fold(text).match(/[a-z]+/g) ?? [];
 

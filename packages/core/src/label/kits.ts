@@ -5,11 +5,14 @@ import type { Block } from './sections';
 /** One product's blocks. */
 export type List = Block[];
 
-const namesOf = (tokens: readonly Token[]): Set<string> =>
-  new Set(tokens.flatMap(({ part }) => (part.percent === null && part.identity ? part.identity.name : [])));
+/** The known names, but for a Drug Facts panel's, which the list may repeat. */
+function namesOf(tokens: readonly Token[]): Set<string> {
+  const names = new Set<string>();
+  for (const { part } of tokens) if (part.identity && part.percent === null) names.add(part.identity.name);
+  return names;
+}
 
-export const mainTokens = (list: List): Token[] =>
-  list.flatMap(({ section, tokens }) => (section === 'main' ? tokens : []));
+const mainTokens = (list: List): Token[] => list.flatMap(({ section, tokens }) => (section === 'main' ? tokens : []));
 
 const shared = (a: Set<string>, b: Set<string>): number => [...a].filter((name) => b.has(name)).length;
 
@@ -18,11 +21,12 @@ function candidates(block: Block): Block[] {
   if (block.section !== 'main') return [block];
   const { tokens } = block;
   const starts = [0];
+ const firstWater = tokens.findIndex(({ part }) => isWater(part.identity));
   for (let index = 3; index < tokens.length - 2; index++) {
     const token = tokens[index];
     if (!token || token.part.inBlend) continue;
-    if (isWater(token.part.identity) || (token.gap === 'stop' && tokens[index + 1]?.gap === 'comma'))
-      starts.push(index);
+    const restarts = isWater(token.part.identity) && (token.gap !== 'comma' || index > firstWater);
+    if (restarts || (token.gap === 'stop' && tokens[index + 1]?.gap === 'comma')) starts.push(index);
   }
   if (starts.length === 1) return [block];
   return starts.map((start, index) => ({
@@ -63,7 +67,7 @@ function restates(list: List, other: List): boolean {
 /** Divides a text's blocks among the products that it lists. */
 export function listsOf(blocks: readonly Block[]): List[] {
   const all = blocks.flatMap(candidates);
-  if (all.length < 2) return [all];
+  if (all.filter(({ section }) => section === 'main').length < 2) return [all];
 
   let list: List = [];
   const lists = [list];

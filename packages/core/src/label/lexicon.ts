@@ -9,6 +9,8 @@ export interface Identity {
   substance: Substance | null;
   activeId: string | null;
   markerId: string | null;
+ /** A family rule recognised it, and not an entry of its own. */
+ byFamily: boolean;
 }
 
 /** One of the ways to write a name. */
@@ -26,7 +28,7 @@ export const isWater = (identity: Identity | null): boolean => identity?.name ==
 
 export function familyIdentity(name: string): Identity | null {
   const substance = familyOf(name);
-  return substance && { name, substance, activeId: null, markerId: null };
+  return substance && { name, substance, activeId: null, markerId: null, byFamily: true };
 }
 
 /** Every name that the reference or the vocabulary spells out. What only repairs need is built on first use. */
@@ -46,7 +48,7 @@ export class Lexicon {
       if (key === '' || this.spellings.has(key)) return;
       const activeId = activeIds.get(key) ?? activeIds.get(nameKey) ?? null;
       const markerId = markerIds.get(key) ?? markerIds.get(nameKey) ?? null;
-      this.spellings.set(key, { text, key, identity: { name, substance, activeId, markerId } });
+      this.spellings.set(key, { text, key, identity: { name, substance, activeId, markerId, byFamily: false } });
     };
 
     for (const entry of vocabulary()) {

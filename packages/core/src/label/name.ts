@@ -1,8 +1,8 @@
 import { findAmounts, type Amount } from './amounts';
-import { blank, bracketPairs } from './brackets';
-import { identify, plainName, splitBrackets } from './identify';
+import { blank, bracketPairs, splitBrackets } from './brackets';
+import { identify, plainName } from './identify';
 import { displayName, hasLetters, keyOf } from './keys';
-import type { Lexicon, Spelling } from './lexicon';
+import type { Spelling } from './lexicon';
 import { closeUp } from './line-breaks';
 import { makePart, type Part, type Reading } from './parts';
 import { isProse } from './prose';
@@ -10,10 +10,10 @@ import { correct } from './spelling';
 import type { Span } from './types';
 
 /** A vitamin is a family of ingredients, so the user says which one the pack means. */
-const VITAMIN_FORMS: Record<string, readonly string[]> = {
-  vitamina: ['Retinol', 'Retinyl Palmitate', 'Retinal'],
-  vitaminc: ['Ascorbic Acid', 'Ascorbyl Glucoside', 'Sodium Ascorbyl Phosphate'],
-};
+const VITAMIN_FORMS = new Map([
+  ['vitamina', ['Retinol', 'Retinyl Palmitate', 'Retinal']],
+  ['vitaminc', ['Ascorbic Acid', 'Ascorbyl Glucoside', 'Sodium Ascorbyl Phosphate']],
+]);
 
 /** Past this, text is several names or none. */
 const LONGEST_NAME = 400;
@@ -47,10 +47,6 @@ function applyRepair(part: Part, text: string, to: Spelling, { lexicon, keepAsTy
   part.repairs = [{ kind: 'spelling', from, to: shown, span }];
 }
 
-/** Whether a family rule recognised the name, and not an entry of its own. */
-export const isByFamily = ({ identity }: Part, lexicon: Lexicon): boolean =>
-  identity !== null && !lexicon.spellings.has(keyOf(identity.name));
-
 /** Reads text as one name with its amount, repairing it if there is one clear way to. */
 export function readName(text: string, reading: Reading): Part {
   const { lexicon } = reading;
@@ -70,17 +66,17 @@ export function readName(text: string, reading: Reading): Part {
   if (text.length > LONGEST_NAME) return { ...part, kind: 'prose' };
 
   const closed = closeUp(printed, lexicon);
-  part.identity = identify(closed, lexicon);
-  const inFamily = isByFamily(part, lexicon);
-  if (part.identity && !inFamily) return part;
+  const bracketed = splitBrackets(closed);
+  const name = plainName(bracketed.outer);
+  part.identity = identify(name, bracketed, lexicon);
+  if (part.identity?.byFamily === false) return part;
+  if (!part.identity && amounts.length > 0 && !hasLetters(printed)) return { ...part, kind: 'amount' };
+  if (!part.identity && isProse(name)) return { ...part, kind: 'prose' };
 
-  const name = plainName(splitBrackets(closed).outer);
-  if (!inFamily && amounts.length > 0 && !hasLetters(printed)) return { ...part, kind: 'amount' };
-  if (!inFamily && isProse(name)) return { ...part, kind: 'prose' };
-  const { repair, suggestions } = correct(name, lexicon, inFamily);
+  const { repair, suggestions } = correct(name, lexicon, part.identity !== null);
   if (repair) applyRepair(part, printed, repair, reading);
-  else if (!inFamily) {
-    part.suggestions = VITAMIN_FORMS[keyOf(name)] ?? suggestions.map(({ text }) => displayName(text));
+  else if (!part.identity) {
+    part.suggestions = VITAMIN_FORMS.get(part.key) ?? suggestions.map(({ text }) => displayName(text));
   }
   return part;
 }

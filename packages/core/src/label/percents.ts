@@ -46,7 +46,7 @@ export function declaredPercents(
     const [first, ...others] = listedFor(subject, label, reference);
     if (!first) continue;
     const activeIds: DeclaredPercent['activeIds'] = [first, ...others];
-    const taken = declared.some((earlier) => earlier.activeIds.some((id) => activeIds.includes(id)));
+    const taken = activeIds.every((id) => declared.some((earlier) => earlier.activeIds.includes(id)));
     if (!taken) declared.push({ activeIds, percent, source: 'name' });
   }
   return declared;

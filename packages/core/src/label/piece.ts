@@ -1,11 +1,11 @@
-import { blank, bracketPairs, inside } from './brackets';
+import { blank, bracketPairs, inside, splitBrackets } from './brackets';
 import { cut, type Gap } from './cut';
 import { findHeading } from './headings';
-import { splitBrackets } from './identify';
-import { hasLetters, wordsOf } from './keys';
-import { isDecisive, oncePer, type Lexicon } from './lexicon';
+
+import { fold, hasLetters } from './keys';
+import { isDecisive, type Lexicon } from './lexicon';
 import { restoreCommas } from './lost-commas';
-import { isByFamily, readName } from './name';
+import { readName } from './name';
 import { makePart, shiftPart, type Part, type Reading } from './parts';
 
 type Reader = (text: string, reading: Reading) => Part[];
@@ -62,28 +62,30 @@ function readSlashed(text: string, reading: Reading): Part[] | null {
     shiftPart(readName(name.trim(), reading), index, index > 0 ? 'comma' : null),
   );
   const allEntries = names.every(
-    (name) => name.identity && name.repairs.length === 0 && !isByFamily(name, reading.lexicon),
+    ({ identity, repairs }) => identity?.byFamily === false && repairs.length === 0,
   );
   return names.length > 1 && allEntries ? names : null;
 }
 
-const decisiveWordsOf = oncePer(
-  ({ spellings }: Lexicon) =>
-    new Set(
-      [...spellings.values()]
-        .filter(({ identity }) => isDecisive(identity))
-        .map(({ text }) =>
-          wordsOf(text).reduce((longest, word) => (word.length > longest.length ? word : longest), ''),
-        ),
-    ),
-);
+/** The names of actives and markers run to this many words. */
+const EDGE_WORDS = 4;
 
 /** A family rule or a translation can take in a neighbour that lost its comma: `Aqua/Eau Panthenol`. */
-function mayHideAnother(text: string, { identity }: Part, lexicon: Lexicon): boolean {
+function mayHideAnother(text: string, { identity, key }: Part, { spellings }: Lexicon): boolean {
+  if (spellings.has(key)) return false;
   const { outer } = splitBrackets(text);
-  if (!/\S\s+\S/.test(outer) || lexicon.find(outer) === identity) return false;
-  const decisiveWords = decisiveWordsOf(lexicon);
-  return wordsOf(outer).some((word) => decisiveWords.has(word)) || /(?:extract|oil)\s+\w+\s/i.test(outer);
+  const words = fold(outer).match(/[a-z\d]+/g) ?? [];
+  if (spellings.get(words.join(''))?.identity === identity) return false;
+  if (words.length > 2 * EDGE_WORDS || /(?:extract|oil)\s+\w+\s+\w/i.test(outer)) return true;
+  let [opening, ending] = ['', ''];
+  for (let count = 1; count <= EDGE_WORDS && count < words.length; count++) {
+    opening += words[count - 1] ?? '';
+    ending = (words[words.length - count] ?? '') + ending;
+    for (const edge of [spellings.get(opening)?.identity, spellings.get(ending)?.identity]) {
+      if (edge && edge.name !== identity?.name && isDecisive(edge)) return true;
+    }
+  }
+  return false;
 }
 
 function readNames(text: string, reading: Reading): Part[] {
@@ -93,11 +95,12 @@ function readNames(text: string, reading: Reading): Part[] {
   if (whole.kind === 'amount' || whole.repairs.length > 0) return [whole];
   if (whole.identity) {
     const divided = mayHideAnother(text, whole, reading.lexicon) ? restoreCommas(text, reading) : null;
-    const known = divided?.flatMap(({ identity }) => identity ?? []) ?? [];
+ if (!divided) return [whole];
+ const known = divided.flatMap(({ identity }) => identity ?? []);
     const revealsMore = known.some(
       (identity) => identity.name !== whole.identity?.name && isDecisive(identity),
     );
-    return divided && (revealsMore || (known.length === divided.length && !text.includes('/')))
+    return revealsMore || (known.length === divided.length && !text.includes('/'))
       ? divided
       : [whole];
   }

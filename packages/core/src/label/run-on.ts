@@ -1,6 +1,6 @@
 import { findAmounts } from './amounts';
 import { blank, bracketPairs } from './brackets';
-import { identify } from './identify';
+import { byEntry, plainName } from './identify';
 import { fold, keyOf, shapeOf } from './keys';
 import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from './lexicon';
 import { isProse } from './prose';
@@ -56,7 +56,7 @@ export function wordsIn(text: string, lexicon: Lexicon): Word[] {
       end: index + found.length,
       plain,
       shape: shapeOf(keyOf(found)),
-      translated: /[/\\]/.test(plain) ? identify(plain, lexicon) : null,
+      translated: /[/\\]/.test(plain) ? byEntry(plainName(plain), lexicon) : null,
       after,
     });
     linked = false;

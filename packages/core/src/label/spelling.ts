@@ -34,23 +34,27 @@ function hasMoreBitsThan(bits: number, most: number): boolean {
 }
 
 /** Pairs of narrow letters that a camera sees as one. */
-const MERGED = 'u=li u=ci q=ci a=ci o=ci d=cl n=ri n=ii m=ni m=in m=rn x=ic h=li ';
+const MERGED: Record<string, readonly string[]> = {
+  a: ['ci'], d: ['cl'], h: ['li'], m: ['ni', 'in', 'rn'], n: ['ri', 'ii'], o: ['ci'], q: ['ci'], u: ['li', 'ci'], x: ['ic'],
+};
 
 /** Whether at most `edits` letters added, dropped, changed, swapped or merged turn one key into the other. */
 function within(a: string, b: string, edits: number, from = 0, to = 0): boolean {
-  let [i, j] = [from, to];
+  let i = from;
+ let j = to;
   while (i < a.length && a[i] === b[j]) {
     i++;
     j++;
   }
-  const [restOfA, restOfB] = [a.length - i, b.length - j];
+  const restOfA = a.length - i;
+ const restOfB = b.length - j;
   if (restOfA <= 0 || restOfB <= 0) return Math.abs(restOfA - restOfB) <= edits;
   if (edits === 0 || Math.abs(restOfA - restOfB) > edits) return false;
   return (
     within(a, b, edits - 1, i + 1, j + 1) ||
     within(a, b, edits - 1, i + 1, j) ||
     within(a, b, edits - 1, i, j + 1) ||
-    (MERGED.includes(`${a.charAt(i)}=${b.slice(j, j + 2)} `) && within(a, b, edits - 1, i + 1, j + 2)) ||
+    (MERGED[a.charAt(i)]?.some((pair) => b.startsWith(pair, j)) === true && within(a, b, edits - 1, i + 1, j + 2)) ||
     (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
   );
 }
@@ -133,14 +137,15 @@ export interface Correction {
  */
 export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Correction {
   const key = keyOf(name);
-  const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(keyOf(name.replace(/!/g, 'l')))) : null;
+  const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(name.includes('!') ? keyOf(name.replace(/!/g, 'l')) : key)) : null;
   const keepsNumber = !/-\d+$/.test(name) || /\d$/.test(lookAlike?.key ?? '');
   if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
   const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
     ({ text }) => numbersOf(text) === numbersOf(name),
   );
-  const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
+  if (near.length === 0) return { repair: null, suggestions: near };
+ const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
   const distinct = near.filter(
     (one, index) => near.findIndex((other) => meaning(other) === meaning(one)) === index,
   );

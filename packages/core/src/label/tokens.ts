@@ -5,7 +5,7 @@ import { readPiece } from './piece';
 import { tidy } from './tidy';
 
 /** Different products print the same few thousand names, so a name's reading is kept, within these bounds. */
-const REMEMBERED = { names: 20_000, length: 120 };
+const REMEMBERED = { names: 20_000, length: 200 };
 
 const rememberedBy = oncePer<Lexicon, Map<string, readonly Part[]>>(() => new Map());
 
