@@ -45,6 +45,7 @@ export function splitBrackets(text: string): Bracketed {
     return { outer: outer.slice(0, open), remarks: [...remarks, outer.slice(open + 1)], endsInRemark: false };
   }
   const last = pairs.at(-1);
-  const endsInRemark = last !== undefined && /^\s?$/.test(text.charAt(last[0] - 1)) && /^[\s*]*$/.test(text.slice(last[1]));
+  const endsInRemark =
+    last !== undefined && /^\s?$/.test(text.charAt(last[0] - 1)) && /^[\s*]*$/.test(text.slice(last[1]));
   return { outer, remarks, endsInRemark };
 }

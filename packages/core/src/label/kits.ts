@@ -12,7 +12,8 @@ function namesOf(tokens: readonly Token[]): Set<string> {
   return names;
 }
 
-const mainTokens = (list: List): Token[] => list.flatMap(({ section, tokens }) => (section === 'main' ? tokens : []));
+const mainTokens = (list: List): Token[] =>
+  list.flatMap(({ section, tokens }) => (section === 'main' ? tokens : []));
 
 const shared = (a: Set<string>, b: Set<string>): number => [...a].filter((name) => b.has(name)).length;
 
@@ -21,7 +22,7 @@ function candidates(block: Block): Block[] {
   if (block.section !== 'main') return [block];
   const { tokens } = block;
   const starts = [0];
- const firstWater = tokens.findIndex(({ part }) => isWater(part.identity));
+  const firstWater = tokens.findIndex(({ part }) => isWater(part.identity));
   for (let index = 3; index < tokens.length - 2; index++) {
     const token = tokens[index];
     if (!token || token.part.inBlend) continue;
@@ -66,7 +67,8 @@ function restates(list: List, other: List): boolean {
 
 /** Divides a text's blocks among the products that it lists. */
 export function listsOf(blocks: readonly Block[]): List[] {
-  const all = blocks.flatMap(candidates);
+  const all: Block[] = [];
+  for (const block of blocks) all.push(...candidates(block));
   if (all.filter(({ section }) => section === 'main').length < 2) return [all];
 
   let list: List = [];

@@ -18,6 +18,8 @@ function panelAround(tokens: readonly Token[]): Set<Token> | null {
   return from === 0 && to === tokens.length ? null : new Set([...tokens.slice(0, from), ...tokens.slice(to)]);
 }
 
+const isRemark = ({ part }: Token): boolean => part.isRemark;
+
 const SHORTEST_ALPHABETICAL = 6;
 const SHARE_IN_ORDER = 0.85;
 
@@ -41,7 +43,9 @@ export function labelOf(list: List): Label {
   const keys: string[] = [];
   let position = 0;
   for (const block of list) {
-    const tokens = block.tokens.filter(({ part }) => !part.isRemark);
+    const tokens = block.tokens.some(isRemark)
+      ? block.tokens.filter((token) => !isRemark(token))
+      : block.tokens;
     const panel = block.section === 'main' ? panelAround(tokens) : null;
     // A list that is all in brackets is no blend.
     const allOneBlend = tokens.every(({ part }, index) => index === 0 || part.inBlend);

@@ -9,8 +9,8 @@ export interface Identity {
   substance: Substance | null;
   activeId: string | null;
   markerId: string | null;
- /** A family rule recognised it, and not an entry of its own. */
- byFamily: boolean;
+  /** A family rule recognised it, and not an entry of its own. */
+  byFamily: boolean;
 }
 
 /** One of the ways to write a name. */
@@ -48,7 +48,11 @@ export class Lexicon {
       if (key === '' || this.spellings.has(key)) return;
       const activeId = activeIds.get(key) ?? activeIds.get(nameKey) ?? null;
       const markerId = markerIds.get(key) ?? markerIds.get(nameKey) ?? null;
-      this.spellings.set(key, { text, key, identity: { name, substance, activeId, markerId, byFamily: false } });
+      this.spellings.set(key, {
+        text,
+        key,
+        identity: { name, substance, activeId, markerId, byFamily: false },
+      });
     };
 
     for (const entry of vocabulary()) {

@@ -70,7 +70,7 @@ const GAPS: Record<Word['after'], Gap> = {
 
 /** Reads text that is no single name as several, or gives null if it cannot safely be divided. */
 export function restoreCommas(text: string, reading: Reading): Part[] | null {
-  if (MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN))) return null;
+  if (text.includes('/') && MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN))) return null;
   const segments = segmentsOf(text, reading);
   if (segments.length < 2) return null;
 

@@ -76,7 +76,7 @@ function mayHideAnother(text: string, { identity, key }: Part, { spellings }: Le
   const { outer } = splitBrackets(text);
   const words = fold(outer).match(/[a-z\d]+/g) ?? [];
   if (spellings.get(words.join(''))?.identity === identity) return false;
-  if (words.length > 2 * EDGE_WORDS || /(?:extract|oil)\s+\w+\s+\w/i.test(outer)) return true;
+  if (words.length > 2 * EDGE_WORDS + 2 || /(?:extract|oil)\s+\w+\s+\w/i.test(outer)) return true;
   let [opening, ending] = ['', ''];
   for (let count = 1; count <= EDGE_WORDS && count < words.length; count++) {
     opening += words[count - 1] ?? '';
@@ -95,14 +95,12 @@ function readNames(text: string, reading: Reading): Part[] {
   if (whole.kind === 'amount' || whole.repairs.length > 0) return [whole];
   if (whole.identity) {
     const divided = mayHideAnother(text, whole, reading.lexicon) ? restoreCommas(text, reading) : null;
- if (!divided) return [whole];
- const known = divided.flatMap(({ identity }) => identity ?? []);
+    if (!divided) return [whole];
+    const known = divided.flatMap(({ identity }) => identity ?? []);
     const revealsMore = known.some(
       (identity) => identity.name !== whole.identity?.name && isDecisive(identity),
     );
-    return revealsMore || (known.length === divided.length && !text.includes('/'))
-      ? divided
-      : [whole];
+    return revealsMore || (known.length === divided.length && !text.includes('/')) ? divided : [whole];
   }
   // What is left of a list's numbering, or a batch code in brackets.
   if (!hasLetters(splitBrackets(text).outer)) return [];

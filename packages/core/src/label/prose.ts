@@ -21,13 +21,15 @@ const NEGATION =
 
 export const isGrammar = (word: string): boolean => GRAMMAR.has(word);
 
+export const isProseWord = (word: string): boolean => GRAMMAR.has(word) || PACKAGING.has(word);
+
 const LONGEST_NAME_IN_WORDS = 14;
 
 /** Whether text that matched no name is a phrase, and not a name that the vocabulary lacks. */
 export function isProse(text: string): boolean {
   const words = wordsOf(text);
   if (words.length > LONGEST_NAME_IN_WORDS && !text.includes('/')) return true;
-  return words.some((word) => GRAMMAR.has(word) || PACKAGING.has(word));
+  return words.some(isProseWord);
 }
 
 /** Whether a phrase says that what follows is absent. */

@@ -3,7 +3,7 @@ import { blank, bracketPairs } from './brackets';
 import { byEntry, plainName } from './identify';
 import { fold, keyOf, shapeOf } from './keys';
 import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from './lexicon';
-import { isProse } from './prose';
+import { isProseWord } from './prose';
 
 export interface Word {
   index: number;
@@ -82,14 +82,17 @@ interface Choice {
 
 function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
   const openings = openingsOf(lexicon);
-  const prose = words.map(({ plain }) => isProse(plain));
+  const prose = words.map(({ plain }) => isProseWord(plain));
   const endsName = words.map(
     ({ plain }) => /\d$|(?:ate|ide|one)$/.test(plain) || (plain.length > 2 && lexicon.hasWord(plain)),
   );
   const choices = new Array<Choice>(words.length + 1).fill({ worth: 0, length: 0 });
   for (let first = words.length - 1; first >= 0; first--) {
     let best: Choice = { worth: choices[first + 1]?.worth ?? 0, length: 0 };
-    let [shape, plain, mayBeEntry, mayBeFamily] = ['', '', true, true];
+    let shape = '';
+    let plain = '';
+    let mayBeEntry = true;
+    let mayBeFamily = true;
     for (let length = 1; length <= LONGEST_NAME_IN_WORDS && (mayBeEntry || mayBeFamily); length++) {
       const word = words[first + length - 1];
       if (!word || (length > 1 && (word.after === 'amount' || word.after === 'link'))) break;

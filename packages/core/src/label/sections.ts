@@ -82,8 +82,12 @@ function splitActives(block: Block): Block[] {
   ];
 }
 
+const isPlainList = (tokens: readonly Token[]): boolean =>
+  tokens.every(({ part, gap }, index) => part.kind === 'name' && (gap === 'comma' || index === 0));
+
 /** Sorts the text's names into the label's sections, and leaves out prose and the ingredients that it mentions. */
-export function sectionsOf(tokens: readonly Token[]): Block[] {
+export function sectionsOf(tokens: Token[]): Block[] {
+  if (isPlainList(tokens)) return [{ section: 'main', heading: null, title: null, tokens }];
   const blocks = blocksOf(tokens).flatMap(splitActives);
   const isList = ({ section, heading, tokens: names }: Block): boolean =>
     section === 'main' && (heading?.part.kind === 'main' || countKnown(names) >= SHORTEST_LIST);

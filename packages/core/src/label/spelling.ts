@@ -35,48 +35,51 @@ function hasMoreBitsThan(bits: number, most: number): boolean {
 
 /** Pairs of narrow letters that a camera sees as one. */
 const MERGED: Record<string, readonly string[]> = {
-  a: ['ci'], d: ['cl'], h: ['li'], m: ['ni', 'in', 'rn'], n: ['ri', 'ii'], o: ['ci'], q: ['ci'], u: ['li', 'ci'], x: ['ic'],
+  a: ['ci'],
+  d: ['cl'],
+  h: ['li'],
+  m: ['ni', 'in', 'rn'],
+  n: ['ri', 'ii'],
+  o: ['ci'],
+  q: ['ci'],
+  u: ['li', 'ci'],
+  x: ['ic'],
 };
 
 /** Whether at most `edits` letters added, dropped, changed, swapped or merged turn one key into the other. */
 function within(a: string, b: string, edits: number, from = 0, to = 0): boolean {
   let i = from;
- let j = to;
+  let j = to;
   while (i < a.length && a[i] === b[j]) {
     i++;
     j++;
   }
   const restOfA = a.length - i;
- const restOfB = b.length - j;
+  const restOfB = b.length - j;
   if (restOfA <= 0 || restOfB <= 0) return Math.abs(restOfA - restOfB) <= edits;
   if (edits === 0 || Math.abs(restOfA - restOfB) > edits) return false;
   return (
     within(a, b, edits - 1, i + 1, j + 1) ||
     within(a, b, edits - 1, i + 1, j) ||
     within(a, b, edits - 1, i, j + 1) ||
-    (MERGED[a.charAt(i)]?.some((pair) => b.startsWith(pair, j)) === true && within(a, b, edits - 1, i + 1, j + 2)) ||
+    (MERGED[a.charAt(i)]?.some((pair) => b.startsWith(pair, j)) === true &&
+      within(a, b, edits - 1, i + 1, j + 2)) ||
     (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
   );
 }
 
-type ByLength = { letters: number[]; spellings: Spelling[] }[];
-
-function indexByLength(spellings: Spelling[]): ByLength {
-  const index: ByLength = [];
-  for (const spelling of spellings) {
+const namesByLength = oncePer(({ spellings }: Lexicon) => {
+  const index: { letters: number[]; spellings: Spelling[] }[] = [];
+  for (const spelling of spellings.values()) {
     const bucket = (index[spelling.key.length] ??= { letters: [], spellings: [] });
     bucket.letters.push(lettersOf(spelling.key));
     bucket.spellings.push(spelling);
   }
   return index;
-}
+});
 
-const allNames = oncePer(({ spellings }: Lexicon) => indexByLength([...spellings.values()]));
-const decisiveNames = oncePer(({ spellings }: Lexicon) =>
-  indexByLength([...spellings.values()].filter(({ identity }) => isDecisive(identity))),
-);
-
-function nearest(key: string, index: ByLength): Spelling[] {
+function nearest(key: string, lexicon: Lexicon): Spelling[] {
+  const index = namesByLength(lexicon);
   const letters = lettersOf(key);
   const edits = key.length >= SHORTEST_EDITED_TWICE ? 2 : 1;
   const near: Spelling[] = [];
@@ -85,9 +88,9 @@ function nearest(key: string, index: ByLength): Spelling[] {
     if (!bucket || length < SHORTEST_EDITED) continue;
     for (let at = 0; at < bucket.letters.length; at++) {
       const other = bucket.letters[at] ?? 0;
-      if (hasMoreBitsThan(letters & ~other, edits) || hasMoreBitsThan(other & ~letters, edits + 1)) continue;
+      if (hasMoreBitsThan(letters & ~other, edits) || hasMoreBitsThan(other & ~letters, 2)) continue;
       const spelling = bucket.spellings[at];
-      if (spelling && within(key, spelling.key, edits)) near.push(spelling);
+      if (spelling && within(key, spelling.key, key[0] === spelling.key[0] ? edits : 1)) near.push(spelling);
     }
   }
   const closest = near.filter((spelling) => within(key, spelling.key, 1));
@@ -131,21 +134,36 @@ export interface Correction {
   suggestions: Spelling[];
 }
 
+const lastWord = (name: string): string => name.slice(name.lastIndexOf(' ') + 1);
+
+const decisiveEndings = oncePer(
+  ({ spellings }: Lexicon) =>
+    new Set(
+      [...spellings.values()].flatMap(({ text, identity }) => (isDecisive(identity) ? lastWord(text) : [])),
+    ),
+);
+
+const NO_CORRECTION: Correction = { repair: null, suggestions: [] };
+
 /**
- * Looks for the known name behind a plain one that matched no entry. A name that a family rule
- * recognises is checked only against actives and markers.
+ * Looks for the known name behind a plain one that matched no entry. One that a family rule recognises
+ * is left alone, since species differ by a letter too, unless it could be an active or a marker.
  */
 export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Correction {
+  if (inFamily && !decisiveEndings(lexicon).has(lastWord(name))) return NO_CORRECTION;
   const key = keyOf(name);
-  const lookAlike = key.length > 3 ? lexicon.findByShape(shapeOf(name.includes('!') ? keyOf(name.replace(/!/g, 'l')) : key)) : null;
+  const lookAlike =
+    key.length > 3
+      ? lexicon.findByShape(shapeOf(name.includes('!') ? keyOf(name.replace(/!/g, 'l')) : key))
+      : null;
   const keepsNumber = !/-\d+$/.test(name) || /\d$/.test(lookAlike?.key ?? '');
   if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
-  const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
-    ({ text }) => numbersOf(text) === numbersOf(name),
+  const near = nearest(key, lexicon).filter(
+    ({ text, identity }) => (!inFamily || isDecisive(identity)) && numbersOf(text) === numbersOf(name),
   );
-  if (near.length === 0) return { repair: null, suggestions: near };
- const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
+  if (near.length === 0) return NO_CORRECTION;
+  const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
   const distinct = near.filter(
     (one, index) => near.findIndex((other) => meaning(other) === meaning(one)) === index,
   );

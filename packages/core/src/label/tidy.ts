@@ -10,7 +10,10 @@ const SUBSTITUTES: readonly (readonly [RegExp, string])[] = [
   [/[‐-―−]/g, '-'],
   [/[†‡°¹²³⁴⁺★☆⭑✓✔＊]/g, '*'],
   [/\r\n|[\r\t\v\f\u2028\u2029]|<\/?(?:br|p|li|ul|div)\s?\/?>/gi, '\n'],
-  [/[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000]|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m|<\/?(?:b|i|em|strong|span)>/gu, ' '],
+  [
+    /[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000]|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m|<\/?(?:b|i|em|strong|span)>/gu,
+    ' ',
+  ],
 ];
 
 const UNUSUAL = /[^ !#-%'-;=-{\n]/;
