@@ -19,7 +19,10 @@ const targets: Record<string, Target> = {
     sources: ['apps/cli', 'apps/server'],
     build: async (outdir) =>
       (await import('esbuild')).build({
-        entryPoints: { skingrade: 'apps/cli/src/main.ts' },
+        entryPoints: {
+          skingrade: 'apps/cli/src/main.ts',
+          'rating-thread': 'apps/server/src/catalog/rating-thread.ts',
+        },
         outdir,
         bundle: true,
         splitting: true,

@@ -103,21 +103,24 @@ describe('re-grading', () => {
 
   it('takes up grades that an older engine left', async () => {
     const { id } = await add();
-    await server.services
-      .db('catalog_products')
-      .where({ id })
-      .update({ ruleset_version: '0/old', letter: 'F' });
+    await server.services.db('catalog_products').where({ id }).update({ ruleset: '0/old', letter: 'F' });
     await startRegrade(server.services);
     await server.services.jobs.drain();
     expect(await list()).toMatchObject([{ letter: 'A' }]);
   });
 
+  it('has nothing to do for a new exchange rate', async () => {
+    await add();
+    await publish('exchangeRates', { EUR: { currency: 'EUR', perUsd: 0.9, date: '2026-01-02' } });
+    expect(await status()).toMatchObject({ products: 1, outdated: 0 });
+  });
+
   it("follows a publication, in dupes too, and leaves curators' open forms valid", async () => {
-    await importSerums(600);
+    await importSerums(1100);
     await publish('actives', { niacinamide: STRICTER });
-    expect(await status()).toMatchObject({ outdated: 601 });
+    expect(await status()).toMatchObject({ outdated: 1101 });
     await server.services.jobs.drain();
-    expect(await status()).toMatchObject({ products: 601, outdated: 0 });
+    expect(await status()).toMatchObject({ products: 1101, outdated: 0 });
     expect((await list('3'))[0]).toMatchObject({ letter: 'D', revision: 1 });
     const { items } = await unwrap(
       server.api.findDupes({ body: { profile: { niacinamide: 100 }, letter: 'F' } }),

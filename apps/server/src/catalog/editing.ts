@@ -13,11 +13,11 @@ import {
   factsOf,
   presented,
   productTitle,
-  rate,
   type Facts,
   type Product,
   type StoredProduct,
 } from './product';
+import { rate } from './rating';
 import { exactQuery, tolerantQuery, typedWords } from './search';
 import { lockCatalog, removeSamples, saveProducts, selectProducts } from './store';
 

@@ -27,7 +27,7 @@ export const catalogMigration: Migration = {
         letter text not null,
         score smallint not null,
         profile jsonb not null,
-        ruleset_version text collate "C" not null,
+        ruleset text collate "C" not null,
         match_key text collate "C" not null,
         name_key text collate "C" not null,
         words tsvector not null,
@@ -41,7 +41,7 @@ export const catalogMigration: Migration = {
       create index on catalog_products (group_id, price_per_ml, name_key, id)
         where group_id is not null and price_per_ml is not null;
       create index on catalog_products (group_id, name_key, id) where group_id is not null;
-      create index on catalog_products (ruleset_version);
+      create index on catalog_products (ruleset);
       create index on catalog_products (id) where origin = 'sample';
 
       create sequence catalog_group_revisions;

@@ -1,30 +1,12 @@
 import type { ProductForm } from '@skingrade/contract/admin';
-import {
-  gradeProduct,
-  inferCategory,
-  localDay,
-  parsePrice,
-  parseSize,
-  printedBarcode,
-  profileOf,
-  readBarcode,
-  type ActiveProfile,
-  type Category,
-  type GradeError,
-  type LabelPercent,
-  type Letter,
-  type Reference,
-} from '@skingrade/core';
+import { inferCategory, localDay, parsePrice, parseSize, printedBarcode, readBarcode } from '@skingrade/core';
+import type { Label, Rating } from './rating';
 
 /** What is known of a product before it is graded. */
-export interface Facts {
-  name: string;
+export interface Facts extends Label {
   brand: string;
   /** As a GTIN-14. */
   barcode: string | null;
-  inciText: string;
-  labelPercents: LabelPercent[];
-  category: Category;
   priceMinor: number | null;
   currency: string | null;
   priceDate: string | null;
@@ -32,13 +14,6 @@ export interface Facts {
   sizeMl: number | null;
   source: string;
   licence: string | null;
-}
-
-export interface Rating {
-  letter: Letter;
-  score: number;
-  profile: ActiveProfile;
-  rulesetVersion: string;
 }
 
 export interface Product extends Facts, Rating {
@@ -57,11 +32,11 @@ export const PUBLIC_COLUMNS = `
   id, origin, name, brand, barcode, inci_text as "inciText", label_percents as "labelPercents", category,
   price_minor as "priceMinor", currency, to_char(price_date, 'YYYY-MM-DD') as "priceDate",
   size_ml as "sizeMl", source, licence, letter`;
-export type PublicRow = Omit<Product, 'size' | 'score' | 'profile' | 'rulesetVersion'>;
+export type PublicRow = Omit<Product, 'size' | 'score' | 'profile' | 'ruleset'>;
 
 /** A whole `StoredProduct`. */
 export const ALL_COLUMNS = `${PUBLIC_COLUMNS},
-  size, score, profile, ruleset_version as "rulesetVersion", revision, updated_at as "updatedAt"`;
+  size, score, profile, ruleset, revision, updated_at as "updatedAt"`;
 
 export const presented = <Row extends PublicRow>(row: Row) => ({
   ...row,
@@ -92,15 +67,6 @@ export function factsOf(form: ProductForm, earlier?: Facts): Facts {
     source: form.source || 'SkinGrade curators',
     licence: form.licence || null,
   };
-}
-
-export type Rated = { ok: true; rating: Rating } | { ok: false; error: GradeError };
-
-export function rate({ name, inciText, labelPercents, category }: Facts, reference: Reference): Rated {
-  const result = gradeProduct({ name, inciText, labelPercents, category }, reference);
-  if (!result.ok) return result;
-  const { letter, score, rulesetVersion } = result.grade;
-  return { ok: true, rating: { letter, score, rulesetVersion, profile: profileOf(result.grade) } };
 }
 
 /** The fields in which `facts` differs from what is stored. */

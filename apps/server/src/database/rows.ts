@@ -4,5 +4,5 @@ import type { Knex } from 'knex';
 export const selectRows = async <Row>(
   db: Knex,
   sql: string,
-  bindings: Knex.RawBinding[] = [],
+  bindings: Knex.RawBinding[] | Knex.ValueDict = [],
 ): Promise<Row[]> => (await db.raw<{ rows: Row[] }>(sql, bindings)).rows;

@@ -1,8 +1,8 @@
 import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
 import type { Knex } from 'knex';
-import { mapPolitely } from '../catalog/politely';
-import { productTitle, rate, type Product } from '../catalog/product';
-import { lockCatalog, removeSamples, saveProducts } from '../catalog/store';
+import { productTitle, type Product } from '../catalog/product';
+import { rateAll } from '../catalog/rating-pool';
+import { lockCatalogForBatch, removeSamples, saveProducts } from '../catalog/store';
 import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
 import type { FileRow } from './file/rows';
@@ -40,12 +40,9 @@ async function runBatch(
   const rows = JSON.parse(text) as FileRow[];
   const reference = await currentReference(trx);
   const productRows = rows.filter((entry) => 'facts' in entry);
-  const graded = await mapPolitely(productRows, (entry) => ({
-    ...entry,
-    rated: rate(entry.facts, reference),
-  }));
+  const graded = await rateAll(productRows, ({ facts }) => facts, reference);
 
-  await lockCatalog(trx);
+  await lockCatalogForBatch(trx);
   const stored = await storedProducts(trx, id, graded);
   const problems = rows.flatMap((entry): ImportProblem[] =>
     'cause' in entry ? [{ ...entry, kind: 'rejected' }] : [],

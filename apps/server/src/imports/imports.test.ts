@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { NIACINAMIDE, sheet, useCatalog } from '../catalog/testing/catalog';
 import { runNextBatch } from './batch';
-import { stageImport } from './stage';
+import { BATCH_ROWS, stageImport } from './stage';
 
 const { server, curator, upload, finish, importFile, add, list } = useCatalog();
 const serums = (count, more = {}) =>
@@ -47,9 +47,18 @@ describe('a second import', () => {
   });
 
   it('keeps namesakes apart when the file lists each', async () => {
-    const file = sheet([{ barcode: '96385074' }, ...serums(300), { barcode: '04252614' }, {}]);
-    expect(await importFile(file)).toMatchObject({ added: 303 });
-    expect(await importFile(file)).toMatchObject({ unchanged: 303 });
+    const file = sheet([{ barcode: '96385074' }, ...serums(BATCH_ROWS), { barcode: '04252614' }, {}]);
+    expect(await importFile(file)).toMatchObject({ added: BATCH_ROWS + 3 });
+    expect(await importFile(file)).toMatchObject({ unchanged: BATCH_ROWS + 3 });
+  });
+
+  it('gives a bare product to one barcode only, when two batches ask at once', async () => {
+    await importFile(sheet([{}]));
+    const others = serums(BATCH_ROWS * 2 - 2);
+    const { id } = await unwrap(upload(sheet([{ barcode: '96385074' }, ...others, { barcode: '04252614' }])));
+    await Promise.all([runNextBatch(server.services.db), runNextBatch(server.services.db)]);
+    expect(await finish(id)).toMatchObject({ updated: 1, added: others.length + 1 });
+    expect(await productCount()).toBe(others.length + 2);
   });
 
   it("never lets Open Beauty Facts replace a curator's work, and says when a sheet does", async () => {
@@ -69,12 +78,12 @@ it('lists each rejected row with its cause, and takes the rest', async () => {
     { name: 'Prose', ingredients: 'Please see the pack.' },
     { name: 'Nul\0', price: 'free' },
   ];
-  const { added, rejections } = await importFile(sheet([...serums(260), ...bad]));
-  expect(added).toBe(260);
+  const { added, rejections } = await importFile(sheet([...serums(510), ...bad]));
+  expect(added).toBe(510);
   expect(rejections).toMatchObject([
-    { row: 262, product: 'Acme Serum 0', cause: 'It repeats the brand, name and size of row 2.' },
-    { row: 263, product: 'Acme Prose' },
-    { row: 264, cause: expect.stringContaining('"free" is not a price') },
+    { row: 512, product: 'Acme Serum 0', cause: 'It repeats the brand, name and size of row 2.' },
+    { row: 513, product: 'Acme Prose' },
+    { row: 514, cause: expect.stringContaining('"free" is not a price') },
   ]);
 });
 
@@ -99,7 +108,7 @@ describe('an interrupted import', () => {
     }
     const request = { bytes: bytes(), fileName: 'cut.csv', defaults: {}, dryRun: false, actor: null };
     await expect(stageImport(server.services, request)).rejects.toThrow('Connection lost');
-    const { failure } = await upload(`${sheet(serums(300))}Acme,"Unclosed`);
+    const { failure } = await upload(`${sheet(serums(600))}Acme,"Unclosed`);
     expect(failure).toMatchObject({ status: 400, code: 'unreadable_file' });
 
     await server.services.jobs.drain();
@@ -111,7 +120,7 @@ describe('an interrupted import', () => {
   it('resumes where it stopped, and before a newer file', async () => {
     const older = await unwrap(upload(sheet(serums(600, { price: 1 }))));
     await runNextBatch(server.services.db);
-    expect(await productCount()).toBe(250);
+    expect(await productCount()).toBe(BATCH_ROWS);
     await importFile(sheet([{ name: 'Serum 599', price: 2 }]));
     expect(await finish(older.id)).toMatchObject({ state: 'done', added: 600 });
     expect(await list('599')).toMatchObject([{ priceMinor: 200 }]);
@@ -128,10 +137,10 @@ describe('an interrupted import', () => {
   });
 
   it('stops when it is cancelled', async () => {
-    const { id } = await unwrap(upload(sheet(serums(300))));
+    const { id } = await unwrap(upload(sheet(serums(BATCH_ROWS + 1))));
     await runNextBatch(server.services.db);
     await unwrap(curator.api.cancelImport({ params: { id } }));
-    expect(await finish(id)).toMatchObject({ state: 'cancelled', added: 250 });
+    expect(await finish(id)).toMatchObject({ state: 'cancelled', added: BATCH_ROWS });
   });
 });
 

@@ -3,14 +3,8 @@ import type { CatalogImport } from '@skingrade/contract/admin';
 import type { Reference } from '@skingrade/core';
 import type { Knex } from 'knex';
 import { matchKey } from '../catalog/keys';
-import {
-  changedFacts,
-  rate,
-  type Facts,
-  type Product,
-  type Rated,
-  type StoredProduct,
-} from '../catalog/product';
+import { changedFacts, type Facts, type Product, type StoredProduct } from '../catalog/product';
+import { rate, type Rated } from '../catalog/rating';
 import { SAMPLE_SOURCE } from '../catalog/samples/products';
 import { selectProducts } from '../catalog/store';
 import type { ProductRow } from './file/rows';
@@ -23,11 +17,12 @@ export type Outcome =
   | { kind: 'unchanged' }
   | { kind: 'rejected'; cause: string };
 
-// A product that the file also lists under its own identity belongs to that row.
+// A product that the file also lists under its own identity belongs to that row. The lock makes
+// another batch wait, and then see the barcode that this one gave.
 const BY_NAME = `
   where match_key = any(?) and not exists (
     select from import_identities where import_id = ? and identity = coalesce(barcode, match_key) offset 0
-  ) order by barcode`;
+  ) order by barcode, id for update`;
 
 const isSample = ({ source }: Facts) => source === SAMPLE_SOURCE;
 
@@ -113,7 +108,7 @@ export function outcomeOf(
   const origin = stored?.origin === 'sample' ? 'sample' : format;
   return {
     kind: stored ? 'updated' : 'added',
-    product: { ...facts, ...rated.rating, id: stored?.id ?? randomUUID(), origin },
+    product: { id: stored?.id ?? randomUUID(), origin, ...facts, ...rated.rating },
     note: stored?.origin === 'admin' ? 'It replaces what a curator last saved in the admin.' : undefined,
   };
 }

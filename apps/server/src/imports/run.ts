@@ -6,8 +6,8 @@ import { refreshStatistics, tidyImports } from './queue';
 import { getImport } from './records';
 import { stageImport, type ImportRequest } from './stage';
 
-/** Some batches are graded here while Postgres writes another. */
-const BATCHES_AT_ONCE = 3;
+/** Some batches are graded while Postgres writes others. */
+const BATCHES_AT_ONCE = 4;
 
 export type ImportProgress = { read: number } | { done: number; total: number };
 

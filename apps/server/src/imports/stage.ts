@@ -10,7 +10,7 @@ import { readRows, type FileRow } from './file/rows';
 import { openTable } from './file/table';
 import { INTERRUPTED, queueImport } from './queue';
 
-const BATCH_ROWS = 250;
+export const BATCH_ROWS = 500;
 
 export interface ImportRequest {
   bytes: AsyncIterable<Buffer>;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Knex } from 'knex';
 import { currentReference } from '../../curation/current';
-import { factsOf, rate, type Product } from '../product';
+import { factsOf, type Product } from '../product';
+import { rate } from '../rating';
 import { catalogIsEmpty, lockCatalog, saveProducts } from '../store';
 import { sampleProducts } from './products';
 
