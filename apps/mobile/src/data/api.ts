@@ -1,4 +1,5 @@
 import { createAppClient } from '@skingrade/contract';
 import { serverUrl } from '../platform/server-url';
+import { renewSession, sessionToken } from './session';
 
-export const api = createAppClient({ baseUrl: serverUrl });
+export const api = createAppClient({ baseUrl: serverUrl, token: sessionToken, renew: renewSession });

@@ -1,20 +1,42 @@
-import { PLANS, type Billing, type Entitlement } from '@skingrade/contract';
-import { addMonths, localDate, localDay } from '@skingrade/core';
-import { entitlement } from './entitlement';
+import { serverBilling, unwrap, type Entitlement, type ProductId, type Result } from '@skingrade/contract';
+import { useQuery } from '@tanstack/react-query';
+import { api } from './api';
+import { transact } from './database';
+import { checkedNow, entitlement } from './entitlement';
+import { localBilling } from './local-billing';
+import { account } from './session';
 
-const given = <Value>(value: Value) => ({ ok: true as const, value });
+/** Never true in a release build. */
+export const billsLocally = __DEV__ && process.env.EXPO_PUBLIC_BILLING === 'local';
 
-const FREE: Entitlement = { premium: false, plan: null, expiresAt: null };
+const billing = billsLocally ? localBilling : serverBilling(api);
 
-const current = async () => given((await entitlement.read()) ?? FREE);
+let asked = 0;
+let answered = 0;
 
-/** Fixed offerings, and a sandbox plan on purchase, with no server and no payment. */
-export const billing: Billing = {
-  getOfferings: () => Promise.resolve(given({ items: Object.values(PLANS), purchases: 'sandbox' })),
-  purchase: (plan) => {
-    const expiresAt = localDate(addMonths(localDay(new Date()), PLANS[plan].months)).toISOString();
-    return Promise.resolve(given({ premium: true, plan, expiresAt }));
-  },
-  restore: current,
-  getEntitlement: current,
-};
+/** Caches the answer, unless the account has changed or a later question was answered first. */
+async function cached(ask: () => Promise<Result<Entitlement>>): Promise<Entitlement> {
+  const turn = ++asked;
+  const asker = await account.read();
+  const answer = await unwrap(ask());
+  await transact(async (transaction) => {
+    if (turn < answered || (await account.read())?.id !== asker?.id) return;
+    answered = turn;
+    entitlement.put(transaction, checkedNow(answer));
+  });
+  return answer;
+}
+
+export const purchase = (plan: ProductId) => cached(() => billing.purchase(plan));
+
+export const restore = () => cached(() => billing.restore());
+
+/** Asks for the plan as it stands now. A failure rejects, and leaves the cached one as it was. */
+export const checkEntitlement = () => cached(() => billing.getEntitlement());
+
+export const useOfferings = () =>
+  useQuery({
+    queryKey: ['offerings'],
+    queryFn: () => unwrap(billing.getOfferings()),
+    refetchOnReconnect: true,
+  });

@@ -6,7 +6,9 @@ import { entitlement } from './entitlement';
 import { grades } from './grades';
 import { products } from './products';
 import { profile } from './profile';
+import { downloadedReference } from './reference';
 import { routineTables } from './routine/tables';
+import { account } from './session';
 import { usage } from './usage';
 
 export const DATABASE_NAME = 'skingrade';
@@ -16,7 +18,9 @@ export const layout: Layout = {
   tables: [
     profile.table,
     usage.table,
+    account.table,
     entitlement.table,
+    downloadedReference.table,
     draft.table,
     products,
     grades,

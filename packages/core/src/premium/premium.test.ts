@@ -49,7 +49,8 @@ describe('the free quota', () => {
 });
 
 describe('the cached entitlement', () => {
-  const cached = { premium: true, checkedAt: '2027-01-01T10:00:00Z', expiresAt: '2028-01-01T10:00:00Z' };
+  const checkedAt = '2027-01-01T10:00:00Z';
+  const cached = { premium: true, checkedAt, seenAt: checkedAt, expiresAt: '2028-01-01T10:00:00Z' };
 
   it('ends seven days after the last check', () => {
     expect(isPremium(cached, new Date('2027-01-08T09:59:59Z'))).toBe(true);
@@ -60,6 +61,21 @@ describe('the cached entitlement', () => {
     expect(
       isPremium({ ...cached, expiresAt: '2027-01-03T00:00:00Z' }, new Date('2027-01-03T00:00:00Z')),
     ).toBe(false);
+  });
+
+  it('survives a corrected clock, but not one that is set back', () => {
+    const seen = { ...cached, seenAt: '2027-01-05T10:00:00Z' };
+    expect(isPremium(seen, new Date('2027-01-05T09:55:00Z'))).toBe(true);
+    expect(isPremium(seen, new Date('2027-01-02T10:00:00Z'))).toBe(false);
+    expect(isPremium(cached, new Date('2026-06-01T10:00:00Z'))).toBe(false);
+  });
+
+  it('never comes back once its week was seen to end, whatever the clock says', () => {
+    const minutes = (count) => new Date(Date.parse('2027-01-08T10:00:00Z') + count * 60_000);
+    const property = fc.property(fc.nat(20), fc.integer({ min: -20_000, max: 20_000 }), (seen, now) => {
+      expect(isPremium({ ...cached, seenAt: minutes(seen).toISOString() }, minutes(now))).toBe(false);
+    });
+    fc.assert(property, { seed: 1 });
   });
 
   it('is free when revoked or never checked', () => {

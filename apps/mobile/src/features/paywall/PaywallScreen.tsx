@@ -1,37 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
-import { unwrap, type ProductId } from '@skingrade/contract';
-import { OFFLINE_GRACE_DAYS } from '@skingrade/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { billing } from '../../data/billing';
-import { cacheEntitlement } from '../../data/entitlement';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { usePlan, type Plan } from '../../data/plan';
 import { Button } from '../../ui/Button';
-import { Chips } from '../../ui/choices';
-import { formatPrice } from '../../ui/format';
+import { Illustration } from '../../ui/Illustration';
+import { Stack } from '../../ui/layout';
+import { useParams } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
-import { Heading, Text } from '../../ui/Text';
+import { Offer } from './Offer';
+import { Pitch } from './Pitch';
+import { Terms } from './Terms';
+import { usePurchase } from './usePurchase';
 
 export function PaywallScreen() {
   const navigation = useNavigation();
-  const [plan, setPlan] = useState<ProductId>('annual');
-  const offerings = useQuery({ queryKey: ['offerings'], queryFn: () => unwrap(billing.getOfferings()) });
-  const purchase = useMutation({
-    mutationFn: async () => cacheEntitlement(await unwrap(billing.purchase(plan))),
-    onSuccess: () => navigation.goBack(),
-  });
-  const plans = offerings.data?.items.map(({ productId, title, priceMinor, currency }) => ({
-    value: productId,
-    label: `${title}, ${formatPrice(priceMinor, currency)}`,
-  }));
+  const reason = useParams<'Paywall'>()?.reason;
+  const plan = usePlan();
+  // Held here, since signing in may bring a plan and so replace the offer.
+  const buying = usePurchase();
+
+  const satisfied = useIsFocused() && reason !== undefined && plan?.state === 'running';
+  useEffect(() => {
+    if (satisfied) navigation.goBack();
+  }, [satisfied, navigation]);
+
+  if (!plan) return null;
+  return plan.state === 'running' ? (
+    <Subscribed plan={plan} />
+  ) : (
+    <Offer plan={plan} reason={reason} buying={buying} />
+  );
+}
+
+function Subscribed({ plan }: { plan: Plan }) {
+  const navigation = useNavigation();
   return (
-    <Screen footer={<Button label="Start Premium" busy={purchase.isPending} onPress={purchase.mutate} />}>
-      <Heading level={1}>SkinGrade Premium</Heading>
-      <Text>Unlimited grades, and every report in full with its receipts.</Text>
-      <Chips label="Plan" options={plans ?? []} selected={plan} onPress={setPlan} />
-      <Text variant="small" color="muted">
-        This is a sandbox: nothing is charged and nothing renews. The plan is kept on this device, for at most{' '}
-        {OFFLINE_GRACE_DAYS} days.
-      </Text>
+    <Screen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+      <Illustration scene="dose" height={140} />
+      <Pitch headline={`You have ${plan.title}`} text={`${plan.detail} It does not renew.`} />
+      <Stack gap="none">
+        <Button
+          kind="quiet"
+          label="Your account"
+          onPress={() => navigation.navigate('Account', undefined, { pop: true })}
+        />
+        <Terms />
+      </Stack>
     </Screen>
   );
 }

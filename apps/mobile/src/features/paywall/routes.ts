@@ -1,10 +1,12 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import type { Reason } from './benefits';
 import { PaywallScreen } from './PaywallScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Paywall: { reason: 'quota' | 'report' | 'coach' | 'protocol' } | undefined;
+      /** With a reason, it closes itself once the user has Premium. */
+      Paywall: { reason: Reason } | undefined;
     }
   }
 }

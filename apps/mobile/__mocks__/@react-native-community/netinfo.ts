@@ -1,0 +1,1 @@
+export default jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock');
