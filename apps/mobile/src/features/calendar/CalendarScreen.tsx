@@ -12,6 +12,7 @@ import { formatDay, formatWeekday } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { Attention } from './Attention';
+import { Programmes } from './Programmes';
 import { SlotCard } from './SlotCard';
 import { WeekGrid } from './WeekGrid';
 
@@ -70,7 +71,7 @@ export function CalendarScreen() {
           <SlotCard key={selected + slot} entry={routineEntry(routine, selected, slot)} view={view} />
         ))}
       </Section>
-      {!empty && <Button kind="secondary" label="Plan my cycle" onPress={plan} />}
+      <Programmes routine={routine} onPlan={empty ? undefined : plan} />
     </Screen>
   );
 }

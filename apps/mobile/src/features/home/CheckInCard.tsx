@@ -6,9 +6,10 @@ import { StyleSheet } from 'react-native';
 import type { RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Card, Inline } from '../../ui/layout';
+import { Card, Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }) {
   const navigation = useNavigation();
@@ -18,10 +19,17 @@ export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }
   return (
     <Card style={styles.card}>
       <Inline wrap>
-        <Inline style={styles.streak}>
-          <Icon glyph={Flame} color={streak > 0 ? 'poor' : 'muted'} size={26} />
-          <Text variant="strong">{streak > 0 ? `${streak}-day streak` : 'No streak yet'}</Text>
-        </Inline>
+        <Touchable onPress={() => navigation.navigate('History')} style={styles.streak}>
+          <Inline>
+            <Icon glyph={Flame} color={streak > 0 ? 'poor' : 'muted'} size={26} />
+            <Stack gap="none" grow>
+              <Text variant="strong">{streak > 0 ? `${streak}-day streak` : 'No streak yet'}</Text>
+              <Text variant="small" color="muted">
+                See history
+              </Text>
+            </Stack>
+          </Inline>
+        </Touchable>
         {checkedIn ? (
           <Button kind="secondary" icon={Check} label="Checked in" onPress={open} />
         ) : (

@@ -9,6 +9,7 @@ import { formatWeekday } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
 import { Alerts, Referral } from './Alerts';
 import { CheckInCard } from './CheckInCard';
+import { Progress } from './Progress';
 import { RecentGrades } from './RecentGrades';
 import { StartRoutine } from './StartRoutine';
 import { Steps } from './Steps';
@@ -56,6 +57,7 @@ function Today({ view }: { view: RoutineView }) {
             <Steps key={entry.date + entry.slot} entry={entry} routine={view.routine} />
           ))}
       </Stack>
+      <Progress view={view} />
       <RecentGrades />
     </>
   );

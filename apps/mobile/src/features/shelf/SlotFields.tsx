@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   ALL_WEEKDAYS,
   canTitrate,
@@ -16,9 +17,10 @@ import type { RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { StepConflicts } from '../../ui/conflicts';
-import { Section, Stack } from '../../ui/layout';
+import { List, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { describePlacement, SLOT_LABELS } from '../../ui/routine-format';
+import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
 import type { ShelfForm } from './form';
@@ -29,6 +31,21 @@ interface Props {
 }
 
 export function SlotFields({ edited, view }: Props) {
+  const navigation = useNavigation();
+  const plan = view.routine.titration;
+  if (plan?.productId === edited.id) {
+    return (
+      <Section title="When you use it">
+        <List>
+          <Row
+            title={plan.state === 'paused' ? 'Paused' : `${plan.nightsPerWeek} nights a week`}
+            detail="Set by your titration plan"
+            onPress={() => navigation.navigate('Titration')}
+          />
+        </List>
+      </Section>
+    );
+  }
   return (
     <Section title="When you use it" hint="This fills your calendar. Or leave it to “Plan my cycle”.">
       {edited.traits.retinoid === 'prescription' && <Notice text={FOLLOW_PRESCRIBER} />}

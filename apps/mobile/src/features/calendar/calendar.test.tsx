@@ -1,0 +1,67 @@
+import { ALL_WEEKDAYS, repeatDays, routineFlags } from '@skingrade/core';
+import { screen } from '@testing-library/react-native';
+import { readRoutine } from '../../data/routine/store';
+import { renderApp } from '../../testing/app';
+import { MONDAY, setToday, shelve } from '../../testing/routine';
+
+beforeEach(() => setToday(MONDAY));
+
+const stored = async () => (await readRoutine(MONDAY)).routine;
+const retinolOnMondays = async () => {
+  await shelve('Retinol serum', { PM: [0] });
+  await shelve('Glycolic Acid Toner');
+};
+
+test('a blocked step can go to the nearest free night', async () => {
+  const { press } = await renderApp({ path: 'routine', seed: retinolOnMondays });
+  await press('Add to the evening');
+  await press(/Glycolic Acid Toner/);
+  expect(
+    await screen.findByText(/Retinol serum has a retinoid and Glycolic Acid Toner has an AHA/),
+  ).toBeVisible();
+  await press('Add to Tuesday evening instead');
+  expect(await screen.findByRole('radio', { name: /Tuesday.*Exfoliation night/ })).toBeVisible();
+  expect((await stored()).overrides).toEqual([]);
+});
+
+test('"Use anyway" is recorded, and can be taken back', async () => {
+  const { press } = await renderApp({ path: 'routine', seed: retinolOnMondays });
+  await press('Add to the evening');
+  await press(/Glycolic Acid Toner/);
+  await press(/Always allow this pair/, 'checkbox');
+  await press('Use anyway');
+  await screen.findByText('You chose to use these anyway, always');
+  expect((await stored()).overrides).toMatchObject([{ date: null }]);
+  await press('Take that back');
+  await press('Take Glycolic Acid Toner off those days');
+  await screen.findByRole('radio', { name: /Monday.*has a warning/ });
+  expect(routineFlags(await stored(), MONDAY)).toEqual([]);
+});
+
+test('a step leaves one night or a whole weekday, and a past day cannot be changed', async () => {
+  const { press } = await renderApp({
+    path: 'routine',
+    seed: () => shelve('Barrier cream', { PM: ALL_WEEKDAYS }),
+  });
+  await press(/Barrier cream/);
+  await press(/Remove from this evening only/);
+  await screen.findByRole('radio', { name: /Monday.*nothing in the evening/ });
+  await press(/Tuesday/, 'radio');
+  await press(/Barrier cream/);
+  await press(/Remove from every Tuesday evening/);
+  await screen.findByRole('radio', { name: /Tuesday.*nothing in the evening/ });
+  expect(repeatDays(await stored(), 'barrier', 'PM')).toEqual([0, 2, 3, 4, 5, 6]);
+  await press('Previous week');
+  await screen.findByText(/A past day/);
+  expect(screen.queryByRole('button', { name: 'Add to the evening' })).toBeNull();
+});
+
+test('"Plan my cycle" follows the skin type', async () => {
+  const { press } = await renderApp({ path: 'routine/plan', seed: retinolOnMondays });
+  await press('Oily', 'radio');
+  await screen.findByRole('radio', { name: 'Oily', checked: true });
+  await press('Use this plan');
+  await screen.findByText('Your week is planned');
+  const routine = await stored();
+  expect(['retinol', 'glycolic'].map((id) => repeatDays(routine, id, 'PM').length)).toEqual([2, 3]);
+});
