@@ -66,9 +66,10 @@ const LAYERS: readonly Category[] = [
 
 function layer(product: RoutineProduct): number {
   const ofCategory = isSunscreen(product) ? LAYERS.length : LAYERS.indexOf(product.traits.category);
-  // Within a layer, acids go on bare skin and a retinoid is cushioned by the rest.
+  // Within a layer, acids go on bare skin, hydration next, and a retinoid is cushioned by the rest.
   const acidic = isExfoliant(product) || product.traits.acidVitaminC;
-  return ofCategory * 3 + (carries(product, 'retinoid') ? 2 : acidic ? 0 : 1);
+  const rank = carries(product, 'retinoid') ? 3 : acidic ? 0 : carries(product, 'humectant') ? 1 : 2;
+  return ofCategory * 4 + rank;
 }
 
 export const inOrderOfApplication = <T extends RoutineProduct>(products: readonly T[]): T[] =>
@@ -120,7 +121,13 @@ export const unassign = (
 export function removeStep(routine: Routine, { product, slot, schedule }: Placement, today: Day): Routine {
   const ahead = intersect(schedule, dailyFrom(today));
   if (!ahead) return routine;
-  const left = unassign(routine, ahead, isOf(product.id, slot));
+  const left = {
+    ...unassign(routine, ahead, isOf(product.id, slot)),
+    runs: routine.runs.map((run) => ({
+      ...run,
+      setAside: run.setAside.flatMap((one) => (isOf(product.id, slot)(one) ? subtract(one, [ahead]) : one)),
+    })),
+  };
   const plan = left.titration;
   if (plan?.productId !== product.id || slot !== 'PM') return left;
   const cut = (nights: Schedule[]) => nights.flatMap((some) => subtract(some, [ahead]));

@@ -4,6 +4,7 @@ import {
   checkStep,
   conflictsBetween,
   dailyFrom,
+  moveToFreeSlot,
   onceOn,
   overrideBlock,
   routineEntry,
@@ -27,6 +28,8 @@ import {
   routineOf,
   sunscreen,
   toner,
+  tretinoin,
+  weekOf,
   vitaminC,
 } from './testing/fixtures';
 
@@ -123,4 +126,17 @@ test('a block that an edit causes is flagged until it is resolved', () => {
   const accepted = overrideBlock(edited, flag, null);
   expect(routineFlags(accepted, day(1))).toEqual([]);
   expect(routineFlags(withdrawOverride(accepted, flag, day(7)), day(1))).toEqual([flag]);
+});
+
+test('a flagged block moves the acid to the nearest free night, and never a prescription', () => {
+  const flagged = (first, edit) =>
+    withProduct(
+      routineOf([first, 'PM', MONDAYS], [cream, 'PM', MONDAYS]),
+      product('Cream', 'moisturiser', edit),
+    );
+  const moved = (routine) => moveToFreeSlot(routine, routineFlags(routine, MONDAY)[0], MONDAY);
+  for (const { routine, to } of [moved(flagged(retinol, ['aha'])), moved(flagged(tretinoin, ['retinoid']))]) {
+    expect(to).toMatchObject({ product: { id: cream.id }, slot: 'PM' });
+    expect([weekOf(routine, cream, day(7)), routineFlags(routine, MONDAY)]).toEqual([[1], []]);
+  }
 });

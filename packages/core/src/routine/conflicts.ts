@@ -85,16 +85,11 @@ const PAIR_RULES: readonly PairRule[] = [
 /** What stands against using two products in one slot, blocks first. A product never conflicts with itself. */
 export function conflictsBetween(a: RoutineProduct, b: RoutineProduct): Conflict[] {
   if (a.id === b.id) return [];
-  const orders: Pair[] =
-    a.id < b.id
-      ? [
-          [a, b],
-          [b, a],
-        ]
-      : [
-          [b, a],
-          [a, b],
-        ];
+  if (a.id > b.id) return conflictsBetween(b, a);
+  const orders: Pair[] = [
+    [a, b],
+    [b, a],
+  ];
   const prescribed = [a, b].some(({ traits }) => traits.retinoid === 'prescription');
   return PAIR_RULES.flatMap(({ applies, reason, ...kind }): Conflict[] => {
     const pair = orders.find((order) => applies(...order));
@@ -171,7 +166,8 @@ export function mergeClashes<T extends Conflict>(clashes: readonly Clash<T>[]): 
   )) {
     const key = clash.slot + conflictKey(clash);
     const first = merged.get(key);
-    merged.set(key, first ? { ...first, days: [...first.days, ...clash.days] } : clash);
+    const more = clash.days.flatMap((days) => subtract(days, first?.days ?? []));
+    merged.set(key, first ? { ...first, days: [...first.days, ...more] } : clash);
   }
   return [...merged.values()];
 }

@@ -1,9 +1,10 @@
-import type { Day } from '../days';
+import { addDays, type Day } from '../days';
 import type { SkinType } from '../skin';
 import { repeatDays, TITRATION_SOURCE, unassign, USER_SOURCE, nextUse } from './calendar';
 import { carries, isExfoliant, isSunscreen } from './classes';
 import { mergeClashes, type Block, type Clash } from './conflicts';
 import { placeAround } from './placing';
+import { activeRun } from './protocols/runs';
 import { ALL_WEEKDAYS, bestWeekdays, countShared, dailyFrom, unevenness, weeklyFrom } from './schedule';
 import { SLOTS, type Routine, type RoutineProduct, type Slot } from './schema';
 import { canTitrate } from './titration';
@@ -30,10 +31,12 @@ const BASICS = ['cleanser', 'moisturiser', 'sunscreen'] as const;
 
 export interface CyclePlan {
   routine: Routine;
+  /** Today, or the day after a running protocol, whose rest nights it must not fill. */
+  from: Day;
   /** The products that it plans around and never moves: a prescription, and the retinoid under titration. */
   fixedIds: string[];
   leftOut: { product: RoutineProduct; reason: string }[];
-  /** Days given up to a step that planning does not move: a protocol's, a prescription, or one already taken. */
+  /** Days given up to a step that planning does not move: a prescription, or one already taken. */
   skipped: Clash<Block>[];
   /** The basics that the plan lacks. */
   missing: (typeof BASICS)[number][];
@@ -82,8 +85,8 @@ function chooseAcidNights(retinoidNights: number[], skinType: SkinType, delicate
 }
 
 /**
- * Builds a week with no blocking conflict from the chosen products, in place of the user's own steps from
- * today on. A protocol's steps and a prescription's stay where they are, and titration keeps its level.
+ * Builds a week with no blocking conflict from the chosen products, in place of the user's own steps.
+ * A prescription's steps stay where they are, and titration keeps its level.
  */
 export function planCycle(
   routine: Routine,
@@ -91,28 +94,30 @@ export function planCycle(
   skinType: SkinType | null,
   today: Day,
 ): CyclePlan {
+  const run = activeRun(routine);
+  const from = run ? addDays(run.endsAt, 1) : today;
   const delicate = skinType === 'sensitive' || skinType === 'dry';
   const having = (...roles: Role[]) => chosen.filter((product) => roles.includes(roleOf(product)));
   const prescribed = routine.products.filter(
-    ({ id, traits }) => traits.retinoid === 'prescription' && nextUse(routine, id, today),
+    ({ id, traits }) => traits.retinoid === 'prescription' && nextUse(routine, id, from),
   );
   const titrated = routine.products.filter(({ id }) => id === routine.titration?.productId);
   const fixedIds = [...prescribed, ...titrated].map(({ id }) => id);
 
   let next = unassign(
     routine,
-    dailyFrom(today),
+    dailyFrom(from),
     ({ source, productId }) =>
       [USER_SOURCE, TITRATION_SOURCE].includes(source) && !fixedIds.includes(productId),
   );
-  next = writeNights(next, today);
+  next = writeNights(next, from);
   const skipped: Clash<Block>[] = [];
   const leftOut: CyclePlan['leftOut'] = [];
   const place = (product: RoutineProduct, slot: Slot, weekdays: readonly number[]) => {
     // An old "Use anyway" is no reason to plan the pair together again.
     const placed = placeAround(
       { ...next, overrides: [] },
-      { product, slot, schedule: weeklyFrom(today, weekdays) },
+      { product, slot, schedule: weeklyFrom(from, weekdays) },
       USER_SOURCE,
     );
     next = { ...placed.routine, overrides: routine.overrides };
@@ -129,7 +134,7 @@ export function planCycle(
     } else if (retinoidIds.length > 0) {
       leftOut.push({ product, reason: 'One retinoid at a time is enough.' });
     } else {
-      place(product, 'PM', chooseNights(next, product, FIRST_LEVEL, today));
+      place(product, 'PM', chooseNights(next, product, FIRST_LEVEL, from));
       retinoidIds.push(product.id);
     }
   }
@@ -182,6 +187,7 @@ export function planCycle(
 
   return {
     routine: next,
+    from,
     fixedIds,
     leftOut,
     skipped: mergeClashes(skipped),

@@ -31,6 +31,7 @@ export {
   canMoveToOtherSlot,
   checkStep,
   moveAside,
+  moveToFreeSlot,
   setRepeatDays,
   type Added,
   type StepCheck,

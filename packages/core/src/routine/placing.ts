@@ -166,3 +166,26 @@ export function moveAside(
     return moved.ok ? moved.routine : next;
   }, routine);
 }
+
+/**
+ * Clears a block by moving one of its products to the nearest slot that is free of it: the one that is
+ * no retinoid, or else the one that neither a prescriber nor titration has placed. Null if none is free.
+ */
+export function moveToFreeSlot(
+  routine: Routine,
+  block: Clash<Block>,
+  today: Day,
+): { routine: Routine; to: Placement } | null {
+  const movable = (id: string) =>
+    id !== routine.titration?.productId && routineProduct(routine, id)?.traits.retinoid !== 'prescription';
+  const productId = [...block.productIds].reverse().find(movable);
+  let next = routine;
+  let first: Placement | undefined;
+  for (const placement of productId === undefined ? [] : placementsIn(routine, block, productId)) {
+    const to = nearestFreeSlot(next, placement, today);
+    if (!to) return null;
+    next = assign(removeStep(next, placement, today), to, USER_SOURCE);
+    first ??= to;
+  }
+  return first ? { routine: next, to: first } : null;
+}

@@ -1,4 +1,4 @@
-import { setTick, stepInstruction, type Routine, type RoutineEntry, type Tick } from '@skingrade/core';
+import { protocolGuide, setTick, stepInstruction, type Routine, type RoutineEntry, type Tick } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
@@ -14,6 +14,7 @@ import { space } from '../../ui/theme';
 
 export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routine }) {
   const { date, slot, steps, conflicts } = entry;
+  const guide = protocolGuide(routine, date);
   return (
     <Stack gap="sm" role="group" aria-label={SLOT_LABELS[slot]}>
       <List>
@@ -29,7 +30,7 @@ export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routin
         <Stack gap="xs" style={styles.steps}>
           {steps.map(({ product, done }) => {
             const tick = { productId: product.id, slot, date };
-            const detail = stepInstruction(routine, tick) ?? describeTraits(product.traits);
+            const detail = (guide && stepInstruction(guide, tick)) ?? describeTraits(product.traits);
             return <Step key={product.id} name={product.name} detail={detail} tick={tick} done={done} />;
           })}
         </Stack>

@@ -1,5 +1,5 @@
-export { PROTOCOLS } from './library';
-export { stepInstruction } from './instruction';
+export * from './guide';
+export * from './library';
 export * from './matching';
-export { abandonRun, runDay, startProtocol, type ProtocolStart } from './runs';
+export { abandonRun, activeRun, runDay, startProtocol, type ProtocolStart } from './runs';
 export type * from './types';

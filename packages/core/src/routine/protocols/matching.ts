@@ -1,13 +1,12 @@
 import type { Day } from '../../days';
+import { isRinseOff } from '../../grade/category';
 import type { ActiveClass } from '../../reference';
 import { nextUse } from '../calendar';
-import { carries, EXFOLIANT_CLASSES, isSunscreen, strongClasses } from '../classes';
+import { carries, EXFOLIANT_CLASSES, isExfoliant, isSunscreen, strongClasses } from '../classes';
 import type { Routine, RoutineProduct } from '../schema';
-import type { Protocol } from './types';
+import type { Protocol, ProtocolNeed } from './types';
 
-export interface ProtocolMatch {
-  activeClass: ActiveClass;
-  optional: boolean;
+export interface ProtocolMatch extends ProtocolNeed {
   /** Null when the shelf has nothing for it, or the user chose to go without. */
   product: RoutineProduct | null;
   /** Every shelf product that could stand for it, best first. */
@@ -21,19 +20,22 @@ export type ProtocolChoices = Partial<Record<ActiveClass, string | null>>;
 
 function fits(product: RoutineProduct, need: ActiveClass): boolean {
   const { category, retinoid } = product.traits;
-  if (retinoid === 'prescription') return false;
-  if (need === 'sunscreen') return isSunscreen(product);
-  if (isSunscreen(product)) return false;
-  return need === 'cleanser' || need === 'moisturiser' ? category === need : carries(product, need);
+  // A retinoid in any other step would go on daily, and in the morning.
+  if (retinoid === 'prescription' || (retinoid !== null && need !== 'retinoid')) return false;
+  if (need === 'sunscreen' || isSunscreen(product)) return need === 'sunscreen' && isSunscreen(product);
+  if (need === 'cleanser' || need === 'moisturiser') return category === need;
+  // An active's step says to leave it on the whole face, which a peel, a wash or an eye cream is not made for.
+  if (isRinseOff(category) || category === 'eye') return false;
+  return need === 'exfoliant' ? isExfoliant(product) : carries(product, need);
 }
 
-/** It would bring a strong active that the step does not ask for, as a salicylic cleanser does. */
-function bringsMore(product: RoutineProduct, need: ActiveClass): boolean {
-  const asked = EXFOLIANT_CLASSES.includes(need) ? EXFOLIANT_CLASSES : [need];
-  return strongClasses(product).some((activeClass) => !asked.includes(activeClass));
+/** The strong actives that a product would bring to a step that does not ask for them, as a salicylic cleanser does. */
+export function unaskedClasses(product: RoutineProduct, need: ActiveClass): ActiveClass[] {
+  const asked = need === 'exfoliant' || EXFOLIANT_CLASSES.includes(need) ? EXFOLIANT_CLASSES : [need];
+  return strongClasses(product).filter((activeClass) => !asked.includes(activeClass));
 }
 
-/** Finds a shelf product for each class in a protocol, leave-on and already in use for preference. */
+/** Finds a shelf product for each need of a protocol: one made for the job and already in use, for preference. */
 export function matchProtocol(
   routine: Routine,
   shelf: readonly RoutineProduct[],
@@ -41,26 +43,27 @@ export function matchProtocol(
   today: Day,
   choices: ProtocolChoices = {},
 ): ProtocolMatch[] {
-  return [...new Set(protocol.steps.map(({ activeClass }) => activeClass))].map((activeClass) => {
+  const inUse = new Set(routine.products.filter(({ id }) => nextUse(routine, id, today)).map(({ id }) => id));
+  return protocol.needs.map((need) => {
+    const { activeClass } = need;
+    const bringsMore = (product: RoutineProduct) => unaskedClasses(product, activeClass).length > 0;
     const rank = (product: RoutineProduct) =>
-      Number(bringsMore(product, activeClass)) * 4 +
-      Number(['cleanser', 'mask', 'peel', 'eye'].includes(product.traits.category)) * 2 +
-      Number(nextUse(routine, product.id, today) === null);
-    const candidates = shelf
-      .filter((product) => fits(product, activeClass))
-      .sort((a, b) => rank(a) - rank(b));
-    const titrated = candidates.find(({ id }) => id === routine.titration?.productId);
+      Number(bringsMore(product)) * 4 +
+      Number(product.traits.category === 'moisturiser') * 2 +
+      Number(!inUse.has(product.id));
+    const candidates = shelf.filter((one) => fits(one, activeClass)).sort((a, b) => rank(a) - rank(b));
+    const titrated =
+      activeClass === 'retinoid'
+        ? routine.products.find(({ id }) => id === routine.titration?.productId)
+        : undefined;
     const choice = choices[activeClass];
-    let product = candidates.find((one) =>
-      choice === undefined ? !bringsMore(one, activeClass) : one.id === choice,
+    const chosen = candidates.find((one) => (choice === undefined ? !bringsMore(one) : one.id === choice));
+    // Beside a prescription, no second retinoid is put forward.
+    const prescribed = routine.products.some(
+      ({ id, traits }) => traits.retinoid === 'prescription' && inUse.has(id),
     );
-    if (activeClass === 'retinoid' && titrated) product = titrated;
-    return {
-      activeClass,
-      optional: protocol.optional.includes(activeClass),
-      product: product ?? null,
-      candidates,
-      titrated: titrated !== undefined && product === titrated,
-    };
+    const withheld = prescribed && activeClass === 'retinoid' && choice === undefined;
+    const product = titrated ?? (withheld ? null : (chosen ?? null));
+    return { ...need, product, candidates, titrated: titrated !== undefined };
   });
 }

@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import {
   abandonRun,
+  dailyFrom,
   matchProtocol,
+  planCycle,
+  removeStep,
+  weeklyFrom,
   routineFlags,
   runDay,
   settleRoutine,
@@ -15,6 +19,7 @@ import {
   day,
   MONDAY,
   namesOn,
+  product,
   retinol,
   routineOf,
   toner,
@@ -26,7 +31,11 @@ const step = (number, activeClass) => ({ day: number, slot: 'PM', activeClass, i
 const protocol = {
   id: 'short',
   days: 6,
-  optional: ['cleanser'],
+  needs: [
+    { activeClass: 'retinoid', optional: false },
+    { activeClass: 'cleanser', optional: true },
+    { activeClass: 'moisturiser', optional: false },
+  ],
   steps: [
     step(1, 'retinoid'),
     step(4, 'retinoid'),
@@ -53,7 +62,33 @@ test('steps match shelf products and fill the days of the run', () => {
 
 test('a prescription or an acid cleanser is not taken for a step, and what is needed is missing', () => {
   const { routine, missing } = start(routineOf(), [acidWash, tretinoin]);
-  expect([routine.assignments, missing]).toEqual([[], ['retinoid', 'moisturiser']]);
+  expect(routine.assignments).toEqual([]);
+  expect(missing).toMatchObject([{ activeClass: 'retinoid' }, { activeClass: 'moisturiser' }]);
+});
+
+test('a retinol cream is no moisturiser, and a retinol mask or eye cream no retinoid step', () => {
+  const shelf = ['moisturiser', 'mask', 'eye'].map((category) => product(category, category, ['retinoid']));
+  const matches = matchProtocol(routineOf(), shelf, protocol, MONDAY);
+  expect(matches.map(({ candidates }) => candidates.map(({ id }) => id))).toEqual([['moisturiser'], [], []]);
+});
+
+test('no second retinoid is put forward beside a prescription', () => {
+  const { routine } = start(routineOf([tretinoin, 'PM', weeklyFrom(MONDAY, [1])]), [retinol], true);
+  expect([weekOf(routine, retinol, MONDAY), weekOf(routine, tretinoin, MONDAY)]).toEqual([[], [1]]);
+});
+
+test('a step that is removed while set aside does not come back', () => {
+  const { routine } = start(routineOf([toner, 'PM']), [retinol], true);
+  const removed = removeStep(routine, { product: toner, slot: 'PM', schedule: dailyFrom(MONDAY) }, MONDAY);
+  expect(weekOf(abandonRun(removed, 'run', day(1)), toner, MONDAY)).toEqual([]);
+});
+
+test('a cycle planned during a run begins after it', () => {
+  const { routine } = start(routineOf(), [retinol]);
+  const plan = planCycle(routine, [retinol, toner], 'oily', MONDAY);
+  expect(plan.from).toBe(day(6));
+  expect(weekOf(plan.routine, toner, day(-1))).toEqual([]);
+  expect(weekOf(plan.routine, toner, day(6))).toHaveLength(3);
 });
 
 test('an acid cleanser that the user picks gives way on retinoid nights', () => {

@@ -1,5 +1,4 @@
 import { addDays, daysBetween, type Day } from '../../days';
-import type { ActiveClass } from '../../reference';
 import { routineProduct, unassign, USER_SOURCE } from '../calendar';
 import { strongClasses } from '../classes';
 import { mergeClashes, type Block, type Clash } from '../conflicts';
@@ -7,13 +6,13 @@ import { placeAround } from '../placing';
 import { dailyFrom, schedulesOf, within } from '../schedule';
 import { SLOTS, type Assignment, type ProtocolRun, type Routine, type RoutineProduct } from '../schema';
 import type { ProtocolMatch } from './matching';
-import type { Protocol } from './types';
+import type { Protocol, ProtocolNeed } from './types';
 
 export interface ProtocolStart {
   /** The routine with the run in it. Until it is stored, this is a preview. */
   routine: Routine;
-  /** The classes that it needs and has no product for. Their steps are left out. */
-  missing: ActiveClass[];
+  /** What it needs and has no product for. Their steps are left out. */
+  missing: ProtocolNeed[];
   /** Its steps that were left out because a blocking conflict stood in their way. */
   skipped: Clash<Block>[];
   /** The user's own strong actives on its days, which `makeRoom` sets aside. */
@@ -25,6 +24,9 @@ const canSetAside = (routine: Routine, product: RoutineProduct) =>
   strongClasses(product).length > 0 &&
   product.traits.retinoid !== 'prescription' &&
   product.id !== routine.titration?.productId;
+
+export const activeRun = ({ runs }: Routine): ProtocolRun | undefined =>
+  runs.find(({ state }) => state === 'active');
 
 export function startProtocol(
   routine: Routine,
@@ -70,9 +72,7 @@ export function startProtocol(
   };
   return {
     routine: { ...next, runs: [...next.runs, run] },
-    missing: matches
-      .filter(({ product, optional }) => !product && !optional)
-      .map(({ activeClass }) => activeClass),
+    missing: matches.filter(({ product, optional }) => !product && !optional),
     skipped: mergeClashes(skipped),
     ownActives,
   };
