@@ -1,6 +1,6 @@
 import { chromium, type BrowserContext, type Page } from '@playwright/test';
 import { hasRealData, realDataPath } from '@skingrade/core/testing';
-import { button, field, onboard, openTab, text } from './app';
+import { button, field, goBack, onboard, openTab, text } from './app';
 import { expectAccessible } from './axe';
 import { writeBarcodeVideo } from './barcode-video';
 import { expect, test } from './fixtures';
@@ -132,7 +132,7 @@ if (hasRealData) {
   });
 }
 
-test('dragging a corner picks one of two lists, and an upside-down one is read', async ({
+test('dragging a corner picks one of two lists, an upside-down one is read, and its edits are guarded', async ({
   page,
   context,
 }) => {
@@ -155,6 +155,13 @@ test('dragging a corner picks one of two lists, and an upside-down one is read',
   await page.mouse.up();
   await button(page, 'Read the list').click();
   await expect(readText(page)).toHaveValue(/^Ingredients: Aqua, Niacinamide,[^]*Phenoxyethanol\.$/, READING);
+
+  await readText(page).fill('Aqua, Urea, Phenoxyethanol');
+  await goBack(page);
+  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Use this list').click();
+  await expect(field(page, 'Ingredient list')).toHaveValue('Aqua, Urea, Phenoxyethanol');
 });
 
 test('a broken file, a reader that cannot load and a photo without a list each have a way on', async ({

@@ -30,6 +30,7 @@ export const readListInPhoto: ReadListInPhoto = async (photo, { reference, onPro
   for (const [tried, turns] of QUARTER_TURNS.entries()) {
     if (signal.aborted || isLegible(best, reference)) break;
     onProgress((tried + 0.5) / QUARTER_TURNS.length);
+    // Always a copy: on iOS, ML Kit places lines in the file's own pixels, before any EXIF rotation.
     const { blocks } = await withEditedPhoto(photo, { turns }, ({ uri }) => TextRecognition.recognize(uri));
     const { rows } = listInPhoto(levelled(blocks.flatMap((block) => block.lines)), reference);
     if (readingScore(rows, reference) > readingScore(best, reference)) best = rows;

@@ -1,4 +1,4 @@
 import type { ReadListInPhoto } from './ocr.types';
 
 export const readListInPhoto: ReadListInPhoto = async (photo, job) =>
-  (await import('./tesseract/read')).readWithTesseract(photo, job);
+  (await import('./tesseract/photo-reader')).readWithTesseract(photo, job);

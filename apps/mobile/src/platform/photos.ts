@@ -58,13 +58,12 @@ async function editPhoto(photo: Photo, { turns, crop }: PhotoEdit): Promise<Phot
   }
 }
 
-/** Lends `read` the photo as edited, and leaves no copy behind. */
+/** Lends `read` an edited copy, whose pixels stand upright with no EXIF orientation, and then deletes it. */
 export async function withEditedPhoto<Result>(
   photo: Photo,
   edit: PhotoEdit,
   read: (photo: Photo) => Promise<Result>,
 ): Promise<Result> {
-  if (edit.turns === 0 && !edit.crop) return read(photo);
   const edited = await editPhoto(photo, edit);
   return read(edited).finally(() => discardPhoto(edited));
 }

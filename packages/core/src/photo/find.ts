@@ -1,9 +1,7 @@
+import { findHeading } from '../label/headings';
 import type { Reference } from '../reference';
 import { knownWords, wordsIn, type KnownWords } from './words';
 
-const HEADING =
-  /(?:\b(?:in)?active\s+|\bother\s+)?\S{0,3}gr[eé]d[il1]?[eé]nt|\binci\b|zutaten|inhaltsstoffe|sk[lł]adniki/i;
-const DRUG_FACTS = /\bactive\s+ingredient/i;
 const AFTER_DRUG_FACTS = /^\W*(?:uses?|warnings?|directions)\b/i;
 const OTHER_TEXT =
   /^\W*(?:directions|how to use|usage|caution|warnings?|made in|distributed|manufactured)\b/i;
@@ -42,11 +40,12 @@ export function findListRows(rows: readonly string[], reference: Reference): num
   let [first, last] = run;
 
   // A claim above the heading ("With retinol and peptides") is no part of the list.
-  const headings = rows.flatMap((text, index) =>
-    HEADING.test(text) && index >= first - 2 && index <= (first + last) / 2 ? [index] : [],
+  const headings = rows.map((text) => findHeading(text)?.kind ?? findHeading(fromHeading(text))?.kind);
+  const heading = headings.findIndex(
+    (kind, index) =>
+      (kind === 'main' || kind === 'active') && index >= first - 2 && index <= (first + last) / 2,
   );
-  first =
-    headings.find((index) => !/key|hero|star|natural/i.test(row(index).split(HEADING)[0] ?? '')) ?? first;
+  if (heading >= 0) first = heading;
   // Unknown names at the end still belong, since leaving them out would hide them from the user.
   const goesOn = (text: string, next: string) =>
     !text.endsWith('.') &&
@@ -54,7 +53,7 @@ export function findListRows(rows: readonly string[], reference: Reference): num
     (/[,•-]$/.test(text) || /[,•]|^\S+( \S+)?\.$/.test(next));
   while (last + 1 < rows.length && goesOn(row(last), row(last + 1))) last++;
 
-  const panel = rows.findIndex((text) => DRUG_FACTS.test(text));
+  const panel = headings.indexOf('active');
   const panelEnd = rows.findIndex((text, index) => index > panel && AFTER_DRUG_FACTS.test(text));
   return [...rows.keys()].filter(
     (index) => (index >= first && index <= last) || (panel >= 0 && index >= panel && index < panelEnd),
@@ -63,7 +62,7 @@ export function findListRows(rows: readonly string[], reference: Reference): num
 
 /** A list's first row with its heading spelt right, and without a batch code before it. */
 export function fromHeading(row: string): string {
-  return /active|other/i.test(row)
+  return /active|other|natural/i.test(row)
     ? row
     : row.replace(/^[^,•:]{0,20}?\S{0,4}gred[il1]?ent\S?(?: ?:)?(?= (?!list|\())/i, 'Ingredients:');
 }

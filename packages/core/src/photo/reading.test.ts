@@ -17,6 +17,11 @@ describe('finding the list', () => {
     expect(listIn(...above, ...list, 'Made in France. Keep out of reach of children.').rows).toEqual(list);
   });
 
+  test.each(['Composition :', 'Ingrédients :', 'Składniki:', 'INCI:'])('"%s" starts it', (heading) => {
+    const rows = [`${heading} Aqua, Niacinamide, Glycerin,`, 'Xanthan Gum, Phenoxyethanol.'];
+    expect(listIn('Key ingredients: Retinol, Peptides, Ceramides', ...rows).rows).toEqual(rows);
+  });
+
   test('it needs no heading', () => {
     const bare = ['Aqua, Niacinamide, Glycerin,', 'Xanthan Gum, Phenoxyethanol.'];
     expect(listIn('Smooth over the face every night.', ...bare, 'www.brand.example').rows).toEqual(bare);

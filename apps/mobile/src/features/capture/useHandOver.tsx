@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { draft, fillDraft, startDraft } from '../../data/draft';
 import type { ProductForm } from '../../data/product-form';
 import { useOpenTab } from '../../ui/routes';
@@ -22,7 +22,12 @@ export function useHandOver() {
   const openTab = useOpenTab();
   const [asking, setAsking] = useState<HandOver | null>(null);
 
-  const { mutate, isPending } = useMutation({
+  const {
+    mutate,
+    isPending,
+    data: done,
+    variables,
+  } = useMutation({
     async mutationFn({ fields, confirmed }: HandOver) {
       if (Object.keys(fields).length === 0) return true;
       const { form } = await draft.read();
@@ -31,14 +36,19 @@ export function useHandOver() {
       await (isAnother ? startDraft : fillDraft)(fields);
       return true;
     },
-    onSuccess(done, request) {
-      setAsking(done ? null : request);
-      // The user may have gone back while a barcode was looked up.
-      if (!done || !navigation.isFocused()) return;
-      if (request.to === 'form') openTab('Grade');
-      else navigation.dispatch(StackActions.replace('LabelPhoto'));
-    },
+    onSuccess: (saved, request) => setAsking(saved ? null : request),
   });
+
+  const moveOn = useEffectEvent(() => {
+    // The user may have gone back while a barcode was looked up.
+    if (!navigation.isFocused()) return;
+    if (variables?.to === 'photo') navigation.dispatch(StackActions.replace('LabelPhoto'));
+    else openTab('Grade');
+  });
+  // After the render that shows it done, so that a screen which guards its edits has let go.
+  useEffect(() => {
+    if (done) moveOn();
+  }, [done, variables]);
 
   const question = asking && (
     <Confirm
@@ -52,6 +62,7 @@ export function useHandOver() {
   );
   return {
     handOver: (fields: HandOver['fields'], to: HandOver['to'] = 'form') => mutate({ fields, to }),
+    done: done === true,
     question,
   };
 }

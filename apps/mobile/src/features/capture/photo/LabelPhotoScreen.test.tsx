@@ -75,7 +75,7 @@ test.each([0, -20, 180])('lines come in reading order from a photo tilted by %dÂ
   TextRecognition.recognize.mockResolvedValue(seen(lines, degrees));
   await readPhoto();
   expect(await shownText()).toBe('Aqua, Niacinamide,\nGlycerin, Phenoxyethanol');
-  expect(TextRecognition.recognize.mock.calls).toEqual([['file:///cache/label.jpg']]);
+  expect(TextRecognition.recognize.mock.calls).toEqual([['file:///cache/edited.jpg']]);
 });
 
 test('repairs are shown, the list is graded, and the photo is deleted', async () => {
@@ -86,7 +86,7 @@ test('repairs are shown, the list is graded, and the photo is deleted', async ()
   await press('Use this list');
   await press('Submit');
   expect(await screen.findByLabelText('Grade A')).toBeOnTheScreen();
-  await waitFor(() => expect(mockDeleted).toEqual(['file:///cache/label.jpg']));
+  await waitFor(() => expect(mockDeleted).toEqual(['file:///cache/edited.jpg', 'file:///cache/label.jpg']));
 });
 
 test('an upside-down photo is read again turned round', async () => {
@@ -96,7 +96,7 @@ test('an upside-down photo is read again turned round', async () => {
   await readPhoto();
   expect(await shownText()).toBe('Aqua, Niacinamide, Phenoxyethanol');
   expect(mockEdits).toEqual([180]);
-  expect(mockDeleted).toEqual(['file:///cache/edited.jpg']);
+  expect(mockDeleted).toEqual(['file:///cache/edited.jpg', 'file:///cache/edited.jpg']);
 });
 
 test.each([
@@ -131,6 +131,18 @@ test('a second photo completes the rows of a round bottle', async () => {
   expect(await shownText()).toBe(
     'Aqua, Niacinamide, Glycerin, Betaine,\nSqualane, Xanthan Gum, Phenoxyethanol',
   );
+});
+
+test('corrections are dropped only after a question, and using them asks none', async () => {
+  TextRecognition.recognize.mockResolvedValue(rows('Aqua, Niacinamide, Phenoxyethanol'));
+  const { press, user } = await readPhoto();
+  await user.paste(await screen.findByLabelText('Text read from the photo'), 'Aqua, Urea, Phenoxyethanol');
+  await press('Start again');
+  await press('Cancel');
+  await press('Use this list');
+  await screen.findByRole('button', { name: 'Submit' });
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect((await draft.read()).form.inciText).toBe('Aqua, Urea, Phenoxyethanol');
 });
 
 test('a refused camera leaves Settings, the library and paste', async () => {

@@ -11,10 +11,9 @@ import { LabelReview } from '../../../ui/LabelReview';
 import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { Sheet } from '../../../ui/Sheet';
+import { Confirm, Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { radius, space, useColors } from '../../../ui/theme';
-import { useHandOver } from '../useHandOver';
 import { FittedPhoto } from './FittedPhoto';
 import { PhotoSources } from './PhotoSources';
 
@@ -24,19 +23,22 @@ export interface Review extends Pick<ProductForm, 'inciText' | 'keepAsTyped'> {
   turns: number;
   /** Whether that photo shared no text with those before it. */
   unjoined: boolean;
+  /** Whether the text holds corrections or several photos, and so could not simply be read again. */
+  edited: boolean;
 }
 
 interface Props {
   review: Review;
   onChange: (change: Partial<Review>) => void;
   onPick: (photo: Photo) => void;
+  onUse: () => void;
   onStartAgain: () => void;
 }
 
-export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
+export function ReviewStep({ review, onChange, onPick, onUse, onStartAgain }: Props) {
   const colors = useColors();
   const reference = useReference();
-  const { handOver, question } = useHandOver();
+  const [restarting, setRestarting] = useState(false);
   const [adding, setAdding] = useState(false);
   const { photo, turns, keepAsTyped, unjoined } = review;
   const inciText = useDeferredValue(review.inciText);
@@ -47,11 +49,7 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
   const legible = useMemo(() => isLegible([inciText], reference), [inciText, reference]);
 
   return (
-    <Screen
-      footer={
-        <Button label="Use this list" onPress={() => handOver({ inciText: review.inciText, keepAsTyped })} />
-      }
-    >
+    <Screen footer={<Button label="Use this list" onPress={onUse} />}>
       <View style={[styles.photo, { backgroundColor: colors.sunken }]}>
         <FittedPhoto photo={photo} turns={turns} />
       </View>
@@ -90,7 +88,11 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
           label="Add a photo of the rest"
           onPress={() => setAdding(true)}
         />
-        <Button kind="quiet" label="Start again" onPress={onStartAgain} />
+        <Button
+          kind="quiet"
+          label="Start again"
+          onPress={review.edited ? () => setRestarting(true) : onStartAgain}
+        />
       </Stack>
       {adding && (
         <Sheet title="The rest of the list" onClose={() => setAdding(false)}>
@@ -101,7 +103,15 @@ export function ReviewStep({ review, onChange, onPick, onStartAgain }: Props) {
           <PhotoSources onPick={onPick} />
         </Sheet>
       )}
-      {question}
+      {restarting && (
+        <Confirm
+          title="Start again?"
+          text="This text and your corrections will be lost."
+          action="Discard"
+          onConfirm={onStartAgain}
+          onClose={() => setRestarting(false)}
+        />
+      )}
     </Screen>
   );
 }

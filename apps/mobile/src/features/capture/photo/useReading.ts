@@ -18,9 +18,8 @@ export function useReading(photo: Photo) {
       setProgress(0);
       // A second attempt at the photo starts its own count again.
       const onProgress = (share: number) => setProgress((shown) => Math.max(shown, share));
-      return withEditedPhoto(photo, edit, (edited) =>
-        readListInPhoto(edited, { reference, onProgress, signal }),
-      );
+      const read = (edited: Photo) => readListInPhoto(edited, { reference, onProgress, signal });
+      return edit.turns === 0 && !edit.crop ? read(photo) : withEditedPhoto(photo, edit, read);
     },
     meta: { showsOwnError: true },
   });

@@ -125,6 +125,8 @@ test('the camera looks for product codes only, and has a torch', async () => {
   const { props } = await screen.findByTestId('camera');
   expect(props.barcodeScannerSettings.barcodeTypes).toEqual(['ean13', 'ean8', 'upc_a', 'upc_e']);
   expect(props.enableTorch).toBe(false);
+  expect(screen.queryByRole('switch')).toBeNull();
+  fireEvent(screen.getByTestId('camera'), 'cameraReady');
   await press('Torch', 'switch');
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
 });

@@ -22,10 +22,17 @@ export function Viewfinder({ onRead, onFailure }: Props) {
   const colors = useColors();
   const [torch, setTorch] = useState(false);
   const [ready, setReady] = useState(false);
+  const [running, setRunning] = useState(false);
+  const [hasTorch, setHasTorch] = useState(false);
   const hasRead = useRef(false);
   useEffect(() => {
     camera.prepareScanner().then(() => setReady(true), onFailure);
   }, [onFailure]);
+  // On the web the stream reaches its element in the render after `onCameraReady`, so this waits a frame.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setHasTorch(running && camera.hasTorch()));
+    return () => cancelAnimationFrame(frame);
+  }, [running]);
 
   return (
     <View style={styles.window}>
@@ -36,6 +43,7 @@ export function Viewfinder({ onRead, onFailure }: Props) {
           facing="back"
           enableTorch={torch}
           barcodeScannerSettings={PRODUCT_CODES}
+          onCameraReady={() => setRunning(true)}
           onMountError={onFailure}
           onBarcodeScanned={({ data, type }) => {
             const reading = readBarcode(data, type);
@@ -48,17 +56,19 @@ export function Viewfinder({ onRead, onFailure }: Props) {
       <View style={styles.aim}>
         <View style={styles.target} />
       </View>
-      <Touchable
-        role="switch"
-        aria-checked={torch}
-        onPress={() => setTorch(!torch)}
-        style={[styles.torch, { backgroundColor: torch ? colors.accent : colors.surface }]}
-      >
-        <Icon glyph={torch ? Flashlight : FlashlightOff} color={torch ? 'onAccent' : 'ink'} />
-        <Text variant="label" color={torch ? 'onAccent' : 'ink'}>
-          Torch
-        </Text>
-      </Touchable>
+      {hasTorch && (
+        <Touchable
+          role="switch"
+          aria-checked={torch}
+          onPress={() => setTorch(!torch)}
+          style={[styles.torch, { backgroundColor: torch ? colors.accent : colors.surface }]}
+        >
+          <Icon glyph={torch ? Flashlight : FlashlightOff} color={torch ? 'onAccent' : 'ink'} />
+          <Text variant="label" color={torch ? 'onAccent' : 'ink'}>
+            Torch
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -66,7 +76,7 @@ export function Viewfinder({ onRead, onFailure }: Props) {
 const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
-    minHeight: 260,
+    minHeight: 290,
     alignItems: 'center',
     borderRadius: radius.lg,
     overflow: 'hidden',
@@ -77,7 +87,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: space.xxl,
   },
   target: {
     width: '78%',
@@ -88,10 +97,12 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 999px ${palettes.light.scrim}`,
   },
   torch: {
+    position: 'absolute',
+    bottom: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    margin: space.lg,
+    margin: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.round,
   },
