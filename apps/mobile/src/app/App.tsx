@@ -3,14 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { profile } from '../data/profile';
 import { queryClient } from '../data/query-client';
-import { Onboarding } from '../features/onboarding/Onboarding';
 import { COLUMN_WIDTH, useColors } from '../ui/theme';
 import { Toast } from '../ui/toast';
 import { Crashed } from './Crashed';
-import { Navigation } from './Navigation';
 import { Startup } from './Startup';
+import { Welcomed } from './Welcomed';
 
 export function App() {
   const colors = useColors();
@@ -29,12 +27,6 @@ export function App() {
       </QueryClientProvider>
     </SafeAreaProvider>
   );
-}
-
-function Welcomed() {
-  const stored = profile.useValue();
-  if (!stored) return null;
-  return stored.disclaimerAcceptedAt ? <Navigation /> : <Onboarding />;
 }
 
 const styles = StyleSheet.create({

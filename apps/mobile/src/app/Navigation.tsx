@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Reminders } from '../features/reminder/Reminders';
 import { keepStoredData } from '../platform/offline';
 import { Icon } from '../ui/Icon';
 import { fonts, palettes, useColors } from '../ui/theme';
@@ -76,12 +77,13 @@ function Tabs() {
   );
 }
 
-export function Navigation() {
+export function Navigation({ onScreen }: { onScreen?: (name?: string) => void }) {
   useEffect(keepStoredData, []);
   return (
     <NavigationContainer
       theme={themes[useColorScheme() === 'dark' ? 'dark' : 'light']}
       linking={linking}
+      onStateChange={(state) => onScreen?.(state?.routes[state.index]?.name)}
       documentTitle={{
         formatter: (options, route) => `${String(options?.title ?? route?.name)} · SkinGrade`,
       }}
@@ -100,6 +102,7 @@ export function Navigation() {
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}
       </Stack.Navigator>
+      <Reminders />
     </NavigationContainer>
   );
 }

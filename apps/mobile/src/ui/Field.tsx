@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
@@ -12,30 +12,36 @@ interface Props extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** A control inside the input's right edge. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, style, ...input }: Props) {
+export function Field({ label, hint, error, accessory, style, ...input }: Props) {
   const colors = useColors();
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
-      <TextInput
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        placeholderTextColor={colors.muted}
-        {...input}
-        style={scaledText([
-          styles.input,
-          input.multiline && styles.multiline,
-          {
-            color: colors.ink,
-            backgroundColor: colors.surface,
-            borderColor: error ? colors.bad : colors.outline,
-          },
-          style,
-        ])}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          placeholderTextColor={colors.muted}
+          {...input}
+          style={scaledText([
+            styles.input,
+            !!accessory && { paddingRight: TARGET },
+            input.multiline && styles.multiline,
+            {
+              color: colors.ink,
+              backgroundColor: colors.surface,
+              borderColor: error ? colors.bad : colors.outline,
+            },
+            style,
+          ])}
+        />
+        {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
       {error !== undefined ? (
         <FieldError message={error} />
       ) : (
@@ -91,5 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.md,
   },
+  accessory: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   multiline: { minHeight: 140, maxHeight: 260, verticalAlign: 'top' },
 });
