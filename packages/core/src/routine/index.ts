@@ -40,7 +40,9 @@ export * from './cycle';
 export * from './check-ins';
 export * from './purge';
 export * from './titration-period';
-export { titrationObstacles, type Obstacle } from './titration-nights';
+export * from './titration-progress';
+export * from './titration-words';
+export { releaseNights, titrationObstacles, type Obstacle } from './titration-nights';
 export {
   canTitrate,
   FOLLOW_PRESCRIBER,

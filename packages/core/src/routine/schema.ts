@@ -95,12 +95,23 @@ const nightsSchema = wholeNumber(1, 7);
 export const titrationStepSchema = v.object({
   date: daySchema,
   outcome: v.picklist(['up', 'hold', 'down', 'complete']),
-  cause: v.picklist(['calm', 'unsettled', 'irritated', 'fewCheckIns', 'referral', 'ceiling', 'stayed']),
+  cause: v.picklist([
+    'calm',
+    'unsettled',
+    'irritated',
+    'fewCheckIns',
+    'referral',
+    'skipped',
+    'ceiling',
+    'stayed',
+  ]),
   nightsBefore: nightsSchema,
   nightsAfter: nightsSchema,
   checkIns: wholeNumber(0, 14),
   meanIrritation: v.nullable(v.number()),
   peakIrritation: v.nullable(score),
+  /** The period's nights that blocking conflicts kept the retinoid from. */
+  skippedNights: v.pipe(v.number(), v.integer(), v.minValue(0)),
 });
 export type TitrationStep = v.InferOutput<typeof titrationStepSchema>;
 
@@ -118,6 +129,10 @@ export const titrationPlanSchema = v.object({
   pauses: v.array(scheduleSchema),
   /** Nights that the plan wants but a blocking conflict keeps it from. */
   skipped: v.array(scheduleSchema),
+  /** How many of this period's skipped nights have passed and left `skipped`. */
+  skippedEarlier: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  /** The weekdays in use when it was last paused, which resuming goes back to. */
+  pausedWeekdays: weekdaysSchema,
   /** The nights as they stood before the last step, to go back to if that step is taken back. */
   earlierNights: v.array(scheduleSchema),
   steps: v.array(titrationStepSchema),

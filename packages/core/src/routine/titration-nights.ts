@@ -1,4 +1,4 @@
-import { weekday, type Day } from '../days';
+import { addDays, weekday, type Day } from '../days';
 import { repeatDays, routineProduct, TITRATION_SOURCE, unassign, USER_SOURCE, usesOf } from './calendar';
 import { allBlocksOf, blocksOf, mergeClashes, type Block, type Clash } from './conflicts';
 import { placeAround } from './placing';
@@ -13,6 +13,7 @@ import {
   within,
 } from './schedule';
 import type { Routine, RoutineProduct, Schedule, TitrationPlan } from './schema';
+import { nightsSkipped } from './titration-period';
 
 /** Free nights first, then evenly spaced, then the nights already in use, then the soonest start. */
 export function chooseNights(routine: Routine, product: RoutineProduct, count: number, from: Day): number[] {
@@ -21,7 +22,9 @@ export function chooseNights(routine: Routine, product: RoutineProduct, count: n
   );
   const always = standingWeekdays(blocked);
   const sometimes = blocked.flatMap(({ weekdays }) => weekdays);
-  const inUse = repeatDays(routine, product.id, 'PM');
+  const repeats = repeatDays(routine, product.id, 'PM');
+  const plan = routine.titration;
+  const inUse = repeats.length === 0 && plan?.productId === product.id ? plan.pausedWeekdays : repeats;
   return bestWeekdays(count, (nights) => [
     countShared(nights, always),
     unevenness(nights),
@@ -41,19 +44,21 @@ const cleared = (routine: Routine, from: Day) =>
     ({ productId, slot }) => productId === routine.titration?.productId && slot === 'PM',
   );
 
-function placeNights(routine: Routine, wanted: readonly Schedule[]): Routine {
+/** Writes those of the wanted nights that come from that day on, and notes the ones that are blocked. */
+function placeNights(routine: Routine, wanted: readonly Schedule[], from: Day): Routine {
   const plan = routine.titration;
   const product = planProduct(routine);
   if (!plan || !product) return routine;
   let next = routine;
   const skipped: Schedule[] = [];
-  for (const schedule of wanted) {
+  for (const schedule of within(wanted, dailyFrom(from))) {
     const placed = placeAround(next, { product, slot: 'PM', schedule }, TITRATION_SOURCE);
     next = placed.routine;
     for (const days of placed.skipped.flatMap((block) => block.days))
       skipped.push(...subtract(days, skipped));
   }
-  return { ...next, titration: { ...plan, skipped } };
+  const skippedEarlier = nightsSkipped(plan, addDays(from, -1));
+  return { ...next, titration: { ...plan, skipped, skippedEarlier } };
 }
 
 /** Replaces the retinoid's nights, from that day on, with those of the plan's level: none while paused. */
@@ -62,7 +67,7 @@ export function writeNights(routine: Routine, from: Day): Routine {
   const product = planProduct(routine);
   if (!plan || !product) return routine;
   const nights = plan.state === 'paused' ? [] : chooseNights(routine, product, plan.nightsPerWeek, from);
-  return placeNights(cleared(routine, from), [weeklyFrom(from, nights)]);
+  return placeNights(cleared(routine, from), [weeklyFrom(from, nights)], from);
 }
 
 /** The retinoid's nights from that day on, the skipped ones included. */
@@ -70,13 +75,11 @@ export const wantedNights = (routine: Routine, plan: TitrationPlan, from: Day): 
   within([...usesOf({ ...routine, ticks: [] }, plan.productId, 'PM'), ...plan.skipped], dailyFrom(from));
 
 export const restoreNights = (routine: Routine, from: Day): Routine =>
-  placeNights(cleared(routine, from), within(routine.titration?.earlierNights ?? [], dailyFrom(from)));
+  placeNights(cleared(routine, from), routine.titration?.earlierNights ?? [], from);
 
 /** Takes the skipped nights that have since become free. */
 export const fillSkippedNights = (routine: Routine, today: Day): Routine =>
-  routine.titration?.skipped.length
-    ? placeNights(routine, within(routine.titration.skipped, dailyFrom(today)))
-    : routine;
+  routine.titration?.skipped.length ? placeNights(routine, routine.titration.skipped, today) : routine;
 
 /** Ends the plan and leaves its nights in the calendar as the user's own. */
 export const releaseNights = (routine: Routine): Routine => ({

@@ -1,10 +1,13 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
+  ALL_WEEKDAYS,
   canTitrate,
+  describeOutlook,
   describeTitrationStep,
   moveAside,
   offersToStay,
   pauseTitration,
+  periodProgress,
   purgeStatus,
   resumeTitration,
   setTitrationCeiling,
@@ -12,6 +15,7 @@ import {
   skinReferral,
   startTitration,
   stayAtLevel,
+  titrationLadder,
   titrationObstacles,
   weeklyFrom,
   withProduct,
@@ -138,4 +142,76 @@ test('breakouts refer on the fifth day in a row outside the window', () => {
       46,
     ),
   ).toBe('windowOver');
+});
+
+test('correcting a mistaken 5 on the same day gives the step up back', () => {
+  const routine = after([...times(14, 0), 1], 14, after([...times(14, 0), 5], 14, after(times(14, 0))));
+  expect(story(routine)).toEqual(['up 3 calm']);
+  expect(weekOf(routine, retinol, day(14))).toHaveLength(3);
+});
+
+test('a referral holds the plan on its fourteenth day, and not on the day after', () => {
+  expect(story(after([0, 5, ...times(12, 0)]))).toEqual(['hold 2 referral']);
+  expect(story(after([5, ...times(13, 0)]))).toEqual(['up 3 calm']);
+});
+
+test('resuming goes back to the same weekdays, so that a pause never puts two nights together', () => {
+  const routine = resumeTitration(pauseTitration(started(), day(1)), day(1));
+  expect(weekOf(routine, retinol, MONDAY)).toEqual([0, 3]);
+  expect(routine.titration).toMatchObject({ pauses: [], nextStepAt: day(14) });
+});
+
+describe('nights that conflicts take', () => {
+  const withToner = (weekdays) => started(routineOf([toner, 'PM', weeklyFrom(MONDAY, weekdays)]));
+
+  test('a retinoid that never got a night does not climb', () => {
+    const routine = after(times(56, 0), 56, withToner(ALL_WEEKDAYS));
+    expect(story(routine)).toEqual(times(4, 'hold 2 skipped'));
+    expect(describeTitrationStep(routine.titration.steps[0]).reason).toContain('4 of the period’s 4 nights');
+  });
+
+  test('five nights a week are not a finished plan of seven', () => {
+    expect(story(after(times(56, 0), 56, withToner([0, 3]))).at(-1)).toBe('hold 7 skipped');
+  });
+
+  test('a plan that finishes with a few nights skipped says how many', () => {
+    expect(describeTitrationStep(after(times(56, 0), 56, withToner([0])).titration.steps[3])).toEqual({
+      title: 'Plan complete',
+      reason:
+        'Irritation averaged 0 over 14 check-ins in 14 days at 7 nights a week. ' +
+        'Conflicts kept the retinoid from 2 of the period’s 14 nights.',
+    });
+  });
+
+  test('those that have passed still count after the obstacle has moved', () => {
+    const blocked = after(times(7, 0), 7, withToner(ALL_WEEKDAYS));
+    const [obstacle] = titrationObstacles(blocked, day(7));
+    const moved = after([], 7, moveAside(blocked, obstacle, { productId: toner.id, to: 'off' }, day(7)));
+    expect(after(times(14, 0), 14, moved).titration.steps).toMatchObject([
+      { outcome: 'up', skippedNights: 2 },
+    ]);
+  });
+});
+
+test('the ladder dates the levels behind, and those ahead up to the ceiling', () => {
+  const { titration } = setTitrationCeiling(after(times(14, 0)), 5, day(14));
+  expect(titrationLadder(titration).map(({ standing, date }) => [standing, date])).toEqual([
+    ['passed', MONDAY],
+    ['current', day(14)],
+    ['ahead', day(28)],
+    ['capped', null],
+  ]);
+});
+
+test.each([
+  [times(6, 1), 6, '1 more check-in before the plan can move on.'],
+  [[], 7, '7 more check-ins before the plan can move on.'],
+  [[], 8, 'Too few days are left for 7 check-ins, so the plan will hold at 2 nights.'],
+  [times(7, 1), 7, 'On course to step up to 3 nights.'],
+  [times(7, 3), 7, 'At this average the plan will hold at 2 nights.'],
+  [[4], 1, 'Irritation is high, and this is the lowest level. Consider a pause.'],
+])('the outlook after %j, on day %i', (irritations, offset, expected) => {
+  expect(describeOutlook(periodProgress(started().titration, scores(MONDAY, irritations), day(offset)))).toBe(
+    expected,
+  );
 });

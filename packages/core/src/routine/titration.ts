@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../days';
-import { routineProduct, unassign, withProduct } from './calendar';
+import { repeatDays, routineProduct, unassign, withProduct } from './calendar';
 import { skinReferral } from './purge';
 import { dailyFrom } from './schedule';
 import type { Routine, RoutineProduct, SkinScores, TitrationPlan, TitrationStep } from './schema';
@@ -16,7 +16,8 @@ import {
   LAST_LEVEL,
   offersToStay,
   PERIOD_DAYS,
-  TITRATION_LEVELS,
+  verdictOn,
+  type TitrationLevel,
 } from './titration-period';
 
 export const FOLLOW_PRESCRIBER =
@@ -25,7 +26,12 @@ export const FOLLOW_PRESCRIBER =
 export const canTitrate = ({ traits }: RoutineProduct): boolean =>
   traits.retinoid !== null && traits.retinoid !== 'prescription';
 
-const periodFrom = (day: Day) => ({ periodStart: day, nextStepAt: addDays(day, PERIOD_DAYS), pauses: [] });
+const periodFrom = (day: Day) => ({
+  periodStart: day,
+  nextStepAt: addDays(day, PERIOD_DAYS),
+  pauses: [],
+  skippedEarlier: 0,
+});
 
 const rewritten = (routine: Routine, titration: TitrationPlan, from: Day) =>
   writeNights({ ...routine, titration }, from);
@@ -49,6 +55,7 @@ export function startTitration(routine: Routine, product: RoutineProduct, today:
     ceiling: LAST_LEVEL,
     ...periodFrom(today),
     skipped: [],
+    pausedWeekdays: [],
     earlierNights: [],
     steps: [],
   };
@@ -64,7 +71,12 @@ export function pauseTitration(routine: Routine, today: Day): Routine {
   const plan = routine.titration;
   if (plan?.state !== 'active') return routine;
   const pause = dailyFrom(today > plan.periodStart ? today : plan.periodStart);
-  return rewritten(routine, { ...plan, state: 'paused', pauses: [...plan.pauses, pause] }, today);
+  const pausedWeekdays = repeatDays(routine, plan.productId, 'PM');
+  return rewritten(
+    routine,
+    { ...plan, state: 'paused', pauses: [...plan.pauses, pause], pausedWeekdays },
+    today,
+  );
 }
 
 export function resumeTitration(routine: Routine, today: Day): Routine {
@@ -72,7 +84,8 @@ export function resumeTitration(routine: Routine, today: Day): Routine {
   const pause = plan?.pauses.at(-1);
   if (plan?.state !== 'paused' || !pause) return routine;
   const daysPaused = Math.max(0, daysBetween(pause.from, today));
-  const pauses = [...plan.pauses.slice(0, -1), { ...pause, until: addDays(pause.from, daysPaused - 1) }];
+  const ended = daysPaused > 0 ? [{ ...pause, until: addDays(today, -1) }] : [];
+  const pauses = [...plan.pauses.slice(0, -1), ...ended];
   return rewritten(
     routine,
     { ...plan, state: 'active', pauses, nextStepAt: addDays(plan.nextStepAt, daysPaused) },
@@ -81,11 +94,7 @@ export function resumeTitration(routine: Routine, today: Day): Routine {
 }
 
 /** A ceiling under the present level takes effect at once. */
-export function setTitrationCeiling(
-  routine: Routine,
-  ceiling: (typeof TITRATION_LEVELS)[number],
-  today: Day,
-): Routine {
+export function setTitrationCeiling(routine: Routine, ceiling: TitrationLevel, today: Day): Routine {
   const plan = routine.titration;
   if (!plan) return routine;
   if (ceiling >= plan.nightsPerWeek) return { ...routine, titration: { ...plan, ceiling } };
@@ -105,35 +114,28 @@ function amendLastStep(routine: Routine, plan: TitrationPlan, step: TitrationSte
     : rewritten(routine, titration, from);
 }
 
-const heldBack = (step: TitrationStep, cause: TitrationStep['cause']): TitrationStep => ({
-  ...step,
-  outcome: 'hold',
-  cause,
-  nightsAfter: step.nightsBefore,
-});
-
 /** Takes the offer to stay at the level before the last step up. */
 export function stayAtLevel(routine: Routine, today: Day): Routine {
   const plan = routine.titration;
   const last = plan?.steps.at(-1);
-  return plan && last && offersToStay(plan)
-    ? amendLastStep(routine, plan, heldBack(last, 'stayed'), today)
-    : routine;
+  if (!plan || !last || !offersToStay(plan)) return routine;
+  const stayed: TitrationStep = { ...last, outcome: 'hold', cause: 'stayed', nightsAfter: last.nightsBefore };
+  return amendLastStep(routine, plan, stayed, today);
 }
 
 /**
- * Opening the app judges a period before that day's check-in exists. If the check-in then raises a
- * referral, the morning's step up is taken back, as it would never have been made after an absence.
+ * Opening the app judges a period before that day's check-in exists. If the check-in then raises a referral,
+ * or is corrected so that it no longer does, the verdict becomes the one that an absence would have led to.
  */
 function heedReferral(routine: Routine, checkIns: readonly SkinScores[], today: Day): Routine {
   const plan = routine.titration;
   const last = plan?.steps.at(-1);
-  if (!plan || plan.state === 'paused' || last?.date !== today || last.nightsAfter !== plan.nightsPerWeek)
-    return routine;
-  const referralDecides = last.cause !== 'irritated' && last.cause !== 'referral';
-  return referralDecides && skinReferral(checkIns, plan, today)
-    ? amendLastStep(routine, plan, heldBack(last, 'referral'), today)
-    : routine;
+  if (!plan || last?.date !== today || last.cause === 'stayed' || last.cause === 'irritated') return routine;
+  if (plan.state === 'paused' || last.nightsAfter !== plan.nightsPerWeek) return routine;
+  const referred = skinReferral(checkIns, plan, today) !== null;
+  return referred === (last.cause === 'referral')
+    ? routine
+    : amendLastStep(routine, plan, { ...last, ...verdictOn(last, plan.ceiling, referred) }, today);
 }
 
 /** Judges each period that has ended, in order, and writes the nights from the day of each change. */
