@@ -39,14 +39,14 @@ if (hasRealData) {
   const sources = Object.entries(realLists());
   const bySource = (measure: (lists: string[]) => Tally) =>
     sources.map(([source, lists]): [string, Tally] => [source, measure(lists)]);
-  const { actives, repairs, whole } = cosingReadings();
+  const { actives, respelt, whole } = cosingReadings();
   printFigures([
     ...breakdown('Actives found', bySource(activesFound), 99.5),
     {
       ...count('CosIng names taken for an active that they are not', actives),
       target: { text: 'none', met: actives.misses.length === 0 },
     },
-    count('CosIng names repaired into others', repairs),
+    count('CosIng names respelt as others', respelt),
     count('CosIng names not read as one ingredient', whole),
     ...breakdown('Names recognised', bySource(namesRecognised), 95),
     ...breakdown(

@@ -61,24 +61,25 @@ export function activesFound(lists: string[]): Tally {
 }
 
 /** Reads every CosIng name in the middle of a list. */
-export function cosingReadings(): Record<'actives' | 'repairs' | 'whole', Tally> {
+export function cosingReadings(): Record<'actives' | 'respelt' | 'whole', Tally> {
   const names = cosingNames();
   const tally = (): Tally => ({ total: names.length, misses: [] });
-  const [actives, repairs, whole] = [tally(), tally(), tally()];
+  const [actives, respelt, whole] = [tally(), tally(), tally()];
   for (const { name } of names) {
     const result = readLabel(`Aqua, ${name}, Glycerin`, bundledReference);
     if (!result.ok) {
       whole.misses.push(name);
       continue;
     }
-    const { ingredients, repairs: made } = result.label;
+    const { ingredients, repairs } = result.label;
     const own = aliases.find(({ words }) => words === spaced(name))?.id;
     const taken = ingredients.find(({ activeId }) => activeId !== null && activeId !== own);
     if (taken) actives.misses.push(`${name} as ${taken.activeId ?? ''}`);
-    if (made[0]) repairs.misses.push(`${name} to ${made[0].to}`);
+    const spelling = repairs.find(({ kind }) => kind === 'spelling');
+    if (spelling) respelt.misses.push(`${name} to ${spelling.to}`);
     if (ingredients.length !== 3) whole.misses.push(name);
   }
-  return { actives, repairs, whole };
+  return { actives, respelt, whole };
 }
 
 export function namesRecognised(lists: string[]): Tally {

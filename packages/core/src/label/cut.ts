@@ -14,10 +14,10 @@ const MOST_NAMES_IN_BRACKETS = 14;
 
 const INNER_COMMA = new RegExp(
   [
-    String.raw`(?<=(?:^|[^\w-])\d)(?<!\w \d),(?= ?\n?\d{1,2}'?\s{0,2}[-,a-z])`, // 1,2-Hexanediol
+    String.raw`(?<=(?:^|[^\w-])\d)(?<!\w \d|-\n\d),(?= ?\n?\d{1,2}'?\s{0,2}[-,a-z])`, // 1,2-Hexanediol
     String.raw`(?<= 1),(?=\n?[2-9][- ])`, // Glycerin 1,2-Hexanediol
     String.raw`(?<=[a-z]-\d),(?=\d-(?:di|[a-z]*(?:diol|dien|dione|diyl|triol)))`, // Nitropropane-1,3-Diol
-    String.raw`(?<=(?:^|[^\w-])\d{1,3}|[a-z]0),(?=\n?\d{1,9}(?:[,.]\d{1,3}){0,2}\s{0,2}(?:%|pp[mb]|iu\b))`, // 20,000 ppm
+    String.raw`(?<=(?:^|[^\w-]|[\d%]-)\d{1,3}\n?|[a-z-]0),(?=\n?\d{1,9}(?:[,.]\d{1,3}){0,2}\s{0,2}(?:%|pp[mb]|iu\b))`, // 20,000 ppm
     String.raw`(?<=(?:^|[^\w-])n),(?=n'?-)`, // N,N-Dimethyl
   ].join('|'),
   'iy',
@@ -25,9 +25,9 @@ const INNER_COMMA = new RegExp(
 
 const INNER_STOP = new RegExp(
   [
-    String.raw`(?<=(?:^|[^\w-])\d{1,3}|[ (]|[a-z]0)\.(?=\d)|(?<=\b0)\.(?=\n\d)`, // 0.5%
-    String.raw`(?<=\b(?:st|ext|no|var|ssp|subsp|spp?|vit|dr|co|c|c\.\s?i|f|f\.i|f\.i\.l))\.(?!\s*\n\s*\n)`,
-    String.raw`(?<=denat)\.(?=\s*[(/])`,
+    String.raw`(?<=(?:^|[^\w-]|[\d%]-)\d{1,3}\n?|[ (]|[a-z-]0)\.(?=\d)|(?<=\d)\.(?=\n\d{1,3}\s?%)|(?<=\b0)\.(?=\n\d)`, // 0.5%
+    String.raw`(?<=\b(?:st|ext|no|var|ssp|subsp|spp?|vit|wt|dr|co|c|c\.\s?i|f|f\.i|f\.i\.l))\.(?!\s*\n\s*\n)`,
+    String.raw`(?<=denat)\.(?=\s*(?:[(/]|sd\s))`,
     String.raw`(?<=www)\.|\.(?=(?:com|org|net)\b)`,
   ].join('|'),
   'iy',
@@ -38,7 +38,7 @@ const VITAMIN_STOP = /(?<=vitamine?\s[cf])\./iy;
 const AND = /[([]\s?(?:and|et|und|&)\s?[)\]]/iy;
 const BLANK_LINE = /\n *\n/y;
 
-function matchesAt(pattern: RegExp, text: string, at: number): boolean {
+export function matchesAt(pattern: RegExp, text: string, at: number): boolean {
   pattern.lastIndex = at;
   return pattern.test(text);
 }

@@ -1,11 +1,11 @@
 import type { Bracketed } from './brackets';
-import { fold } from './keys';
+import { fold, hasLetters } from './keys';
 import { familyIdentity, isDecisive, isWater, type Identity, type Lexicon } from './lexicon';
 import { isProse } from './prose';
 
 /** Words that say how an ingredient was sourced or graded, and do not change what it is. */
 const QUALIFIERS =
-  /^(?:(?:and|certified|organic|natural|pure|purified|vegan|vegetable|wild|virgin|encapsulated|liposomal|stabili[sz]ed|microni[sz]ed|non-nano|d|l|dl)[ -]+)+|(?: (?:usp|nf|bp|ep|nano|non-nano|bio|organic))+$/g;
+  /^(?:(?:and|certified|organic|natural|pure|purified|vegan|vegetable|wild|virgin|cold[ -]pressed|plant[ -](?:derived|based)|(?:micro-?)?encapsulated|liposomal|stabili[sz]ed|microni[sz]ed|(?:low|high)[ -]molecular[ -]weight|non-nano|d|l|dl)[ -]+)+|(?: (?:usp|nf|bp|ep|nano|non-nano|bio|organic))+$/g;
 
 /** In a name with one of these, slashes join the parts of a single substance. */
 const COMPOUND =
@@ -73,8 +73,8 @@ function byRemark({ remarks }: Bracketed, lexicon: Lexicon): Identity | null {
   return null;
 }
 
-/** `Vitamin C (Ascorbyl Glucoside)` gives the nickname first. */
-const NICKNAME = /^(?:pro-?)?vitamine? [a-k]\d{0,2}$/;
+/** `Vitamin C (Ascorbyl Glucoside)` and `BHA (Salicylic Acid)` give the nickname first. */
+const NICKNAME = /^(?:(?:pro-?)?vit(?:amine?|\.)? [a-k]\d{0,2}|[abp]ha)$/;
 
 /** What one whole name stands for, given its plain form and its brackets. Nothing matches by substring. */
 export function identify(name: string, bracketed: Bracketed, lexicon: Lexicon): Identity | null {
@@ -89,5 +89,6 @@ export function identify(name: string, bracketed: Bracketed, lexicon: Lexicon): 
   if (identity) return identity;
   // A trade name may have the real one after it, but in `Poly (Lactic Acid)` the brackets hold only a part.
   const isTradeName = bracketed.endsInRemark && !/\b(?:poly|bis|tris)$/.test(name) && !isProse(name);
-  return isTradeName ? byRemark(bracketed, lexicon) : null;
+  const isOtherScript = name === '' && hasLetters(bracketed.outer);
+  return isTradeName || isOtherScript ? byRemark(bracketed, lexicon) : null;
 }

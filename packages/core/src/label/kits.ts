@@ -1,6 +1,7 @@
 import { isWater } from './lexicon';
 import type { Token } from './parts';
-import type { Block } from './sections';
+import { namesProduct } from './prose';
+import { untitled, type Block } from './sections';
 
 /** One product's blocks. */
 export type List = Block[];
@@ -30,14 +31,14 @@ function candidates(block: Block): Block[] {
     if (restarts || (token.gap === 'stop' && tokens[index + 1]?.gap === 'comma')) starts.push(index);
   }
   if (starts.length === 1) return [block];
-  return starts.map((start, index) => ({
-    ...(index === 0 ? block : { section: 'main', heading: null, title: null }),
-    tokens: tokens.slice(start, starts[index + 1]),
-  }));
+  return starts.map((start, index) => {
+    const some = tokens.slice(start, starts[index + 1]);
+    return index === 0 ? { ...block, tokens: some } : untitled(some);
+  });
 }
 
 /** One formula names an ingredient once, so repeats are the surest sign of a second. A heading or a fresh start with water is another. */
-function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, tokens }: Block): boolean {
+function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, title, tokens }: Block): boolean {
   const later = namesOf(tokens);
   const [first, second] = tokens;
   if (!first || earlier.size < 2 || later.size < 2) return false;
@@ -47,6 +48,7 @@ function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, toke
     return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
   if (heading)
     return (water && earlier.size > 2) || repeats > 1 || (wasTitled && earlier.size > 2 && later.size > 2);
+  if (wasTitled && namesProduct(title) && earlier.size > 2 && later.size > 2) return true;
   const setApart = first.gap !== 'comma' && first.gap !== 'space' && second?.gap !== first.gap;
   if (setApart && water) return earlier.has('water') || earlier.size > 4;
   return setApart ? repeats > 2 && repeats >= later.size / 5 : repeats > 4 && repeats >= later.size * 0.4;
@@ -76,7 +78,9 @@ export function listsOf(blocks: readonly Block[]): List[] {
   let earlier = new Set<string>();
   for (const block of all) {
     if (block.section === 'main') {
-      const wasTitled = list.some(({ heading }) => heading?.part.kind === 'title');
+      const wasTitled = list.some(
+        ({ heading, title }) => heading?.part.kind === 'title' || namesProduct(title),
+      );
       if (startsAnother(earlier, wasTitled, block)) {
         // A Drug Facts panel belongs with the list that follows it.
         const panel = list.at(-1)?.section === 'drugFacts' ? list.splice(-1) : [];

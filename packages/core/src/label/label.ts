@@ -1,6 +1,7 @@
 import { keyOf } from './keys';
 import type { List } from './kits';
-import { shiftRepair, type Token } from './parts';
+import { isSame, shiftRepair, type Token } from './parts';
+import { isRole } from './prose';
 import type { Ingredient, Label, Repair } from './types';
 
 /** The drugs that a US Drug Facts panel prints with their strength, ahead of the list and outside its order. */
@@ -18,7 +19,34 @@ function panelAround(tokens: readonly Token[]): Set<Token> | null {
   return from === 0 && to === tokens.length ? null : new Set([...tokens.slice(0, from), ...tokens.slice(to)]);
 }
 
-const isRemark = ({ part }: Token): boolean => part.isRemark;
+const isRemark = ({ part, gap }: Token): boolean =>
+  part.isRemark || (gap === 'line' && !part.identity && isRole(part.text));
+
+/**
+ * Names picked out above the list, as key or active ingredients, are read where the list itself has them,
+ * with the amount that they were given. A Drug Facts panel's drugs stay in their panel.
+ */
+function withoutMentions(list: List): List {
+  if (!list.some(({ section }) => section === 'drugFacts')) return list;
+  const blocks = list.map((block) => ({ ...block, tokens: [...block.tokens] }));
+  const listed = blocks.filter(({ section }) => section === 'main').map(({ tokens }) => tokens);
+  const moveToList = (mention: Token): boolean =>
+    listed.some((tokens) => {
+      const at = tokens.findIndex(({ part }) => isSame(part, mention.part));
+      const token = tokens[at];
+      if (token)
+        tokens[at] = {
+          ...token,
+          part: { ...token.part, percent: token.part.percent ?? mention.part.percent },
+        };
+      return token !== undefined;
+    });
+  for (const block of blocks) {
+    if (block.section === 'drugFacts')
+      block.tokens = block.tokens.filter((token) => isPanelDrug(token) || !moveToList(token));
+  }
+  return blocks;
+}
 
 const SHORTEST_ALPHABETICAL = 6;
 const SHARE_IN_ORDER = 0.85;
@@ -42,7 +70,7 @@ export function labelOf(list: List): Label {
   const repairs: Repair[] = [];
   const keys: string[] = [];
   let position = 0;
-  for (const block of list) {
+  for (const block of withoutMentions(list)) {
     const tokens = block.tokens.some(isRemark)
       ? block.tokens.filter((token) => !isRemark(token))
       : block.tokens;

@@ -34,10 +34,12 @@ export function familyIdentity(name: string): Identity | null {
 /** Every name that the reference or the vocabulary spells out. What only repairs need is built on first use. */
 export class Lexicon {
   readonly spellings = new Map<string, Spelling>();
+  private readonly actives: Reference['actives'];
   private shapes?: Map<string, Spelling | null>;
   private words?: Set<string>;
 
   constructor({ actives, markers, ingredientGroups }: Reference) {
+    this.actives = actives;
     const activeNames = actives.flatMap(({ id, inciAliases }) => inciAliases.map((name) => ({ id, name })));
     const markerNames = markers.flatMap(({ id, names }) => names.map((name) => ({ id, name })));
     const activeIds = new Map(activeNames.map(({ id, name }) => [keyOf(name), id]));
@@ -70,6 +72,11 @@ export class Lexicon {
 
   find(text: string): Identity | null {
     return this.spellings.get(keyOf(text))?.identity ?? null;
+  }
+
+  /** The percentage above which a figure for this active describes a supplier's blend. */
+  blendFloor({ activeId }: Identity): number {
+    return this.actives.find(({ id }) => id === activeId)?.tradeSolution?.suspectLabelAbove ?? Infinity;
   }
 
   /** The one name that looks like this key to a camera. */

@@ -1,9 +1,8 @@
 import { findAmounts } from './amounts';
 import { standApart, type Segment } from './boundaries';
-import type { Gap } from './cut';
-import { readName } from './name';
+import { readName, withoutUndone } from './name';
 import { shiftPart, type Part, type Reading } from './parts';
-import { divide, wordsIn, type Stretch, type Word } from './run-on';
+import { divide, LINK, wordsIn, type Stretch, type Word } from './run-on';
 
 /** With this many known names covering most of it, text is a list that has lost all its commas. */
 const BARE_LIST = { names: 4, share: 0.6 };
@@ -11,6 +10,8 @@ const BARE_LIST = { names: 4, share: 0.6 };
 const CHAIN = /peptide-\d+ \S*peptide|\/.*(?:ferment|filtrate|lysate|polymer)(?: \w+)?$/i;
 const MIXED_FERMENT = /(?:\/[^/]{1,80}){3}ferment(?:\s\w+){0,3}$/i;
 const LONGEST_CHAIN = 400;
+const LEADING_LINK = new RegExp(String.raw`^\s*(?:(?:${LINK})\s+)?`, 'i');
+const TRAILING_LINK = new RegExp(String.raw`\s(?:${LINK})$`, 'i');
 
 function isBare(text: string, stretches: Stretch[], wordCount: number): boolean {
   const known = stretches.filter((stretch) => stretch.known);
@@ -26,8 +27,8 @@ function segmentReader(text: string, words: Word[], reading: Reading): (first: W
     left && right ? (amountsLead ? left.end : right.start) : left ? text.length : 0;
   return (first, last) => {
     const [from, to] = [border(words[first.index - 1], first), border(last, words[last.index + 1])];
-    const lead = text.slice(from, first.start).replace(/^\s*(?:(?:and|et|und|[&+/-])\s+)?/i, '');
-    const tail = text.slice(last.end, to).replace(/(?:\s(?:and|et|und|[&+/\\-]+))?\s*$/i, '');
+    const lead = text.slice(from, first.start).replace(LEADING_LINK, '');
+    const tail = text.slice(last.end, to).trimEnd().replace(TRAILING_LINK, '').trimEnd();
     const start = first.start - lead.length;
     const part = readName(text.slice(start, last.end + tail.length), reading);
     return { first, last, part: shiftPart(part, start) };
@@ -60,18 +61,11 @@ function segmentsOf(text: string, reading: Reading): Segment[] {
   return segments;
 }
 
-const GAPS: Record<Word['after'], Gap> = {
-  space: 'space',
-  mark: 'space',
-  line: 'line',
-  amount: 'comma',
-  link: 'comma',
-};
-
 /** Reads text that is no single name as several, or gives null if it cannot safely be divided. */
 export function restoreCommas(text: string, reading: Reading): Part[] | null {
   if (text.includes('/') && MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN))) return null;
-  const segments = segmentsOf(text, reading);
+  // Undoing a name's spelling leaves the comma beside it, so the text is divided as if nothing were undone.
+  const segments = segmentsOf(text, { ...reading, keepAsTyped: [] });
   if (segments.length < 2) return null;
 
   const parts: Part[] = [];
@@ -79,12 +73,21 @@ export function restoreCommas(text: string, reading: Reading): Part[] | null {
     const left = parts.at(-1);
     parts.push(part);
     part.isRemark = part.kind === 'prose';
-    if (left) part.gap = GAPS[first.after];
-    if (!left?.identity) continue;
+    if (!left) continue;
+    const between = text.slice(left.end, part.start);
+    const isParted = first.after === 'amount' || first.after === 'link';
+    part.gap =
+      first.after === 'line' || (/^\s*\n/.test(between) && first.after === 'amount')
+        ? 'line'
+        : isParted
+          ? 'comma'
+          : 'space';
+    if (!left.identity) continue;
     // `Niacinamide - evens tone`
-    if (first.after === 'link' && !part.identity && /^[A-Z].* - [a-z]/.test(text)) part.isRemark = true;
+    const describes = between.includes('-') && /^\W*[A-Z]/.test(left.text) && /^[a-z]/.test(part.text);
+    if (describes && !part.identity) part.isRemark = true;
     if (part.kind === 'prose') left.opensProse = first.after === 'space';
-    if (!part.identity || part.gap === 'comma') continue;
+    if (!part.identity || isParted) continue;
 
     const from = `${left.text} ${part.text}`;
     if (reading.keepAsTyped.includes(from)) {
@@ -94,5 +97,5 @@ export function restoreCommas(text: string, reading: Reading): Part[] | null {
       part.repairs = [{ kind: 'separator', from, to, span: [left.end, part.start] }, ...part.repairs];
     }
   }
-  return parts;
+  return parts.map((part) => withoutUndone(part, reading));
 }

@@ -5,25 +5,26 @@ import { displayName, hasLetters, keyOf } from './keys';
 import type { Spelling } from './lexicon';
 import { closeUp } from './line-breaks';
 import { makePart, type Part, type Reading } from './parts';
-import { isProse } from './prose';
+import { isCompound, isProse } from './prose';
 import { correct } from './spelling';
 import type { Span } from './types';
 
 /** A vitamin is a family of ingredients, so the user says which one the pack means. */
 const VITAMIN_FORMS = new Map([
-  ['vitamina', ['Retinol', 'Retinyl Palmitate', 'Retinal']],
-  ['vitaminc', ['Ascorbic Acid', 'Ascorbyl Glucoside', 'Sodium Ascorbyl Phosphate']],
+  ['a', ['Retinol', 'Retinyl Palmitate', 'Retinal']],
+  ['c', ['Ascorbic Acid', 'Ascorbyl Glucoside', 'Sodium Ascorbyl Phosphate']],
 ]);
+const VITAMIN = /^vit(?:amin[ae]?)?([ac])$/;
 
-/** Past this, text is several names or none. */
+/** Past this, text is several names or none, or else a ferment of dozens of plants. */
 const LONGEST_NAME = 400;
 
 /** In `Parfum (100% natural)`, the amount describes the remark and is no dose. */
 function doseAmong(amounts: Amount[], text: string): number | null {
   const pairs = bracketPairs(text);
-  const dose = amounts.find(({ start, end }) => {
+  const dose = amounts.find(({ start, end, percent }) => {
     const pair = pairs.find(([open, close]) => open < start && end <= close);
-    return !pair || !/^\s*[a-z]/i.test(text.slice(end, pair[1]));
+    return percent !== null && (!pair || !/^\s*[a-z]/i.test(text.slice(end, pair[1])));
   });
   return dose?.percent ?? null;
 }
@@ -37,14 +38,22 @@ function coreOf(text: string): Span {
   return [start, end];
 }
 
-function applyRepair(part: Part, text: string, to: Spelling, { lexicon, keepAsTyped }: Reading): void {
+function respelt(part: Part, text: string, to: Spelling, { lexicon }: Reading): Part {
   const span = coreOf(text);
   const from = closeUp(text.slice(...span), lexicon);
   const shown = from === from.toUpperCase() ? to.text.toUpperCase() : displayName(to.text);
-  if (keepAsTyped.includes(from)) return;
-  part.identity = to.identity;
-  part.key = to.key;
-  part.repairs = [{ kind: 'spelling', from, to: shown, span }];
+  return {
+    ...part,
+    identity: to.identity,
+    key: to.key,
+    repairs: [{ kind: 'spelling', from, to: shown, span }],
+  };
+}
+
+/** A name whose new spelling the user undid is unrecognised again. */
+export function withoutUndone(part: Part, { keepAsTyped }: Reading): Part {
+  const repairs = part.repairs.filter(({ kind, from }) => kind !== 'spelling' || !keepAsTyped.includes(from));
+  return repairs.length === part.repairs.length ? part : { ...part, identity: null, repairs };
 }
 
 /** Reads text as one name with its amount, repairing it if there is one clear way to. */
@@ -63,7 +72,7 @@ export function readName(text: string, reading: Reading): Part {
   part.key = keyOf(printed);
   part.identity = lexicon.spellings.get(part.key)?.identity ?? null;
   if (part.identity) return part;
-  if (text.length > LONGEST_NAME) return { ...part, kind: 'prose' };
+  if (text.length > LONGEST_NAME) return isCompound(text) ? part : { ...part, kind: 'prose' };
 
   const closed = closeUp(printed, lexicon);
   const bracketed = splitBrackets(closed);
@@ -74,9 +83,11 @@ export function readName(text: string, reading: Reading): Part {
   if (!part.identity && isProse(name)) return { ...part, kind: 'prose' };
 
   const { repair, suggestions } = correct(name, lexicon, part.identity !== null);
-  if (repair) applyRepair(part, printed, repair, reading);
-  else if (!part.identity) {
-    part.suggestions = VITAMIN_FORMS.get(part.key) ?? suggestions.map(({ text }) => displayName(text));
+  if (repair) return withoutUndone(respelt(part, printed, repair, reading), reading);
+  if (!part.identity) {
+    part.suggestions =
+      VITAMIN_FORMS.get(VITAMIN.exec(part.key)?.[1] ?? '') ??
+      suggestions.map(({ text }) => displayName(text));
   }
   return part;
 }

@@ -58,6 +58,10 @@ export function makePart(kind: Part['kind'], text: string, start: number, end: n
   };
 }
 
+/** Whether two parts name one ingredient, or two forms of one active. */
+export const isSame = ({ identity: a }: Part, { identity: b }: Part): boolean =>
+  a !== null && b !== null && (a.activeId ?? a.name) === (b.activeId ?? b.name);
+
 export const shiftRepair = (repair: Repair, by: number): Repair => ({
   ...repair,
   span: [repair.span[0] + by, repair.span[1] + by],

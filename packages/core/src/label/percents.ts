@@ -2,6 +2,8 @@ import type { Reference } from '../reference/schema';
 import { mentionsIn, type Subject } from './product-name';
 import type { DeclaredPercent, Label } from './types';
 
+const PURITY = 90;
+
 /** The forms of one active add up, but a name that is printed twice counts once. */
 function inList({ ingredients }: Label): DeclaredPercent[] {
   const declared: DeclaredPercent[] = [];
@@ -34,15 +36,15 @@ export function declaredPercents(
 ): DeclaredPercent[] {
   if (!label) return [];
   const declared = inList(label);
-  if (!name || !/%|％|percent|pp[mb]/i.test(name)) return declared;
+  if (!name || !/\d/.test(name)) return declared;
 
   // A named active's own figure comes before its class's total.
   const mentions = mentionsIn(name.replace(/％/g, '%'), reference).sort(
     (a, b) => Number('class' in a.subject) - Number('class' in b.subject),
   );
   for (const { subject, percent } of mentions) {
-    // In `100% Pure Retinol Serum` the figure is about purity, unless the active is all there is.
-    if (percent === null || (percent === 100 && label.ingredients.length > 1)) continue;
+    // In `99% Pure Retinol Serum` the figure is about purity, unless the active is all there is.
+    if (percent === null || (percent >= PURITY && percent <= 100 && label.ingredients.length > 1)) continue;
     const [first, ...others] = listedFor(subject, label, reference);
     if (!first) continue;
     const activeIds: DeclaredPercent['activeIds'] = [first, ...others];

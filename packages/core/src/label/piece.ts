@@ -1,7 +1,7 @@
+import { findAmounts } from './amounts';
 import { blank, bracketPairs, inside, splitBrackets } from './brackets';
 import { cut, type Gap } from './cut';
 import { findHeading } from './headings';
-
 import { fold, hasLetters } from './keys';
 import { isDecisive, type Lexicon } from './lexicon';
 import { restoreCommas } from './lost-commas';
@@ -47,6 +47,10 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
       ({ identity }) => identity,
     );
     const blend = [...head, ...names.filter(({ kind }) => kind === 'name')];
+    // The blend's own amount is no member's, but that of a supplier's blend can be converted or explained.
+    const amount = findAmounts(blank(text, [pair]))[0]?.percent ?? 0;
+    const sold = blend.find(({ identity }) => identity && amount > reading.lexicon.blendFloor(identity));
+    if (sold) sold.percent ??= amount;
     return [
       ...blend.map((part, index) => ({ ...part, inBlend: index > 0, gap: index > 0 ? part.gap : null })),
       ...tail,
@@ -107,15 +111,22 @@ function readNames(text: string, reading: Reading): Part[] {
   return readSlashed(text, reading) ?? restoreCommas(text, reading) ?? [whole];
 }
 
+/** Words that introduce more of the same list: `and less than 2% of:`, `Preservatives:`. */
+const CARRIES_ON =
+  /(?:less\sthan|under|below|<)\s?\d|%\sor\sless|^(?:preservatives?|allergens?|colou?r(?:ant)?s?)$/i;
+
 /** Words before a colon are a title (`Step 1:`), unless they are a name that a remark follows. */
 function readTitled(text: string, reading: Reading): Part[] {
   if (!text.includes(':')) return readNames(text, reading);
   const parts: Part[] = [];
   let from = 0;
-  for (const { index } of blank(text, bracketPairs(text)).matchAll(/:(?!\s*[\d.,]+\s?(?:%|pp[mb])|\/\/)/g)) {
+  for (const { index } of blank(text, bracketPairs(text)).matchAll(
+    /:(?!\s*[\d.,]+\s?(?:%|pp[mb])|\/\/|(?<=\d:)\d)/g,
+  )) {
     const before = readSlice(readNames, text, from, index, reading, from > 0 ? 'comma' : null);
     const last = before.at(-1);
     if (last && !last.identity) last.kind = 'title';
+    if (last?.kind === 'title' && CARRIES_ON.test(last.text)) before.pop();
     parts.push(...before);
     from = index + 1;
   }

@@ -68,7 +68,14 @@ const subjectsOf = oncePer((reference: Reference) => {
 
 /** Words that may stand between a percentage and its active: `10% Waterless Vitamin C`, `Vitamin C Serum 15%`. */
 const FILLER =
-  /^(?:pure|clean|active|waterless|encapsulated|liposomal|stabili[sz]ed|micronized|natural|vegan|multi|acids?|serum|solution|suspension|emulsion|spheres|booster|complex|cream|gel|lotion|toner|liquid|peel|drops|treatment|de|di|of)$/;
+  /^(?:pure|clean|active|waterless|encapsulated|liposomal|stabili[sz]ed|micronized|natural|vegan|multi|acids?|serum|solution|suspension|emulsion|spheres|booster|complex|cream|gel|lotion|toner|liquid|peel|drops|treatment|ampoule|essence|oil|cleanser|mask|face|facial|eye|body|night|day|daily|exfoliating|brightening|toning|de|di|of)$/;
+/** A percentage before one of these is about price, size or origin. */
+const NO_DOSE = /^(?:off|more|extra|less|free|discount|organic)$/;
+/** Ingredients that names give figures for, and that the vocabulary has only within longer names. */
+const HEADLINERS =
+  /^(?:zinc|snail|mucin|cica|centella|heartleaf|propolis|rice|ginseng|mugwort|aloe|ferulic|acid)$/;
+/** A figure above this that follows any other word is that word's: `Birch 70% Niacinamide Toner`. */
+const HIGHEST_LEADING = 40;
 const DENIED_BEFORE = /^(?:no|non|not|without|zero|sans|ohne|sin|senza|bio|phyto|botanical|plant)$/;
 const DENIED_AFTER = /^(?:free|frei|alternative|alt|like|substitute|replacement)$/;
 
@@ -123,12 +130,33 @@ function neighbour(items: Item[], at: number, step: 1 | -1, fillers: number): Me
   return null;
 }
 
+const classOf = ({ subject }: Mention, { actives }: Reference): string | undefined =>
+  'class' in subject ? subject.class : actives.find(({ id }) => id === subject.activeIds[0])?.class;
+
+/** The mention that a percentage belongs to. Where that is in doubt, none has it. */
+function ownerOf(items: Item[], at: number, percent: number, reference: Reference): Mention | null {
+  const [before = '', after = ''] = [items[at - 1], items[at + 1]].map((item) =>
+    item && 'word' in item ? item.word : undefined,
+  );
+  if (NO_DOSE.test(after)) return null;
+  const adjacent = neighbour(items, at, -1, 0);
+  if (adjacent) {
+    // `AHA/BHA 10%` and `Vitamin C Lactic 15%` may give a total, or either one's share.
+    const other = neighbour(items, at - 1, -1, 0);
+    return other && classOf(other, reference) !== classOf(adjacent, reference) ? null : adjacent;
+  }
+  const isTaken =
+    /\w/.test(before) &&
+    (percent > HIGHEST_LEADING || HEADLINERS.test(before) || lexiconOf(reference).spellings.has(before));
+  return (isTaken ? null : neighbour(items, at, 1, 2)) ?? neighbour(items, at, -1, 3);
+}
+
 /** The actives and classes that a product's name speaks of, each with the percentage printed beside it. */
 export function mentionsIn(name: string, reference: Reference): Mention[] {
   const items = itemsIn(name, reference);
   items.forEach((item, at) => {
     if (!('percent' in item) || item.percent === 0) return;
-    const owner = neighbour(items, at, -1, 0) ?? neighbour(items, at, 1, 2) ?? neighbour(items, at, -1, 2);
+    const owner = ownerOf(items, at, item.percent, reference);
     if (owner) owner.percent = item.percent;
   });
   return items.flatMap((item) => ('mention' in item ? item.mention : []));

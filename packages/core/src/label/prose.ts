@@ -25,12 +25,37 @@ export const isProseWord = (word: string): boolean => GRAMMAR.has(word) || PACKA
 
 const LONGEST_NAME_IN_WORDS = 14;
 
-/** Whether text that matched no name is a phrase, and not a name that the vocabulary lacks. */
+/** Names that hold a word of prose: `Grape Skin Extract`, `Mother of Pearl`, `Oil of Evening Primrose`. */
+const PROSE_IN_NAME =
+  /\b(?:skin|hair)(?=\/| (?:\w+ ){0,4}(?:extract|ferment|keratin|media)\b)|(?<=\b(?:mother|gold|oil|extract|esters?|lily) )of\b|\bnon-/g;
+
+/** Whether text is one name of many slashed parts, as a mixed ferment is. */
+export const isCompound = (text: string): boolean => text.split('/').length > wordsOf(text).length / 8;
+
+/** Whether lower-case text that matched no name is a phrase, and not a name that the vocabulary lacks. */
 export function isProse(text: string): boolean {
   const words = wordsOf(text);
   if (words.length > LONGEST_NAME_IN_WORDS && !text.includes('/')) return true;
-  return words.some(isProseWord);
+  return words.some(isProseWord) && wordsOf(text.replace(PROSE_IN_NAME, ' ')).some(isProseWord);
 }
+
+/** What glossaries and shops print beside each name. */
+const ROLE =
+  /^(?:(?:solvent|humectant|emollient|preservative|emulsifier|surfactant|thickener|antioxidant|exfoliant|chelating|buffering|soothing|conditioning|viscosity controlling|adjuster|moisturi[sz]er|skin|ph|agent)\W*)+$/i;
+
+export const isRole = (text: string): boolean => ROLE.test(text);
+
+/** Whether a line could be the name of one of a kit's products. */
+export const namesProduct = (title: string | null): boolean =>
+  /\b(?:serum|cream|cr[eè]me|lotion|cleanser|toner|moisturi[sz]er|mask|peel|oil|gel|balm|essence|step)\b/i.test(
+    title ?? '',
+  );
+
+/** Whether a phrase starts a run of things that are absent. */
+export const opensDenial = (text: string): boolean =>
+  /^\W*(?:(?:formulated|made|contains|does)\s+)?(?:free\s|without|not?\s|sans|ohne|frei\s|sin\s|senza)/i.test(
+    text,
+  );
 
 /** Whether a phrase says that what follows is absent. */
 export const isNegation = (text: string): boolean => NEGATION.test(text);

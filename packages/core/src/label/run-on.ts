@@ -1,5 +1,6 @@
 import { findAmounts } from './amounts';
 import { blank, bracketPairs } from './brackets';
+import { matchesAt } from './cut';
 import { byEntry, plainName } from './identify';
 import { fold, keyOf, shapeOf } from './keys';
 import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from './lexicon';
@@ -27,7 +28,9 @@ export interface Stretch {
 const LONGEST_NAME_IN_WORDS = 8;
 const WORD =
   /(?:[^\s(%*)\]A-Z]|(?<![a-z]{2})[A-Z]|[A-Z](?![a-z]{2})|(?<=\w-) ?\n)+|[A-Z](?:[^\s(%*)\]A-Z]|(?<=\w-) ?\n)+/g;
-const LINK = /^(?:and|et|und|&|[-+/\\]+)$/;
+/** What joins two names in place of a comma. After `Vitamin`, an `e` is part of the name. */
+export const LINK = String.raw`and/or|and|et|und|y|(?<!vit\S*\s)e|[&+/\\-]+`;
+const LINK_WORD = new RegExp(`(?:${LINK})(?!\\S)`, 'iy');
 
 /** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
 export function wordsIn(text: string, lexicon: Lexicon): Word[] {
@@ -37,7 +40,7 @@ export function wordsIn(text: string, lexicon: Lexicon): Word[] {
   let linked = false;
   for (const { 0: found, index } of masked.matchAll(WORD)) {
     const plain = fold(found).replace(/-\s+(?=[a-z])|\s/g, '');
-    if (LINK.test(plain)) {
+    if (matchesAt(LINK_WORD, masked, index)) {
       linked = true;
       continue;
     }

@@ -1,6 +1,6 @@
 import { isWater } from './lexicon';
 import type { Token } from './parts';
-import { isNegation } from './prose';
+import { isNegation, opensDenial } from './prose';
 
 /** The tokens between two full stops, headings or turns from prose to names. */
 export interface Sentence {
@@ -45,10 +45,16 @@ export function countKnown(tokens: readonly Token[]): number {
   return count;
 }
 
-/** How strongly a token suggests that the list is here. One short remark never outweighs one name. */
-function evidence(token: Token): number {
+/**
+ * How strongly a token suggests that the list is here. One short remark never outweighs one name, and between
+ * the commas of a sentence that opens with water it hardly counts, being most likely a name after all.
+ */
+function evidence(token: Token, afterWater: boolean): number {
   const { part, gap } = token;
-  if (isAside(token)) return part.text.length > LONG_PHRASE ? -2 : -0.9;
+  if (isAside(token)) {
+    if (part.text.length > LONG_PHRASE) return afterWater && gap === 'comma' ? -0.9 : -2;
+    return afterWater && gap === 'comma' ? -0.1 : -0.9;
+  }
   if (!part.identity) return 0;
   if (!part.opensProse || part.percent !== null) return 1;
   return gap === 'comma' ? 0.5 : 0;
@@ -58,12 +64,22 @@ function evidence(token: Token): number {
 function densest(tokens: Token[]): Token[] {
   let best = { sum: 0, from: 0, to: 0 };
   let [sum, from] = [0, 0];
+  const afterWater = isWater(tokens[0]?.part.identity ?? null) && tokens[1]?.gap === 'comma';
   tokens.forEach((token, index) => {
-    sum += evidence(token);
+    sum += evidence(token, afterWater);
     if (sum < 0) [sum, from] = [0, index + 1];
     else if (sum >= best.sum && sum > 0) best = { sum, from, to: index + 1 };
   });
   return tokens.slice(best.from, best.to);
+}
+
+/** In `…, Parfum, free from retinol, urea and caffeine`, the denial runs to the end of the sentence. */
+function beforeDenial(tokens: Token[]): Token[] {
+  const at = tokens.findIndex((token, index) => index > 0 && isAside(token) && opensDenial(token.part.text));
+  if (at < 0 || tokens.length - at > LIST_AFTER_PROSE) return tokens;
+  const [last, beforeLast] = [tokens.at(-1), tokens.at(-2)];
+  const endsAsProse = last && (isAside(last) || last.offset === beforeLast?.offset);
+  return endsAsProse || tokens[at]?.gap !== 'comma' ? tokens.slice(0, at) : tokens;
 }
 
 /** A phrase runs into this many known names only when they are the list itself. */
@@ -78,7 +94,7 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
   if (isFootnote && countKnown(tokens) < 4) return [];
   if (!absent && !tokens.some(isAside)) return tokens;
 
-  const names = densest(tokens);
+  const names = densest(beforeDenial(tokens));
   const lead = tokens.slice(0, names[0] ? tokens.indexOf(names[0]) : 0);
   if (!absent && lead.length === 0) {
     const proseAfter = tokens.slice(names.length).filter(isAside).length;

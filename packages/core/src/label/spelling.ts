@@ -11,9 +11,9 @@ const SHORTEST_EDITED_TWICE = 13;
  * known one only by these may well be real.
  */
 const CONTRASTS: readonly RegExp[] = [
-  /^(?:di|tri|iso|bi)+(?=[a-z]{4})/,
+  /^(?:di(?!hydro)|tri|iso|bi)+(?=[a-z]{4})/,
   /(?:m?eth|prop|but|pent|hex|hept|oct|non|dec|a?cet|cetear|stear|laur|capr(?:yl|o)?|myrist|phen|benz|all|am|vin|ole|coc)(?=o?yl|an|en|ox|at|ic|eth|am|[ao]l)/g,
-  /o?yl|oil|eth|d[ei]hydro|[ae]n(?=oic|oate|di|ol)/g,
+  /o?yl|oil|eth|d[ei](?=hydro)|[ae]n(?=oic|oate|di|ol)|(?<=phospho)[nr]/g,
   /(?:o?[ai]te|ide|[aeio]ne?|[ao]se|[ao]l|o?ic|ium|ia|is|us|um|a|e)s?$/,
 ];
 
@@ -36,7 +36,7 @@ function hasMoreBitsThan(bits: number, most: number): boolean {
 /** Pairs of narrow letters that a camera sees as one. */
 const MERGED: Record<string, readonly string[]> = {
   a: ['ci'],
-  d: ['cl'],
+  d: ['cl', 'ci'],
   h: ['li'],
   m: ['ni', 'in', 'rn'],
   n: ['ri', 'ii'],
@@ -64,6 +64,8 @@ function within(a: string, b: string, edits: number, from = 0, to = 0): boolean 
     within(a, b, edits - 1, i, j + 1) ||
     (MERGED[a.charAt(i)]?.some((pair) => b.startsWith(pair, j)) === true &&
       within(a, b, edits - 1, i + 1, j + 2)) ||
+    (MERGED[b.charAt(j)]?.some((pair) => a.startsWith(pair, i)) === true &&
+      within(a, b, edits - 1, i + 2, j + 1)) ||
     (a[i] === b[j + 1] && a[i + 1] === b[j] && within(a, b, edits - 1, i + 2, j + 2))
   );
 }
@@ -102,8 +104,15 @@ const numbersOf = (name: string): string => name.match(/(?<![a-z])\d+|\d+(?![a-z
 
 const CHEMICAL_ENDING = /(?:ic|ine?|ol|al|one|ane|ene|ate|ide|ose|ase)$/;
 
+/** Whether a camera saw two of a word's letters as one, or one as two. */
+const isMerged = (word: string, original: string): boolean =>
+  Object.entries(MERGED).some(([letter, pairs]) =>
+    pairs.some((pair) => original.replace(pair, letter) === word || original.replace(letter, pair) === word),
+  );
+
 /** Whether one word is another mistyped. Actives and markers get more leeway, as their relatives are all known. */
 function isMistyped(word: string, original: string, decisive: boolean, lexicon: Lexicon): boolean {
+  if (isMerged(word, original)) return !lexicon.hasWord(word);
   if (lexicon.hasWord(word) || skeleton(word) === skeleton(original)) return false;
   if (within(word, original, 1)) {
     const mayBeReal = CHEMICAL_ENDING.test(word) && word.length < 10 && !decisive;
@@ -156,7 +165,10 @@ export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Corr
     key.length > 3
       ? lexicon.findByShape(shapeOf(name.includes('!') ? keyOf(name.replace(/!/g, 'l')) : key))
       : null;
-  const keepsNumber = !/-\d+$/.test(name) || /\d$/.test(lookAlike?.key ?? '');
+  // `Tripeptide-l` may end in a misread number, but `Ceramides` does not, and `PEG-5` ends in no misread letter.
+  const keepsNumber = /\d$/.test(lookAlike?.key ?? '')
+    ? /[ -]\S{1,5}$|\d\S?$/.test(name)
+    : !/-\d+$/.test(name);
   if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
   const near = nearest(key, lexicon).filter(

@@ -1,4 +1,5 @@
 import { cut, type Piece } from './cut';
+import { findHeading } from './headings';
 import { oncePer, type Lexicon } from './lexicon';
 import type { Part, Reading, Token } from './parts';
 import { readPiece } from './piece';
@@ -37,22 +38,41 @@ function linesSeparate(text: string, lines: readonly Piece[], lexicon: Lexicon):
   return lead > 0 || lines.every(({ gap }) => gap !== 'comma');
 }
 
+const DESCRIBED = /^([^:\n]{2,80}?)(?::| -) +(?![\d.(]).+$/gm;
+
+/** In a glossary, each line is a name and then what it does, which may mention others. */
+function withoutDescriptions(text: string, lexicon: Lexicon): string {
+  const known = Array.from(text.matchAll(DESCRIBED)).filter(([, name = '']) => lexicon.find(name));
+  const otherLines = text.replace(DESCRIBED, '').match(/\S.*/g) ?? [];
+  const isGlossary =
+    known.length > Math.max(2, otherLines.length) && !/,.+,|Aqua|Water/i.test(otherLines.join('\n'));
+  return isGlossary
+    ? text.replace(DESCRIBED, (line, name: string) => (findHeading(name) ? line : name.padEnd(line.length)))
+    : text;
+}
+
 function piecesOf(text: string, lexicon: Lexicon): Piece[] {
   if (!text.includes('\n')) return cut(text, false);
   const lines = cut(text, true);
   return linesSeparate(text, lines, lexicon) ? lines : cut(text, false);
 }
 
-/** Whether a stray separator cut one known name in two: `Caprylic, Capric Triglyceride`. */
-const areHalves = (left: Part, right: Part, lexicon: Lexicon): boolean =>
-  !(left.identity && right.identity) &&
-  left.kind === 'name' &&
-  right.kind === 'name' &&
-  lexicon.spellings.has(left.key + right.key);
+/** Chemistry's ways to say where on a molecule a group sits, which it lists with commas. */
+const LOCANT = String.raw`(?:\d{1,2}(?:[ab]|alpha|beta)?'?|alpha|beta|gamma|cis|trans|[np])`;
+const LOCANT_END = new RegExp(`(?:^|[ ,-])${LOCANT}$`, 'i');
+const LOCANT_START = new RegExp(`^${LOCANT}(?:[,-]|$)`, 'i');
+
+/** Whether a separator cut one name in two: `Caprylic, Capric Triglyceride`, `Methyl 2,4-Dihydroxybenzoate`. */
+function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
+  if ((left.identity && right.identity) || left.kind !== 'name' || right.kind !== 'name') return false;
+  if (lexicon.spellings.has(left.key + right.key)) return true;
+  return !left.identity && !right.identity && LOCANT_END.test(left.text) && LOCANT_START.test(right.text);
+}
 
 /** Everything that the text holds, in order, or null if it falls into more pieces than `most`. */
 export function tokenise(printed: string, reading: Reading, most: number): Token[] | null {
-  const text = tidy(printed);
+  let text = tidy(printed);
+  if (text.includes('\n')) text = withoutDescriptions(text, reading.lexicon);
   const pieces = piecesOf(text, reading.lexicon);
   if (pieces.length > most) return null;
 
@@ -61,14 +81,20 @@ export function tokenise(printed: string, reading: Reading, most: number): Token
   let last: Token | undefined;
   for (const { start, end, gap } of pieces) {
     for (const part of read(text.slice(start, end))) {
-      if (last && part.kind === 'amount') {
-        last.part = { ...last.part, percent: last.part.percent ?? part.percent };
-      } else if (last && areHalves(last.part, part, reading.lexicon)) {
-        last.offset += last.part.start;
-        last.part = read(text.slice(last.offset, start + part.end))[0] ?? last.part;
-      } else if (part.kind !== 'amount') {
-        tokens.push((last = { part, offset: start, gap: part.gap ?? gap }));
+      if (part.kind === 'amount') {
+        // `Retinol, 0.3%`, but not a footnote's figure after the list has ended.
+        if (last && gap !== 'stop') last.part = { ...last.part, percent: last.part.percent ?? part.percent };
+        continue;
       }
+      if (last && areHalves(last.part, part, reading.lexicon)) {
+        const from = last.offset + last.part.start;
+        const [whole, another] = read(text.slice(from, start + part.end));
+        if (whole && !another) {
+          [last.offset, last.part] = [from, whole];
+          continue;
+        }
+      }
+      tokens.push((last = { part, offset: start, gap: part.gap ?? gap }));
     }
   }
   return tokens;

@@ -1,0 +1,231 @@
+import { describe, expect, it } from 'vitest';
+import { gradeProduct } from '../grade';
+import { bundledReference } from '../reference';
+import { LIST_LIMITS, readLabel } from './read';
+
+function labelOf(text, reference = bundledReference) {
+  const result = readLabel(text, reference);
+  if (!result.ok) throw new Error(result.error.message);
+  return result.label;
+}
+const namesIn = (text) => labelOf(text).ingredients.map(({ name }) => name);
+const activesIn = (text) => labelOf(text).ingredients.flatMap(({ activeId }) => activeId ?? []);
+const placesIn = (text) => labelOf(text).ingredients.map(({ position, section }) => position ?? section);
+const refusalOf = (text) => readLabel(text, bundledReference).error;
+
+const CLEAN = ['water', 'niacinamide', 'glycerin', 'phenoxyethanol'];
+
+describe('a list as people really paste it', () => {
+  it.each([
+    'AQUA • NIACINAMIDE • GLYCERIN • PHENOXYETHANOL',
+    'Aqua · Niacinamide · Glycerin · Phenoxyethanol',
+    'Aqua;Niacinamide;Glycerin;Phenoxyethanol',
+    'Aqua|Niacinamide|Glycerin|Phenoxyethanol',
+    'Aqua、Niacinamide，Glycerin、Phenoxyethanol。',
+    'Aqua. Niacinamide. Glycerin. Phenoxyethanol.',
+    'Aqua - Niacinamide - Glycerin - Phenoxyethanol',
+    'Aqua / Niacinamide / Glycerin / Phenoxyethanol',
+    'Aqua\tNiacinamide\tGlycerin\tPhenoxyethanol',
+    'Aqua\nNiacinamide (evens tone)\nGlycerin\nPhenoxyethanol',
+    'Aqua\r\n\r\nNiacinamide\r\n\r\nGlycerin\r\n\r\nPhenoxyethanol',
+    '1. Aqua\n2. Niacinamide\n3. Glycerin\n4. Phenoxyethanol',
+    '- Aqua\n- Niacinamide - evens tone\n- Glycerin: a humectant\n- Phenoxyethanol',
+    '* Aqua\n* Niacinamide\n* Glycerin\n* Phenoxyethanol',
+    '["Aqua", "Niacinamide", "Glycerin", "Phenoxyethanol"]',
+    'Aqua,, Niacinamide , Glycerin and Phenoxyethanol,',
+    'Aqua (and) Niacinamide, Glycerin (and) Phenoxyethanol',
+    'Aqua, Niacin-\namide, Gly\ncerin, Phenoxy-\r\nethanol',
+    'Aqua/Water/Eau, Niacinamide (Vitamin B3), Glycerin*, Phenoxyethanol <ILN42024>',
+    'Water\\Aqua\\Eau, Vitamin B3 (Niacinamide), Organic Glycerin†, Phenoxyethanol. (F.I.L. Z7003/2).',
+    'Aqua (Water, Eau), Ｎｉａｃｉｎａｍｉｄｅ, Glycérin, Phenoxy\u00adethanol',
+    '\u001b[31mAqua\u001b[0m, <b>Niacinamide</b>&nbsp;, Glycerin,<br>Phenoxyethanol',
+    'Ingredients (INCI): Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Ingredients Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'INGRÉDIENTS : Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Inhaltsstoffe: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Ingredientes/Ingredienti: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Retinol Night Cream\nAqua, Niacinamide, Glycerin,\nPhenoxyethanol\nRetinol may cause irritation',
+    'Made with retinol, caffeine, and love. Ingredients: Aqua, Niacinamide, Glycerin, Phenoxyethanol.',
+    'Key ingredients: Retinol, Urea, Caffeine. Ingredients: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    '-Retinol: Helps to smooth the look of lines.\n\nAqua, Niacinamide, Glycerin, Phenoxyethanol.',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol. Free from parabens, retinol, fragrance and alcohol.',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol\nFree from: retinol, fragrance, salicylic acid',
+    'Aqua, Niacinamide, Glycerin*, Phenoxyethanol.\n*Organic. **Retinol',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol. pH 4.4 - 4.8 (pH skin neutral)',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol. Aqua, Niacinamide, Glycerin, Phenoxyethanol.',
+  ])('reads as its clean form: %j', (text) => {
+    expect(namesIn(text)).toEqual(CLEAN);
+    expect(placesIn(text)).toEqual([1, 2, 3, 4]);
+    expect(labelOf(text).repairs).toEqual([]);
+    expect(gradeProduct({ inciText: text }, bundledReference).grade).toMatchObject({
+      letter: 'A',
+      items: [{ activeId: 'niacinamide', status: 'working', basis: 'position' }],
+    });
+  });
+
+  it('keeps a comma that is inside a name', () => {
+    expect(namesIn('Aqua, Niacinamide, 1,2-Hexanediol, Phenoxyethanol')[2]).toBe('1,2-hexanediol');
+    expect(namesIn('Aqua,Palmitoyl Tripeptide-1,1,2-Hexanediol,Polysorbate 20,1, 2-Hexanediol')).toEqual([
+      'water',
+      'palmitoyl tripeptide-1',
+      '1,2-hexanediol',
+      'polysorbate 20',
+      '1,2-hexanediol',
+    ]);
+  });
+
+  it('joins a name that a stray separator cut in two', () => {
+    expect(namesIn('Aqua, Caprylic, Capric Triglyceride')).toEqual(['water', 'caprylic/capric triglyceride']);
+  });
+
+  it('takes a translated name as the 1% marker', () => {
+    const { ingredients } = labelOf('Aqua/Water/Eau, Niacinamide, Glycerin, Parfum/Fragrance');
+    expect(ingredients.map(({ markerId }) => markerId !== null)).toEqual([false, false, false, true]);
+  });
+
+  it('leaves a heading off the first name', () => {
+    const text = 'Ingredients (INCI): Niacinamide, Aqua, Glycerin, Phenoxyethanol';
+    expect(labelOf(text).ingredients[0]).toMatchObject({ text: 'Niacinamide', position: 1, span: [20, 31] });
+  });
+});
+
+describe('names match whole', () => {
+  it.each([
+    'Lactic Acid/Glycolic Acid Copolymer',
+    'Lactic Acid/Glycolic\nAcid\nCopolymer',
+    'BHA',
+    'free from retinol',
+    'Retinol-free',
+    'Retinol Alternative',
+    'Bio-Retinol',
+    'Hydroxyethyl Urea',
+    'Kojic Acid Dipalmitate',
+    'Ascorbic Acid\nPolypeptide',
+    'Poly (Lactic Acid)',
+    'Sodium Ascorbate (Vitamin C)',
+    'Biotin/Folic Acid/Niacinamide/Yeast Polypeptides',
+    'Methoxy PEG-7 Ascorbic Acid',
+  ])('%j is one ingredient, and no active', (name) => {
+    const text = `Aqua, Glycerin, ${name}, Phenoxyethanol`;
+    expect(activesIn(text)).toEqual([]);
+    expect(placesIn(text)).toEqual([1, 2, 3, 4]);
+  });
+
+  it('keeps an unmatched name in its place, whatever brackets it or an alias has', () => {
+    const actives = bundledReference.actives.map((active) =>
+      active.id === 'niacinamide'
+        ? { ...active, inciAliases: [...active.inciAliases, 'vitamin b3 (pure'] }
+        : active,
+    );
+    const reference = { ...bundledReference, actives };
+    const { ingredients } = labelOf('Aqua, Niacinamide, Mystery Leaf) Extract (, Phenoxyethanol', reference);
+    expect(ingredients[2]).toMatchObject({ text: 'Mystery Leaf) Extract (', name: null, position: 3 });
+    expect(ingredients[3].name).toBe('phenoxyethanol');
+    expect(labelOf('Aqua, Vitamin B3 (Pure)', reference).ingredients[1].activeId).toBe('niacinamide');
+  });
+
+  it('reads every alias as its active, and every marker as itself', () => {
+    const second = (name) => labelOf(`Aqua, ${name}, Glycerin`).ingredients[1];
+    for (const { id, inciAliases } of bundledReference.actives) {
+      for (const alias of inciAliases) expect(second(alias).activeId, alias).toBe(id);
+    }
+    for (const { id, names } of bundledReference.markers) {
+      for (const name of names) expect(second(name).markerId, name).toBe(id);
+    }
+    for (const group of Object.values(bundledReference.ingredientGroups)) {
+      for (const name of group) expect(group, name).toContain(second(name).name);
+    }
+  });
+});
+
+describe('sections', () => {
+  it('gives a bracketed blend one position', () => {
+    const text =
+      'Aqua, Repair Complex (Glycerin, Niacinamide (and) Zinc PCA), Iron Oxides (CI 77491, CI 77492)';
+    expect(placesIn(text)).toEqual([1, 2, 2, 2, 3]);
+    expect(activesIn(text)).toEqual(['niacinamide']);
+  });
+
+  it.each([
+    'Aqua, Glycerin. May contain: Mica, Parfum',
+    'Aqua, Glycerin [+/- Mica, Parfum]',
+    'Aqua, Glycerin, [May Contain/Peut Contenir (+/-): Mica, Parfum]',
+    'Aqua, Glycerin\nKann enthalten: Mica, Parfum',
+  ])('gives what may be there no position and no marker: %j', (text) => {
+    expect(placesIn(text)).toEqual([1, 2, 'mayContain', 'mayContain']);
+    expect(labelOf(text).ingredients[3].markerId).toBeNull();
+  });
+
+  it.each([
+    'Active ingredient: Salicylic Acid 2%. Inactive ingredients: Water, Glycerin, Xanthan Gum',
+    'Drug Facts\nActive ingredient Purpose\nSalicylic acid 2%......Acne treatment\nWarnings For external use only\nInactive ingredients water, glycerin, xanthan gum\nQuestions? Call us',
+    'Salicylic Acid 2%, Water, Glycerin, Xanthan Gum',
+    'Salicylic Acid (2%) Water, Glycerin, Xanthan Gum',
+    'Salicylic Acid: 2.0% Acne Treatment, Water, Glycerin, Xanthan Gum',
+    'Ingrédient actif : Salicylic Acid 2 %. Ingrédients inactifs : Eau, Glycerin, Xanthan Gum',
+  ])('sets a Drug Facts panel apart from the order: %j', (text) => {
+    expect(placesIn(text)).toEqual(['drugFacts', 1, 2, 3]);
+    expect(labelOf(text).ingredients[0]).toMatchObject({ activeId: 'salicylic-acid', percent: 2 });
+  });
+
+  it("sets China's trace ingredients apart", () => {
+    expect(placesIn('成分：Aqua、Glycerin。其他微量成分：Retinol、Parfum')).toEqual([1, 2, 'trace', 'trace']);
+  });
+
+  it('knows an alphabetical list from six names on', () => {
+    const names = ['Allantoin', 'Carbomer', 'Glycerin', '1,2-Hexanediol', 'Niacinamide', 'Water'];
+    expect(labelOf(names.join(', ')).alphabetical).toBe(true);
+    expect(labelOf(names.slice(1).join(', ')).alphabetical).toBe(false);
+    expect(labelOf(['Water', ...names.slice(0, 5)].join(', ')).alphabetical).toBe(false);
+    expect(labelOf(['Water', ...names.slice(0, 5), 'Squalane', 'Urea'].join(', ')).alphabetical).toBe(true);
+  });
+});
+
+describe('refusals', () => {
+  const [peel, cream] = [
+    'Water, Glycolic Acid, Glycerin, Phenoxyethanol',
+    'Water, Retinol, Squalane, Parfum',
+  ];
+
+  it.each([
+    [`Step 1: ${peel}. Step 2: ${cream}`, ['Step 1', 'Step 2']],
+    [`Peel\nIngredients: ${peel}\n\nNight Cream\nIngredients: ${cream}`, ['Peel', 'Night Cream']],
+    [`${peel}. ${cream}.`, ['List 1', 'List 2']],
+    [`${peel}\n${cream}`, ['List 1', 'List 2']],
+  ])("offers a kit's lists to pick from: %j", (text, titles) => {
+    expect(refusalOf(text)).toMatchObject({
+      code: 'severalLists',
+      lists: [
+        { title: titles[0], text: peel },
+        { title: titles[1], text: cream },
+      ],
+    });
+  });
+
+  it('does not take a second mention of water for a second product', () => {
+    expect(placesIn('Water, Glycerin, Squalane, Niacinamide, Water, Parfum, Carbomer')).toHaveLength(7);
+  });
+
+  it.each([
+    ['loueyjaAxouayd apiweuioeiN enby', /No ingredient list/],
+    ['I love this cream. It has retinol and water in it.', /No ingredient list/],
+    ['Packed with niacinamide, retinol, and caffeine for your skin', /No ingredient list/],
+    ['Retinol is a form of vitamin A', /No ingredient list/],
+    ['https://example.com/retinol-serum', /web address/],
+    ['정제수, 나이아신아마이드, 글리세린', /Latin alphabet/],
+  ])('names the cause for %j', (text, cause) => {
+    expect(refusalOf(text)).toMatchObject({
+      code: 'nothingRecognised',
+      message: expect.stringMatching(cause),
+    });
+  });
+
+  it('holds to its limits exactly', () => {
+    const { characters, ingredients } = LIST_LIMITS;
+    expect(refusalOf(' \n').code).toBe('empty');
+    expect(refusalOf('Aqua'.padEnd(characters))).toBeUndefined();
+    expect(refusalOf('Aqua'.padEnd(characters + 1)).code).toBe('tooLong');
+    expect(refusalOf('Glycerin, '.repeat(ingredients))).toBeUndefined();
+    expect(refusalOf('Glycerin, '.repeat(ingredients + 1)).code).toBe('tooManyIngredients');
+  });
+});
