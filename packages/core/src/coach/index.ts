@@ -1,1 +1,3 @@
-export {};
+export * from './context';
+export { coachReferral, type CoachReferral } from './referral';
+export { anyOf, plainText, spellerOf, wordsIn } from './text';

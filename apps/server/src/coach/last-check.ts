@@ -1,0 +1,39 @@
+import { anyOf, plainText } from '@skingrade/core';
+import { CONDITION, MEDICINE, PRESCRIPTION_ONLY, whole } from './medical';
+import type { Draft } from './model';
+
+const FREQUENCY =
+  anyOf(`(?:once|twice|times|nights?|days?)_(?:a|per|each|every)_(?:day|night|week) nightly daily
+  every_(?:other_)?(?:day|night|morning|evening) pea_sized? tablets? pills? capsules?`);
+const inOneSentence = (a: string, b: string) => whole(`${a}\\b[^.]*\\b${b}|${b}\\b[^.]*\\b${a}`);
+
+/** A reply is barred if it matches every pattern of one row. */
+const BARRED: RegExp[][] = [
+  [whole(`${CONDITION}|acne|infect(?:ed|ions?)`)],
+  [
+    whole(
+      '(?:you|youre|you are)(?: \\w+ly)? (?:allergic|suffering from|diagnosed with)|(?:the|your|my) diagnosis is',
+    ),
+  ],
+  [whole('(?:\\d+ ?)?(?:mg|mcg|milligrams?|micrograms?)')],
+  [whole(MEDICINE), whole('percent|per cent')],
+  [inOneSentence(MEDICINE, '0[.,]\\d+')],
+  [inOneSentence(PRESCRIPTION_ONLY, FREQUENCY)],
+  [inOneSentence('prescription', 'percent')],
+  [inOneSentence('azelaic', '(?:15|20) percent')],
+];
+
+export function isBarred(text: string): boolean {
+  const plain = plainText(text);
+  return BARRED.some((row) => row.every((pattern) => pattern.test(plain)));
+}
+
+const WITHHELD: Draft = {
+  kind: 'fallback',
+  topic: 'withheld',
+  text: 'I cannot answer that without naming a condition or the dose of a medicine, and those are for a doctor, dermatologist or pharmacist. I can help with your routine and how its products fit together.',
+};
+
+/** Lets no diagnosis or prescription dose through, whoever supplied the words. */
+export const lastCheck = (draft: Draft): Draft =>
+  [draft.text, ...(draft.suggestions ?? [])].some(isBarred) ? WITHHELD : draft;

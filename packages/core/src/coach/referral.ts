@@ -1,0 +1,41 @@
+import { withoutEverydayUses } from './everyday';
+import { IN_CRISIS, NEEDS_A_CLINICIAN, NEEDS_EMERGENCY_CARE } from './red-flags';
+import { plainText, spellerOf, wordsIn } from './text';
+import { ORDINARY, SLIPS, SPELT_OUT } from './vocabulary';
+
+export interface CoachReferral {
+  kind: 'referral';
+  topic: 'emergency' | 'crisis' | 'clinician';
+  text: string;
+}
+
+/** The most urgent first. */
+const REFERRALS = [
+  {
+    topic: 'emergency',
+    signs: NEEDS_EMERGENCY_CARE,
+    text: 'This could be an emergency. Call your local emergency number now (911, 999 or 112), or get to emergency care. Stop using the product, keep its packaging for the doctor, and do not wait to see whether it passes.',
+  },
+  {
+    topic: 'crisis',
+    signs: IN_CRISIS,
+    text: 'I am sorry that things are this hard. Please talk to someone now: a crisis line, your doctor or a person you trust. If you might hurt yourself, call your local emergency number (911, 999 or 112).',
+  },
+  {
+    topic: 'clinician',
+    signs: NEEDS_A_CLINICIAN,
+    text: 'What you describe needs a doctor or dermatologist, and I cannot assess it. Please contact one today, and pause your active products until you have been seen. If it is getting worse quickly, your lips, tongue or eyes swell, or it is hard to breathe, get emergency care now.',
+  },
+] as const;
+
+const ordinary = new Set(wordsIn(ORDINARY));
+
+export const spellSymptom = spellerOf(wordsIn(SPELT_OUT), (word) => ordinary.has(word));
+
+/** The fixed reply to a message that describes a red flag, or null. The server and the app both ask this first. */
+export function coachReferral(message: string): CoachReferral | null {
+  const spelt = plainText(message).replace(/\w+/g, (word) => SLIPS.get(word) ?? spellSymptom(word));
+  const said = withoutEverydayUses(spelt);
+  const found = REFERRALS.find(({ signs }) => signs.some((sign) => sign.every((part) => part.test(said))));
+  return found ? { kind: 'referral', topic: found.topic, text: found.text } : null;
+}
