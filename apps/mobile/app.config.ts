@@ -25,7 +25,19 @@ const config: ExpoConfig = {
     package: 'app.skingrade',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E2B54' },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
+    // What Expo's template and the libraries' manifests ask for, and the app never uses.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'ACCESS_NOTIFICATION_POLICY',
+      'USE_FULL_SCREEN_INTENT',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
