@@ -1,13 +1,15 @@
-import { execaNode } from 'execa';
+import { execa } from 'execa';
+import manifest from '../package.json';
 
-/** Starts the built `skingrade serve` on a free port, and waits until it is ready. */
-export async function serveProcess(env: Record<string, string>) {
-  const child = execaNode('dist/cli/skingrade.js', ['serve', '--port', '0'], {
-    env: { LOG_LEVEL: 'silent', ...env },
-    nodeOptions: [],
-    stderr: 'inherit',
-    reject: false,
-  });
+type Env = Record<string, string>;
+
+/** Runs the built `skingrade`. */
+export const skingrade = (args: string[], env: Env) =>
+  execa('node', [manifest.bin.skingrade, ...args], { env });
+
+/** Starts a Node program, and waits until it prints its address. */
+export async function listeningProcess(args: string[], env: Env, stderr: 'inherit' | 'ignore' = 'inherit') {
+  const child = execa('node', args, { env, stderr, reject: false });
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (chunk: Buffer) => resolve(/http:\S+/.exec(chunk.toString())?.[0] ?? ''));
     void child.then(() => reject(new Error('The server stopped before it was ready.')));
@@ -21,3 +23,7 @@ export async function serveProcess(env: Record<string, string>) {
     },
   };
 }
+
+/** Starts the built `skingrade serve` on a free port. */
+export const serveProcess = (env: Env, stderr?: 'inherit' | 'ignore') =>
+  listeningProcess([manifest.bin.skingrade, 'serve', '--port', '0'], { LOG_LEVEL: 'silent', ...env }, stderr);

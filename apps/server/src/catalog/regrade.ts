@@ -32,7 +32,7 @@ async function someOutdated(db: Knex, ruleset: string) {
  * It also runs by the clock, for a product that was being saved while a version was published.
  */
 export const regradeJob: Job = {
-  queue: { name: 'catalog-regrade', policy: 'short' },
+  queue: { name: 'catalog-regrade', policy: 'short', expireInSeconds: 10 },
   everyMinutes: 5,
   async run(_, services) {
     const reference = await currentReference(services.db);

@@ -40,7 +40,7 @@ export const refreshStatistics = (db: Knex) =>
 
 /** Works through batches for a short while, then queues itself again as long as any import is running. */
 export const importJob: Job = {
-  queue: { name: 'catalog-import', policy: 'short' },
+  queue: { name: 'catalog-import', policy: 'short', expireInSeconds: 10 },
   everyMinutes: 5,
   async run(_, { db, jobs }) {
     const deadline = Date.now() + SLICE_MS;
