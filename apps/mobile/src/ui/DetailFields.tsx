@@ -1,13 +1,13 @@
-import { CATEGORIES, CURRENCIES, inferCategory, type Category } from '@skingrade/core';
+import { CATEGORIES, inferCategory, type Category } from '@skingrade/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from './Button';
 import { Chips } from './choices';
+import { CurrencyPicker } from './CurrencyPicker';
 import { FormField } from './Field';
 import { categoryLabel } from './format';
 import { Inline, Stack } from './layout';
-import { Picker } from './Picker';
 
 interface Details {
   name: string;
@@ -19,8 +19,6 @@ interface Details {
 }
 
 const categories = CATEGORIES.map((value) => ({ value, label: categoryLabel(value) }));
-
-export const currencyOptions = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 /** A product's name, brand, price, size and category, for the form that a `FormProvider` gives. */
 export function DetailFields() {
@@ -62,9 +60,7 @@ export function DetailFields() {
         onPress={(value) => setValue('category', value, { shouldDirty: true })}
       />
       {choosingCurrency && (
-        <Picker
-          title="Currency"
-          options={currencyOptions}
+        <CurrencyPicker
           onPick={(code) => setValue('currency', code, { shouldDirty: true })}
           onClose={() => setChoosingCurrency(false)}
         />

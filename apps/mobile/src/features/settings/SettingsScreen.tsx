@@ -1,44 +1,113 @@
 import { useNavigation } from '@react-navigation/native';
+import { GOAL_LABELS, SKIN_TYPE_LABELS } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Coins from 'lucide-react-native/icons/coins';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { eraseDatabase } from '../../data/database/open';
-import { layout } from '../../data/layout';
-import { profile, updateProfile } from '../../data/profile';
-import { Button } from '../../ui/Button';
-import { List, Section } from '../../ui/layout';
-import { useOpenTab } from '../../ui/routes';
+import { usePlan } from '../../data/plan';
+import { currencyOf, profile, updateProfile, type Profile } from '../../data/profile';
+import { useReference } from '../../data/reference';
+import { useAccount } from '../../data/session';
+import { useRestorePurchases } from '../../data/sign-in';
+import { CurrencyPicker } from '../../ui/CurrencyPicker';
+import { DISCLAIMER } from '../../ui/disclaimer';
+import { dotted } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Confirm } from '../../ui/Sheet';
-import { SkinProfileFields } from '../../ui/SkinProfileFields';
+import { Text } from '../../ui/Text';
+import { Group, Setting } from './rows';
+import { YourData } from './YourData';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const openTab = useOpenTab();
+  const reference = useReference();
   const stored = profile.useValue();
-  const [confirming, setConfirming] = useState(false);
-  const update = useMutation({ mutationFn: updateProfile });
-  const erase = useMutation({ mutationFn: () => eraseDatabase(layout), onMutate: () => openTab('Home') });
   if (!stored) return null;
   return (
     <Screen>
-      <Section title="Your skin" hint="This never changes a grade.">
-        <SkinProfileFields value={stored} onChange={update.mutate} />
-      </Section>
-      <List>
-        <Row title="Premium" onPress={() => navigation.navigate('Paywall')} />
-        <Row title="How grading works" onPress={() => navigation.navigate('HowItWorks')} />
-      </List>
-      <Button kind="danger" label="Delete all data" onPress={() => setConfirming(true)} />
-      {confirming && (
-        <Confirm
-          title="Delete all data?"
-          text="Your grades, shelf, routine and check-ins are erased from this device. This cannot be undone."
-          action="Delete everything"
-          onConfirm={erase.mutate}
-          onClose={() => setConfirming(false)}
+      <You stored={stored} />
+      <Membership />
+      <YourData />
+      <Group title="About">
+        <Setting
+          icon={BookOpen}
+          title="How grading works"
+          detail="The rules, and how often our estimates are right"
+          onPress={() => navigation.navigate('HowItWorks')}
+        />
+        <Row title="This is not medical advice" detail={DISCLAIMER} />
+      </Group>
+      <Text variant="caption" color="muted" centered>
+        {dotted(`SkinGrade ${Constants.expoConfig?.version ?? ''}`, `reference ${reference.version}`)}
+      </Text>
+    </Screen>
+  );
+}
+
+function You({ stored }: { stored: Profile }) {
+  const navigation = useNavigation();
+  const [choosingCurrency, setChoosingCurrency] = useState(false);
+  const update = useMutation({ mutationFn: updateProfile });
+  const { skinType, goals, reminderTime } = stored;
+  const skin = dotted(skinType && SKIN_TYPE_LABELS[skinType], ...goals.map((goal) => GOAL_LABELS[goal]));
+  return (
+    <>
+      <Group title="You">
+        <Setting
+          icon={ScanFace}
+          title="Skin profile"
+          detail={skin || 'Add your skin type and goals'}
+          onPress={() => navigation.navigate('SkinProfile')}
+        />
+        <Setting
+          icon={Bell}
+          title="Daily reminder"
+          detail={reminderTime ? `At ${reminderTime}` : 'Off'}
+          onPress={() => navigation.navigate('Reminder')}
+        />
+        <Setting
+          icon={Coins}
+          title="Currency"
+          detail={`${currencyOf(stored)}, for the prices that you enter`}
+          onPress={() => setChoosingCurrency(true)}
+        />
+      </Group>
+      {choosingCurrency && (
+        <CurrencyPicker
+          onPick={(currency) => update.mutate({ currency })}
+          onClose={() => setChoosingCurrency(false)}
         />
       )}
-    </Screen>
+    </>
+  );
+}
+
+function Membership() {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const plan = usePlan();
+  const { restore, busy } = useRestorePurchases();
+  return (
+    <Group title="Account and plan">
+      <Setting
+        icon={UserRound}
+        title="Account"
+        detail={account?.email ?? 'Not signed in. Only Premium needs one.'}
+        onPress={() => navigation.navigate('Account')}
+      />
+      <Setting
+        icon={Sparkles}
+        title="Premium"
+        detail={plan && dotted(plan.title, plan.detail)}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      <Setting icon={RotateCcw} title="Restore purchases" busy={busy} onPress={restore} />
+    </Group>
   );
 }

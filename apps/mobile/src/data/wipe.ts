@@ -1,0 +1,35 @@
+import type { Query } from '@tanstack/react-query';
+import { files } from '../platform/files';
+import { eraseDatabase } from './database/open';
+import { layout } from './layout';
+import { queryClient } from './query-client';
+import { syncReminder } from './reminder';
+import { forgetAccount } from './session';
+
+/** What is in use has been read again from the empty database. The rest holds searches, dupes and typed text. */
+function forgetWhatWasShown(): void {
+  queryClient.removeQueries({
+    predicate: (query: Query) => query.getObserversCount() === 0 || query.queryKey[0] === 'catalog',
+  });
+  queryClient.getMutationCache().clear();
+}
+
+/** Leaves the app as it was when it was installed. A step that fails does not keep the others from running. */
+export async function deleteAllData(): Promise<void> {
+  const failures: unknown[] = [];
+  for (const step of [
+    forgetAccount,
+    () => eraseDatabase(layout),
+    syncReminder,
+    files.clear,
+    forgetWhatWasShown,
+  ]) {
+    try {
+      await step();
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0)
+    throw new Error('Some of your data could not be deleted. Try again.', { cause: failures[0] });
+}
