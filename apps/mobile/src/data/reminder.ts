@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { notifier } from '../platform/reminders';
+import { notifier, saveCalendarEvent } from '../platform/reminders';
 import type { Delivery } from '../platform/reminders.types';
 import { profile, updateProfile } from './profile';
 import { queryClient } from './query-client';
@@ -12,9 +12,12 @@ export async function syncReminder(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: DELIVERY });
 }
 
-/** A time is kept even if notifications are refused, so that allowing them later is all it takes. */
+/**
+ * On the web it downloads the calendar event. On a phone the time is kept even if notifications are refused,
+ * so that allowing them later is all it takes.
+ */
 export async function setReminder(reminderTime: string | null): Promise<void> {
-  if (reminderTime) await notifier?.askPermission();
+  if (reminderTime) await (notifier ? notifier.askPermission() : saveCalendarEvent?.(reminderTime));
   await updateProfile({ reminderTime });
   await syncReminder();
 }

@@ -12,7 +12,7 @@ import { reminderTimes } from '@skingrade/core';
 import { getCalendars } from 'expo-localization';
 import { Linking, Platform } from 'react-native';
 import { REMINDER_TEXT } from '../ui/reminder-text';
-import type { Notifier } from './reminders.types';
+import type { Notifier, SaveCalendarEvent } from './reminders.types';
 
 const CHANNEL = 'check-in';
 /** Notifee documents a limit of 50 on Android, and one device is reported to stop at 26. */
@@ -132,3 +132,5 @@ export const notifier: Notifier | null = {
     return () => void (tapListener = null);
   },
 };
+
+export const saveCalendarEvent: SaveCalendarEvent | null = null;

@@ -12,3 +12,6 @@ export interface Notifier {
   /** Also calls back for a tap that started the app. Returns the way to stop listening. */
   onTap: (listener: () => void) => () => void;
 }
+
+/** Downloads a daily event at `time` (HH:MM), for the user's own calendar. */
+export type SaveCalendarEvent = (time: string) => Promise<void>;

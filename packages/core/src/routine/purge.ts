@@ -40,7 +40,7 @@ const REASONS = {
 
 /** The latest referral in force on that day. With no plan, every day is outside the purge window. */
 export function skinReferral(
-  checkIns: readonly SkinScores[],
+  checkIns: readonly Omit<SkinScores, 'dryness'>[],
   plan: Started | null,
   today: Day,
 ): SkinReferral | null {

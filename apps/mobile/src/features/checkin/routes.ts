@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '../../ui/routes';
 import { CheckInScreen } from './CheckInScreen';
+import { HistoryScreen } from './HistoryScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -11,5 +12,8 @@ declare global {
 }
 
 export const routes: FeatureRoutes = {
-  screens: [{ name: 'CheckIn', title: 'Check-in', path: 'check-in', component: CheckInScreen }],
+  screens: [
+    { name: 'CheckIn', title: 'Check-in', path: 'check-in', component: CheckInScreen },
+    { name: 'History', title: 'History', path: 'history', component: HistoryScreen },
+  ],
 };

@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { ReminderScreen } from './ReminderScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const routes: FeatureRoutes = { screens: [] };
+export const routes: FeatureRoutes = {
+  screens: [{ name: 'Reminder', title: 'Daily reminder', path: 'reminder', component: ReminderScreen }],
+};

@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../ui/routes';
+import { TitrationScreen } from './TitrationScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,8 @@ declare global {
   }
 }
 
-export const routes: FeatureRoutes = { screens: [] };
+export const routes: FeatureRoutes = {
+  screens: [
+    { name: 'Titration', title: 'Retinoid titration', path: 'titration', component: TitrationScreen },
+  ],
+};

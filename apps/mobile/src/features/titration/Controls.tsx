@@ -1,0 +1,69 @@
+import {
+  pauseTitration,
+  releaseNights,
+  setTitrationCeiling,
+  stopTitration,
+  type TitrationLevel,
+} from '@skingrade/core';
+import { useMutation } from '@tanstack/react-query';
+import Pause from 'lucide-react-native/icons/pause';
+import { useState } from 'react';
+import { changeRoutine } from '../../data/routine/store';
+import type { PlanView } from '../../data/routine/titration';
+import { Button } from '../../ui/Button';
+import { Section, Stack } from '../../ui/layout';
+import { Confirm, Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { Ceiling } from './Ceiling';
+
+export function Controls({ plan, name }: PlanView) {
+  const { mutate, isPending } = useMutation({ mutationFn: changeRoutine });
+  const [stopping, setStopping] = useState(false);
+  const [lowering, setLowering] = useState<TitrationLevel | null>(null);
+  const setCeiling = (ceiling: TitrationLevel) =>
+    mutate((routine, today) => setTitrationCeiling(routine, ceiling, today), {
+      onSuccess: () => setLowering(null),
+    });
+
+  return (
+    <Section title="Adjust the plan">
+      <Ceiling
+        value={plan.ceiling}
+        onChange={(ceiling) => (ceiling < plan.nightsPerWeek ? setLowering : setCeiling)(ceiling)}
+      />
+      {plan.state === 'active' && (
+        <Button kind="secondary" icon={Pause} label="Pause plan" onPress={() => mutate(pauseTitration)} />
+      )}
+      <Button kind="quiet" label="Stop plan" onPress={() => setStopping(true)} />
+      {lowering && (
+        <Confirm
+          title={`Go down to ${lowering} nights?`}
+          text="This takes effect today. Going back up takes 14 days for each level."
+          action={`Go down to ${lowering} nights`}
+          busy={isPending}
+          onConfirm={() => setCeiling(lowering)}
+          onClose={() => setLowering(null)}
+        />
+      )}
+      {stopping && (
+        <Sheet title="Stop this plan?" onClose={() => setStopping(false)}>
+          <Text color="muted">
+            Its reviews are deleted, and a new plan would start from the first level. Your check-ins stay, and{' '}
+            {name} stays on your shelf.
+          </Text>
+          <Stack gap="sm">
+            {plan.state !== 'paused' && (
+              <Button
+                kind="secondary"
+                label="Stop, and keep its nights"
+                onPress={() => mutate(releaseNights)}
+              />
+            )}
+            <Button kind="danger" label="Stop, and clear its nights" onPress={() => mutate(stopTitration)} />
+            <Button kind="quiet" label="Cancel" onPress={() => setStopping(false)} />
+          </Stack>
+        </Sheet>
+      )}
+    </Section>
+  );
+}

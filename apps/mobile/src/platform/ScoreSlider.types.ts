@@ -1,0 +1,5 @@
+export interface ScoreSliderProps {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+}

@@ -1,0 +1,6 @@
+export interface TimeInputProps {
+  label: string;
+  /** HH:MM. */
+  value: string;
+  onChange: (time: string) => void;
+}

@@ -1,0 +1,168 @@
+import { addDays, daysBetween, formatMeanScore, meanScore, type Day, type SkinScores } from '@skingrade/core';
+import { lazy, Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '../format';
+import { Inline, Stack } from '../layout';
+import { formatDay } from '../routine-format';
+import { SCORES, type ScoreName } from '../scores';
+import { Text } from '../Text';
+import { radius, space, useColors } from '../theme';
+import { dayCount, daysPerPoint, pointsOf, type DayRange } from './points';
+
+const ScoreLine = lazy(() => import('./ScoreLine'));
+
+const SCALE_WIDTH = 16;
+const PLOT_HEIGHT = 80;
+/** The library draws its plot this far down, to leave room for a dot at the top. */
+const PLOT_TOP = 10;
+const PIN = 22;
+
+export interface ChartMark {
+  /** A rule is drawn on each day, and the pin stands over the first. */
+  dates: Day[];
+  pin: string;
+}
+
+interface Props {
+  range: DayRange;
+  /** In order of date, and within the range. */
+  checkIns: readonly SkinScores[];
+  scores: readonly ScoreName[];
+  shaded?: DayRange & { label: string };
+  marks: readonly ChartMark[];
+}
+
+function describeScore(checkIns: readonly SkinScores[], score: ScoreName): string {
+  const last = checkIns.at(-1);
+  if (!last) return `${SCORES[score].label}: no check-ins.`;
+  const peak = checkIns.reduce((highest, one) => (one[score] >= highest[score] ? one : highest));
+  return (
+    `${SCORES[score].label} over ${counted(checkIns.length, 'check-in')}: ` +
+    `average ${formatMeanScore(meanScore(checkIns, score) ?? 0)}, ` +
+    `highest ${peak[score]} on ${formatDay(peak.date)}, latest ${last[score]}.`
+  );
+}
+
+/** A lane for each score over the same days, so that equal scores never hide each other and colour is not needed. */
+export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const days = dayCount(range);
+  const xOf = (day: number) => ((day + 0.5) / days) * width;
+  const xOfDate = (date: Day) => xOf(daysBetween(range.from, date));
+  const band = shaded &&
+    shaded.until >= range.from && {
+      left: Math.max(0, xOfDate(shaded.from) - xOf(0)),
+      right: Math.max(0, width - xOfDate(shaded.until) - xOf(0)),
+    };
+
+  return (
+    <Stack gap="sm">
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {marks.length > 0 && (
+          <View aria-hidden style={styles.pins}>
+            {marks.map(({ dates: [first = range.from], pin }) => (
+              <View key={first} style={[styles.pinPlace, { left: xOfDate(first) - PIN / 2 }]}>
+                <Pin label={pin} />
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+      {scores.map((score) => {
+        const mean = meanScore(checkIns, score);
+        return (
+          <View key={score} accessible role="img" aria-label={describeScore(checkIns, score)}>
+            <Inline spread wrap>
+              <Text variant="label">{SCORES[score].label}</Text>
+              {mean !== null && (
+                <Text variant="small" color="muted">
+                  Average {formatMeanScore(mean)}
+                </Text>
+              )}
+            </Inline>
+            <View style={styles.lane}>
+              <View style={styles.behind}>
+                {band && <View style={[styles.upright, band, { backgroundColor: colors.cautionSoft }]} />}
+                {marks
+                  .flatMap(({ dates }) => dates)
+                  .map((date) => (
+                    <View
+                      key={date}
+                      style={[
+                        styles.upright,
+                        { left: xOfDate(date), width: 1, backgroundColor: colors.outline },
+                      ]}
+                    />
+                  ))}
+              </View>
+              {width > 0 && (
+                <Suspense>
+                  <ScoreLine
+                    points={pointsOf(checkIns, score, range)}
+                    tone={SCORES[score].tone}
+                    scaleWidth={SCALE_WIDTH}
+                    width={width}
+                    height={PLOT_HEIGHT}
+                    xOf={xOf}
+                  />
+                </Suspense>
+              )}
+            </View>
+          </View>
+        );
+      })}
+      <Inline spread style={styles.plot}>
+        {[range.from, addDays(range.from, Math.floor(days / 2)), range.until].map((date, place) => (
+          <Text key={place} variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+            {formatDay(date)}
+          </Text>
+        ))}
+      </Inline>
+      {band && (
+        <Inline>
+          <View
+            style={[styles.swatch, { backgroundColor: colors.cautionSoft, borderColor: colors.caution }]}
+          />
+          <Text variant="small" color="muted">
+            Shaded: {shaded.label}, {formatDay(shaded.from)} to {formatDay(shaded.until)}
+          </Text>
+        </Inline>
+      )}
+      {daysPerPoint(range) > 1 && (
+        <Text variant="small" color="muted">
+          Each dot is a week’s average.
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** Stands over a marked day, and beside what that mark means. */
+export function Pin({ label }: { label: string }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.pin, { backgroundColor: colors.ink }]}>
+      <Text variant="caption" color="ground" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { marginLeft: SCALE_WIDTH },
+  pins: { height: PIN },
+  pinPlace: { position: 'absolute' },
+  pin: {
+    width: PIN,
+    height: PIN,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  lane: { height: PLOT_TOP + PLOT_HEIGHT + space.sm, pointerEvents: 'none' },
+  behind: { position: 'absolute', top: PLOT_TOP, height: PLOT_HEIGHT, left: SCALE_WIDTH, right: 0 },
+  upright: { position: 'absolute', top: 0, bottom: 0 },
+  swatch: { width: PIN, height: 14, borderWidth: 1, borderRadius: 3 },
+});
