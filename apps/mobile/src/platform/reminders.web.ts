@@ -26,7 +26,6 @@ export const saveCalendarEvent: SaveCalendarEvent | null = async (time) => {
     transparency: ical.ICalEventTransparency.TRANSPARENT,
     summary: REMINDER_TEXT.title,
     description: `${REMINDER_TEXT.body}\n${link}`,
-    url: link,
     alarms: [{ type: ical.ICalAlarmType.display, trigger: 0 }],
   });
   await files.save({
