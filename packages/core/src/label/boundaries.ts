@@ -1,7 +1,7 @@
 import { hasLetters } from './keys';
 import { isDecisive, isWater } from './lexicon';
 import type { Part } from './parts';
-import { isGrammar } from './prose';
+import { isGrammar, opensDenial } from './prose';
 import type { Word } from './run-on';
 
 /** Some of the words in text that lacks commas, and what they read as. */
@@ -49,6 +49,7 @@ const standsOut = ({ identity, key }: Part): boolean =>
 function endsBefore(name: Segment, rest: Segment, isFirst: boolean, bare: boolean): boolean {
   const { after, plain } = rest.first;
   if (after === 'amount' || name.part.percent !== null) return true;
+  if (opensDenial(rest.part.text)) return true;
   if (SUFFIX.test(plain) && after !== 'link') return false;
   if (rest.part.kind === 'prose') return after !== 'space' || isFirst || bare;
   if (after === 'link' || bare || !hasLetters(rest.part.text)) return true;

@@ -1,7 +1,12 @@
 import { opensMayContain } from './headings';
 
-/** What stands before a piece of text: a comma or its like, a line break, a full stop, or only a space. */
-export type Gap = 'comma' | 'line' | 'stop' | 'space';
+/** What stands before a piece of text: a comma or its like, a line break, a full stop, a blank line, or only a space. */
+export type Gap = 'comma' | 'line' | 'stop' | 'paragraph' | 'space';
+
+/** Stands for a break between paragraphs where there is room for only one character. */
+export const PARAGRAPH = '\f';
+
+export const startsSentence = (gap: Gap): boolean => gap === 'stop' || gap === 'paragraph';
 
 export interface Piece {
   start: number;
@@ -28,7 +33,7 @@ const INNER_STOP = new RegExp(
     String.raw`(?<=(?:^|[^\w-]|[\d%]-)\d{1,3}\n?|[ (]|[a-z-]0)\.(?=\d)|(?<=\d)\.(?=\n\d{1,3}\s?%)|(?<=\b0)\.(?=\n\d)`, // 0.5%
     String.raw`(?<=\b(?:st|ext|no|var|ssp|subsp|spp?|vit|wt|dr|co|c|c\.\s?i|f|f\.i|f\.i\.l))\.(?!\s*\n\s*\n)`,
     String.raw`(?<=denat)\.(?=\s*(?:[(/]|sd\s))`,
-    String.raw`(?<=www)\.|\.(?=(?:com|org|net)\b)`,
+    String.raw`\.(?=(?:com|org|net)\b)`,
   ].join('|'),
   'iy',
 );
@@ -55,7 +60,7 @@ interface Cut {
 function findCuts(text: string, linesSeparate: boolean): Cut[] {
   const cuts: Cut[] = [];
   const open: { at: number; cutsBefore: number }[] = [];
-  const marks = /[,;.!?\n()[\]{}]/g;
+  const marks = /[,;.!?\n\f()[\]{}]/g;
   while (marks.test(text)) {
     const at = marks.lastIndex - 1;
     switch (text[at]) {
@@ -76,8 +81,10 @@ function findCuts(text: string, linesSeparate: boolean): Cut[] {
       case '?':
         if (isSpace(text.charCodeAt(at + 1))) cuts.push({ at, length: 1, gap: 'stop' });
         break;
+      case PARAGRAPH:
       case '\n':
-        if (matchesAt(BLANK_LINE, text, at)) cuts.push({ at, length: 1, gap: 'stop' });
+        if (text[at] === PARAGRAPH || matchesAt(BLANK_LINE, text, at))
+          cuts.push({ at, length: 1, gap: 'paragraph' });
         else if (linesSeparate) cuts.push({ at, length: 1, gap: 'line' });
         else break;
         open.length = 0;
@@ -95,6 +102,7 @@ function findCuts(text: string, linesSeparate: boolean): Cut[] {
         if (!bracket || cuts.length === bracket.cutsBefore) break;
         const holdsOneThing =
           cuts.length - bracket.cutsBefore < MOST_NAMES_IN_BRACKETS &&
+          !(bracket.at === 0 && at >= text.trimEnd().length - 1) &&
           !opensMayContain(text.slice(bracket.at, bracket.at + 30));
         if (holdsOneThing) cuts.length = bracket.cutsBefore;
       }
@@ -103,6 +111,9 @@ function findCuts(text: string, linesSeparate: boolean): Cut[] {
   cuts.push({ at: text.length, length: 0, gap: 'stop' });
   return cuts;
 }
+
+/** Of several marks in a row, as in `Alcohol Denat., Glycerin`, the heaviest counts. */
+const WEIGHTS: Record<Gap, number> = { space: 0, line: 1, stop: 2, paragraph: 3, comma: 4 };
 
 /** Cuts tidied text at its separators, but not inside a name, a number or a pair of brackets. */
 export function cut(text: string, linesSeparate: boolean): Piece[] {
@@ -114,8 +125,7 @@ export function cut(text: string, linesSeparate: boolean): Piece[] {
     while (start < end && isSpace(text.charCodeAt(start))) start++;
     while (start < end && isSpace(text.charCodeAt(end - 1))) end--;
     if (start < end) pieces.push({ start, end, gap });
-    // Of several marks in a row a comma counts, as in `Alcohol Denat., Glycerin`, and then a stop.
-    if (start < end || (pieces.length > 0 && (next.gap === 'comma' || gap === 'line'))) gap = next.gap;
+    if (start < end || (pieces.length > 0 && WEIGHTS[next.gap] > WEIGHTS[gap])) gap = next.gap;
     start = next.at + next.length;
   }
   return pieces;

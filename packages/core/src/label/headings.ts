@@ -3,7 +3,7 @@ import { blank, bracketPairs, inside } from './brackets';
 export type HeadingKind = 'main' | 'active' | 'highlights' | 'mayContain' | 'trace' | 'other';
 
 const INGREDIENTS = String.raw`(?:(?:[il1]?ngra|[a-z1]{0,2}gr[eéè])d[il1]?[eéë]{0,2}nt(?:s|es?|i|en|er)?|inhaltsstoffe|bestandteile|zutaten|zusammensetzung|composi(?:tion|ci[oó]n|zione|[cç][aã]o)|sk[lł]adniki|sastojci|inci)`;
-const MAY_CONTAIN = String.raw`may\s+(?:also\s+)?contain|peut\s+contenir|kann\s+enthalten|puede\s+contener|pu[oò]\s+contenere|pode\s+conter|\+\s?/\s?-|±`;
+const MAY_CONTAIN = String.raw`may\s+(?:also\s+)?contain|peut\s+contenir|kann\s+enthalten|puede\s+contener|pu[oò]\s+contenere|pode\s+conter|\+\s?/\s?-|(?<=[([])\+-|±`;
 const word = (pattern: string): string => String.raw`(?<![a-z])(?:${pattern})(?![a-z])`;
 
 /** In order of precedence: `inactive ingredients` is found before `ingredients`. */
@@ -19,7 +19,7 @@ const HEADINGS: readonly (readonly [HeadingKind, string])[] = [
   [
     'active',
     `有効成分|${word(
-      String.raw`(?:active|medicinal)\s+${INGREDIENTS}|${INGREDIENTS}\s+(?:actifs?|activos?|attiv[io]|m[eé]dicinaux)|wirkstoffe?|principi\s+attivi|actives?(?=\s*:)|each\s+(?:gram|g|ml)\s+(?:of\s+[^,:]{1,60}?\s)?contains`,
+      String.raw`(?:active|medicinal)\s+${INGREDIENTS}|${INGREDIENTS}\s+(?:actifs?|activos?|attiv[io]|m[eé]dicinaux)|wirkstoffe?|principi\s+attivi|actives?(?=\s*:)|each\s+(?:gram|g|ml)\s+(?:of\s+[^,:]{1,60}?\s)?contains|1\s?g\s+\S+\s+enth[aä]lt`,
     )}`,
   ],
   [
@@ -39,11 +39,11 @@ const HEADINGS: readonly (readonly [HeadingKind, string])[] = [
 
 const HEADING = new RegExp(HEADINGS.map(([, pattern]) => `(${pattern})`).join('|'), 'i');
 const CLUE =
-  /gr[eéèa]d|[:±+成성]|став|free|without| in\s+an?\s|contain|conte|enthalt|stoffe|teile|zutat|setzung|compo|adniki|sastoj|inci/i;
+  /gr[eéèa]d|[:±+成성]|став|free|without| in\s+an?\s|contain|conte|enth[aä]lt|stoffe|teile|zutat|setzung|compo|adniki|sastoj|inci/i;
 const OPENS_MAY_CONTAIN = new RegExp(String.raw`^[\s([]*(?:${MAY_CONTAIN})`, 'i');
 /** What may trail a heading: `Ingredients list (INCI) / `, up to its colon. */
 const TAIL =
-  /^(?:[\s/\\\-=\]).]|\(s\)|(?:list|are|include)\b|\([^(),]{0,30}\)(?=\s*:))*(?:\/[^:,\n]{0,80}(?=:))?:?/i;
+  /^(?:[\s/\\\-=\]).]|\(s\)|(?:list|are|include|purposes?)\b|\([^(),]{0,30}\)(?=\s*:))*(?:\/[^:,\n]{0,80}(?=:))?:?/i;
 
 /** Whether bracketed text is a `may contain` section, whose commas separate names as usual. */
 export const opensMayContain = (text: string): boolean => OPENS_MAY_CONTAIN.test(text);
@@ -65,7 +65,7 @@ export function findHeading(text: string): Heading | null {
   const tail = TAIL.exec(text.slice(end, end + 200))?.[0] ?? '';
   // In `made with natural ingredients only`, the word is part of a sentence.
   const midSentence = /[a-z*%] +$/i.test(text.slice(Math.max(0, match.index - 4), match.index));
-  const bare = kind === 'main' && !/\s/.test(match[0]) && !tail.includes(':');
+  const bare = kind === 'main' && !/\s|^[A-Z][a-z]/.test(match[0]) && !tail.includes(':');
   if (bare && midSentence && !/^\s*(?:aqua|water)\b/i.test(text.slice(end + tail.length))) return null;
   return { kind, start: match.index, end: end + tail.length };
 }

@@ -1,3 +1,4 @@
+import { startsSentence } from './cut';
 import { isWater } from './lexicon';
 import type { Token } from './parts';
 import { namesProduct } from './prose';
@@ -26,9 +27,13 @@ function candidates(block: Block): Block[] {
   const firstWater = tokens.findIndex(({ part }) => isWater(part.identity));
   for (let index = 3; index < tokens.length - 2; index++) {
     const token = tokens[index];
-    if (!token || token.part.inBlend) continue;
-    const restarts = isWater(token.part.identity) && (token.gap !== 'comma' || index > firstWater);
-    if (restarts || (token.gap === 'stop' && tokens[index + 1]?.gap === 'comma')) starts.push(index);
+    // The stop in `Alcohol Denat. Aqua` only ends an abbreviation.
+    const abbreviated = index <= firstWater && tokens[index - 1]?.part.key.endsWith('denat');
+    if (!token || token.part.inBlend || abbreviated) continue;
+    const restarts =
+      isWater(token.part.identity) &&
+      (token.gap !== 'comma' || (index > firstWater && index - (starts.at(-1) ?? 0) > 4));
+    if (restarts || (startsSentence(token.gap) && tokens[index + 1]?.gap === 'comma')) starts.push(index);
   }
   if (starts.length === 1) return [block];
   return starts.map((start, index) => {
@@ -48,9 +53,12 @@ function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, titl
     return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
   if (heading)
     return (water && earlier.size > 2) || repeats > 1 || (wasTitled && earlier.size > 2 && later.size > 2);
+  if (title !== null && first.gap === 'paragraph' && earlier.size > 4 && later.size > 4) return true;
   if (wasTitled && namesProduct(title) && earlier.size > 2 && later.size > 2) return true;
   const setApart = first.gap !== 'comma' && first.gap !== 'space' && second?.gap !== first.gap;
+  if (setApart && first.gap === 'paragraph' && earlier.size > 4 && later.size > 4) return true;
   if (setApart && water) return earlier.has('water') || earlier.size > 4;
+  if (setApart && repeats > 1 && earlier.has('water') && later.has('water')) return true;
   return setApart ? repeats > 2 && repeats >= later.size / 5 : repeats > 4 && repeats >= later.size * 0.4;
 }
 
@@ -83,7 +91,7 @@ export function listsOf(blocks: readonly Block[]): List[] {
       );
       if (startsAnother(earlier, wasTitled, block)) {
         // A Drug Facts panel belongs with the list that follows it.
-        const panel = list.at(-1)?.section === 'drugFacts' ? list.splice(-1) : [];
+        const panel = /drugFacts|highlights/.test(list.at(-1)?.section ?? '') ? list.splice(-1) : [];
         lists.push((list = panel));
         earlier = new Set();
       }

@@ -24,7 +24,9 @@ function doseAmong(amounts: Amount[], text: string): number | null {
   const pairs = bracketPairs(text);
   const dose = amounts.find(({ start, end, percent }) => {
     const pair = pairs.find(([open, close]) => open < start && end <= close);
-    return percent !== null && (!pair || !/^\s*[a-z]/i.test(text.slice(end, pair[1])));
+    return (
+      percent !== null && (!pair || !/^\s*(?![abp]ha\b|vit|active\b)[a-z]/i.test(text.slice(end, pair[1])))
+    );
   });
   return dose?.percent ?? null;
 }
@@ -69,6 +71,7 @@ export function readName(text: string, reading: Reading): Part {
         )
       : text;
   if (amounts.length > 0) part.percent = doseAmong(amounts, text);
+  if (part.percent === 0 && amounts[0]?.start === 0) return { ...part, kind: 'prose', percent: null };
   part.key = keyOf(printed);
   part.identity = lexicon.spellings.get(part.key)?.identity ?? null;
   if (part.identity) return part;

@@ -23,6 +23,8 @@ export interface Part {
   opensProse: boolean;
   /** It describes the name beside it, and takes no place in the list. */
   isRemark: boolean;
+  /** It follows a name and a colon. */
+  describes: boolean;
 }
 
 /** A part in its place in the whole text. */
@@ -55,6 +57,7 @@ export function makePart(kind: Part['kind'], text: string, start: number, end: n
     inBlend: false,
     opensProse: false,
     isRemark: false,
+    describes: false,
   };
 }
 

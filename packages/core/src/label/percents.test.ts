@@ -26,6 +26,13 @@ describe('percentages in the list', () => {
     ['Retinol (20,000 ppm)', 2],
     ['Retinol (1,5 ppm)', 0.00015],
     ['Retinol (1,000,000 ppb)', 0.1],
+    ['Retinol 1.234,5 ppm', 0.12345],
+    ['Retinol (0.3 wt%)', 0.3],
+    ['Retinol 3 mg/g', 0.3],
+    ['Retinol (3,300 IU/g, 0.1%)', 0.1],
+    ['Retinol (0.3% Vitamin A)', 0.3],
+    ['Retinol 1\n.5%', 1.5],
+    ['Retinol 0,1-0,3%', undefined],
     ['Retinol 150%', 150],
     ['Retinol (<1%)', undefined],
     ['Retinol (less than 1%)', undefined],
@@ -47,6 +54,30 @@ describe('percentages in the list', () => {
       ceramides: 0.01,
       'acetyl-hexapeptide-8': 0.01,
     });
+  });
+
+  it.each([
+    'Niacinamide 10% + Zinc 1%\nAqua, Niacinamide, Glycerin, Parfum',
+    'Key ingredients: Niacinamide 10%. Ingredients: Aqua, Niacinamide, Glycerin, Parfum',
+    '-Niacinamide 10%: Refines the look of pores.\n\nAqua, Niacinamide, Glycerin, Parfum',
+  ])('gives an amount from above the list to the name in it: %j', (text) => {
+    expect(readLabel(text, bundledReference).label.ingredients).toMatchObject([
+      { name: 'water', position: 1 },
+      { name: 'niacinamide', position: 2, percent: 10 },
+      { position: 3 },
+      { position: 4 },
+    ]);
+  });
+
+  it.each(['Aqua, Glycerin, Retinol. 98% ingredients of natural origin', 'Aqua, Glycerin*, Retinol. *5%'])(
+    "takes no footnote's figure for a dose: %s",
+    (text) => expect(declared(text)).toEqual({}),
+  );
+
+  it("gives a blend's amount only to an active that is sold as a blend", () => {
+    const blend = (names) => declared(`Aqua, Repair Complex (Dimethyl Isosorbide, ${names}) 2%, Glycerin`);
+    expect(blend('Hydroxypinacolone Retinoate')).toEqual({ 'hydroxypinacolone-retinoate': 2 });
+    expect(blend('Niacinamide')).toEqual({});
   });
 
   it('adds up the forms of an active, and counts a repeated name once', () => {
@@ -72,6 +103,13 @@ describe('percentages in the name', () => {
     ['10% Waterless Vitamin C Serum', { 'l-ascorbic-acid': 10 }],
     ['Retinol Remix 1% Retinol Treatment', { retinol: 1 }],
     ['7% Glycolic Toner', { 'glycolic-acid': 7 }],
+    ['Retinol Night Serum 0.3%', { retinol: 0.3 }],
+    ['Skin Refining 2% BHA Liquid', { 'salicylic-acid': 2 }],
+    ['Zinc 1% Niacinamide 10%', { niacinamide: 10 }],
+    ['Heartleaf 77% Niacinamide Toner', {}],
+    ['99% Natural Retinol Cream', {}],
+    ['Retinol Serum - 20% OFF', {}],
+    ['AHA/BHA 10% Peel', {}],
     ['Niacinamide + Zinc 1%', {}],
     ['Azelaic Acid 10%', {}],
     ['PHA 5%', {}],

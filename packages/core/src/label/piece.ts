@@ -7,6 +7,7 @@ import { isDecisive, type Lexicon } from './lexicon';
 import { restoreCommas } from './lost-commas';
 import { readName } from './name';
 import { makePart, shiftPart, type Part, type Reading } from './parts';
+import { isProse } from './prose';
 
 type Reader = (text: string, reading: Reading) => Part[];
 
@@ -41,7 +42,10 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
     const addsActive = known.some(
       ({ activeId }) => activeId !== null && activeId !== whole.identity?.activeId,
     );
+    const translates = known.length === names.length && known.every(({ name }) => name === known[0]?.name);
     if (whole.identity ? !addsActive : known.length === 0) continue;
+    if (translates && !whole.identity)
+      return restoreCommas(text, reading) ?? [{ ...whole, kind: 'name', identity: known[0] ?? null }];
     const head = readSlice(readNames, text, 0, pair[0], reading, null).filter(({ identity }) => identity);
     const tail = readSlice(readNames, text, pair[1], text.length, reading, 'comma').filter(
       ({ identity }) => identity,
@@ -115,23 +119,34 @@ function readNames(text: string, reading: Reading): Part[] {
 const CARRIES_ON =
   /(?:less\sthan|under|below|<)\s?\d|%\sor\sless|^(?:preservatives?|allergens?|colou?r(?:ant)?s?)$/i;
 
+const isKnown = (text: string, reading: Reading): boolean => readName(text.trim(), reading).identity !== null;
+
 /** Words before a colon are a title (`Step 1:`), unless they are a name that a remark follows. */
 function readTitled(text: string, reading: Reading): Part[] {
   if (!text.includes(':')) return readNames(text, reading);
   const parts: Part[] = [];
   let from = 0;
   for (const { index } of blank(text, bracketPairs(text)).matchAll(
-    /:(?!\s*[\d.,]+\s?(?:%|pp[mb])|\/\/|(?<=\d:)\d)/g,
+    /:(?!\s*[\d.,]+\s?(?:%|pp[mb])|(?<=\d:)\d)/g,
   )) {
     const before = readSlice(readNames, text, from, index, reading, from > 0 ? 'comma' : null);
     const last = before.at(-1);
-    if (last && !last.identity) last.kind = 'title';
-    if (last?.kind === 'title' && CARRIES_ON.test(last.text)) before.pop();
     parts.push(...before);
+    if (last && (!last.identity || isProse(fold(splitBrackets(last.text).outer)))) {
+      [last.kind, last.identity] = ['title', null];
+      if (CARRIES_ON.test(last.text)) parts.pop();
+    } else if (
+      before.some(({ kind }) => kind === 'prose') ||
+      (before.length > 1 && isKnown(text.slice(index + 1), reading))
+    ) {
+      parts.push({ ...makePart('title', '', index, index), gap: 'space' });
+    }
     from = index + 1;
   }
   const rest = readSlice(readNames, text, from, text.length, reading, from > 0 ? 'comma' : null);
-  if (rest[0] && !rest[0].identity && parts.at(-1)?.identity) rest[0].isRemark = true;
+  if (rest[0] && !rest[0].identity && parts.at(-1)?.identity) {
+    rest[0] = { ...rest[0], kind: 'prose', isRemark: true, describes: true };
+  }
   return [...parts, ...rest];
 }
 

@@ -27,7 +27,7 @@ const LONGEST_NAME_IN_WORDS = 14;
 
 /** Names that hold a word of prose: `Grape Skin Extract`, `Mother of Pearl`, `Oil of Evening Primrose`. */
 const PROSE_IN_NAME =
-  /\b(?:skin|hair)(?=\/| (?:\w+ ){0,4}(?:extract|ferment|keratin|media)\b)|(?<=\b(?:mother|gold|oil|extract|esters?|lily) )of\b|\bnon-/g;
+  /\b(?:skin|hair)(?=\/| (?:\w+ ){0,4}(?:extract|ferment|keratin|media)\b)|(?<=\b(?:mother|gold|oil|extract|esters?|lily) )of\b|\bnon-|\bno\W{0,2}(?=\d)/g;
 
 /** Whether text is one name of many slashed parts, as a mixed ferment is. */
 export const isCompound = (text: string): boolean => text.split('/').length > wordsOf(text).length / 8;
@@ -45,6 +45,16 @@ const ROLE =
 
 export const isRole = (text: string): boolean => ROLE.test(text);
 
+export const hasGrammar = (text: string): boolean => wordsOf(text).some(isGrammar);
+
+/** Whether a phrase makes a sentence of the names before it: `are great together`. */
+export const opensPredicate = (text: string): boolean =>
+  /^(?:\S+\s){0,2}(?:is|are|was|were|has|have|can|helps?|works?)\s/.test(text);
+
+/** Whether the words before a colon introduce names that are not the product's: `Pairs well with`, `*From`. */
+export const introducesMention = (title: string): boolean =>
+  !namesProduct(title) && (hasGrammar(title) || /^\*|avoid/i.test(title));
+
 /** Whether a line could be the name of one of a kit's products. */
 export const namesProduct = (title: string | null): boolean =>
   /\b(?:serum|cream|cr[eè]me|lotion|cleanser|toner|moisturi[sz]er|mask|peel|oil|gel|balm|essence|step)\b/i.test(
@@ -53,7 +63,7 @@ export const namesProduct = (title: string | null): boolean =>
 
 /** Whether a phrase starts a run of things that are absent. */
 export const opensDenial = (text: string): boolean =>
-  /^\W*(?:(?:formulated|made|contains|does)\s+)?(?:free\s|without|not?\s|sans|ohne|frei\s|sin\s|senza)/i.test(
+  /^\W*(?:(?:formulated|made|contains|does)\s+)?(?:free\s+(?:from|of)|0\s?%|without|not?\s|sans|ohne|frei\s|sin\s|senza)/i.test(
     text,
   );
 

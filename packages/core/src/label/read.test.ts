@@ -53,6 +53,37 @@ describe('a list as people really paste it', () => {
     'Aqua, Niacinamide, Glycerin*, Phenoxyethanol.\n*Organic. **Retinol',
     'Aqua, Niacinamide, Glycerin, Phenoxyethanol. pH 4.4 - 4.8 (pH skin neutral)',
     'Aqua, Niacinamide, Glycerin, Phenoxyethanol. Aqua, Niacinamide, Glycerin, Phenoxyethanol.',
+    '\ufeffAqua,\u00a0Niacinamide,\u200b Glycerin,\u2009Phenoxyethanol\r\n',
+    '1) Aqua 2) Niacinamide 3) Glycerin 4) Phenoxyethanol',
+    '1 Aqua\n2 Niacinamide\n3 Glycerin\n4 Phenoxyethanol',
+    'Aqua * Niacinamide * Glycerin * Phenoxyethanol',
+    'Aqua 💧 Niacinamide ▸ Glycerin ⋅ Phenoxyethanol',
+    'Aqua\tsolvent\nNiacinamide\tskin conditioning\nGlycerin\thumectant\nPhenoxyethanol\tpreservative',
+    'Aqua – Solvent\nNiacinamide – Brightens, like retinol\nGlycerin: Humectant\nPhenoxyethanol – Preservative',
+    '<p class="inci"><a href="/i/1">Aqua</a>, Niacinamide, Glycerin &amp; Phenoxyethanol</p>',
+    '## Ingredients\n\n**Aqua**, _Niacinamide_, Glycerin, [Phenoxyethanol](https://shop.example/i)',
+    '{"ingredients": "Aqua, Niacinamide,\\nGlycerin, Phenoxyethanol"}',
+    '\u0410qua, Ni\u0430\u0441inamide, Gly\u0441erin, Phenoxyethanol',
+    '정제수(Water), 나이아신아마이드(Niacinamide), 글리세린(Glycerin), 페녹시에탄올(Phenoxyethanol)',
+    'Ingredientes: Agua, Niacinamida, Glicerina y Fenoxietanol. Modo de empleo: aplicar sobre la piel.',
+    'Aqua, Niacinamide, Glycerin and/or Phenoxyethanol',
+    'Aqua, Niacinamide, and less than 2% of: Glycerin, Phenoxyethanol',
+    'lNGREDlENTS: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'The ingredients are water, niacinamide, glycerin and phenoxyethanol.',
+    'Acme Glow Drops\nAqua (Water, Eau), Niacinamide, Glycerin, Phenoxyethanol\nAcme Labs, London, UK',
+    'Caffeine Eye Cream: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Niacinamide\n\nAqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Active ingredients: Niacinamide\nIngredients: Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    '-Retinol, Urea, and Caffeine: Smooth the skin.\n\nAqua, Niacinamide, Glycerin, Phenoxyethanol',
+    '-Retinol 1%: Smooths.\n\nAqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'FREE FROM\nRetinol\nFragrance\nUrea\n\nINGREDIENTS\nAqua\nNiacinamide\nGlycerin\nPhenoxyethanol',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol\nFree from retinol',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol Free from retinol, salicylic acid, fragrance',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol, free from retinol, urea and caffeine',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol. 0% retinol, 0% fragrance, 0% alcohol.',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol.\nPairs well with: Retinol, Caffeine, Urea',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol.\nYou may also like\nRetinol 1%\nSalicylic Acid 2%',
+    'Aqua. Niacinamide. Glycerin. Phenoxyethanol. Keep in a cool place.',
   ])('reads as its clean form: %j', (text) => {
     expect(namesIn(text)).toEqual(CLEAN);
     expect(placesIn(text)).toEqual([1, 2, 3, 4]);
@@ -72,6 +103,21 @@ describe('a list as people really paste it', () => {
       'polysorbate 20',
       '1,2-hexanediol',
     ]);
+  });
+
+  it.each([
+    'Methyl 2,4-Dihydroxybenzoate',
+    'Pigment Red 57:1',
+    'Hydrolyzed Mother of Pearl',
+    'Grape Skin Extract',
+    'Oil of Evening Primrose',
+    'Zorkium for Blorp',
+    'Citrus Aurantium Dul\ncis Peel Oil',
+    'C\nitrus Limon Peel Oil',
+    'Copper Palmitoyl Heptapeptide-1\n4',
+    `Lactobacillus/${'Zorkia Blorpis Root/'.repeat(25)}Rice Ferment`,
+  ])('keeps %j as one name in its place', (name) => {
+    expect(placesIn(`Aqua, ${name}, Retinol`)).toEqual([1, 2, 3]);
   });
 
   it('joins a name that a stray separator cut in two', () => {
@@ -94,6 +140,7 @@ describe('names match whole', () => {
     'Lactic Acid/Glycolic Acid Copolymer',
     'Lactic Acid/Glycolic\nAcid\nCopolymer',
     'BHA',
+    '0% Retinol',
     'free from retinol',
     'Retinol-free',
     'Retinol Alternative',
@@ -160,12 +207,32 @@ describe('sections', () => {
     'Active ingredient: Salicylic Acid 2%. Inactive ingredients: Water, Glycerin, Xanthan Gum',
     'Drug Facts\nActive ingredient Purpose\nSalicylic acid 2%......Acne treatment\nWarnings For external use only\nInactive ingredients water, glycerin, xanthan gum\nQuestions? Call us',
     'Salicylic Acid 2%, Water, Glycerin, Xanthan Gum',
+    'Active Ingredients: Salicylic Acid........2%\nInactive Ingredients: Water, Glycerin, Xanthan Gum',
+    'Active ingredient (in each gram): Salicylic acid 20 mg (2%). Inactive ingredients: water, glycerin, xanthan gum',
+    'Substance active : Acide salicylique 2 g pour 100 g. Excipients : eau, glycérine, gomme xanthane',
     'Salicylic Acid (2%) Water, Glycerin, Xanthan Gum',
     'Salicylic Acid: 2.0% Acne Treatment, Water, Glycerin, Xanthan Gum',
     'Ingrédient actif : Salicylic Acid 2 %. Ingrédients inactifs : Eau, Glycerin, Xanthan Gum',
   ])('sets a Drug Facts panel apart from the order: %j', (text) => {
     expect(placesIn(text)).toEqual(['drugFacts', 1, 2, 3]);
     expect(labelOf(text).ingredients[0]).toMatchObject({ activeId: 'salicylic-acid', percent: 2 });
+  });
+
+  it('takes up the list again after a bracketed may contain', () => {
+    expect(placesIn('Aqua, Glycerin, [+/- Mica, CI 77491], Parfum')).toEqual([
+      1,
+      2,
+      'mayContain',
+      'mayContain',
+      3,
+    ]);
+  });
+
+  it("reads a medicine's wording as a panel", () => {
+    const text =
+      'Each gram contains tretinoin 0.025% in a cream of stearic acid, xanthan gum, and purified water.';
+    expect(placesIn(text)).toEqual(['drugFacts', 1, 2, 3]);
+    expect(labelOf(text).ingredients[0]).toMatchObject({ activeId: 'tretinoin', percent: 0.025 });
   });
 
   it("sets China's trace ingredients apart", () => {
@@ -192,6 +259,7 @@ describe('refusals', () => {
     [`Peel\nIngredients: ${peel}\n\nNight Cream\nIngredients: ${cream}`, ['Peel', 'Night Cream']],
     [`${peel}. ${cream}.`, ['List 1', 'List 2']],
     [`${peel}\n${cream}`, ['List 1', 'List 2']],
+    [`Glycolic Acid Peel\n${peel}\n\nRetinol Cream\n${cream}`, ['Glycolic Acid Peel', 'Retinol Cream']],
   ])("offers a kit's lists to pick from: %j", (text, titles) => {
     expect(refusalOf(text)).toMatchObject({
       code: 'severalLists',
@@ -200,6 +268,17 @@ describe('refusals', () => {
         { title: titles[1], text: cream },
       ],
     });
+  });
+
+  it('knows two lists without water by the blank line between them', () => {
+    const oil = 'Squalane, Retinol, Tocopherol, Caprylic/Capric Triglyceride, BHT';
+    const balm = 'Petrolatum, Beeswax, Lanolin, Cetyl Alcohol, Parfum';
+    expect(refusalOf(`${oil}\n\n${balm}`).lists.map(({ text }) => text)).toEqual([oil, balm]);
+  });
+
+  it('does not take the stop of an abbreviation for the end of a list', () => {
+    const text = 'Propanediol, Glycerin, Squalane, Urea, Alcohol Denat. Aqua, Parfum, Retinol';
+    expect(placesIn(text)).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
   });
 
   it('does not take a second mention of water for a second product', () => {
@@ -211,7 +290,10 @@ describe('refusals', () => {
     ['I love this cream. It has retinol and water in it.', /No ingredient list/],
     ['Packed with niacinamide, retinol, and caffeine for your skin', /No ingredient list/],
     ['Retinol is a form of vitamin A', /No ingredient list/],
+    ['Retinol and niacinamide are great together', /No ingredient list/],
+    ['12345, 678', /No ingredient list/],
     ['https://example.com/retinol-serum', /web address/],
+    ['www.example.com/products/retinol', /web address/],
     ['정제수, 나이아신아마이드, 글리세린', /Latin alphabet/],
   ])('names the cause for %j', (text, cause) => {
     expect(refusalOf(text)).toMatchObject({

@@ -1,4 +1,5 @@
 import type { Reference } from '../reference/schema';
+import { hasLetters } from './keys';
 import { listsOf, type List } from './kits';
 import { labelOf } from './label';
 import { lexiconOf } from './lexicon';
@@ -69,7 +70,7 @@ export function readLabel(
   if (lists.length > 1) return severalLists(text, lists);
 
   const label = labelOf(lists[0] ?? []);
-  return label.ingredients.some(({ name }) => name !== null)
+  return label.ingredients.some(({ name, text: printed }) => name !== null && hasLetters(printed))
     ? { ok: true, label }
     : refuse('nothingRecognised', whyUnrecognised(text));
 }

@@ -39,6 +39,9 @@ describe('spelling', () => {
     ['HYDROXYAQTRONELLAL', 'HYDROXYCITRONELLAL'],
     ['Ethylhexyl Tnazone', 'Ethylhexyl Triazone'],
     ['SIUCA', 'SILICA'],
+    ['Salicylic Add', 'Salicylic Acid'],
+    ['Ascorbic Acicl', 'Ascorbic Acid'],
+    ['Glycolic Acids', 'Glycolic Acid'],
     ['1RON OXIDES', 'IRON OXIDES'],
   ])('repairs %s to %s', (from, to) => {
     expect(among(from).repairs).toMatchObject([{ from, to }]);
@@ -54,6 +57,7 @@ describe('spelling', () => {
     'Maleic Acid',
     'Glutaric Acid',
     'Baicalein',
+    'Methyl Dehydroabietate',
     'Palmitoyl Tripeptide-2',
     'Acetyl Hexapeptide-9',
     'Methyl Ascorbic Acid',

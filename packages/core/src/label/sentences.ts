@@ -1,10 +1,13 @@
+import { startsSentence } from './cut';
 import { isWater } from './lexicon';
 import type { Token } from './parts';
-import { isNegation, opensDenial } from './prose';
+import { hasGrammar, isNegation, opensDenial, opensPredicate } from './prose';
 
 /** The tokens between two full stops, headings or turns from prose to names. */
 export interface Sentence {
   heading: Token | null;
+  /** The earlier words of a heading that is a product's name: `Retinol 1%` in `Retinol 1% Night Cream:`. */
+  title: Token[];
   tokens: Token[];
 }
 
@@ -16,8 +19,12 @@ const isHeading = ({ part }: Token): boolean => part.kind !== 'name' && part.kin
 export const isAside = ({ part, gap }: Token): boolean =>
   part.kind === 'prose' || (gap !== 'comma' && !part.identity && part.text.startsWith('*'));
 
+/** Whether a sentence is only the first words of the title that follows it. */
+const isTitle = ([first]: readonly Token[], { part, offset }: Token): boolean =>
+  part.kind === 'title' && first?.offset === offset && startsSentence(first.gap);
+
 export function sentencesOf(tokens: readonly Token[]): Sentence[] {
-  let current: Sentence = { heading: null, tokens: [] };
+  let current: Sentence = { heading: null, title: [], tokens: [] };
   const sentences = [current];
   let hasProse = false;
   for (const token of tokens) {
@@ -28,9 +35,10 @@ export function sentencesOf(tokens: readonly Token[]): Sentence[] {
       aside &&
       token.part.text.length > LONG_PHRASE &&
       typeof current.tokens.at(-1)?.part.percent === 'number';
-    const breaks = token.gap === 'stop' || (token.gap === 'line' && (aside || hasProse)) || leavesPanel;
+    const breaks = startsSentence(token.gap) || (token.gap === 'line' && (aside || hasProse)) || leavesPanel;
     if (heading || (breaks && current.tokens.length > 0)) {
-      sentences.push((current = { heading, tokens: [] }));
+      const title = heading && isTitle(current.tokens, heading) ? current.tokens.splice(0) : [];
+      sentences.push((current = { heading, title, tokens: [] }));
       hasProse = false;
     }
     if (!heading) current.tokens.push(token);
@@ -38,6 +46,9 @@ export function sentencesOf(tokens: readonly Token[]): Sentence[] {
   }
   return sentences;
 }
+
+export const opensWithWater = ([first, second]: readonly Token[]): boolean =>
+  isWater(first?.part.identity ?? null) && second?.gap === 'comma';
 
 export function countKnown(tokens: readonly Token[]): number {
   let count = 0;
@@ -64,7 +75,7 @@ function evidence(token: Token, afterWater: boolean): number {
 function densest(tokens: Token[]): Token[] {
   let best = { sum: 0, from: 0, to: 0 };
   let [sum, from] = [0, 0];
-  const afterWater = isWater(tokens[0]?.part.identity ?? null) && tokens[1]?.gap === 'comma';
+  const afterWater = opensWithWater(tokens);
   tokens.forEach((token, index) => {
     sum += evidence(token, afterWater);
     if (sum < 0) [sum, from] = [0, index + 1];
@@ -84,13 +95,15 @@ function beforeDenial(tokens: Token[]): Token[] {
 
 /** A phrase runs into this many known names only when they are the list itself. */
 const LIST_AFTER_PROSE = 8;
+const LIST_AFTER_TITLE = 4;
 
 /** The tokens of a sentence that belong to an ingredient list, which for prose are none. */
 export function listedIn({ heading, tokens }: Sentence): Token[] {
   const [first] = tokens;
   if (!first) return tokens;
   const absent = heading?.part.kind === 'other';
-  const isFootnote = !heading && first.gap === 'stop' && first.offset > 0 && /^\*+\S/.test(first.part.text);
+  const isFootnote =
+    !heading && startsSentence(first.gap) && first.offset > 0 && /^\*+\S/.test(first.part.text);
   if (isFootnote && countKnown(tokens) < 4) return [];
   if (!absent && !tokens.some(isAside)) return tokens;
 
@@ -99,6 +112,9 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
   if (!absent && lead.length === 0) {
     const proseAfter = tokens.slice(names.length).filter(isAside).length;
     const known = countKnown(names);
+    const areSubject =
+      known < 5 && !opensWithWater(names) && opensPredicate(tokens[names.length]?.part.text ?? '');
+    if (areSubject) return [];
     return known > 2 || known >= proseAfter || first.part.percent !== null ? names : [];
   }
   // Prose can mention ingredients, and even list them, but only the real list opens with water or an amount.
@@ -107,7 +123,8 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
   const negated =
     (absent || isNegation(lead.at(-1)?.part.text.slice(-60) ?? '')) &&
     countKnown(names) < 2 * LIST_AFTER_PROSE;
-  if (!negated && (countKnown(names) >= LIST_AFTER_PROSE || heading?.part.kind === 'main')) return names;
+  const least = lead.some(({ part }) => hasGrammar(part.text)) ? LIST_AFTER_PROSE : LIST_AFTER_TITLE;
+  if (!negated && (countKnown(names) >= least || heading?.part.kind === 'main')) return names;
   if (!negated && names[0]?.gap === 'space' && opening === 0 && names[0].part.percent !== null) return names;
   return countKnown(fromOpening) > 2 ? fromOpening : [];
 }

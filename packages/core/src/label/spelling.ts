@@ -113,6 +113,7 @@ const isMerged = (word: string, original: string): boolean =>
 /** Whether one word is another mistyped. Actives and markers get more leeway, as their relatives are all known. */
 function isMistyped(word: string, original: string, decisive: boolean, lexicon: Lexicon): boolean {
   if (isMerged(word, original)) return !lexicon.hasWord(word);
+  if (decisive && (word === `${original}s` || word === `${original}e`)) return true;
   if (lexicon.hasWord(word) || skeleton(word) === skeleton(original)) return false;
   if (within(word, original, 1)) {
     const mayBeReal = CHEMICAL_ENDING.test(word) && word.length < 10 && !decisive;

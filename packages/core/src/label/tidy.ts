@@ -29,6 +29,8 @@ const LOOK_ALIKES = new RegExp(`(?<=[a-zA-Z])[${CYRILLIC}]{1,4}|[${CYRILLIC}]{1,
 /** Marks that have other uses, and so separate names only in a list that has little else to. */
 const WEAK_SEPARATOR = /(?<=[ )])[-*~>](?=\s)|(?<=\s)-(?=[a-z])/gi;
 
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s,;]{1,300}/gi;
+
 /** The dots that lead from a drug to its strength in a Drug Facts panel. */
 const LEADER = /\.{2,80}(?= ?\d)/g;
 
@@ -68,6 +70,7 @@ function withoutNumbering(text: string): string {
  */
 export function tidy(printed: string): string {
   let text = UNUSUAL.test(printed) ? plainCharacters(printed) : printed;
+  if (/:\/\/|www\./i.test(text)) text = overwrite(text, WEB_ADDRESS, '.');
   if (text.includes('..')) text = overwrite(text, LEADER, ' ');
   if (STARTS_COUNTING.test(text)) text = withoutNumbering(text);
   const marksSeparate = / [-*~>] /.test(text) && count(text, WEAK_SEPARATOR) > count(text, /[,;\n]/g) + 1;

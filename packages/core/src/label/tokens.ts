@@ -1,6 +1,6 @@
-import { cut, type Piece } from './cut';
-import { findHeading } from './headings';
+import { startsSentence } from './cut';
 import { oncePer, type Lexicon } from './lexicon';
+import { piecesOf } from './lines';
 import type { Part, Reading, Token } from './parts';
 import { readPiece } from './piece';
 import { tidy } from './tidy';
@@ -23,40 +23,6 @@ function pieceReader(reading: Reading): (text: string) => readonly Part[] {
   };
 }
 
-/**
- * A line break separates names in a list with a name on each line, and is only a space in a wrapped
- * one. Whichever more known names are followed by, a line break or a separator, decides.
- */
-function linesSeparate(text: string, lines: readonly Piece[], lexicon: Lexicon): boolean {
-  let lead = 0;
-  lines.forEach(({ start, end, gap }, index) => {
-    const next = lines[index + 1]?.gap;
-    if (!next || !lexicon.find(text.slice(start, end).replace(/\s(?:[(\d-].*)|:.*/, ''))) return;
-    if (next === 'comma') lead--;
-    else if (next === 'line' && gap !== 'comma') lead++;
-  });
-  return lead > 0 || lines.every(({ gap }) => gap !== 'comma');
-}
-
-const DESCRIBED = /^([^:\n]{2,80}?)(?::| -) +(?![\d.(]).+$/gm;
-
-/** In a glossary, each line is a name and then what it does, which may mention others. */
-function withoutDescriptions(text: string, lexicon: Lexicon): string {
-  const known = Array.from(text.matchAll(DESCRIBED)).filter(([, name = '']) => lexicon.find(name));
-  const otherLines = text.replace(DESCRIBED, '').match(/\S.*/g) ?? [];
-  const isGlossary =
-    known.length > Math.max(2, otherLines.length) && !/,.+,|Aqua|Water/i.test(otherLines.join('\n'));
-  return isGlossary
-    ? text.replace(DESCRIBED, (line, name: string) => (findHeading(name) ? line : name.padEnd(line.length)))
-    : text;
-}
-
-function piecesOf(text: string, lexicon: Lexicon): Piece[] {
-  if (!text.includes('\n')) return cut(text, false);
-  const lines = cut(text, true);
-  return linesSeparate(text, lines, lexicon) ? lines : cut(text, false);
-}
-
 /** Chemistry's ways to say where on a molecule a group sits, which it lists with commas. */
 const LOCANT = String.raw`(?:\d{1,2}(?:[ab]|alpha|beta)?'?|alpha|beta|gamma|cis|trans|[np])`;
 const LOCANT_END = new RegExp(`(?:^|[ ,-])${LOCANT}$`, 'i');
@@ -71,9 +37,7 @@ function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
 
 /** Everything that the text holds, in order, or null if it falls into more pieces than `most`. */
 export function tokenise(printed: string, reading: Reading, most: number): Token[] | null {
-  let text = tidy(printed);
-  if (text.includes('\n')) text = withoutDescriptions(text, reading.lexicon);
-  const pieces = piecesOf(text, reading.lexicon);
+  const { text, pieces } = piecesOf(tidy(printed), reading.lexicon);
   if (pieces.length > most) return null;
 
   const read = pieceReader(reading);
@@ -83,7 +47,8 @@ export function tokenise(printed: string, reading: Reading, most: number): Token
     for (const part of read(text.slice(start, end))) {
       if (part.kind === 'amount') {
         // `Retinol, 0.3%`, but not a footnote's figure after the list has ended.
-        if (last && gap !== 'stop') last.part = { ...last.part, percent: last.part.percent ?? part.percent };
+        if (last && !startsSentence(gap))
+          last.part = { ...last.part, percent: last.part.percent ?? part.percent };
         continue;
       }
       if (last && areHalves(last.part, part, reading.lexicon)) {
