@@ -3,6 +3,7 @@ import { repeatDays, routineProduct, TITRATION_SOURCE, unassign, USER_SOURCE, us
 import { allBlocksOf, blocksOf, mergeClashes, type Block, type Clash } from './conflicts';
 import { placeAround } from './placing';
 import {
+  ALL_WEEKDAYS,
   bestWeekdays,
   countShared,
   dailyFrom,
@@ -27,7 +28,8 @@ export function chooseNights(routine: Routine, product: RoutineProduct, count: n
   const inUse = repeats.length === 0 && plan?.productId === product.id ? plan.pausedWeekdays : repeats;
   return bestWeekdays(count, (nights) => [
     countShared(nights, always),
-    unevenness(nights),
+    // Five nights always leave the same gaps, and differ only in how the nights off are spread.
+    unevenness(nights) + unevenness(ALL_WEEKDAYS.filter((day) => !nights.includes(day))),
     -countShared(nights, inUse),
     countShared(nights, sometimes),
     Math.min(...nights.map((night) => (night - weekday(from) + 7) % 7)),

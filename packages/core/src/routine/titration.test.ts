@@ -215,3 +215,9 @@ test.each([
     expected,
   );
 });
+
+test('five nights are never four in a row', () => {
+  const nights = weekOf(after(times(28, 0)), retinol, day(28));
+  const [first, second] = ALL_WEEKDAYS.filter((night) => !nights.includes(night));
+  expect([3, 4]).toContain(second - first);
+});

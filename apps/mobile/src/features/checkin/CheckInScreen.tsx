@@ -75,11 +75,20 @@ function Form({ view }: { view: RoutineView }) {
   return (
     <Screen
       footer={
-        <Button
-          label="Save"
-          busy={save.isPending}
-          onPress={() => void handleSubmit((form) => save.mutate(form))()}
-        />
+        <>
+          <Controller
+            control={control}
+            name="routineDone"
+            render={({ field }) => (
+              <Checkbox label="I did my routine" checked={field.value} onChange={field.onChange} />
+            )}
+          />
+          <Button
+            label="Save"
+            busy={save.isPending}
+            onPress={() => void handleSubmit((form) => save.mutate(form))()}
+          />
+        </>
       }
     >
       <Stack>
@@ -116,28 +125,16 @@ function Form({ view }: { view: RoutineView }) {
             </Stack>
           ))}
         </List>
-        <Inline spread wrap gap="none">
-          <Stack style={styles.done}>
-            <Controller
-              control={control}
-              name="routineDone"
-              render={({ field }) => (
-                <Checkbox label="I did my routine" checked={field.value} onChange={field.onChange} />
-              )}
-            />
-          </Stack>
-          {yesterday && (
-            <Button
-              kind="quiet"
-              icon={Undo}
-              label="As yesterday"
-              spokenLabel="Same scores as yesterday"
-              onPress={() =>
-                SCORE_NAMES.forEach((score) => setValue(score, yesterday[score], { shouldDirty: true }))
-              }
-            />
-          )}
-        </Inline>
+        {yesterday && (
+          <Button
+            kind="quiet"
+            icon={Undo}
+            label="Same scores as yesterday"
+            onPress={() =>
+              SCORE_NAMES.forEach((score) => setValue(score, yesterday[score], { shouldDirty: true }))
+            }
+          />
+        )}
         <FormField
           control={control}
           name="note"
@@ -155,6 +152,5 @@ function Form({ view }: { view: RoutineView }) {
 
 const styles = StyleSheet.create({
   referral: { padding: space.sm, paddingTop: 0 },
-  done: { flexGrow: 1, flexBasis: 170 },
   note: { minHeight: 84 },
 });

@@ -1,14 +1,16 @@
 import type { CheckIn } from '@skingrade/core';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { dotted } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
 import { formatWeekday } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { SCORE_NAMES, SCORES } from '../../ui/scores';
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 
 const FIRST_ROWS = 7;
@@ -21,7 +23,7 @@ export function PastCheckIns({ checkIns }: { checkIns: readonly CheckIn[] }) {
   const noted = checkIns.filter(({ note }) => note.trim());
   const rows = [...(notesOnly && noted.length > 0 ? noted : checkIns)].reverse();
   return (
-    <Section title="Day by day">
+    <Section title="Day by day" hint="A tick marks a day on which you did your routine.">
       {noted.length > 0 && (
         <Checkbox label="Only days with a note" checked={notesOnly} onChange={setNotesOnly} />
       )}
@@ -30,9 +32,21 @@ export function PastCheckIns({ checkIns }: { checkIns: readonly CheckIn[] }) {
           <Row
             key={checkIn.date}
             title={formatWeekday(checkIn.date)}
+            leading={
+              <View
+                accessible
+                role="img"
+                aria-label={checkIn.routineDone ? 'Routine done' : 'Routine not done'}
+                style={styles.done}
+              >
+                <Icon
+                  glyph={checkIn.routineDone ? CircleCheck : CircleDashed}
+                  color={checkIn.routineDone ? 'good' : 'outline'}
+                />
+              </View>
+            }
             detail={dotted(...SCORE_NAMES.map((score) => `${SCORES[score].label}\u00a0${checkIn[score]}`))}
           >
-            {checkIn.routineDone && <Tag tone="good" icon={Check} label="Routine done" />}
             {noted.includes(checkIn) && <Text selectable>{checkIn.note}</Text>}
           </Row>
         ))}
@@ -43,3 +57,5 @@ export function PastCheckIns({ checkIns }: { checkIns: readonly CheckIn[] }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ done: { alignSelf: 'flex-start' } });

@@ -45,12 +45,8 @@ export function ScoreField({ score, value, onChange }: Props) {
             onPress={() => onChange(level)}
             style={styles.number}
           >
-            <View style={[styles.disc, level === value && { backgroundColor: colors.accent }]}>
-              <Text
-                variant="label"
-                color={level === value ? 'onAccent' : 'muted'}
-                maxFontSizeMultiplier={1.5}
-              >
+            <View style={[styles.disc, level === value && { backgroundColor: colors.accentSoft }]}>
+              <Text variant="label" color={level === value ? 'accent' : 'muted'} maxFontSizeMultiplier={1.5}>
                 {level}
               </Text>
             </View>
@@ -62,8 +58,8 @@ export function ScoreField({ score, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingTop: space.md },
-  heading: { paddingHorizontal: space.lg },
+  field: { paddingTop: space.md, paddingHorizontal: space.xs },
+  heading: { paddingHorizontal: space.md },
   name: { flexShrink: 1 },
   // From the middle of the first number to the middle of the last, and half a thumb further on each side.
   overNumbers: { marginHorizontal: `${50 / SCORE_WORDS.length}%` },

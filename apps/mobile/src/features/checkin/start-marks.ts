@@ -1,4 +1,4 @@
-import { daysBetween } from '@skingrade/core';
+import { daysBetween, type Day } from '@skingrade/core';
 import type { ProductStart } from '../../data/routine/check-ins';
 import { dayCount, type DayRange } from '../../ui/chart/points';
 import type { ChartMark } from '../../ui/chart/ScoreChart';
@@ -12,7 +12,7 @@ export function startMarks(
   starts: readonly ProductStart[],
   range: DayRange,
 ): (ChartMark & { text: string })[] {
-  const groups: { first: string; names: Map<string, string[]> }[] = [];
+  const groups: { first: Day; names: Map<Day, string[]> }[] = [];
   for (const { date, name } of starts) {
     const last = groups.at(-1);
     if (last && daysBetween(last.first, date) < dayCount(range) / PIN_PLACES) {

@@ -39,7 +39,7 @@ export function ReminderScreen() {
       }
     >
       <Stack gap="sm">
-        <Heading variant="display">A nudge to check in</Heading>
+        <Heading variant="display">A daily nudge</Heading>
         <Text color="muted">
           {notifier
             ? 'One notification a day, at your local time wherever you are. Tap it to open the check-in.'

@@ -16,7 +16,7 @@ export function Ceiling({ value, onChange }: { value: number; onChange: (ceiling
       <Text variant="label">{LABEL}</Text>
       <Segments label={LABEL} options={OPTIONS} selected={value} onPress={onChange} />
       <Text variant="small" color="muted">
-        The plan never goes above this. Every night is not a goal that you have to reach.
+        The plan never goes above this. You do not have to reach every night.
       </Text>
     </Stack>
   );

@@ -1,66 +1,71 @@
-import { TITRATION_LEVELS, type LadderRung } from '@skingrade/core';
+import { LAST_LEVEL, type LadderRung } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '../../ui/format';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
 import { formatDay } from '../../ui/routine-format';
 import { Text } from '../../ui/Text';
-import { fonts, radius, space, useColors, type ColorName } from '../../ui/theme';
+import { radius, space, useColors, type ColorName } from '../../ui/theme';
 
 interface Look {
-  ground?: ColorName;
-  border: ColorName;
+  bars: ColorName;
+  faint?: boolean;
   ink: ColorName;
   icon?: Glyph;
   word: string;
 }
 
 const LOOKS: Record<LadderRung['standing'], Look> = {
-  passed: { ground: 'accentSoft', border: 'accentSoft', ink: 'accent', icon: Check, word: 'Done' },
-  current: { ground: 'accent', border: 'accent', ink: 'onAccent', icon: Moon, word: 'Now' },
-  ahead: { border: 'outline', ink: 'ink', word: 'Earliest' },
-  capped: { ground: 'sunken', border: 'sunken', ink: 'muted', icon: Lock, word: 'Capped' },
+  passed: { bars: 'accent', faint: true, ink: 'muted', icon: Check, word: 'Reached' },
+  current: { bars: 'accent', ink: 'accent', word: 'Now' },
+  ahead: { bars: 'line', ink: 'ink', word: 'Earliest' },
+  capped: { bars: 'line', faint: true, ink: 'muted', icon: Lock, word: 'Capped' },
 };
 
-const heightOf = (nights: number) => 34 + nights * 13;
+const BAR = 11;
+const BAR_GAP = 3;
 
-/** The four levels as stairs, each as tall as its nights. */
+/** The four levels as stairs, with a bar for each night. */
 export function Ladder({ rungs }: { rungs: readonly LadderRung[] }) {
   const colors = useColors();
   return (
-    <Inline gap="xs" align="flex-start">
+    <Inline align="flex-start">
       {rungs.map(({ nights, standing, date }) => {
-        const { ground, border, ink, icon, word } = LOOKS[standing];
-        const state = (standing !== 'ahead' || date) && word;
+        const { bars, faint, ink, icon, word } = LOOKS[standing];
+        const notes = [
+          (standing !== 'ahead' || date) && word,
+          date && standing !== 'current' && formatDay(date),
+        ];
         return (
           <Stack
             key={nights}
             grow
-            gap="xs"
+            gap="none"
+            align="center"
             accessible
             role="img"
-            aria-label={dotted(`${nights} nights a week`, state, date && formatDay(date))}
+            aria-label={dotted(`${nights} nights a week`, ...notes)}
           >
-            <View style={styles.column}>
-              <View
-                style={[
-                  styles.stair,
-                  { height: heightOf(nights), borderColor: colors[border] },
-                  ground && { backgroundColor: colors[ground] },
-                ]}
-              >
-                <Text color={ink} style={styles.number} maxFontSizeMultiplier={1}>
-                  {nights}
-                </Text>
-                {icon && <Icon glyph={icon} color={ink} size={16} />}
-              </View>
+            <View style={[styles.stair, faint && styles.faint]}>
+              {Array.from({ length: nights }, (_, night) => (
+                <View key={night} style={[styles.bar, { backgroundColor: colors[bars] }]} />
+              ))}
             </View>
-            <Text variant="caption" color="muted" centered maxFontSizeMultiplier={1.3}>
-              {state}
-              {date && `\n${formatDay(date)}`}
+            <Inline gap="xs">
+              <Text variant="title" color={ink} maxFontSizeMultiplier={1.3}>
+                {nights}
+              </Text>
+              {icon && <Icon glyph={icon} color={ink} size={14} />}
+            </Inline>
+            <Text
+              variant="caption"
+              color={standing === 'current' ? ink : 'muted'}
+              centered
+              maxFontSizeMultiplier={1.2}
+            >
+              {notes.filter(Boolean).join('\n')}
             </Text>
           </Stack>
         );
@@ -70,16 +75,13 @@ export function Ladder({ rungs }: { rungs: readonly LadderRung[] }) {
 }
 
 const styles = StyleSheet.create({
-  column: { height: heightOf(Math.max(...TITRATION_LEVELS)), justifyContent: 'flex-end' },
   stair: {
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.sm,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
+    alignSelf: 'stretch',
+    justifyContent: 'flex-end',
+    gap: BAR_GAP,
+    height: LAST_LEVEL * (BAR + BAR_GAP),
+    marginBottom: space.sm,
   },
-  number: { fontFamily: fonts.serif, fontSize: 26, lineHeight: 30 },
+  faint: { opacity: 0.35 },
+  bar: { height: BAR, borderRadius: radius.round },
 });

@@ -1,11 +1,4 @@
-import {
-  describeOutlook,
-  formatMeanScore,
-  MIN_CHECK_INS,
-  PERIOD_DAYS,
-  periodProgress,
-  productsOn,
-} from '@skingrade/core';
+import { describeOutlook, formatMeanScore, PERIOD_DAYS, periodProgress, productsOn } from '@skingrade/core';
 import type { PlanView } from '../../data/routine/titration';
 import { Card, Divider, Inline, Section, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -40,7 +33,7 @@ export function Period({ plan, today, routine, checkIns }: PlanView) {
         />
         <Divider />
         <Inline wrap align="flex-start" gap="md">
-          <Figure value={String(count)} label={`Check-ins so far, of ${MIN_CHECK_INS} needed`} />
+          <Figure value={String(count)} label="Check-ins so far" />
           <Figure value={mean === null ? '–' : formatMeanScore(mean)} label="Average irritation" />
         </Inline>
         <MeanGauge mean={mean} />

@@ -1,6 +1,6 @@
 import {
   daysBetween,
-  describeWeekdays,
+  describeTitrationStep,
   LAST_LEVEL,
   nextUse,
   repeatDays,
@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import type { PlanView } from '../../data/routine/titration';
 import { counted } from '../../ui/format';
 import { Card, Divider, Inline, Stack } from '../../ui/layout';
-import { formatDay, formatWeekday } from '../../ui/routine-format';
+import { describeRepeat, formatDay, formatWeekday } from '../../ui/routine-format';
 import { Tag } from '../../ui/Tag';
 import { Heading, Text } from '../../ui/Text';
 import { Ladder } from './Ladder';
@@ -28,6 +28,8 @@ export function Standing({ routine, plan, name, today }: PlanView) {
   const weekdays = repeatDays(routine, plan.productId, 'PM');
   const nextNight = nextUse(routine, plan.productId, today);
   const pausedOn = plan.pauses.at(-1)?.from ?? today;
+  const last = plan.steps.at(-1);
+  const why = last?.nightsAfter === plan.nightsPerWeek && plan.state !== 'paused' && last;
   return (
     <Card gap="lg">
       <Stack gap="xs">
@@ -38,7 +40,12 @@ export function Standing({ routine, plan, name, today }: PlanView) {
           {plan.nightsPerWeek} nights a week
         </Heading>
         {plan.state === 'paused' && <Tag icon={Pause} label={`Paused since ${formatDay(pausedOn)}`} />}
-        {plan.state === 'complete' && <Tag tone="good" icon={Check} label="Ladder climbed" />}
+        {plan.state === 'complete' && <Tag tone="good" icon={Check} label="Complete" />}
+        {why && (
+          <Text variant="small" color="muted">
+            Reviewed {why.date === today ? 'today' : formatDay(why.date)}. {describeTitrationStep(why).reason}
+          </Text>
+        )}
       </Stack>
       <Ladder rungs={titrationLadder(plan)} />
       {plan.state !== 'paused' && (
@@ -49,7 +56,7 @@ export function Standing({ routine, plan, name, today }: PlanView) {
               label="Next night"
               value={nextNight === today ? 'Tonight' : nextNight ? formatWeekday(nextNight) : 'None free'}
               detail={
-                weekdays.length > 0 ? `In your routine ${describeWeekdays(weekdays)}` : 'Not in your routine'
+                weekdays.length > 0 ? describeRepeat('PM', weekdays).replace(/^e/, 'E') : 'No weekly nights'
               }
             />
             {plan.state === 'active' && (

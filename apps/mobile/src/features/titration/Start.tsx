@@ -114,6 +114,12 @@ export function Start() {
           text="Add a product with retinol, retinal or adapalene. Its name is enough, and it needs no grade."
         />
       )}
+      {product && (
+        <Notice
+          tone="caution"
+          text="If you are pregnant, trying to be or breastfeeding, ask your doctor or midwife before using a retinoid."
+        />
+      )}
       {chosen && !product ? (
         <Notice tone="accent" icon={Stethoscope} title="Follow your prescriber" text={FOLLOW_PRESCRIBER} />
       ) : (
@@ -127,16 +133,10 @@ export function Start() {
           )}
         </Card>
       )}
-      {product && (
-        <>
-          <Ceiling value={ceiling} onChange={setCeiling} />
-          <Notice
-            tone="caution"
-            title="Before you start"
-            text="If you are pregnant, trying to be or breastfeeding, ask your doctor or midwife before using a retinoid. Wear sunscreen by day. This schedule is a convention for limiting irritation, and not medical advice."
-          />
-        </>
-      )}
+      {product && <Ceiling value={ceiling} onChange={setCeiling} />}
+      <Text variant="small" color="muted">
+        This schedule is a convention for limiting irritation. It is not medical advice.
+      </Text>
     </Screen>
   );
 }

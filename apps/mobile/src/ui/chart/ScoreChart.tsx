@@ -13,7 +13,6 @@ const ScoreLine = lazy(() => import('./ScoreLine'));
 
 const SCALE_WIDTH = 16;
 const PLOT_HEIGHT = 80;
-/** The library draws its plot this far down, to leave room for a dot at the top. */
 const PLOT_TOP = 10;
 const PIN = 22;
 
@@ -83,7 +82,11 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
             </Inline>
             <View style={styles.lane}>
               <View style={styles.behind}>
-                {band && <View style={[styles.upright, band, { backgroundColor: colors.cautionSoft }]} />}
+                {band && (
+                  <View
+                    style={[styles.upright, styles.band, band, { backgroundColor: colors.cautionSoft }]}
+                  />
+                )}
                 {marks
                   .flatMap(({ dates }) => dates)
                   .map((date) => (
@@ -104,6 +107,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
                     scaleWidth={SCALE_WIDTH}
                     width={width}
                     height={PLOT_HEIGHT}
+                    headroom={PLOT_TOP}
                     xOf={xOf}
                   />
                 </Suspense>
@@ -164,5 +168,6 @@ const styles = StyleSheet.create({
   lane: { height: PLOT_TOP + PLOT_HEIGHT + space.sm, pointerEvents: 'none' },
   behind: { position: 'absolute', top: PLOT_TOP, height: PLOT_HEIGHT, left: SCALE_WIDTH, right: 0 },
   upright: { position: 'absolute', top: 0, bottom: 0 },
+  band: { opacity: 0.7 },
   swatch: { width: PIN, height: 14, borderWidth: 1, borderRadius: 3 },
 });

@@ -1,15 +1,17 @@
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { TOP_SCORE } from '../scores';
 import { textStyles, useColors, type Tone } from '../theme';
 import type { Point } from './points';
 
-export interface ScoreLineProps {
+interface Props {
   points: Point[];
   tone: Tone;
   /** The room for the scale's numbers, and the size of the plot beside it. */
   scaleWidth: number;
   width: number;
   height: number;
+  /** The room above the plot, for a dot at the top of the scale. */
+  headroom: number;
   /** Where a day lies, from the plot's left edge. */
   xOf: (day: number) => number;
 }
@@ -18,7 +20,7 @@ export interface ScoreLineProps {
 const DOT_ROOM = 4;
 
 /** Kept in a file of its own, so that the web fetches the chart library only when a chart is shown. */
-export default function ScoreLine({ points, tone, scaleWidth, width, height, xOf }: ScoreLineProps) {
+export default function ScoreLine({ points, tone, scaleWidth, width, height, headroom, xOf }: Props) {
   const colors = useColors();
   const data = points.map(({ day, value }, index) => ({
     value,
@@ -44,6 +46,11 @@ export default function ScoreLine({ points, tone, scaleWidth, width, height, xOf
       )}
       maxValue={TOP_SCORE}
       noOfSections={TOP_SCORE}
+      roundToDigits={0}
+      showFractionalValues={false}
+      allowFontScaling={false}
+      yAxisExtraHeight={headroom}
+      overflowBottom={DOT_ROOM}
       rulesType="solid"
       rulesColor={colors.line}
       rulesLength={width}

@@ -1,0 +1,71 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking, NativeModules, Platform } from 'react-native';
+import { profile, updateProfile } from '../../data/profile';
+import { renderApp } from '../../testing/app';
+
+const phone = NativeModules.NotifeeApiModule;
+const android = Platform.OS === 'android';
+const scheduledTimes = () => [
+  ...new Set([...phone.triggers.values()].map(({ notification }) => notification.data.time)),
+];
+const withReminder = () => updateProfile({ reminderTime: '21:00' });
+const tap = () =>
+  notifee.emitter.emit('app.notifee.notification-event', {
+    type: EventType.PRESS,
+    detail: { notification: {} },
+  });
+
+beforeEach(() => phone.reset());
+
+test('a picked time is stored and scheduled, and turning it off cancels it', async () => {
+  const { press } = await renderApp({ path: 'reminder' });
+  if (android) await press(/^Reminder time/);
+  fireEvent(await screen.findByLabelText('Reminder time'), 'valueChange', {}, new Date('2000-01-01T07:45Z'));
+  await press('Turn on the reminder');
+  expect(await screen.findByText(/^Set for 0?7:45/)).toBeVisible();
+  expect((await profile.read()).reminderTime).toBe('07:45');
+  await waitFor(() => expect(scheduledTimes()).toEqual(['07:45']));
+
+  await press('Turn off the reminder');
+  await waitFor(() => expect(scheduledTimes()).toEqual([]));
+});
+
+test('a refusal is explained with the way to Settings, and clears on coming back with permission', async () => {
+  phone.settings.authorizationStatus = AuthorizationStatus.DENIED;
+  const { press } = await renderApp({ path: 'reminder' });
+  await press('Turn on the reminder');
+  expect(await screen.findByText('Notifications are off for SkinGrade')).toBeVisible();
+  await press('Open Settings');
+  if (android) expect(phone.opened).toEqual(['notifications']);
+  else expect(Linking.openSettings).toHaveBeenCalled();
+
+  phone.settings = { ...phone.settings, authorizationStatus: AuthorizationStatus.AUTHORIZED };
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByText(/^Set for/)).toBeVisible();
+  expect(scheduledTimes()).toEqual(['21:00']);
+});
+
+test('only Android, without exact alarms, says that it may be late', async () => {
+  phone.settings.android.alarm = 0;
+  await renderApp({ path: 'reminder', seed: withReminder });
+  await waitFor(() => expect(scheduledTimes()).toEqual(['21:00']));
+  await screen.findByText(/^Set for/);
+  await waitFor(() =>
+    expect(screen.queryAllByText('It may come a little late')).toHaveLength(android ? 1 : 0),
+  );
+});
+
+test('a tap opens the check-in', async () => {
+  await renderApp();
+  await screen.findByRole('button', { name: 'Check in' });
+  act(() => void tap());
+  expect(await screen.findByText('How is your skin today?')).toBeVisible();
+});
+
+test('so does the tap that started the app', async () => {
+  if (android) phone.initialNotification = { notification: {} };
+  else tap();
+  await renderApp();
+  expect(await screen.findByText('How is your skin today?')).toBeVisible();
+});
