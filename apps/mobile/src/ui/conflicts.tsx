@@ -1,10 +1,25 @@
-import type { Conflict, Obstacle, RoutineEntry, StepCheck } from '@skingrade/core';
-import { conflictKey } from '@skingrade/core';
+import { useNavigation } from '@react-navigation/native';
+import {
+  addDays,
+  conflictKey,
+  PURGE_LABELS,
+  skinReferral,
+  type Clash,
+  type Conflict,
+  type Day,
+  type Obstacle,
+  type Routine,
+  type RoutineEntry,
+  type SkinScores,
+  type StepCheck,
+} from '@skingrade/core';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Stack } from './layout';
 import { Notice } from './Notice';
-import { describeClash } from './routine-format';
+import { describeClash, formatDay } from './routine-format';
 
 const WARNING_TITLES = {
   twoAcids: 'Two acids at once',
@@ -49,6 +64,38 @@ export function StepConflicts({
       when={describeClash(clash)}
     />
   ));
+}
+
+/** Answers a slot's sun warning, by opening the morning that it is about. */
+export function AddSunscreen({ entry: { date, slot } }: { entry: RoutineEntry }) {
+  const navigation = useNavigation();
+  const morning = { date: addDays(date, slot === 'PM' ? 1 : 0), slot: 'AM' as const };
+  return <Button kind="quiet" icon={Sun} label="Add a sunscreen" onPress={() => navigation.navigate('AddStep', morning)} />;
+}
+
+/** The days that a plan or a protocol leaves out, since a block stands on them. */
+export const SkippedNotices = ({ skipped }: { skipped: Clash[] }) =>
+  skipped.map((clash) => (
+    <Notice
+      key={clash.slot + conflictKey(clash)}
+      tone="caution"
+      title="Skipped where it would clash"
+      text={`${clash.message}\n${describeClash(clash)}`}
+    />
+  ));
+
+export function ReferralNotice({ checkIns, routine, today }: { checkIns: SkinScores[]; routine: Routine; today: Day }) {
+  const referral = skinReferral(checkIns, routine.titration, today);
+  return (
+    referral && (
+      <Notice
+        tone="bad"
+        icon={Stethoscope}
+        title={PURGE_LABELS.referral}
+        text={`${formatDay(referral.date)}: ${referral.reason} SkinGrade cannot tell what is causing it.`}
+      />
+    )
+  );
 }
 
 interface ObstacleProps {

@@ -1,4 +1,4 @@
-import { CYCLE_LABELS, type CycleType, type Slot } from '@skingrade/core';
+import { CYCLE_LABELS, daysFrom, routineEntry, weekdayName, type CycleType, type Day, type Routine, type Slot } from '@skingrade/core';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Moon from 'lucide-react-native/icons/moon';
@@ -7,11 +7,11 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Inline } from './layout';
+import { Inline, Stack } from './layout';
 import { SLOT_LABELS } from './routine-format';
 import { Tag } from './Tag';
-import { Heading } from './Text';
-import { radius, space, useColors, type Tone } from './theme';
+import { Heading, Text } from './Text';
+import { radius, space, TARGET, useColors, type Tone } from './theme';
 
 export const SLOT_ICONS: Record<Slot, Glyph> = { AM: Sun, PM: Moon };
 
@@ -44,6 +44,45 @@ export function CycleDisc({ type, size = 32 }: { type: CycleType | null; size?: 
   );
 }
 
+/** Seven columns cannot grow with the text, so what they say is also written or spoken elsewhere. */
+export const STRIP_TEXT_SCALE = 1.3;
+
+export function CycleLegend() {
+  return (
+    <Inline aria-hidden wrap gap="md" style={styles.legend}>
+      {(Object.keys(CYCLE_LABELS) as CycleType[]).map((type) => (
+        <Inline key={type} gap="xs">
+          <Icon glyph={CYCLE_LOOKS[type].icon} color={CYCLE_LOOKS[type].tone} size={14} />
+          <Text variant="caption" color="muted">
+            {CYCLE_LABELS[type]}
+          </Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
+}
+
+/** Seven nights in a row, each as its cycle type. */
+export function NightStrip({ routine, from, legend }: { routine: Routine; from: Day; legend?: boolean }) {
+  const nights = daysFrom(from, 7).map((date) => routineEntry(routine, date, 'PM'));
+  const spoken = nights.map(({ date, cycleType }) => `${weekdayName(date)} ${cycleType}`).join(', ');
+  return (
+    <Stack>
+      <Inline accessible role="img" aria-label={`Nights: ${spoken}`} gap="none">
+        {nights.map(({ date, cycleType, steps }) => (
+          <Stack key={date} gap="xs" align="center" grow>
+            <CycleDisc type={steps.length > 0 ? cycleType : null} />
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+              {weekdayName(date).slice(0, 3)}
+            </Text>
+          </Stack>
+        ))}
+      </Inline>
+      {legend && <CycleLegend />}
+    </Stack>
+  );
+}
+
 /** The first row of a slot's `List`. Its children stand at the far end. */
 export function SlotHeader({
   slot,
@@ -52,7 +91,7 @@ export function SlotHeader({
 }: {
   slot: Slot;
   level?: 2 | 3;
-  children: ReactNode;
+  children?: ReactNode;
 }) {
   return (
     <Inline spread wrap style={styles.header}>
@@ -62,13 +101,14 @@ export function SlotHeader({
           {SLOT_LABELS[slot]}
         </Heading>
       </Inline>
-      {children}
+      <View>{children}</View>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  header: { minHeight: TARGET + space.sm, alignContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
+  legend: { justifyContent: 'center' },
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   empty: { borderWidth: 1, borderStyle: 'dashed' },
 });

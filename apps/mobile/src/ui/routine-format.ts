@@ -1,8 +1,11 @@
 import {
   className,
+  CONFLICT_CLASSES,
   describeWeekdays,
   localDate,
+  runDay,
   standingWeekdays,
+  type ProtocolRun,
   weekdayName,
   type Clash,
   type Day,
@@ -24,9 +27,12 @@ export const formatDay = (day: Day): string =>
 /** "Monday, Jan 4". */
 export const formatWeekday = (day: Day): string => `${weekdayName(day)}, ${formatDay(day)}`;
 
-/** "Serum · Retinoid". */
-export const describeTraits = ({ category, classes }: Traits): string =>
-  dotted(category !== 'other' && categoryLabel(category), classes.slice(0, 3).map(className).join(', '));
+/** "Serum · Retinoid, Niacinamide", with the classes that can conflict first and never cut. */
+export function describeTraits({ category, classes }: Traits): string {
+  const strong = CONFLICT_CLASSES.filter((name) => classes.includes(name));
+  const shown = [...new Set([...strong, ...classes])].slice(0, Math.max(3, strong.length));
+  return dotted(category !== 'other' && categoryLabel(category), shown.map(className).join(', '));
+}
 
 function describeDays(days: readonly Schedule[], firstDate: Day): string {
   const weekdays = standingWeekdays(days);
@@ -56,6 +62,12 @@ export function describeTitration({ state, nightsPerWeek, nextStepAt }: Titratio
   const standing = { active: `next review ${formatDay(nextStepAt)}`, paused: 'paused', complete: 'complete' };
   return dotted(`${nightsPerWeek} nights a week`, standing[state]);
 }
+
+/** "Finished Jan 31", "Abandoned on day 4, Jan 7". */
+export const describeRun = (run: ProtocolRun): string =>
+  run.state === 'abandoned'
+    ? `Abandoned on day ${runDay(run, run.endsAt)}, ${formatDay(run.endsAt)}`
+    : `Finished ${formatDay(run.endsAt)}`;
 
 export function describeUseBy({ status, date, daysLeft }: UseBy): string {
   if (status === 'past') return 'Past its use-by date';

@@ -1,6 +1,6 @@
 import { addMonths, daysBetween, type Day } from '../days';
 
-const NOTICE_DAYS = 30;
+export const USE_BY_NOTICE_DAYS = 30;
 
 export interface UseBy {
   date: Day;
@@ -17,5 +17,5 @@ export function jarUseBy(
   if (openedAt === null || monthsAfterOpening === null) return null;
   const date = addMonths(openedAt, monthsAfterOpening);
   const daysLeft = daysBetween(today, date);
-  return { date, daysLeft, status: daysLeft < 0 ? 'past' : daysLeft <= NOTICE_DAYS ? 'soon' : 'fresh' };
+  return { date, daysLeft, status: daysLeft < 0 ? 'past' : daysLeft <= USE_BY_NOTICE_DAYS ? 'soon' : 'fresh' };
 }

@@ -24,7 +24,7 @@ export async function readShelf(ids?: string[]): Promise<ShelfEntry[]> {
 const known = new WeakMap<Reference, Map<string, { input: string; traits: Traits }>>();
 
 /** Traits are worked out on reading and never stored, so that no edit or new reference can leave them stale. */
-export function traitsOf(
+function traitsOf(
   product: NewProduct & { id: string },
   { ticks, sunscreen }: Pick<ShelfItem, 'ticks' | 'sunscreen'>,
   reference: Reference,
@@ -46,10 +46,5 @@ export const shelfProductOf = ({ item, product }: ShelfEntry, reference: Referen
   traits: traitsOf(product, item, reference),
 });
 
-export function matchesSearch({ product }: ShelfEntry, search: string): boolean {
-  const text = `${product.brand} ${product.name} ${product.category}`.toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => text.includes(word));
-}
+export const searchTextOf = ({ product: { brand, name, category } }: ShelfEntry): string =>
+  `${brand} ${name} ${category}`;

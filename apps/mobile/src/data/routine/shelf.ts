@@ -1,6 +1,10 @@
 import {
+  addDays,
   forgetProduct,
   jarUseBy,
+  USE_BY_NOTICE_DAYS,
+  type Letter,
+  localDay,
   setRepeatDays,
   SLOTS,
   withProduct,
@@ -10,7 +14,7 @@ import {
 import { useToday } from '../clock';
 import { newId, Q, transact, useStored } from '../database';
 import { grades, putProduct } from '../grades';
-import { products, type NewProduct } from '../products';
+import { products, type NewProduct, type Product } from '../products';
 import { readReference, useReference } from '../reference';
 import { now } from '../schemas';
 import { fromRows, putChanges, toRows } from './rows';
@@ -28,6 +32,28 @@ export const newShelfItem = (id: string): tables.ShelfItem => ({
   ticks: [],
   sunscreen: null,
 });
+
+/** What the shelf's form starts from. */
+export function blankShelfEntry(currency: string): ShelfEntry {
+  const item = newShelfItem(newId());
+  const product: Product = {
+    id: item.id,
+    createdAt: item.addedAt,
+    source: 'user',
+    credit: null,
+    name: '',
+    brand: '',
+    barcode: null,
+    category: 'other',
+    inciText: '',
+    labelPercents: [],
+    keepAsTyped: [],
+    priceMinor: null,
+    currency,
+    sizeMl: null,
+  };
+  return { product, item };
+}
 
 export const addToShelf = (productId: string) =>
   transact(async (transaction) => {
@@ -72,14 +98,30 @@ export function useShelfProducts(): ShelfProduct[] | undefined {
   );
 }
 
-export const useShelfEntry = (
-  productId: string,
-): (ShelfEntry & { gradeId: string | null }) | null | undefined =>
-  useStored(['shelf-entry', productId], [shelfItems, products, grades], async () => {
-    const [entry] = await readShelf([productId]);
-    const [grade] = await grades.where(Q.where('productId', productId));
-    return entry ? { ...entry, gradeId: grade?.id ?? null } : null;
+export const useShelfEntry = (productId: string): ShelfEntry | null | undefined =>
+  useStored(['shelf-entry', productId], [shelfItems, products], async () => (await readShelf([productId]))[0] ?? null);
+
+export const useShelfGrade = (productId: string): { id: string; letter: Letter } | null | undefined =>
+  useStored(['shelf-grade', productId], [grades], async () => {
+    const [stored] = await grades.where(Q.where('productId', productId));
+    return stored ? { id: stored.id, letter: stored.grade.letter } : null;
   });
+
+const JARS_DUE_SHOWN = 3;
+
+/** The first few jars whose use-by date is within a month of today, on either side. */
+export function useJarsDue(): ShelfEntry[] | undefined {
+  const today = useToday();
+  return useStored(['jars-due', today], [tables.jarDates, shelfItems, products], async () => {
+    const due = await tables.jarDates.where(
+      Q.where('date', Q.gte(addDays(today, -USE_BY_NOTICE_DAYS))),
+      Q.where('date', Q.lte(addDays(today, USE_BY_NOTICE_DAYS))),
+      Q.sortBy('date'),
+      Q.take(JARS_DUE_SHOWN),
+    );
+    return readShelf(due.map(({ id }) => id));
+  });
+}
 
 /** The weekdays on which a product repeats in a slot, and whether the user chose "Use anyway" for them. */
 export type Repeats = Partial<Record<Slot, { weekdays: number[]; useAnyway: boolean }>>;
@@ -90,6 +132,9 @@ export const saveShelfEntry = (entry: ShelfEntry, repeats: Repeats = {}) =>
     await putProduct(transaction, entry.product);
     transaction.put(shelfItems, entry.item);
     const product = shelfProductOf(entry, await readReference());
+    const useBy = jarUseBy(entry.item, localDay(new Date()));
+    if (useBy) transaction.put(tables.jarDates, { id: product.id, date: useBy.date });
+    else transaction.remove(tables.jarDates, product.id);
     await putRoutine(transaction, ({ routine, today }) => ({
       routine: SLOTS.reduce(
         (next, slot) => {
@@ -117,5 +162,5 @@ export const deleteProduct = (productId: string) =>
     };
     putChanges(transaction, rows, toRows(forgetProduct({ ...fromRows(rows), products: [] }, productId)));
     for (const { id } of await grades.where(Q.where('productId', productId))) transaction.remove(grades, id);
-    for (const table of [products, shelfItems, tables.productStarts]) transaction.remove(table, productId);
+    for (const table of [products, shelfItems, tables.productStarts, tables.jarDates]) transaction.remove(table, productId);
   });

@@ -52,7 +52,7 @@ export const titrationPlans = defineTable(
 );
 
 export const protocolRuns = defineTable('protocol_runs', protocolRunSchema, {
-  indexes: ['state', 'startedAt'],
+  indexes: ['state', 'endsAt'],
 });
 
 /** The id is the date. */
@@ -60,6 +60,11 @@ export const checkIns = defineTable('check_ins', v.object({ id: daySchema, ...ch
 
 /** The first day on which each product was in the calendar, by the product's id. */
 export const productStarts = defineTable('product_starts', v.object({ id: idSchema, date: daySchema }), {
+  indexes: ['date'],
+});
+
+/** The use-by date of each opened jar, by its product's id, so that Home finds what is due without reading the shelf. */
+export const jarDates = defineTable('jar_dates', v.object({ id: idSchema, date: daySchema }), {
   indexes: ['date'],
 });
 
@@ -72,4 +77,5 @@ export const routineTables: Table[] = [
   protocolRuns,
   checkIns,
   productStarts,
+  jarDates,
 ];

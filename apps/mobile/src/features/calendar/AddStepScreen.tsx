@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { daySchema, productsOn, slotSchema, type Day, type Slot } from '@skingrade/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { useShelfProducts } from '../../data/routine/shelf';
+import { useReference } from '../../data/reference';
+import { useShelf } from '../../data/routine/shelf';
+import { shelfProductOf } from '../../data/routine/shelf-products';
 import { useRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { useOpenTab, useParams } from '../../ui/routes';
@@ -35,18 +36,18 @@ export function AddStepScreen() {
 }
 
 function AddStep({ date, slot, view }: { date: Day; slot: Slot; view: RoutineView }) {
-  const navigation = useNavigation();
-  const shelf = useShelfProducts();
+  const reference = useReference();
+  const shelf = useShelf();
   const [chosenId, setChosenId] = useState<string | null>(null);
   if (!shelf) return null;
 
   const title = `${formatWeekday(date)} · ${SLOT_LABELS[slot]}`;
-  const product = shelf.find(({ id }) => id === chosenId);
-  if (product) {
+  const chosen = shelf.find(({ item }) => item.id === chosenId);
+  if (chosen) {
     return (
       <StepForm
         title={title}
-        product={product}
+        product={shelfProductOf(chosen, reference)}
         date={date}
         slot={slot}
         view={view}
@@ -61,7 +62,6 @@ function AddStep({ date, slot, view }: { date: Day; slot: Slot; view: RoutineVie
       shelf={shelf}
       present={present}
       onChoose={setChosenId}
-      onNew={() => navigation.navigate('NewShelfItem')}
     />
   );
 }

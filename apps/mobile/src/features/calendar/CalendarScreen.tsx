@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, daysFrom, routineEntry, SLOTS, startOfWeek, weekday, type Day } from '@skingrade/core';
+import { addDays, daysFrom, routineEntry, SLOTS, startOfWeek, weekday, weekdayName, type Day } from '@skingrade/core';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -9,6 +10,7 @@ import { useRoutine } from '../../data/routine/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Card, Inline, Section, Stack } from '../../ui/layout';
 import { formatDay, formatWeekday } from '../../ui/routine-format';
+import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { Attention } from './Attention';
@@ -41,7 +43,7 @@ export function CalendarScreen() {
   return (
     <Screen
       title="Routine"
-      action={picked !== null && <Button kind="quiet" label="Today" onPress={() => setPicked(null)} />}
+      action={<Button kind="secondary" icon={BookOpen} label="Protocols" onPress={() => navigation.navigate('Protocols')} />}
     >
       {empty && (
         <Card tone="accent">
@@ -65,11 +67,16 @@ export function CalendarScreen() {
       </Stack>
       <Section
         title={formatWeekday(selected)}
+        action={picked !== null && <Button kind="quiet" label="Today" onPress={() => setPicked(null)} />}
         hint={selected < today ? 'A past day shows what was planned and ticked.' : undefined}
       >
+        <RunCard routine={routine} date={selected} />
         {SLOTS.map((slot) => (
           <SlotCard key={selected + slot} entry={routineEntry(routine, selected, slot)} view={view} />
         ))}
+        {selected < today && (
+          <Button kind="secondary" label={`Plan next ${weekdayName(selected)}`} onPress={() => pick(addDays(today, (weekday(selected) - weekday(today) + 7) % 7 || 7))} />
+        )}
       </Section>
       <Programmes routine={routine} onPlan={empty ? undefined : plan} />
     </Screen>

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { inOrderOfApplication, repeatDays, SLOTS, type CyclePlan } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import type { ShelfProduct } from '../../data/routine/shelf-products';
+import { searchTextOf, type ShelfProduct } from '../../data/routine/shelf-products';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { Card, Section } from '../../ui/layout';
-import { Picker } from '../../ui/Picker';
+import { ProductArt } from '../../ui/packs';
 import { describeRepeat, describeTraits } from '../../ui/routine-format';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { ShelfList } from '../../ui/ShelfList';
 
 interface Props {
   shelf: ShelfProduct[];
@@ -59,16 +62,22 @@ export function PlanProducts({ shelf, listed, chosen, plan, onTick }: Props) {
         onPress={() => navigation.navigate('NewShelfItem')}
       />
       {picking && (
-        <Picker
-          title="Your shelf"
-          options={others.map(({ id, name, traits }) => ({
-            value: id,
-            label: name,
-            detail: describeTraits(traits),
-          }))}
-          onPick={(id) => onTick(id, true)}
-          onClose={() => setPicking(false)}
-        />
+        <Sheet title="Your shelf" onClose={() => setPicking(false)}>
+          <ShelfList items={others} textOf={searchTextOf}>
+            {({ id, name, traits }) => (
+              <Row
+                key={id}
+                leading={<ProductArt traits={traits} />}
+                title={name}
+                detail={describeTraits(traits)}
+                onPress={() => {
+                  onTick(id, true);
+                  setPicking(false);
+                }}
+              />
+            )}
+          </ShelfList>
+        </Sheet>
       )}
     </Section>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { conflictKey, planCycle, SKIN_TYPE_LABELS, suggestForCycle, type SkinType } from '@skingrade/core';
+import { planCycle, SKIN_TYPE_LABELS, suggestForCycle, type SkinType } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -10,16 +10,17 @@ import type { ShelfProduct } from '../../data/routine/shelf-products';
 import { changeRoutine, useRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Chips, optionsOf } from '../../ui/choices';
-import { Stack } from '../../ui/layout';
+import { SkippedNotices } from '../../ui/conflicts';
+import { NightStrip } from '../../ui/cycle';
+import { Card, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOpenTab } from '../../ui/routes';
-import { describeClash } from '../../ui/routine-format';
+import { formatDay } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/states';
+import { EmptyState, Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { PlanProducts } from './PlanProducts';
-import { PlanWeek } from './PlanWeek';
 
 const MISSING = {
   cleanser: 'There is no gentle cleanser for the evenings.',
@@ -32,7 +33,7 @@ export function PlanScreen() {
   const view = useRoutine();
   const shelf = useShelfProducts();
   const user = profile.useValue();
-  if (!view || !shelf || !user) return null;
+  if (!view || !shelf || !user) return <Loading label="Looking over your shelf" />;
   if (shelf.length > 0) return <Plan view={view} shelf={shelf} skinType={user.skinType} />;
   return (
     <Screen>
@@ -81,7 +82,9 @@ function Plan({
         <>
           {routine.assignments.length > 0 && (
             <Text variant="small" color="muted" centered>
-              It replaces your own steps from today on.
+              {plan.from === today
+? 'It replaces your own steps from today on.'
+: `It begins on ${formatDay(plan.from)}, after your protocol.`}
             </Text>
           )}
           <Button
@@ -93,22 +96,15 @@ function Plan({
         </>
       }
     >
-      <PlanWeek routine={plan.routine} today={today} />
-      {(plan.missing.length > 0 || plan.skipped.length > 0) && (
-        <Stack gap="sm">
-          {plan.skipped.map((clash) => (
-            <Notice
-              key={clash.slot + conflictKey(clash)}
-              tone="caution"
-              title="Skipped where it would clash"
-              text={`${clash.message}\n${describeClash(clash)}`}
-            />
-          ))}
-          {plan.missing.length > 0 && (
-            <Notice title="Worth adding" text={plan.missing.map((basic) => MISSING[basic]).join(' ')} />
-          )}
-        </Stack>
-      )}
+      <Section title="Your nights" hint="The week repeats, and you can change any night afterwards.">
+        <Card>
+          <NightStrip routine={plan.routine} from={plan.from} legend />
+        </Card>
+        <SkippedNotices skipped={plan.skipped} />
+        {plan.missing.length > 0 && (
+          <Notice title="Worth adding" text={plan.missing.map((basic) => MISSING[basic]).join(' ')} />
+        )}
+      </Section>
       <Chips
         label="Your skin, which sets how often acids come round"
         options={optionsOf(SKIN_TYPE_LABELS)}

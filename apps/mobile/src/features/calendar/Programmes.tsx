@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Routine } from '@skingrade/core';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -26,12 +25,6 @@ export function Programmes({ routine, onPlan }: { routine: Routine; onPlan?: () 
         title="Retinoid titration"
         detail={routine.titration ? describeTitration(routine.titration) : 'Add nights as your skin allows'}
         onPress={() => navigation.navigate('Titration')}
-      />
-      <Row
-        leading={<Icon glyph={BookOpen} color="accent" />}
-        title="Protocols"
-        detail="Guided routines, day by day"
-        onPress={() => navigation.navigate('Protocols')}
       />
       <Row
         leading={<Icon glyph={ChartLine} color="accent" />}

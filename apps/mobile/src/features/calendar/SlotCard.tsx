@@ -8,14 +8,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changeRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
-import { ConflictNotice } from '../../ui/conflicts';
+import { AddSunscreen, ConflictNotice } from '../../ui/conflicts';
 import { CycleTag, SlotHeader } from '../../ui/cycle';
 import { Icon } from '../../ui/Icon';
-import { Inline, List, Stack } from '../../ui/layout';
+import { List, Stack } from '../../ui/layout';
 import { describeTraits, SLOT_LABELS } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors } from '../../ui/theme';
+import { radius, useColors } from '../../ui/theme';
 import { StepSheet } from './StepSheet';
 
 export function SlotCard({ entry, view }: { entry: RoutineEntry; view: RoutineView }) {
@@ -60,10 +60,9 @@ export function SlotCard({ entry, view }: { entry: RoutineEntry; view: RoutineVi
       {conflicts.map((conflict) => (
         <ConflictNotice key={conflict.key} conflict={conflict}>
           {editable && conflict.severity === 'block' && conflict.overridden && (
-            <Inline style={styles.undo}>
-              <Button kind="quiet" label="Take that back" onPress={() => withdraw.mutate(conflict)} />
-            </Inline>
+            <Button kind="quiet" label="Take that back" onPress={() => withdraw.mutate(conflict)} />
           )}
+          {editable && conflict.rule === 'noSunscreen' && <AddSunscreen entry={entry} />}
         </ConflictNotice>
       ))}
       {opened && (
@@ -101,5 +100,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  undo: { marginLeft: space.xxl, marginVertical: -space.md },
 });

@@ -3,6 +3,7 @@ import {
   addStep,
   checkStep,
   dailyFrom,
+  isSunscreen,
   onceOn,
   weekday,
   weeklyFrom,
@@ -15,10 +16,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { changeRoutine, unlessBlocked, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
-import { CategoryIcon } from '../../ui/CategoryIcon';
 import { Checkbox, Chips, optionsOf } from '../../ui/choices';
 import { StepConflicts } from '../../ui/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { describePlacement, describeTraits, formatWeekday } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -38,7 +39,7 @@ interface Props {
 
 export function StepForm({ title, product, date, slot, view, onBack }: Props) {
   const navigation = useNavigation();
-  const [repeat, setRepeat] = useState<keyof typeof REPEATS>('once');
+  const [repeat, setRepeat] = useState<keyof typeof REPEATS>(isSunscreen(product) ? 'daily' : 'once');
   const [weekdays, setWeekdays] = useState([weekday(date)]);
   const [always, setAlways] = useState(false);
   const add = useMutation({
@@ -90,7 +91,7 @@ export function StepForm({ title, product, date, slot, view, onBack }: Props) {
       <Section title={title}>
         <List>
           <Row
-            leading={<CategoryIcon category={product.traits.category} />}
+            leading={<ProductArt traits={product.traits} />}
             title={product.name}
             detail={describeTraits(product.traits)}
             trailing={<Button kind="quiet" label="Change" onPress={onBack} />}

@@ -1,9 +1,9 @@
-import { CYCLE_LABELS, weekdayName, type CycleType, type Day, type RoutineEntry } from '@skingrade/core';
+import { CYCLE_LABELS, weekdayName, type Day, type RoutineEntry } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { CYCLE_LOOKS, CycleDisc, SLOT_ICONS } from '../../ui/cycle';
+import { CycleDisc, CycleLegend, SLOT_ICONS, STRIP_TEXT_SCALE } from '../../ui/cycle';
 import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
@@ -24,9 +24,6 @@ interface Props {
   selected: Day;
   onSelect: (date: Day) => void;
 }
-
-/** Seven columns cannot grow with the text. The selected day's cards below say the same, and do. */
-const TEXT_SCALE = 1.3;
 
 const MARKS = {
   blocked: { glyph: CircleAlert, color: 'bad', spoken: 'has a blocking conflict' },
@@ -70,21 +67,21 @@ export function WeekGrid({ week, today, selected, onSelect }: Props) {
                 date === selected && { backgroundColor: colors.surface, borderColor: colors.accent },
               ]}
             >
-              <Text variant="caption" color="muted" maxFontSizeMultiplier={TEXT_SCALE}>
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
                 {weekdayName(date).slice(0, 3)}
               </Text>
               <View style={[styles.number, date === today && { backgroundColor: colors.accent }]}>
                 <Text
                   variant="strong"
                   color={date === today ? 'onAccent' : 'ink'}
-                  maxFontSizeMultiplier={TEXT_SCALE}
+                  maxFontSizeMultiplier={STRIP_TEXT_SCALE}
                 >
                   {Number(date.slice(8))}
                 </Text>
               </View>
               <Inline gap="none" style={styles.line}>
                 <Icon glyph={SLOT_ICONS.AM} size={13} color={AM.steps.length > 0 ? 'caution' : 'outline'} />
-                <Text variant="caption" color="muted" maxFontSizeMultiplier={TEXT_SCALE}>
+                <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
                   {' '}
                   {AM.steps.length}
                 </Text>
@@ -97,16 +94,7 @@ export function WeekGrid({ week, today, selected, onSelect }: Props) {
           );
         })}
       </Inline>
-      <Inline wrap gap="md" style={styles.legend}>
-        {(Object.keys(CYCLE_LABELS) as CycleType[]).map((type) => (
-          <Inline key={type} gap="xs">
-            <Icon glyph={CYCLE_LOOKS[type].icon} color={CYCLE_LOOKS[type].tone} size={14} />
-            <Text variant="caption" color="muted">
-              {CYCLE_LABELS[type]}
-            </Text>
-          </Inline>
-        ))}
-      </Inline>
+      <CycleLegend />
     </Stack>
   );
 }
@@ -133,5 +121,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   line: { minHeight: 18, justifyContent: 'center' },
-  legend: { justifyContent: 'center' },
 });

@@ -1,41 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { jarUseBy, PURGE_LABELS, routineFlags, skinReferral, titrationObstacles } from '@skingrade/core';
+import { jarUseBy, routineFlags, titrationObstacles } from '@skingrade/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { productTitle } from '../../data/products';
+import { useJarsDue } from '../../data/routine/shelf';
 import type { RoutineView } from '../../data/routine/store';
 import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { useOpenTab } from '../../ui/routes';
-import { describeUseBy, formatDay } from '../../ui/routine-format';
+import { describeUseBy } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 
-export function Referral({ view: { checkIns, routine, today } }: { view: RoutineView }) {
-  const referral = skinReferral(checkIns, routine.titration, today);
-  return (
-    referral && (
-      <Notice
-        tone="bad"
-        icon={Stethoscope}
-        title={PURGE_LABELS.referral}
-        text={`${formatDay(referral.date)}: ${referral.reason} SkinGrade cannot tell what is causing it.`}
-      />
-    )
-  );
-}
-
-/** What needs a decision: flagged blocks, nights that titration skips, and jars in use that are due. */
+/** What needs a decision: flagged blocks, nights that titration skips, and jars that are due. One in use is named for as long as it is. */
 export function Alerts({ view: { routine, inUse, today } }: { view: RoutineView }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const flags = routineFlags(routine, today);
   const [obstacle] = titrationObstacles(routine, today);
-  const due = inUse.flatMap((product) => {
-    const useBy = jarUseBy(product.item, today);
-    return useBy && useBy.status !== 'fresh' ? { product, useBy } : [];
+  const spare = useJarsDue()?.filter(({ item }) => !inUse.some(({ id }) => id === item.id)) ?? [];
+  const due = [...inUse, ...spare].flatMap(({ product, item }) => {
+    const useBy = jarUseBy(item, today);
+    return useBy && useBy.status !== 'fresh' ? { id: item.id, name: productTitle(product), useBy } : [];
   });
   if (flags.length === 0 && !obstacle && due.length === 0) return null;
   return (
@@ -56,7 +43,7 @@ export function Alerts({ view: { routine, inUse, today } }: { view: RoutineView 
           onPress={() => openTab('Routine')}
         />
       )}
-      {due.map(({ product: { id, name }, useBy }) => (
+      {due.map(({ id, name, useBy }) => (
         <Row
           key={id}
           leading={<Icon glyph={Hourglass} color={useBy.status === 'past' ? 'bad' : 'caution'} />}

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { routineEntry, SLOTS } from '@skingrade/core';
 import Settings from 'lucide-react-native/icons/settings';
-import { useToday } from '../../data/clock';
+import { useNow, useToday } from '../../data/clock';
 import { useRoutine, type RoutineView } from '../../data/routine/store';
 import { IconButton } from '../../ui/Button';
+import { ReferralNotice } from '../../ui/conflicts';
 import { Stack } from '../../ui/layout';
 import { formatWeekday } from '../../ui/routine-format';
+import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
-import { Alerts, Referral } from './Alerts';
+import { Alerts } from './Alerts';
 import { CheckInCard } from './CheckInCard';
-import { Progress } from './Progress';
+import { JustFinished, Progress } from './Progress';
 import { RecentGrades } from './RecentGrades';
 import { StartRoutine } from './StartRoutine';
 import { Steps } from './Steps';
 import { Tonight } from './Tonight';
+
+const EVENING_HOUR = 17;
 
 export function HomeScreen() {
   const navigation = useNavigation();
@@ -25,7 +29,8 @@ export function HomeScreen() {
       overline={formatWeekday(today)}
       action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}
     >
-      {view && <Referral view={view} />}
+      {view && <ReferralNotice {...view} />}
+      <JustFinished />
       {view && (view.inUse.length > 0 ? <Today view={view} /> : <FirstDay view={view} />)}
     </Screen>
   );
@@ -34,6 +39,7 @@ export function HomeScreen() {
 function FirstDay({ view }: { view: RoutineView }) {
   return (
     <>
+      <Alerts view={view} />
       <RecentGrades />
       <StartRoutine />
       <CheckInCard view={view} />
@@ -42,13 +48,16 @@ function FirstDay({ view }: { view: RoutineView }) {
 }
 
 function Today({ view }: { view: RoutineView }) {
-  const entries = SLOTS.map((slot) => routineEntry(view.routine, view.today, slot));
+  // The steps that are due come first.
+  const evening = useNow((now) => now.getHours() >= EVENING_HOUR);
+  const entries = (evening ? [...SLOTS].reverse() : SLOTS).map((slot) => routineEntry(view.routine, view.today, slot));
   return (
     <>
       <Stack>
         <Tonight view={view} />
-        <CheckInCard view={view} />
         <Alerts view={view} />
+        <CheckInCard view={view} />
+        <RunCard routine={view.routine} date={view.today} />
       </Stack>
       <Stack>
         {entries

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { canTitrate, describeTitrationStep, daysBetween, PROTOCOLS, runDay } from '@skingrade/core';
+import { activeRun, canTitrate, daysBetween, describeTitrationStep, findProtocol } from '@skingrade/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useToday } from '../../data/clock';
+import { useRuns } from '../../data/routine/protocols';
 import type { RoutineView } from '../../data/routine/store';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/layout';
@@ -10,29 +13,20 @@ import { Row } from '../../ui/Row';
 
 const NEWS_DAYS = 3;
 
-/** Where titration and a running protocol stand, or an invitation to titrate the retinoid in use. */
+/** Where titration stands, or an invitation to it, and the way to the protocols. */
 export function Progress({ view: { routine, today } }: { view: RoutineView }) {
   const navigation = useNavigation();
   const plan = routine.titration;
-  const retinoid = routine.products.find(canTitrate);
-  const step = plan?.steps.at(-1);
-  const news =
-    step &&
-    plan?.state !== 'paused' &&
-    daysBetween(step.date, today) < NEWS_DAYS &&
-    describeTitrationStep(step);
-  const running = routine.runs.flatMap((run) =>
-    PROTOCOLS.filter(({ id }) => run.state === 'active' && id === run.protocolId).map((protocol) => ({
-      run,
-      protocol,
-    })),
-  );
-  if (!retinoid && running.length === 0) return null;
+  const running = activeRun(routine) !== undefined;
+  const retinoid = running ? undefined : routine.products.find(canTitrate);
+  if (running && !plan) return null;
 
-  const standing = plan ? describeTitration(plan) : `Build up ${retinoid?.name ?? ''} as your skin allows`;
+  const step = plan?.state === 'paused' ? undefined : plan?.steps.at(-1);
+  const news = step && daysBetween(step.date, today) < NEWS_DAYS && describeTitrationStep(step);
+  const standing = plan ? describeTitration(plan) : retinoid && `Build up ${retinoid.name} as your skin allows`;
   return (
     <List>
-      {retinoid && (
+      {standing !== undefined && (
         <Row
           leading={<Icon glyph={TrendingUp} color="accent" />}
           title="Retinoid titration"
@@ -40,15 +34,37 @@ export function Progress({ view: { routine, today } }: { view: RoutineView }) {
           onPress={() => navigation.navigate('Titration')}
         />
       )}
-      {running.map(({ run, protocol }) => (
-        <Row
-          key={run.id}
-          leading={<Icon glyph={BookOpen} color="accent" />}
-          title={protocol.title}
-          detail={`Day ${runDay(run, today)} of ${protocol.days}`}
-          onPress={() => navigation.navigate('Protocols')}
-        />
-      ))}
+      {!running && <ProtocolsRow />}
+    </List>
+  );
+}
+
+export function ProtocolsRow() {
+  const navigation = useNavigation();
+  return (
+    <Row
+      leading={<Icon glyph={BookOpen} color="accent" />}
+      title="Follow a protocol"
+      detail="Guided routines, day by day"
+      onPress={() => navigation.navigate('Protocols')}
+    />
+  );
+}
+
+export function JustFinished() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [run] = useRuns(1) ?? [];
+  const protocol = run?.state === 'finished' && daysBetween(run.endsAt, today) <= NEWS_DAYS && findProtocol(run.protocolId);
+  if (!protocol) return null;
+  return (
+    <List>
+      <Row
+        leading={<Icon glyph={PartyPopper} color="accent" />}
+        title={`You finished ${protocol.title}`}
+        detail="See how it went, and choose what comes next"
+        onPress={() => navigation.navigate('Protocol', { protocolId: protocol.id })}
+      />
     </List>
   );
 }

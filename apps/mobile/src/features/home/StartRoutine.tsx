@@ -6,6 +6,7 @@ import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
+import { ProtocolsRow } from './Progress';
 
 export function StartRoutine() {
   const navigation = useNavigation();
@@ -25,6 +26,7 @@ export function StartRoutine() {
           detail="A week without clashes, from your shelf"
           onPress={() => navigation.navigate('PlanCycle')}
         />
+        <ProtocolsRow />
       </List>
     </Section>
   );

@@ -1,62 +1,91 @@
-import { protocolGuide, setTick, stepInstruction, type Routine, type RoutineEntry, type Tick } from '@skingrade/core';
-import { useMutation } from '@tanstack/react-query';
+import { protocolGuide, setTick, stepInstruction, type Routine, type RoutineEntry } from '@skingrade/core';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { changeRoutine } from '../../data/routine/store';
+import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
-import { ConflictNotice } from '../../ui/conflicts';
+import { AddSunscreen, ConflictNotice } from '../../ui/conflicts';
 import { SlotHeader } from '../../ui/cycle';
-import { List, Stack } from '../../ui/layout';
+import { Inline, List, Stack } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { describeTraits, SLOT_LABELS } from '../../ui/routine-format';
 import { Tag } from '../../ui/Tag';
-import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/text-scale';
 import { space } from '../../ui/theme';
 
+interface Change {
+  productIds: string[];
+  done: boolean;
+}
+
+/** A slot's steps with their ticks. A tick shows at once, and goes back if it could not be saved. */
+function useTicks({ date, slot, steps }: RoutineEntry) {
+  const mutationKey = ['ticks', date, slot];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: ({ productIds, done }: Change) =>
+      changeRoutine((routine) =>
+        productIds.reduce((next, productId) => setTick(next, { productId, slot, date }, done), routine),
+      ),
+  });
+  const saving = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as Change,
+  });
+  const latest = (id: string) => saving.filter(({ productIds }) => productIds.includes(id)).at(-1);
+  return {
+    steps: steps.map(({ product, done }) => ({ product, done: latest(product.id)?.done ?? done })),
+    tick: (productIds: string[], done: boolean) => mutate({ productIds, done }),
+  };
+}
+
 export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routine }) {
-  const { date, slot, steps, conflicts } = entry;
+  const { date, slot, conflicts } = entry;
+  const { steps, tick } = useTicks(entry);
+  const roomy = !useLargeText();
   const guide = protocolGuide(routine, date);
+  const left = steps.filter(({ done }) => !done).map(({ product }) => product.id);
   return (
     <Stack gap="sm" role="group" aria-label={SLOT_LABELS[slot]}>
       <List>
         <SlotHeader slot={slot} level={2}>
-          {entry.done ? (
+          {left.length === 0 ? (
             <Tag tone="good" icon={Check} label="Done" />
           ) : (
-            <Text variant="small" color="muted">
-              {steps.filter(({ done }) => done).length} of {steps.length}
-            </Text>
+            <Button
+              kind="quiet"
+              label="Tick all"
+              spokenLabel={`Tick all ${SLOT_LABELS[slot].toLowerCase()} steps`}
+              onPress={() => tick(left, true)}
+            />
           )}
         </SlotHeader>
-        <Stack gap="xs" style={styles.steps}>
-          {steps.map(({ product, done }) => {
-            const tick = { productId: product.id, slot, date };
-            const detail = (guide && stepInstruction(guide, tick)) ?? describeTraits(product.traits);
-            return <Step key={product.id} name={product.name} detail={detail} tick={tick} done={done} />;
-          })}
+        <Stack gap="sm" style={styles.steps}>
+          {steps.map(({ product: { id, name, traits }, done }) => (
+            <Inline key={id} gap="md">
+              <Stack grow>
+                <Checkbox
+                  label={name}
+                  detail={(guide && stepInstruction(guide, { productId: id, slot })) ?? describeTraits(traits)}
+                  checked={done}
+                  onChange={(on) => tick([id], on)}
+                />
+              </Stack>
+              {roomy && <ProductArt traits={traits} size={44} />}
+            </Inline>
+          ))}
         </Stack>
       </List>
       {conflicts
         .filter(({ overridden }) => !overridden)
         .map((conflict) => (
-          <ConflictNotice key={conflict.key} conflict={conflict} />
+          <ConflictNotice key={conflict.key} conflict={conflict}>
+            {conflict.rule === 'noSunscreen' && <AddSunscreen entry={entry} />}
+          </ConflictNotice>
         ))}
     </Stack>
   );
 }
 
-/** The tick shows at once, and goes back if it could not be saved. */
-function Step({ name, detail, tick, done }: { name: string; detail: string; tick: Tick; done: boolean }) {
-  const save = useMutation({
-    mutationFn: (on: boolean) => changeRoutine((routine) => setTick(routine, tick, on)),
-  });
-  return (
-    <Checkbox
-      label={name}
-      detail={detail}
-      checked={save.isPending ? save.variables : done}
-      onChange={save.mutate}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ steps: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ steps: { paddingHorizontal: space.lg, paddingVertical: space.md } });

@@ -1,10 +1,11 @@
-import { addDays, CYCLE_LABELS, routineEntry, type CycleType } from '@skingrade/core';
+import { CYCLE_LABELS, routineEntry, skinReferral, type CycleType } from '@skingrade/core';
+import { StyleSheet } from 'react-native';
 import type { RoutineView } from '../../data/routine/store';
-import { CYCLE_LOOKS } from '../../ui/cycle';
-import { Icon } from '../../ui/Icon';
-import { Card, Inline, Stack } from '../../ui/layout';
+import { CYCLE_LOOKS, NightStrip } from '../../ui/cycle';
+import { Card, Stack } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
 import { Text } from '../../ui/Text';
+import { space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const ADVICE: Record<CycleType, string> = {
@@ -13,29 +14,40 @@ const ADVICE: Record<CycleType, string> = {
   recovery: 'No retinoid or acid tonight.',
 };
 
-export function Tonight({ view: { routine, today } }: { view: RoutineView }) {
+/** Tonight's cycle type, over the nights that follow it. */
+export function Tonight({ view: { routine, checkIns, today } }: { view: RoutineView }) {
   const openTab = useOpenTab();
+  const colors = useColors();
   const { cycleType, steps } = routineEntry(routine, today, 'PM');
-  const tomorrow = routineEntry(routine, addDays(today, 1), 'PM').cycleType;
-  const { tone, icon } = CYCLE_LOOKS[cycleType];
-  const prescribed = steps.some(({ product }) => product.traits.retinoid === 'prescription');
+  const { tone } = CYCLE_LOOKS[cycleType];
+
+  let advice = ADVICE[cycleType];
+  if (steps.some(({ product }) => product.traits.retinoid === 'prescription')) {
+    advice = 'Use it as your prescriber said.';
+  } else if (cycleType !== 'recovery' && skinReferral(checkIns, routine.titration, today)) {
+    advice = 'Consider leaving it out until you have had advice.';
+  }
+
   return (
     <Touchable accessibilityHint="Opens the calendar" onPress={() => openTab('Routine')}>
-      <Card tone={tone}>
-        <Inline gap="md">
-          <Stack gap="xs" grow>
-            <Text variant="overline" color={tone}>
-              Tonight
-            </Text>
-            <Text variant="title">{CYCLE_LABELS[cycleType]} night</Text>
-            <Text variant="small">
-              {prescribed ? 'Use it as your prescriber said.' : ADVICE[cycleType]} Tomorrow:{' '}
-              {CYCLE_LABELS[tomorrow].toLowerCase()}.
-            </Text>
-          </Stack>
-          <Icon glyph={icon} color={tone} size={40} />
-        </Inline>
+      <Card gap="none" style={styles.card}>
+        <Stack gap="xs" style={[styles.words, { backgroundColor: colors[`${tone}Soft`] }]}>
+          <Text variant="overline" color={tone}>
+            Tonight
+          </Text>
+          <Text variant="title">{CYCLE_LABELS[cycleType]} night</Text>
+          <Text variant="small">{advice}</Text>
+        </Stack>
+        <Stack style={styles.strip}>
+          <NightStrip routine={routine} from={today} />
+        </Stack>
       </Card>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  words: { padding: space.lg },
+  strip: { paddingVertical: space.md, paddingHorizontal: space.sm },
+});

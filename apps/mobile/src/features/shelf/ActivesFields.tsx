@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { className, CONFLICT_CLASSES, productTraits, readLabel } from '@skingrade/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { gradeInputOf } from '../../data/products';
@@ -10,11 +10,13 @@ import { Button } from '../../ui/Button';
 import { Chips, toggled } from '../../ui/choices';
 import { FormField } from '../../ui/Field';
 import { LabelReview } from '../../ui/LabelReview';
-import { Inline, List, Section, Stack } from '../../ui/layout';
-import { Row } from '../../ui/Row';
+import { Inline, Section, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import type { ShelfForm } from './form';
+
+/** These conflict with nothing, but protocols ask for them. */
+const MILD_CLASSES = ['niacinamide', 'azelaic', 'humectant', 'brightener', 'soothing'];
 
 const YES_NO = [
   { value: 'yes', label: 'Yes, it has an SPF' },
@@ -24,15 +26,17 @@ const YES_NO = [
 /** What the label shows, and what the user can add to it. These decide the product's conflicts. */
 export function ActivesFields({
   edited: { product, item },
-  gradeId,
+  graded,
 }: {
   edited: ShelfProduct;
-  gradeId: string | null;
+  graded: boolean;
 }) {
-  const navigation = useNavigation();
   const reference = useReference();
   const { setValue } = useFormContext<ShelfForm>();
   const found = productTraits(gradeInputOf(product), reference);
+  const [askedForMild, setAskedForMild] = useState(false);
+  const showsMild = askedForMild || MILD_CLASSES.some((name) => item.ticks.includes(name));
+  const tickable = showsMild ? [...CONFLICT_CLASSES, ...MILD_CLASSES] : CONFLICT_CLASSES;
   const asksSunscreen = found.sunscreen === 'ask' || (found.sunscreen === 'no' && item.sunscreen !== null);
 
   return (
@@ -49,20 +53,19 @@ export function ActivesFields({
       )}
       <Chips
         label={found.classes.length > 0 ? 'It also has' : 'It has'}
-        options={CONFLICT_CLASSES.filter((name) => !found.classes.includes(name)).map((value) => ({
+        options={tickable.filter((name) => !found.classes.includes(name)).map((value) => ({
           value,
           label: className(value),
         }))}
         selected={item.ticks}
         onPress={(name) => setValue('item.ticks', toggled(item.ticks, name), { shouldDirty: true })}
       />
-      {gradeId ? (
-        <List>
-          <Row title="See its report" onPress={() => navigation.navigate('Report', { gradeId })} />
-        </List>
-      ) : (
-        <ListField inciText={product.inciText} keepAsTyped={product.keepAsTyped} />
+      {!showsMild && (
+        <Inline>
+          <Button kind="quiet" icon={Plus} label="Milder actives" onPress={() => setAskedForMild(true)} />
+        </Inline>
       )}
+      {!graded && <ListField inciText={product.inciText} keepAsTyped={product.keepAsTyped} />}
       {asksSunscreen && (
         <Stack gap="xs">
           <Chips

@@ -22,18 +22,19 @@ import { showToast } from '../../ui/toast';
 import { ActivesFields } from './ActivesFields';
 import { productOf, shelfFormOf, shelfResolver, type ShelfForm } from './form';
 import { OpenedFields } from './OpenedFields';
+import { ReportLink } from './ReportLink';
 import { SlotFields } from './SlotFields';
 
 const categories = CATEGORIES.map((value) => ({ value, label: categoryLabel(value) }));
 
 interface Props {
   entry: ShelfEntry;
-  gradeId: string | null;
+  graded: boolean;
   view: RoutineView;
   isNew?: boolean;
 }
 
-export function ProductEditor({ entry, gradeId, view, isNew }: Props) {
+export function ProductEditor({ entry, graded, view, isNew }: Props) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const reference = useReference();
@@ -77,6 +78,7 @@ export function ProductEditor({ entry, gradeId, view, isNew }: Props) {
           />
         }
       >
+        {!isNew && <ReportLink product={entry.product} />}
         <Stack gap="lg">
           <FormField
             control={form.control}
@@ -101,7 +103,7 @@ export function ProductEditor({ entry, gradeId, view, isNew }: Props) {
             onPress={(category) => form.setValue('category', category, { shouldDirty: true })}
           />
         </Stack>
-        <ActivesFields edited={edited} gradeId={gradeId} />
+        <ActivesFields edited={edited} graded={graded} />
         <SlotFields edited={edited} view={view} />
         <OpenedFields today={view.today} />
         {!isNew && <Button kind="danger" icon={Trash} label="Delete" onPress={() => setConfirming(true)} />}
@@ -111,7 +113,7 @@ export function ProductEditor({ entry, gradeId, view, isNew }: Props) {
           title={`Delete ${edited.name}?`}
           text={`It leaves your shelf and every day of your routine, past days too${
             view.routine.titration?.productId === edited.id ? ', and its titration plan ends' : ''
-          }.${gradeId ? ' Its report goes with it.' : ''} To keep its history, untick Morning and Evening instead.`}
+          }.${graded ? ' Its report goes with it.' : ''} To keep its history, untick Morning and Evening instead.`}
           action="Delete product"
           busy={remove.isPending}
           onConfirm={remove.mutate}

@@ -1,10 +1,8 @@
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
 import { useState } from 'react';
-import { newId } from '../../data/database';
 import { currencyOf, profile } from '../../data/profile';
-import type { Product } from '../../data/products';
-import { newShelfItem, useShelfEntry } from '../../data/routine/shelf';
-import { useRoutine } from '../../data/routine/store';
+import { blankShelfEntry, useShelfEntry, useShelfGrade } from '../../data/routine/shelf';
+import { useRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { useOpenTab, useParams } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
@@ -12,35 +10,23 @@ import { EmptyState } from '../../ui/states';
 import { ProductEditor } from './ProductEditor';
 
 export function NewProductScreen() {
-  const [item] = useState(() => newShelfItem(newId()));
   const view = useRoutine();
   const user = profile.useValue();
-  if (!view || !user) return null;
-  const product: Product = {
-    id: item.id,
-    createdAt: item.addedAt,
-    source: 'user',
-    credit: null,
-    name: '',
-    brand: '',
-    barcode: null,
-    category: 'other',
-    inciText: '',
-    labelPercents: [],
-    keepAsTyped: [],
-    priceMinor: null,
-    currency: currencyOf(user),
-    sizeMl: null,
-  };
-  return <ProductEditor entry={{ product, item }} gradeId={null} view={view} isNew />;
+  return view && user ? <NewProduct view={view} currency={currencyOf(user)} /> : null;
+}
+
+function NewProduct({ view, currency }: { view: RoutineView; currency: string }) {
+  const [entry] = useState(() => blankShelfEntry(currency));
+  return <ProductEditor entry={entry} graded={false} view={view} isNew />;
 }
 
 export function EditProductScreen() {
   const openTab = useOpenTab();
   const { productId } = useParams<'ShelfItem'>();
   const entry = useShelfEntry(productId);
+  const grade = useShelfGrade(productId);
   const view = useRoutine();
-  if (entry === undefined || !view) return null;
+  if (entry === undefined || grade === undefined || !view) return null;
   if (entry === null) {
     return (
       <Screen>
@@ -50,5 +36,5 @@ export function EditProductScreen() {
       </Screen>
     );
   }
-  return <ProductEditor key={entry.item.id} entry={entry} gradeId={entry.gradeId} view={view} />;
+  return <ProductEditor key={entry.item.id} entry={entry} graded={grade !== null} view={view} />;
 }

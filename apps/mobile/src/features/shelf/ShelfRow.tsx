@@ -3,12 +3,14 @@ import { describeWeekdays, jarUseBy, nextUse, repeatDays, SLOTS } from '@skingra
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useReference } from '../../data/reference';
+import { useShelfGrade } from '../../data/routine/shelf';
 import { shelfProductOf, type ShelfEntry } from '../../data/routine/shelf-products';
 import type { RoutineView } from '../../data/routine/store';
-import { CategoryIcon } from '../../ui/CategoryIcon';
 import { SLOT_ICONS } from '../../ui/cycle';
 import { dotted } from '../../ui/format';
+import { GradeBadge } from '../../ui/GradeBadge';
 import { Inline } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { describeTraits, describeUseBy, formatDay } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
@@ -19,13 +21,15 @@ export function ShelfRow({ entry, view: { routine, today } }: { entry: ShelfEntr
   const repeats = SLOTS.map((slot) => ({ slot, weekdays: repeatDays(routine, id, slot) })).filter(
     ({ weekdays }) => weekdays.length > 0,
   );
+  const grade = useShelfGrade(id);
   const next = nextUse(routine, id, today);
   const useBy = jarUseBy(item, today);
   return (
     <Row
-      leading={<CategoryIcon category={traits.category} />}
+      leading={<ProductArt traits={traits} size={60} />}
       title={name}
       detail={dotted(product.brand, describeTraits(traits))}
+      trailing={grade && grade.letter !== 'none' ? <GradeBadge letter={grade.letter} size={36} /> : undefined}
       onPress={() => navigation.navigate('ShelfItem', { productId: id })}
     >
       <Inline wrap gap="xs">
@@ -37,7 +41,7 @@ export function ShelfRow({ entry, view: { routine, today } }: { entry: ShelfEntr
             label={dotted(slot, weekdays.length < 7 && describeWeekdays(weekdays))}
           />
         ))}
-        {repeats.length === 0 && <Tag label={next ? `Next on ${formatDay(next)}` : 'Not in your routine'} />}
+        {repeats.length === 0 && next && <Tag label={next === today ? 'Today' : `Next on ${formatDay(next)}`} />}
         {useBy && useBy.status !== 'fresh' && (
           <Tag
             tone={useBy.status === 'past' ? 'bad' : 'caution'}

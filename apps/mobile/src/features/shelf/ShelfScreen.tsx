@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { inOrderOfApplication, nextUse } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { useShelf } from '../../data/routine/shelf';
-import { matchesSearch } from '../../data/routine/shelf-products';
+import { searchTextOf } from '../../data/routine/shelf-products';
 import { useRoutine } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -13,12 +14,12 @@ import { counted } from '../../ui/format';
 import { Card, Stack } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
+import { matchesWords, SEARCH_FROM } from '../../ui/ShelfList';
 import { EmptyState } from '../../ui/states';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { GUTTER, space } from '../../ui/theme';
 import { ShelfRow } from './ShelfRow';
 
-const SEARCH_FROM = 9;
 const PLAN_FROM = 2;
 
 export function ShelfScreen() {
@@ -46,10 +47,12 @@ export function ShelfScreen() {
   }
 
   const searchable = shelf.length >= SEARCH_FROM;
-  const inUse = new Set(view.inUse.map(({ id }) => id));
-  const shown = shelf
-    .filter((entry) => !searchable || matchesSearch(entry, search))
-    .sort((a, b) => Number(inUse.has(b.item.id)) - Number(inUse.has(a.item.id)));
+  const used = view.inUse.filter(({ id }) => nextUse(view.routine, id, view.today));
+  const found = searchable && search !== '' ? shelf.filter((entry) => matchesWords(searchTextOf(entry), search)) : shelf;
+  const sections = [
+    { title: 'In your routine', data: inOrderOfApplication(used).flatMap(({ id }) => found.filter(({ item }) => item.id === id)) },
+    { title: 'Not in your routine', data: found.filter(({ item }) => !used.some(({ id }) => id === item.id)) },
+  ].filter(({ data }) => data.length > 0);
 
   return (
     <Screen
@@ -58,8 +61,10 @@ export function ShelfScreen() {
       action={<Button kind="secondary" icon={Plus} label="Add" spokenLabel="Add a product" onPress={add} />}
       scroll={false}
     >
-      <FlatList
-        data={shown}
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        windowSize={7}
         keyExtractor={({ item }) => item.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -73,7 +78,7 @@ export function ShelfScreen() {
           shelf.length >= PLAN_FROM && search === '' ? (
             <Stack style={styles.footer}>
               <Button
-                kind={inUse.size === 0 ? 'primary' : 'quiet'}
+                kind={used.length === 0 ? 'primary' : 'quiet'}
                 icon={WandSparkles}
                 label="Plan my cycle"
                 onPress={() => navigation.navigate('PlanCycle')}
@@ -81,6 +86,11 @@ export function ShelfScreen() {
             </Stack>
           ) : null
         }
+        renderSectionHeader={({ section }) => (
+          <Heading variant="overline" color="muted" style={styles.heading}>
+            {section.title}
+          </Heading>
+        )}
         renderItem={({ item }) => (
           <Card style={styles.card}>
             <ShelfRow entry={item} view={view} />
@@ -92,7 +102,8 @@ export function ShelfScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.xxl, gap: space.sm },
-  card: { padding: 0 },
+  list: { paddingHorizontal: GUTTER, paddingBottom: space.xxl },
+  heading: { paddingTop: space.lg, paddingBottom: space.sm },
+  card: { padding: 0, marginBottom: space.sm },
   footer: { paddingTop: space.md },
 });

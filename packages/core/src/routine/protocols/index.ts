@@ -1,5 +1,5 @@
 export * from './guide';
 export * from './library';
 export * from './matching';
-export { abandonRun, activeRun, runDay, startProtocol, type ProtocolStart } from './runs';
+export { abandonRun, activeRun, runAsOf, runDay, startProtocol, type ProtocolStart } from './runs';
 export type * from './types';

@@ -6,13 +6,13 @@ import { placeAround } from '../placing';
 import { dailyFrom, schedulesOf, within } from '../schedule';
 import { SLOTS, type Assignment, type ProtocolRun, type Routine, type RoutineProduct } from '../schema';
 import type { ProtocolMatch } from './matching';
-import type { Protocol, ProtocolNeed } from './types';
+import type { Protocol } from './types';
 
 export interface ProtocolStart {
   /** The routine with the run in it. Until it is stored, this is a preview. */
   routine: Routine;
   /** What it needs and has no product for. Their steps are left out. */
-  missing: ProtocolNeed[];
+  missing: ProtocolMatch[];
   /** Its steps that were left out because a blocking conflict stood in their way. */
   skipped: Clash<Block>[];
   /** The user's own strong actives on its days, which `makeRoom` sets aside. */
@@ -93,11 +93,13 @@ export function abandonRun(routine: Routine, runId: string, today: Day): Routine
   return { ...next, runs: next.runs.map((other) => (other === run ? abandoned : other)) };
 }
 
+/** A run finishes by itself once its last day has passed. */
+export const runAsOf = (run: ProtocolRun, today: Day): ProtocolRun =>
+  run.state === 'active' && run.endsAt < today ? { ...run, state: 'finished', setAside: [] } : run;
+
 export const finishRuns = (routine: Routine, today: Day): Routine => ({
   ...routine,
-  runs: routine.runs.map((run) =>
-    run.state === 'active' && run.endsAt < today ? { ...run, state: 'finished', setAside: [] } : run,
-  ),
+  runs: routine.runs.map((run) => runAsOf(run, today)),
 });
 
 /** The day of the protocol that a run has reached, counted from 1. */

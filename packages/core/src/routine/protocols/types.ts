@@ -1,3 +1,4 @@
+import type { Category } from '../../grade';
 import type { ActiveClass } from '../../reference';
 import type { Goal } from '../../skin';
 import type { Slot } from '../schema';
@@ -16,6 +17,8 @@ export interface ProtocolNeed {
   activeClass: ActiveClass;
   title: string;
   lookFor: string;
+  /** The kind of product that it usually is. */
+  category: Category;
   /** The protocol is still worth following without it. */
   optional: boolean;
 }
@@ -37,6 +40,8 @@ export interface Protocol {
   expect: string;
   /** What has been tested, and what is only custom. */
   evidence: string;
+  /** The actives whose studies `evidence` rests on. */
+  studied: readonly string[];
   /** Who should not start it, and when to stop. */
   caution: string;
   days: number;

@@ -17,6 +17,7 @@ export const barrierReset = defineProtocol({
     'If actives were the cause, stinging should ease first and flaking after it. No change in a week suggests another cause, which is a question for a dermatologist.',
   evidence:
     'In small trials, ceramides and 1–5% panthenol lowered the water that skin loses, and panthenol sped its recovery. Stopping what irritates is common advice, and two weeks is a custom, not a measured time.',
+  studied: ['ceramides', 'panthenol'],
   caution:
     'Do not stop a prescription without asking your prescriber. Skin that is broken, weeping, swollen or getting worse needs a doctor, not a protocol.',
   optional: ['soothing', 'humectant'],

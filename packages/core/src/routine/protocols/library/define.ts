@@ -1,3 +1,4 @@
+import type { Category } from '../../../grade';
 import { SLOTS } from '../../schema';
 import type { Protocol, ProtocolNeed, ProtocolStep } from '../types';
 
@@ -18,6 +19,15 @@ const NEEDS = {
   moisturiser: ['Moisturiser', 'A plain one, with no retinoid or acid. Ceramides are a bonus.'],
   sunscreen: ['Sunscreen', 'Broad spectrum, SPF 30 or more, and pleasant enough to wear daily.'],
 } satisfies Record<string, [title: string, lookFor: string]>;
+
+const CATEGORIES: Partial<Record<Need, Category>> = {
+  cleanser: 'cleanser',
+  exfoliant: 'toner',
+  bha: 'toner',
+  azelaic: 'other',
+  moisturiser: 'moisturiser',
+  sunscreen: 'sunscreen',
+};
 
 type Need = keyof typeof NEEDS;
 
@@ -46,7 +56,7 @@ export function defineProtocol({ optional, phases, ...about }: Written): Protoco
     .filter((need) => steps.some(({ activeClass }) => activeClass === need))
     .map((need): ProtocolNeed => {
       const [title, lookFor] = NEEDS[need];
-      return { activeClass: need, title, lookFor, optional: optional.includes(need) };
+      return { activeClass: need, title, lookFor, category: CATEGORIES[need] ?? 'serum', optional: optional.includes(need) };
     });
   return {
     ...about,

@@ -19,6 +19,7 @@ export const evenTone = defineProtocol({
     'Little that you can see in four weeks: trials of tone ran for up to six months, and marks can return when you stop. You finish with a routine that your skin accepts and that you can keep up.',
   evidence:
     'Niacinamide at 4% lightened dark patches in small trials, and so did thiamidol. Results for tranexamic acid on the skin are mixed. The azelaic acid trials that we cite were of breakouts and redness, so it is here for marks that breakouts keep leaving. We know of no trial of this combination.',
+  studied: ['niacinamide', 'thiamidol', 'tranexamic-acid', 'azelaic-acid'],
   caution: `Show a doctor any spot that is new, changing, uneven or bleeding, before you try to fade it. If you are pregnant, ask a clinician about your brightener. ${STOP_CAUTION}`,
   optional: ['azelaic'],
   phases: [

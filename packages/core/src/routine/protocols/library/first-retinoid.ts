@@ -20,6 +20,7 @@ export const firstRetinoid = defineProtocol({
     'Some dryness or light flaking, and no visible gain yet. The aim is to finish with calm skin and a habit. In trials, changes showed after 8 weeks or more.',
   evidence:
     'Retinol at 0.075–0.4% did more for fine lines than a plain cream, in one trial at up to three uses a week, and 0.3% caused fewer reactions than 1%. Starting slowly and cushioning with moisturiser are common advice, and we know of no trial of either.',
+  studied: ['retinol', 'retinal'],
   caution: `${RETINOID_CAUTION} ${STOP_CAUTION}`,
   optional: [],
   phases: [

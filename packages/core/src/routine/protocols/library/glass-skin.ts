@@ -26,6 +26,7 @@ export const glassSkin = defineProtocol({
     'Hydration comes first, and a smoother feel may follow the acid nights. Pores and some texture are normal and will stay. Trials of retinol ran for 8 to 24 weeks, so this month only starts that work.',
   evidence:
     'Each active was tested on its own: 0.1% hyaluronic acid for hydration, 2–4% niacinamide for oil and tone, 5% glycolic acid for texture and 0.1% retinol for lines. We know of no trial of them in this order, and “glass skin” is a look, not a measurement.',
+  studied: ['hyaluronic-acid', 'niacinamide', 'glycolic-acid', 'retinol'],
   caution: `${RETINOID_CAUTION} ${STOP_CAUTION}`,
   optional: ['niacinamide'],
   phases: [

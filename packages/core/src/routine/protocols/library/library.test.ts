@@ -80,6 +80,11 @@ describe.each(PROTOCOLS)('$title', (protocol) => {
     });
   });
 
+  test('rests on actives that the reference has studies for', () => {
+    const cited = bundledReference.actives.filter(({ studies }) => studies.length > 0).map(({ id }) => id);
+    expect(cited).toEqual(expect.arrayContaining([...protocol.studied]));
+  });
+
   test('has a note of its own for each day, and promises no cure', () => {
     const { routine } = start(protocol);
     expect(new Set(dates.map((date) => protocolGuide(routine, date).advice)).size).toBe(protocol.days);

@@ -17,6 +17,7 @@ export const morningVitaminC = defineProtocol({
     'A habit, and a serum that no longer tingles. Do not look for a change in two weeks: the trial that found one ran for six months.',
   evidence:
     'A 5% cream improved sun-damaged skin over six months. In a maker’s own trials, protection against darkening from UV rose with the dose, and was strong at 10%. It adds to sunscreen and never replaces it. The build-up is ours, and has had no trial.',
+  studied: ['l-ascorbic-acid'],
   caution: `Leave acid toners and cleansers out of the same morning. ${STOP_CAUTION}`,
   optional: [],
   phases: [

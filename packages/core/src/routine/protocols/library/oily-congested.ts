@@ -16,6 +16,7 @@ export const oilyCongested = defineProtocol({
     'Perhaps a little less shine, and a smoother nose and chin. Pores keep their size, and fewer breakouts usually takes longer than three weeks.',
   evidence:
     'In two controlled trials, 2% niacinamide lowered measures of facial oil. Salicylic acid at 0.5–2% reduced spots in three trials against a placebo, though a review rated the quality of its trials low. The schedule is ours, and has had no trial.',
+  studied: ['niacinamide', 'salicylic-acid'],
   caution: `Deep, painful or scarring breakouts need a dermatologist. Ask a clinician about salicylic acid if you are pregnant or allergic to aspirin. ${STOP_CAUTION}`,
   optional: [],
   phases: [

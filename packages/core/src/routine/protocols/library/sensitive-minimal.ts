@@ -17,6 +17,7 @@ export const sensitiveMinimal = defineProtocol({
     'A short routine that you trust, and check-ins that show what an ordinary day looks like. It cannot identify an allergy: that takes a dermatologist’s patch test.',
   evidence:
     'Panthenol at 1–5% lowered water loss and calmed redness in small trials, and a 1% oatmeal cream did as well as a prescription barrier cream in one. Changing one thing at a time is a method, and we know of no trial of it.',
+  studied: ['panthenol', 'colloidal-oatmeal'],
   caution:
     'Keep using whatever was prescribed. Redness that stays, a rash or swelling is for a doctor, and swelling of the lips or eyes is urgent.',
   optional: ['soothing'],

@@ -24,6 +24,7 @@ export const skinCycling = defineProtocol({
     'A rhythm that you can keep, and perhaps less dryness than nightly actives gave you. Changes in lines or tone take months, not sixteen days.',
   evidence:
     'Glycolic acid and retinol each beat a plain cream in trials, and retinol did so at up to three uses a week. The loop itself was made popular by the dermatologist Whitney Bowe. It is a way to limit irritation, and we know of no trial of it.',
+  studied: ['glycolic-acid', 'retinol'],
   caution: `${RETINOID_CAUTION} ${STOP_CAUTION}`,
   optional: ['humectant'],
   phases: [

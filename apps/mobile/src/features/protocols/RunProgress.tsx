@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { abandonRun, type Protocol, type ProtocolRun } from '@skingrade/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { changeRoutine } from '../../data/routine/store';
+import { Button } from '../../ui/Button';
+import { counted } from '../../ui/format';
+import { Card, Inline, List, Stack } from '../../ui/layout';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { describeRun, formatDay } from '../../ui/routine-format';
+import { Row } from '../../ui/Row';
+import { Confirm } from '../../ui/Sheet';
+import { Heading, Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+
+interface Props {
+  protocol: Protocol;
+  run: ProtocolRun;
+  day: number;
+  followed: number[];
+}
+
+/** How far a run has come, with the way out of it, or the ways on once it has finished. */
+export function RunProgress({ protocol, run, day, followed }: Props) {
+  const active = run.state === 'active';
+  return (
+    <Stack>
+      <Card gap="sm">
+        <Inline spread wrap>
+          <Heading>{active ? `Day ${day} of ${protocol.days}` : describeRun(run)}</Heading>
+          {active && <Abandon protocol={protocol} run={run} />}
+        </Inline>
+        <ProgressBar share={day / protocol.days} />
+        <Text variant="small" color="muted">
+          {followed.length > 0 ? `Every step ticked on ${counted(followed.length, 'day')}.` : 'No day has all of its steps ticked.'}
+          {active && ` It ends on ${formatDay(run.endsAt)}.`}
+        </Text>
+      </Card>
+      {!active && <WaysOn run={run} />}
+    </Stack>
+  );
+}
+
+function Abandon({ protocol, run }: Pick<Props, 'protocol' | 'run'>) {
+  const [asking, setAsking] = useState(false);
+  const abandon = useMutation({
+    mutationFn: () => changeRoutine((routine, today) => abandonRun(routine, run.id, today)),
+    onSuccess: () => showToast('Protocol abandoned'),
+  });
+  const returning = run.setAside.length > 0 ? ', and those that it set aside come back' : '';
+  return (
+    <>
+      <Button kind="quiet" label="Abandon" onPress={() => setAsking(true)} />
+      {asking && (
+        <Confirm
+          title={`Abandon ${protocol.title}?`}
+          text={`Its steps leave your calendar from today. Your own steps and past days stay${returning}.`}
+          action="Abandon protocol"
+          busy={abandon.isPending}
+          onConfirm={abandon.mutate}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function WaysOn({ run }: Pick<Props, 'run'>) {
+  const navigation = useNavigation();
+  return (
+    <List>
+      <Row title="See how your skin did" detail="Your check-ins over these days" onPress={() => navigation.navigate('History')} />
+      <Row title="Plan my cycle" detail="Carry on with a week that repeats" onPress={() => navigation.navigate('PlanCycle')} />
+      {run.matches.some(({ activeClass }) => activeClass === 'retinoid') && (
+        <Row title="Retinoid titration" detail="Add nights as your skin allows" onPress={() => navigation.navigate('Titration')} />
+      )}
+    </List>
+  );
+}
