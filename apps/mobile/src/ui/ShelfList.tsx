@@ -8,9 +8,15 @@ const MOST_SHOWN = 20;
 
 /** Whether every word of the search is somewhere in the text, whatever its case and accents. */
 export function matchesWords(text: string, search: string): boolean {
-  const plain = (words: string) => words.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  const plain = (words: string) =>
+    words
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .toLowerCase();
   const whole = plain(text);
-  return plain(search).split(/\s+/).every((word) => whole.includes(word));
+  return plain(search)
+    .split(/\s+/)
+    .every((word) => whole.includes(word));
 }
 
 interface Props<Item> {
@@ -30,8 +36,12 @@ export function ShelfList<Item>({ items, textOf, children }: Props<Item>) {
         <Field label="Search your shelf" value={search} onChangeText={setSearch} autoCorrect={false} />
       )}
       {found.length > 0 && <List>{found.slice(0, MOST_SHOWN).map(children)}</List>}
-      {found.length > MOST_SHOWN && <Text color="muted">Search to find the other {found.length - MOST_SHOWN}.</Text>}
-      {found.length === 0 && items.length > 0 && <Text color="muted">Nothing matches. Try fewer letters.</Text>}
+      {found.length > MOST_SHOWN && (
+        <Text color="muted">Search to find the other {found.length - MOST_SHOWN}.</Text>
+      )}
+      {found.length === 0 && items.length > 0 && (
+        <Text color="muted">Nothing matches. Try fewer letters.</Text>
+      )}
     </>
   );
 }

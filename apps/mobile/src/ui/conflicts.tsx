@@ -70,7 +70,14 @@ export function StepConflicts({
 export function AddSunscreen({ entry: { date, slot } }: { entry: RoutineEntry }) {
   const navigation = useNavigation();
   const morning = { date: addDays(date, slot === 'PM' ? 1 : 0), slot: 'AM' as const };
-  return <Button kind="quiet" icon={Sun} label="Add a sunscreen" onPress={() => navigation.navigate('AddStep', morning)} />;
+  return (
+    <Button
+      kind="quiet"
+      icon={Sun}
+      label="Add a sunscreen"
+      onPress={() => navigation.navigate('AddStep', morning)}
+    />
+  );
 }
 
 /** The days that a plan or a protocol leaves out, since a block stands on them. */
@@ -84,7 +91,15 @@ export const SkippedNotices = ({ skipped }: { skipped: Clash[] }) =>
     />
   ));
 
-export function ReferralNotice({ checkIns, routine, today }: { checkIns: SkinScores[]; routine: Routine; today: Day }) {
+export function ReferralNotice({
+  checkIns,
+  routine,
+  today,
+}: {
+  checkIns: SkinScores[];
+  routine: Routine;
+  today: Day;
+}) {
   const referral = skinReferral(checkIns, routine.titration, today);
   return (
     referral && (

@@ -1,4 +1,13 @@
-import { CYCLE_LABELS, daysFrom, routineEntry, weekdayName, type CycleType, type Day, type Routine, type Slot } from '@skingrade/core';
+import {
+  CYCLE_LABELS,
+  daysFrom,
+  routineEntry,
+  weekdayName,
+  type CycleType,
+  type Day,
+  type Routine,
+  type Slot,
+} from '@skingrade/core';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Moon from 'lucide-react-native/icons/moon';
@@ -107,7 +116,12 @@ export function SlotHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TARGET + space.sm, alignContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: {
+    minHeight: TARGET + space.sm,
+    alignContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   legend: { justifyContent: 'center' },
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   empty: { borderWidth: 1, borderStyle: 'dashed' },

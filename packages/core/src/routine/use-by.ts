@@ -17,5 +17,9 @@ export function jarUseBy(
   if (openedAt === null || monthsAfterOpening === null) return null;
   const date = addMonths(openedAt, monthsAfterOpening);
   const daysLeft = daysBetween(today, date);
-  return { date, daysLeft, status: daysLeft < 0 ? 'past' : daysLeft <= USE_BY_NOTICE_DAYS ? 'soon' : 'fresh' };
+  return {
+    date,
+    daysLeft,
+    status: daysLeft < 0 ? 'past' : daysLeft <= USE_BY_NOTICE_DAYS ? 'soon' : 'fresh',
+  };
 }

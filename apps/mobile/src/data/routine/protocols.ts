@@ -19,14 +19,19 @@ import { blankShelfEntry, readShelfProducts } from './shelf';
 import { putRoutine } from './store';
 import { protocolRuns, shelfItems } from './tables';
 
-export const beginProtocol = (protocol: Protocol, choices: ProtocolChoices, makeRoom: boolean): Promise<void> =>
+export const beginProtocol = (
+  protocol: Protocol,
+  choices: ProtocolChoices,
+  makeRoom: boolean,
+): Promise<void> =>
   transact(async (transaction) => {
     if (protocol.premium && !isPremium(await entitlement.read(), new Date())) {
       throw new Error(`${protocol.title} is part of Premium.`);
     }
     const shelf = await readShelfProducts(localDay(new Date()));
     await putRoutine(transaction, ({ routine, today }) => {
-      if (activeRun(routine)) throw new Error('One protocol at a time: finish or abandon the one you are on.');
+      if (activeRun(routine))
+        throw new Error('One protocol at a time: finish or abandon the one you are on.');
       const matches = matchProtocol(routine, shelf, protocol, today, choices);
       return startProtocol(routine, protocol, { runId: newId(), matches, makeRoom }, today);
     });

@@ -15,7 +15,7 @@ import { useToday } from '../clock';
 import { newId, Q, transact, useStored } from '../database';
 import { grades, putProduct } from '../grades';
 import { products, type NewProduct, type Product } from '../products';
-import { readReference, useReference } from '../reference';
+import { downloadedReference, readReference } from '../reference';
 import { now } from '../schemas';
 import { fromRows, putChanges, toRows } from './rows';
 import { readShelf, shelfProductOf, type ShelfEntry, type ShelfProduct } from './shelf-products';
@@ -92,14 +92,17 @@ export async function readShelfProducts(today: Day): Promise<ShelfProduct[]> {
 
 export function useShelfProducts(): ShelfProduct[] | undefined {
   const today = useToday();
-  const { version } = useReference();
-  return useStored(['shelf-products', today, version], [shelfItems, products], () =>
+  return useStored(['shelf-products', today], [shelfItems, products, downloadedReference.table], () =>
     readShelfProducts(today),
   );
 }
 
 export const useShelfEntry = (productId: string): ShelfEntry | null | undefined =>
-  useStored(['shelf-entry', productId], [shelfItems, products], async () => (await readShelf([productId]))[0] ?? null);
+  useStored(
+    ['shelf-entry', productId],
+    [shelfItems, products],
+    async () => (await readShelf([productId]))[0] ?? null,
+  );
 
 export const useShelfGrade = (productId: string): { id: string; letter: Letter } | null | undefined =>
   useStored(['shelf-grade', productId], [grades], async () => {
@@ -162,5 +165,6 @@ export const deleteProduct = (productId: string) =>
     };
     putChanges(transaction, rows, toRows(forgetProduct({ ...fromRows(rows), products: [] }, productId)));
     for (const { id } of await grades.where(Q.where('productId', productId))) transaction.remove(grades, id);
-    for (const table of [products, shelfItems, tables.productStarts, tables.jarDates]) transaction.remove(table, productId);
+    for (const table of [products, shelfItems, tables.productStarts, tables.jarDates])
+      transaction.remove(table, productId);
   });

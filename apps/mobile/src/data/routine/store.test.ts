@@ -35,7 +35,10 @@ const tick = (productId, date) =>
   changeRoutine((routine) => setTick(routine, { productId, slot: 'PM', date }, true));
 
 async function retinolInEverything() {
-  const retinol = await shelve('Retinol serum', { inciText: 'Aqua, Retinol, Phenoxyethanol' });
+  const retinol = await shelve('Retinol serum', {
+    inciText: 'Aqua, Retinol, Phenoxyethanol',
+    item: { openedAt: MONDAY, monthsAfterOpening: 6 },
+  });
   const toner = await shelve('Glycolic Acid Toner');
   await storeGrade(retinol.product, gradeProduct(retinol.product, bundledReference).grade);
   await changeRoutine((routine, today) => startTitration(routine, retinol, today));

@@ -12,7 +12,7 @@ import {
 import { useToday } from '../clock';
 import { Q, transact, useStored, type Transaction } from '../database';
 import { products } from '../products';
-import { readReference, useReference } from '../reference';
+import { downloadedReference, readReference } from '../reference';
 import { fromRows, putChanges, toRows, type Rows } from './rows';
 import { readShelf, shelfProductOf, type ShelfProduct } from './shelf-products';
 import * as tables from './tables';
@@ -75,13 +75,12 @@ async function viewOf(rows: Rows, today: Day): Promise<RoutineView> {
 export const readRoutine = async (today: Day, window?: Window): Promise<RoutineView> =>
   viewOf(await readRows(today, window), today);
 
-const READ_TABLES = [products, ...tables.routineTables];
+const READ_TABLES = [products, downloadedReference.table, ...tables.routineTables];
 
 /** Follows changes, the date and the reference. While another window loads, the last one is given. */
 export function useRoutine(window?: Window): (RoutineView & { window?: Window }) | undefined {
   const today = useToday();
-  const { version } = useReference();
-  return useStored(['routine', today, version, window], READ_TABLES, async () => ({
+  return useStored(['routine', today, window], READ_TABLES, async () => ({
     ...(await readRoutine(today, window)),
     window,
   }));

@@ -56,12 +56,5 @@ function AddStep({ date, slot, view }: { date: Day; slot: Slot; view: RoutineVie
     );
   }
   const present = productsOn(view.routine, date, slot);
-  return (
-    <ProductChoice
-      title={title}
-      shelf={shelf}
-      present={present}
-      onChoose={setChosenId}
-    />
-  );
+  return <ProductChoice title={title} shelf={shelf} present={present} onChoose={setChosenId} />;
 }

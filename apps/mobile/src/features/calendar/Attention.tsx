@@ -34,7 +34,11 @@ export function Attention({ view }: { view: RoutineView }) {
           key={conflictKey(obstacle)}
           obstacle={obstacle}
           canMove={canMoveToOtherSlot(routine, obstacle, obstacle.inTheWay.id)}
-          onMove={(to) => mutate((stored, date) => moveAside(stored, obstacle, { productId: obstacle.inTheWay.id, to }, date))}
+          onMove={(to) =>
+            mutate((stored, date) =>
+              moveAside(stored, obstacle, { productId: obstacle.inTheWay.id, to }, date),
+            )
+          }
         />
       ))}
     </>
@@ -56,7 +60,9 @@ function Flag({ flag, view: { routine, today } }: { flag: Clash<Block>; view: Ro
               <Row
                 title={`Move ${free.product.name} to ${describePlacement(free)}`}
                 detail="The nearest slot that is free"
-                onPress={() => mutate((stored, date) => moveToFreeSlot(stored, flag, date)?.routine ?? stored)}
+                onPress={() =>
+                  mutate((stored, date) => moveToFreeSlot(stored, flag, date)?.routine ?? stored)
+                }
               />
             )}
             {routine.products
@@ -66,7 +72,9 @@ function Flag({ flag, view: { routine, today } }: { flag: Clash<Block>; view: Ro
                   key={id}
                   title={`Take ${name} off those days`}
                   detail={describeClash(flag)}
-                  onPress={() => mutate((stored, date) => moveAside(stored, flag, { productId: id, to: 'off' }, date))}
+                  onPress={() =>
+                    mutate((stored, date) => moveAside(stored, flag, { productId: id, to: 'off' }, date))
+                  }
                 />
               ))}
           </List>

@@ -1,5 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, daysFrom, routineEntry, SLOTS, startOfWeek, weekday, weekdayName, type Day } from '@skingrade/core';
+import {
+  addDays,
+  daysFrom,
+  routineEntry,
+  SLOTS,
+  startOfWeek,
+  weekday,
+  weekdayName,
+  type Day,
+} from '@skingrade/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -43,7 +52,14 @@ export function CalendarScreen() {
   return (
     <Screen
       title="Routine"
-      action={<Button kind="secondary" icon={BookOpen} label="Protocols" onPress={() => navigation.navigate('Protocols')} />}
+      action={
+        <Button
+          kind="secondary"
+          icon={BookOpen}
+          label="Protocols"
+          onPress={() => navigation.navigate('Protocols')}
+        />
+      }
     >
       {empty && (
         <Card tone="accent">
@@ -75,7 +91,11 @@ export function CalendarScreen() {
           <SlotCard key={selected + slot} entry={routineEntry(routine, selected, slot)} view={view} />
         ))}
         {selected < today && (
-          <Button kind="secondary" label={`Plan next ${weekdayName(selected)}`} onPress={() => pick(addDays(today, (weekday(selected) - weekday(today) + 7) % 7 || 7))} />
+          <Button
+            kind="secondary"
+            label={`Plan next ${weekdayName(selected)}`}
+            onPress={() => pick(addDays(today, (weekday(selected) - weekday(today) + 7) % 7 || 7))}
+          />
         )}
       </Section>
       <Programmes routine={routine} onPlan={empty ? undefined : plan} />

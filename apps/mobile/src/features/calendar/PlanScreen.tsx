@@ -83,8 +83,8 @@ function Plan({
           {routine.assignments.length > 0 && (
             <Text variant="small" color="muted" centered>
               {plan.from === today
-? 'It replaces your own steps from today on.'
-: `It begins on ${formatDay(plan.from)}, after your protocol.`}
+                ? 'It replaces your own steps from today on.'
+                : `It begins on ${formatDay(plan.from)}, after your protocol.`}
             </Text>
           )}
           <Button

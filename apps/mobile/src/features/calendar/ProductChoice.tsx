@@ -29,10 +29,22 @@ export function ProductChoice({ title, shelf, present, onChoose }: Props) {
 
   let hint = 'Choose from your shelf.';
   if (others.length === 0)
-    hint = shelf.length === 0 ? 'Your shelf is empty. A name is enough to add a product.' : 'All of your shelf is already in this slot.';
+    hint =
+      shelf.length === 0
+        ? 'Your shelf is empty. A name is enough to add a product.'
+        : 'All of your shelf is already in this slot.';
 
   return (
-    <Screen footer={<Button kind="secondary" icon={Plus} label="New product" onPress={() => navigation.navigate('NewShelfItem')} />}>
+    <Screen
+      footer={
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="New product"
+          onPress={() => navigation.navigate('NewShelfItem')}
+        />
+      }
+    >
       <Section title={title} hint={hint}>
         <ShelfList items={others} textOf={searchTextOf}>
           {(entry) => {

@@ -1,8 +1,9 @@
 import { ALL_WEEKDAYS, repeatDays, routineFlags } from '@skingrade/core';
 import { screen } from '@testing-library/react-native';
+import { saveProduct } from '../../data/grades';
 import { readRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
-import { MONDAY, setToday, shelve } from '../../testing/routine';
+import { day, MONDAY, setToday, shelve } from '../../testing/routine';
 
 beforeEach(() => setToday(MONDAY));
 
@@ -33,9 +34,48 @@ test('"Use anyway" is recorded, and can be taken back', async () => {
   await screen.findByText('You chose to use these anyway, always');
   expect((await stored()).overrides).toMatchObject([{ date: null }]);
   await press('Take that back');
-  await press('Take Glycolic Acid Toner off those days');
+  await press('Resolve');
+  await press(/Take Glycolic Acid Toner off those days/);
   await screen.findByRole('radio', { name: /Monday.*has a warning/ });
   expect(routineFlags(await stored(), MONDAY)).toEqual([]);
+});
+
+const flaggedByAnEdit = async () => {
+  await shelve('Retinol serum', { PM: [0] });
+  const { product } = await shelve('Night cream', { PM: [0] });
+  await saveProduct({ ...product, name: 'Night cream with AHA' });
+};
+
+test('a block that an edit caused is flagged on Home, and can move to the nearest free night', async () => {
+  const { press } = await renderApp({ seed: flaggedByAnEdit });
+  await press(/1 conflict to resolve/);
+  await press('Resolve');
+  await press(/Move Night cream with AHA to Tue/);
+  await screen.findByRole('radio', { name: /Tuesday.*Exfoliation night/ });
+  expect(routineFlags(await stored(), MONDAY)).toEqual([]);
+});
+
+test('a flagged block allowed once is flagged again for the week after', async () => {
+  const { press } = await renderApp({ path: 'routine', seed: flaggedByAnEdit });
+  await press('Resolve');
+  await press(/Use anyway, once/);
+  await screen.findByText('You chose to use these anyway');
+  expect(routineFlags(await stored(), MONDAY)).toMatchObject([{ firstDate: day(7) }]);
+});
+
+test('the sun warning leads to the next morning, and a sunscreen there clears it', async () => {
+  const { press } = await renderApp({
+    path: 'routine',
+    seed: async () => {
+      await retinolOnMondays();
+      await shelve('Fluid SPF 50');
+    },
+  });
+  await press('Add a sunscreen');
+  await press(/Fluid SPF 50/);
+  await press('Add to routine');
+  await screen.findByRole('radio', { name: /Tuesday.*1 step in the morning/ });
+  expect(screen.queryByText('Sunscreen needed')).toBeNull();
 });
 
 test('a step leaves one night or a whole weekday, and a past day cannot be changed', async () => {

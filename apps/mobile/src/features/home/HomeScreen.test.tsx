@@ -1,6 +1,8 @@
-import { ALL_WEEKDAYS } from '@skingrade/core';
+import { ALL_WEEKDAYS, bundledReference } from '@skingrade/core';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { connection } from '../../data/database/connection';
+import { downloadedReference } from '../../data/reference';
 import { saveCheckIn } from '../../data/routine/check-ins';
 import { renderApp } from '../../testing/app';
 import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
@@ -34,14 +36,40 @@ test('steps are ticked off, and returning the next day starts afresh with the st
   expect(screen.getByText('1-day streak')).toBeVisible();
 });
 
+test('a tick that cannot be saved goes back, and says so', async () => {
+  const { press } = await renderApp({ seed: () => shelve('Barrier cream', { PM: ALL_WEEKDAYS }) });
+  jest.spyOn(connection(), 'flush').mockRejectedValueOnce(new Error('Disk full'));
+  await press('Tick all evening steps');
+  expect(await screen.findByText(/That was not saved/)).toBeVisible();
+  expect(await screen.findByRole('checkbox', { name: /Barrier cream/, checked: false })).toBeVisible();
+});
+
+test('a block that a new reference causes is flagged at once', async () => {
+  await renderApp({
+    seed: async () => {
+      await shelve('Retinol serum', { PM: [0] });
+      await shelve('Night cream', { PM: [0], inciText: 'Aqua, Novaretinoin, Glycerin, Phenoxyethanol' });
+    },
+  });
+  await screen.findByText('Retinoid night');
+  expect(screen.queryByText(/to resolve/)).toBeNull();
+  const actives = bundledReference.actives.map((active) =>
+    active.id === 'retinal' ? { ...active, inciAliases: [...active.inciAliases, 'novaretinoin'] } : active,
+  );
+  const version = `${bundledReference.version}.1`;
+  const json = JSON.stringify({ ...bundledReference, version, actives });
+  await act(() => downloadedReference.update(() => ({ etag: '', version, json })));
+  expect(await screen.findByText('1 conflict to resolve')).toBeVisible();
+});
+
 test('irritation 5 shows the referral with no routine at all', async () => {
   await renderApp({ seed: () => saveCheckIn(checkIn({ irritation: 5 })) });
   expect(await screen.findByText(/consult a dermatologist/)).toBeVisible();
 });
 
-test('a jar in use that is nearly due is named', async () => {
+test.each([[[3]], [[]]])('a jar that is nearly due is named, used on the nights %j', async (PM) => {
   await renderApp({
-    seed: () => shelve('Barrier cream', { PM: [3], item: { openedAt: '2026-07-14', monthsAfterOpening: 6 } }),
+    seed: () => shelve('Barrier cream', { PM, item: { openedAt: '2026-07-14', monthsAfterOpening: 6 } }),
   });
   expect(await screen.findByText('Use within 10 days')).toBeVisible();
 });

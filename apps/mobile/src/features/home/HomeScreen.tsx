@@ -50,7 +50,9 @@ function FirstDay({ view }: { view: RoutineView }) {
 function Today({ view }: { view: RoutineView }) {
   // The steps that are due come first.
   const evening = useNow((now) => now.getHours() >= EVENING_HOUR);
-  const entries = (evening ? [...SLOTS].reverse() : SLOTS).map((slot) => routineEntry(view.routine, view.today, slot));
+  const entries = (evening ? [...SLOTS].reverse() : SLOTS).map((slot) =>
+    routineEntry(view.routine, view.today, slot),
+  );
   return (
     <>
       <Stack>

@@ -23,7 +23,9 @@ export function Progress({ view: { routine, today } }: { view: RoutineView }) {
 
   const step = plan?.state === 'paused' ? undefined : plan?.steps.at(-1);
   const news = step && daysBetween(step.date, today) < NEWS_DAYS && describeTitrationStep(step);
-  const standing = plan ? describeTitration(plan) : retinoid && `Build up ${retinoid.name} as your skin allows`;
+  const standing = plan
+    ? describeTitration(plan)
+    : retinoid && `Build up ${retinoid.name} as your skin allows`;
   return (
     <List>
       {standing !== undefined && (
@@ -55,7 +57,8 @@ export function JustFinished() {
   const navigation = useNavigation();
   const today = useToday();
   const [run] = useRuns(1) ?? [];
-  const protocol = run?.state === 'finished' && daysBetween(run.endsAt, today) <= NEWS_DAYS && findProtocol(run.protocolId);
+  const protocol =
+    run?.state === 'finished' && daysBetween(run.endsAt, today) <= NEWS_DAYS && findProtocol(run.protocolId);
   if (!protocol) return null;
   return (
     <List>

@@ -67,7 +67,9 @@ export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routin
               <Stack grow>
                 <Checkbox
                   label={name}
-                  detail={(guide && stepInstruction(guide, { productId: id, slot })) ?? describeTraits(traits)}
+                  detail={
+                    (guide && stepInstruction(guide, { productId: id, slot })) ?? describeTraits(traits)
+                  }
                   checked={done}
                   onChange={(on) => tick([id], on)}
                 />

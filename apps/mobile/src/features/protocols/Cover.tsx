@@ -38,7 +38,12 @@ const SCENES: Partial<Record<string, Scene>> = {
   'skin-cycling': {
     tone: 'poor',
     packs: ['toner', 'serum'],
-    backdrop: <Path fillRule="evenodd" d="M-56-28a56 56 0 1 0 112 0a56 56 0 1 0-112 0M-40-28a40 40 0 1 0 80 0a40 40 0 1 0-80 0" />,
+    backdrop: (
+      <Path
+        fillRule="evenodd"
+        d="M-56-28a56 56 0 1 0 112 0a56 56 0 1 0-112 0M-40-28a40 40 0 1 0 80 0a40 40 0 1 0-80 0"
+      />
+    ),
     accents: [-72, -24, 24, 72].map((angle, night) => (
       <Circle key={angle} cy={-48} r={night < 2 ? 5 : 2.5} transform={`translate(0 -28) rotate(${angle})`} />
     )),
@@ -59,7 +64,14 @@ const SCENES: Partial<Record<string, Scene>> = {
     packs: ['moisturiser'],
     backdrop: range(4).flatMap((row) =>
       range(4 - row).map((brick) => (
-        <Rect key={`${row} ${brick}`} x={-67 + row * 17 + brick * 34} y={-19 - row * 19} width={31} height={16} rx={5} />
+        <Rect
+          key={`${row} ${brick}`}
+          x={-67 + row * 17 + brick * 34}
+          y={-19 - row * 19}
+          width={31}
+          height={16}
+          rx={5}
+        />
       )),
     ),
   },
@@ -67,7 +79,12 @@ const SCENES: Partial<Record<string, Scene>> = {
     tone: 'caution',
     packs: ['serum', 'sunscreen'],
     backdrop: range(24).map((dot) => (
-      <Circle key={dot} cx={-55 + (dot % 6) * 22} cy={-76 + Math.floor(dot / 6) * 21} r={10 - (dot % 6) * 1.5} />
+      <Circle
+        key={dot}
+        cx={-55 + (dot % 6) * 22}
+        cy={-76 + Math.floor(dot / 6) * 21}
+        r={10 - (dot % 6) * 1.5}
+      />
     )),
   },
   'oily-congested': {

@@ -1,4 +1,11 @@
-import { CYCLE_LABELS, protocolNight, protocolSteps, SLOTS, type Protocol, type ProtocolPhase } from '@skingrade/core';
+import {
+  CYCLE_LABELS,
+  protocolNight,
+  protocolSteps,
+  SLOTS,
+  type Protocol,
+  type ProtocolPhase,
+} from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -113,7 +120,9 @@ function DayCard({ protocol, day, note }: { protocol: Protocol; day: number; not
           <Stack gap="sm" style={styles.steps}>
             {protocolSteps(protocol, day, slot).map(({ activeClass, instruction }) => (
               <Text key={activeClass} variant="small" color="muted">
-                <Text variant="label">{protocol.needs.find((need) => need.activeClass === activeClass)?.title}. </Text>
+                <Text variant="label">
+                  {protocol.needs.find((need) => need.activeClass === activeClass)?.title}.{' '}
+                </Text>
                 {instruction}
               </Text>
             ))}

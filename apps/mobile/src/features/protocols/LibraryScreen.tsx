@@ -31,7 +31,10 @@ export function LibraryScreen() {
   const suited = others.filter((protocol) => protocol.goals.some((goal) => goals.includes(goal)));
   const shelves = [
     { title: 'For your goals', protocols: suited },
-    { title: suited.length > 0 ? 'More protocols' : 'The library', protocols: others.filter((one) => !suited.includes(one)) },
+    {
+      title: suited.length > 0 ? 'More protocols' : 'The library',
+      protocols: others.filter((one) => !suited.includes(one)),
+    },
   ].filter(({ protocols }) => protocols.length > 0);
 
   return (

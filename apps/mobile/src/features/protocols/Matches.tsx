@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { className, listOf, midSentence, unaskedClasses, type ProtocolMatch, type RoutineProduct } from '@skingrade/core';
+import {
+  className,
+  listOf,
+  midSentence,
+  unaskedClasses,
+  type ProtocolMatch,
+  type RoutineProduct,
+} from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -37,7 +44,12 @@ export function Matches({ matches, onChoose }: Props) {
           >
             {titrated && <Tag tone="accent" label="On titration’s nights" />}
             {product && <AlsoHas product={product} activeClass={activeClass} />}
-            {!product && (optional ? <Tag label="Optional" /> : <Tag tone="caution" icon={TriangleAlert} label="Missing" />)}
+            {!product &&
+              (optional ? (
+                <Tag label="Optional" />
+              ) : (
+                <Tag tone="caution" icon={TriangleAlert} label="Missing" />
+              ))}
           </Row>
         ))}
       </List>
@@ -51,7 +63,11 @@ function AlsoHas({ product, activeClass }: { product: RoutineProduct; activeClas
   return extra.length > 0 && <Tag tone="caution" icon={TriangleAlert} label={`Also has ${listOf(extra)}`} />;
 }
 
-function Choice({ match, onChoose, onClose }: Pick<Props, 'onChoose'> & { match: ProtocolMatch; onClose: () => void }) {
+function Choice({
+  match,
+  onChoose,
+  onClose,
+}: Pick<Props, 'onChoose'> & { match: ProtocolMatch; onClose: () => void }) {
   const navigation = useNavigation();
   const choose = (productId: string | null) => {
     onChoose(match.activeClass, productId);

@@ -25,7 +25,10 @@ export const ProtocolScreen = withProtocol(function Detail({ protocol }) {
   const run = latest?.protocolId === protocol.id && latest.state !== 'abandoned' ? latest : undefined;
   const view = useRoutine(run && { from: run.startedAt, until: run.endsAt });
   if (!runs || !view) return null;
-  const progress = run && { day: runDay(run, view.today), followed: daysFollowed(view.routine, run, view.today) };
+  const progress = run && {
+    day: runDay(run, view.today),
+    followed: daysFollowed(view.routine, run, view.today),
+  };
 
   return (
     <Screen footer={<Action protocol={protocol} latest={latest} />}>

@@ -32,7 +32,9 @@ export function RunProgress({ protocol, run, day, followed }: Props) {
         </Inline>
         <ProgressBar share={day / protocol.days} />
         <Text variant="small" color="muted">
-          {followed.length > 0 ? `Every step ticked on ${counted(followed.length, 'day')}.` : 'No day has all of its steps ticked.'}
+          {followed.length > 0
+            ? `Every step ticked on ${counted(followed.length, 'day')}.`
+            : 'No day has all of its steps ticked.'}
           {active && ` It ends on ${formatDay(run.endsAt)}.`}
         </Text>
       </Card>
@@ -69,10 +71,22 @@ function WaysOn({ run }: Pick<Props, 'run'>) {
   const navigation = useNavigation();
   return (
     <List>
-      <Row title="See how your skin did" detail="Your check-ins over these days" onPress={() => navigation.navigate('History')} />
-      <Row title="Plan my cycle" detail="Carry on with a week that repeats" onPress={() => navigation.navigate('PlanCycle')} />
+      <Row
+        title="See how your skin did"
+        detail="Your check-ins over these days"
+        onPress={() => navigation.navigate('History')}
+      />
+      <Row
+        title="Plan my cycle"
+        detail="Carry on with a week that repeats"
+        onPress={() => navigation.navigate('PlanCycle')}
+      />
       {run.matches.some(({ activeClass }) => activeClass === 'retinoid') && (
-        <Row title="Retinoid titration" detail="Add nights as your skin allows" onPress={() => navigation.navigate('Titration')} />
+        <Row
+          title="Retinoid titration"
+          detail="Add nights as your skin allows"
+          onPress={() => navigation.navigate('Titration')}
+        />
       )}
     </List>
   );

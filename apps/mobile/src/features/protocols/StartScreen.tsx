@@ -49,7 +49,10 @@ export const StartScreen = withProtocol(function Start({ protocol }) {
           title={`You are on ${running.title}`}
           text="Two protocols at once would fill each other’s rest nights. Finish it or abandon it before you start another."
         >
-          <Button label="Open it" onPress={() => navigation.navigate('Protocol', { protocolId: running.id }, { pop: true })} />
+          <Button
+            label="Open it"
+            onPress={() => navigation.navigate('Protocol', { protocolId: running.id }, { pop: true })}
+          />
         </EmptyState>
       </Screen>
     );
@@ -58,7 +61,10 @@ export const StartScreen = withProtocol(function Start({ protocol }) {
     return (
       <Screen>
         <EmptyState icon={Gem} title={protocol.title} text="This protocol is part of Premium.">
-          <Button label="See Premium" onPress={() => navigation.navigate('Paywall', { reason: 'protocol' })} />
+          <Button
+            label="See Premium"
+            onPress={() => navigation.navigate('Paywall', { reason: 'protocol' })}
+          />
         </EmptyState>
       </Screen>
     );
@@ -66,7 +72,15 @@ export const StartScreen = withProtocol(function Start({ protocol }) {
   return <Preview protocol={protocol} view={view} shelf={shelf} />;
 });
 
-function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineView; shelf: ShelfProduct[] }) {
+function Preview({
+  protocol,
+  view,
+  shelf,
+}: {
+  protocol: Protocol;
+  view: RoutineView;
+  shelf: ShelfProduct[];
+}) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { routine, today } = view;
@@ -77,7 +91,10 @@ function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineV
   const { missing, ownActives, skipped } = preview;
   const unshelved = missing.filter(({ candidates }) => candidates.length === 0);
 
-  const shelve = useMutation({ mutationFn: shelveNeeds, onSuccess: () => showToast('Added. You can rename them on your shelf.') });
+  const shelve = useMutation({
+    mutationFn: shelveNeeds,
+    onSuccess: () => showToast('Added. You can rename them on your shelf.'),
+  });
   const begin = useMutation({
     mutationFn: () => beginProtocol(protocol, choices, makeRoom),
     onSuccess: () => {
@@ -99,7 +116,9 @@ function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineV
     >
       <Stack gap="xs">
         <Heading level={1}>{protocol.title}</Heading>
-        <Text color="muted">From today until {formatWeekday(activeRun(preview.routine)?.endsAt ?? today)}.</Text>
+        <Text color="muted">
+          From today until {formatWeekday(activeRun(preview.routine)?.endsAt ?? today)}.
+        </Text>
       </Stack>
       <ReferralNotice {...view} />
       <Section title="Your products" hint="Matched from your shelf. Choose one to swap it.">
@@ -119,7 +138,10 @@ function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineV
             )}
           </Notice>
         )}
-        <Matches matches={matches} onChoose={(activeClass, id) => setChoices({ ...choices, [activeClass]: id })} />
+        <Matches
+          matches={matches}
+          onChoose={(activeClass, id) => setChoices({ ...choices, [activeClass]: id })}
+        />
       </Section>
       <Section title="Your first week">
         <Card>
@@ -128,7 +150,10 @@ function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineV
         {ownActives.length > 0 && (
           <Checkbox
             label="Set my own strong steps aside"
-            detail={`Your usual days for ${listOf(ownActives.map(({ name }) => name), 4)} come back when it ends.`}
+            detail={`Your usual days for ${listOf(
+              ownActives.map(({ name }) => name),
+              4,
+            )} come back when it ends.`}
             checked={makeRoom}
             onChange={setMakeRoom}
           />
@@ -138,7 +163,11 @@ function Preview({ protocol, view, shelf }: { protocol: Protocol; view: RoutineV
             title="Titration keeps its nights"
             text="Its retinoid stays on the nights that your plan set, whatever this protocol says. For a rest from it, pause the plan."
           >
-            <Button kind="secondary" label="Open titration" onPress={() => navigation.navigate('Titration')} />
+            <Button
+              kind="secondary"
+              label="Open titration"
+              onPress={() => navigation.navigate('Titration')}
+            />
           </Notice>
         )}
         <SkippedNotices skipped={skipped} />

@@ -17,6 +17,11 @@ export const routes: FeatureRoutes = {
   screens: [
     { name: 'Protocols', title: 'Protocols', path: 'protocols', component: LibraryScreen },
     { name: 'Protocol', title: 'Protocol', path: 'protocols/:protocolId', component: ProtocolScreen },
-    { name: 'StartProtocol', title: 'Before you start', path: 'protocols/:protocolId/start', component: StartScreen },
+    {
+      name: 'StartProtocol',
+      title: 'Before you start',
+      path: 'protocols/:protocolId/start',
+      component: StartScreen,
+    },
   ],
 };

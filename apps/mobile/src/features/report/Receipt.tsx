@@ -8,7 +8,7 @@ import { Notice } from '../../ui/Notice';
 import { StatusTag } from '../../ui/StatusTag';
 import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { Studies } from './Studies';
+import { Studies } from '../../ui/Studies';
 
 const bases = { label: 'Basis: label', position: 'Basis: position in the list', unknown: 'Basis: unknown' };
 

@@ -53,10 +53,12 @@ export function ActivesFields({
       )}
       <Chips
         label={found.classes.length > 0 ? 'It also has' : 'It has'}
-        options={tickable.filter((name) => !found.classes.includes(name)).map((value) => ({
-          value,
-          label: className(value),
-        }))}
+        options={tickable
+          .filter((name) => !found.classes.includes(name))
+          .map((value) => ({
+            value,
+            label: className(value),
+          }))}
         selected={item.ticks}
         onPress={(name) => setValue('item.ticks', toggled(item.ticks, name), { shouldDirty: true })}
       />

@@ -25,7 +25,9 @@ export function ReportLink({ product }: { product: Product }) {
       return storeGrade(product, result.grade);
     },
     onSuccess: (gradeId) =>
-      gradeId === null ? navigation.navigate('Paywall', { reason: 'quota' }) : navigation.navigate('Report', { gradeId }),
+      gradeId === null
+        ? navigation.navigate('Paywall', { reason: 'quota' })
+        : navigation.navigate('Report', { gradeId }),
   });
   if (stored === undefined || (stored === null && product.inciText.trim() === '')) return null;
   return (

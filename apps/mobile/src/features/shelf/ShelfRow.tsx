@@ -41,7 +41,9 @@ export function ShelfRow({ entry, view: { routine, today } }: { entry: ShelfEntr
             label={dotted(slot, weekdays.length < 7 && describeWeekdays(weekdays))}
           />
         ))}
-        {repeats.length === 0 && next && <Tag label={next === today ? 'Today' : `Next on ${formatDay(next)}`} />}
+        {repeats.length === 0 && next && (
+          <Tag label={next === today ? 'Today' : `Next on ${formatDay(next)}`} />
+        )}
         {useBy && useBy.status !== 'fresh' && (
           <Tag
             tone={useBy.status === 'past' ? 'bad' : 'caution'}

@@ -48,10 +48,17 @@ export function ShelfScreen() {
 
   const searchable = shelf.length >= SEARCH_FROM;
   const used = view.inUse.filter(({ id }) => nextUse(view.routine, id, view.today));
-  const found = searchable && search !== '' ? shelf.filter((entry) => matchesWords(searchTextOf(entry), search)) : shelf;
+  const found =
+    searchable && search !== '' ? shelf.filter((entry) => matchesWords(searchTextOf(entry), search)) : shelf;
   const sections = [
-    { title: 'In your routine', data: inOrderOfApplication(used).flatMap(({ id }) => found.filter(({ item }) => item.id === id)) },
-    { title: 'Not in your routine', data: found.filter(({ item }) => !used.some(({ id }) => id === item.id)) },
+    {
+      title: 'In your routine',
+      data: inOrderOfApplication(used).flatMap(({ id }) => found.filter(({ item }) => item.id === id)),
+    },
+    {
+      title: 'Not in your routine',
+      data: found.filter(({ item }) => !used.some(({ id }) => id === item.id)),
+    },
   ].filter(({ data }) => data.length > 0);
 
   return (

@@ -63,6 +63,30 @@ test('a list that cannot be read is refused beside its field', async () => {
   expect(await readShelfProducts(MONDAY)).toMatchObject([{ product: { inciText: '' } }]);
 });
 
+test('a shelved list can be graded later, and its letter then shows on the shelf', async () => {
+  const { press } = await renderApp({
+    path: 'shelf/day',
+    seed: () => shelve('Day serum', { inciText: 'Aqua, Niacinamide, Glycerin, Phenoxyethanol' }),
+  });
+  await press(/Grade it/);
+  await press('On shelf');
+  expect(await screen.findByRole('img', { name: 'Grade A' })).toBeVisible();
+  expect(await readShelfProducts(MONDAY)).toHaveLength(1);
+});
+
+test('a long shelf is searched, whatever the accents', async () => {
+  const { user } = await renderApp({
+    path: 'shelf',
+    seed: async () => {
+      await shelve('Crème riche');
+      for (let count = 0; count < 30; count++) await shelve(`Toner${count}`);
+    },
+  });
+  await user.paste(await screen.findByLabelText('Search your shelf'), 'CREME');
+  expect(await screen.findByText('Crème riche')).toBeVisible();
+  expect(screen.queryByText('Toner29')).toBeNull();
+});
+
 test('deleting asks first and returns to the shelf', async () => {
   const { press } = await renderApp({ path: 'shelf/day', seed: () => shelve('Day fluid', { AM: [0] }) });
   await press('Delete');

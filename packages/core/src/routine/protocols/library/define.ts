@@ -56,7 +56,13 @@ export function defineProtocol({ optional, phases, ...about }: Written): Protoco
     .filter((need) => steps.some(({ activeClass }) => activeClass === need))
     .map((need): ProtocolNeed => {
       const [title, lookFor] = NEEDS[need];
-      return { activeClass: need, title, lookFor, category: CATEGORIES[need] ?? 'serum', optional: optional.includes(need) };
+      return {
+        activeClass: need,
+        title,
+        lookFor,
+        category: CATEGORIES[need] ?? 'serum',
+        optional: optional.includes(need),
+      };
     });
   return {
     ...about,
