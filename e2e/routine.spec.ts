@@ -39,7 +39,7 @@ test('an edit that causes a block is flagged, and resolved from the calendar', a
   await button(page, /1 conflict to resolve/).click();
   await expectAccessible(page);
   await button(page, 'Resolve').click();
-  await button(page, /Take Glow Toner off those days/).click();
+  await button(page, /Take Glow Toner out/).click();
   await expect(button(page, 'Resolve')).toBeHidden();
   await expect(calendarDay(page, 'Thursday')).toHaveAccessibleName(/Retinoid night, has a warning/);
 

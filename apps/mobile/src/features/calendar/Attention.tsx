@@ -70,7 +70,7 @@ function Flag({ flag, view: { routine, today } }: { flag: Clash<Block>; view: Ro
               .map(({ id, name }) => (
                 <Row
                   key={id}
-                  title={`Take ${name} off those days`}
+                  title={`Take ${name} out`}
                   detail={describeClash(flag)}
                   onPress={() =>
                     mutate((stored, date) => moveAside(stored, flag, { productId: id, to: 'off' }, date))

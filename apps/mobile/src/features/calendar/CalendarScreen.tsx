@@ -14,14 +14,17 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../data/clock';
 import { useRoutine } from '../../data/routine/store';
 import { Button, IconButton } from '../../ui/Button';
-import { Card, Inline, Section, Stack } from '../../ui/layout';
+import { CycleLegend } from '../../ui/cycle';
+import { Card, Inline, Section } from '../../ui/layout';
 import { formatDay, formatWeekday } from '../../ui/routine-format';
 import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { Attention } from './Attention';
 import { Programmes } from './Programmes';
 import { SlotCard } from './SlotCard';
@@ -71,7 +74,7 @@ export function CalendarScreen() {
         </Card>
       )}
       <Attention view={view} />
-      <Stack gap="xs">
+      <Card gap="sm" style={styles.week}>
         <Inline spread>
           <IconButton label="Previous week" icon={ChevronLeft} onPress={() => pick(addDays(wanted, -7))} />
           <Text variant="strong" aria-live="polite">
@@ -80,7 +83,8 @@ export function CalendarScreen() {
           <IconButton label="Next week" icon={ChevronRight} onPress={() => pick(addDays(wanted, 7))} />
         </Inline>
         <WeekGrid week={week} today={today} selected={selected} onSelect={pick} />
-      </Stack>
+        <CycleLegend />
+      </Card>
       <Section
         title={formatWeekday(selected)}
         action={picked !== null && <Button kind="quiet" label="Today" onPress={() => setPicked(null)} />}
@@ -102,3 +106,5 @@ export function CalendarScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ week: { padding: space.xs, paddingBottom: space.md } });

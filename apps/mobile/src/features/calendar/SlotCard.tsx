@@ -9,9 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { changeRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { AddSunscreen, ConflictNotice } from '../../ui/conflicts';
-import { CycleTag, SlotHeader } from '../../ui/cycle';
+import { CycleTag, SlotHeader, STRIP_TEXT_SCALE } from '../../ui/cycle';
 import { Icon } from '../../ui/Icon';
 import { List, Stack } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { describeTraits, SLOT_LABELS } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -41,7 +42,12 @@ export function SlotCard({ entry, view }: { entry: RoutineEntry; view: RoutineVi
         {steps.map(({ product, done }, index) => (
           <Row
             key={product.id}
-            leading={<StepNumber number={index + 1} done={done} />}
+            leading={
+              <View>
+                <ProductArt traits={product.traits} size={44} />
+                <StepNumber number={index + 1} done={done} />
+              </View>
+            }
             title={product.name}
             detail={describeTraits(product.traits)}
             trailing={editable && <Icon glyph={Ellipsis} color="muted" />}
@@ -79,12 +85,15 @@ function StepNumber({ number, done }: { number: number; done: boolean }) {
       accessible
       role="img"
       aria-label={`Step ${number}${done ? ', done' : ''}`}
-      style={[styles.number, { backgroundColor: done ? colors.goodSoft : colors.sunken }]}
+      style={[
+        styles.number,
+        { backgroundColor: done ? colors.good : colors.surface, borderColor: colors.line },
+      ]}
     >
       {done ? (
-        <Icon glyph={Check} color="good" size={16} />
+        <Icon glyph={Check} color="surface" size={13} />
       ) : (
-        <Text variant="label" color="muted">
+        <Text variant="caption" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
           {number}
         </Text>
       )}
@@ -94,8 +103,12 @@ function StepNumber({ number, done }: { number: number; done: boolean }) {
 
 const styles = StyleSheet.create({
   number: {
-    minWidth: 28,
-    minHeight: 28,
+    position: 'absolute',
+    top: -6,
+    left: -6,
+    minWidth: 20,
+    minHeight: 20,
+    borderWidth: 1,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,14 +2,15 @@ import { CYCLE_LABELS, weekdayName, type Day, type RoutineEntry } from '@skingra
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CycleDisc, CycleLegend, SLOT_ICONS, STRIP_TEXT_SCALE } from '../../ui/cycle';
+import { CycleDisc, SLOT_ICONS, STRIP_TEXT_SCALE } from '../../ui/cycle';
 import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline } from '../../ui/layout';
 import { formatWeekday } from '../../ui/routine-format';
 import { Text } from '../../ui/Text';
-import { GUTTER, radius, space, useColors } from '../../ui/theme';
+import { radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface CalendarDay {
@@ -31,94 +32,110 @@ const MARKS = {
   done: { glyph: Check, color: 'good', spoken: 'all done' },
 } as const;
 
-function markOf({ AM, PM }: CalendarDay) {
-  const conflicts = [...AM.conflicts, ...PM.conflicts];
-  const steps = [...AM.steps, ...PM.steps];
+function markOf(...entries: RoutineEntry[]) {
+  const conflicts = entries.flatMap((entry) => entry.conflicts);
+  const steps = entries.flatMap((entry) => entry.steps);
   if (conflicts.some(({ severity, overridden }) => severity === 'block' && !overridden)) return MARKS.blocked;
   if (steps.length > 0 && steps.every(({ done }) => done)) return MARKS.done;
   return conflicts.length > 0 ? MARKS.warned : null;
 }
 
+/** A column for each day: its morning over its night. */
 export function WeekGrid({ week, today, selected, onSelect }: Props) {
   const colors = useColors();
   return (
-    <Stack>
-      <Inline role="radiogroup" aria-label="Day" gap="none" align="stretch" style={styles.week}>
-        {week.map((day) => {
-          const { date, AM, PM } = day;
-          const night = PM.steps.length > 0 ? PM.cycleType : null;
-          const mark = markOf(day);
-          const spoken = [
-            formatWeekday(date),
-            date === today && 'today',
-            `${counted(AM.steps.length, 'step')} in the morning`,
-            night ? `${CYCLE_LABELS[night]} night` : 'nothing in the evening',
-            mark?.spoken,
-          ];
-          return (
-            <Touchable
-              key={date}
-              role="radio"
-              aria-checked={date === selected}
-              aria-label={spoken.filter(Boolean).join(', ')}
-              onPress={() => onSelect(date)}
-              style={[
-                styles.day,
-                date === selected && { backgroundColor: colors.surface, borderColor: colors.accent },
-              ]}
-            >
-              <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
-                {weekdayName(date).slice(0, 3)}
+    <Inline role="radiogroup" aria-label="Day" gap="none" align="stretch">
+      {week.map(({ date, AM, PM }) => {
+        const night = PM.steps.length > 0 ? PM.cycleType : null;
+        const spoken = [
+          formatWeekday(date),
+          date === today && 'today',
+          `${counted(AM.steps.length, 'step')} in the morning`,
+          night ? `${CYCLE_LABELS[night]} night` : 'nothing in the evening',
+          markOf(AM, PM)?.spoken,
+        ];
+        return (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-checked={date === selected}
+            aria-label={spoken.filter(Boolean).join(', ')}
+            onPress={() => onSelect(date)}
+            style={[
+              styles.day,
+              date === selected && { backgroundColor: colors.ground, borderColor: colors.accent },
+            ]}
+          >
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+              {weekdayName(date).slice(0, 3)}
+            </Text>
+            <View style={[styles.disc, date === today && { backgroundColor: colors.accent }]}>
+              <Text
+                variant="strong"
+                color={date === today ? 'onAccent' : 'ink'}
+                maxFontSizeMultiplier={STRIP_TEXT_SCALE}
+              >
+                {Number(date.slice(8))}
               </Text>
-              <View style={[styles.number, date === today && { backgroundColor: colors.accent }]}>
-                <Text
-                  variant="strong"
-                  color={date === today ? 'onAccent' : 'ink'}
-                  maxFontSizeMultiplier={STRIP_TEXT_SCALE}
-                >
-                  {Number(date.slice(8))}
-                </Text>
-              </View>
-              <Inline gap="none" style={styles.line}>
-                <Icon glyph={SLOT_ICONS.AM} size={13} color={AM.steps.length > 0 ? 'caution' : 'outline'} />
-                <Text variant="caption" color="muted" maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
-                  {' '}
-                  {AM.steps.length}
-                </Text>
-              </Inline>
+            </View>
+            <Marked entry={AM}>
+              {AM.steps.length > 0 ? (
+                <View style={[styles.disc, { backgroundColor: colors.cautionSoft }]}>
+                  <Icon glyph={SLOT_ICONS.AM} size={18} color="caution" />
+                </View>
+              ) : (
+                <CycleDisc type={null} />
+              )}
+            </Marked>
+            <Marked entry={PM}>
               <CycleDisc type={night} />
-              <View style={styles.line}>
-                {mark && <Icon glyph={mark.glyph} color={mark.color} size={15} />}
-              </View>
-            </Touchable>
-          );
-        })}
-      </Inline>
-      <CycleLegend />
-    </Stack>
+            </Marked>
+          </Touchable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+function Marked({ entry, children }: { entry: RoutineEntry; children: ReactNode }) {
+  const colors = useColors();
+  const mark = markOf(entry);
+  return (
+    <View>
+      {children}
+      {mark && (
+        <View style={[styles.mark, { backgroundColor: colors[mark.color], borderColor: colors.surface }]}>
+          <Icon glyph={mark.glyph} color="surface" size={11} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Into the margins, so that each day is wide enough for a thumb on the smallest phone.
-  week: { marginHorizontal: 6 - GUTTER },
   day: {
     flex: 1,
     minWidth: 0,
     alignItems: 'center',
-    gap: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+    gap: 6,
+    paddingVertical: space.sm,
     borderWidth: 1.5,
     borderColor: 'transparent',
-    borderRadius: radius.lg,
+    borderRadius: radius.md,
   },
-  number: {
-    minWidth: 30,
-    minHeight: 30,
+  disc: {
+    minWidth: 32,
+    minHeight: 32,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  line: { minHeight: 18, justifyContent: 'center' },
+  mark: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 2,
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+  },
 });

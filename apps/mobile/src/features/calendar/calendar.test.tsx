@@ -35,7 +35,7 @@ test('"Use anyway" is recorded, and can be taken back', async () => {
   expect((await stored()).overrides).toMatchObject([{ date: null }]);
   await press('Take that back');
   await press('Resolve');
-  await press(/Take Glycolic Acid Toner off those days/);
+  await press(/Take Glycolic Acid Toner out/);
   await screen.findByRole('radio', { name: /Monday.*has a warning/ });
   expect(routineFlags(await stored(), MONDAY)).toEqual([]);
 });

@@ -114,7 +114,7 @@ const SCENES: Partial<Record<string, Scene>> = {
   },
 };
 
-const PACK_PITCH = 40;
+const PACK_PITCH = 39;
 
 /** A still life of the protocol's products. It is as wide as its place, and keeps its middle. */
 export function Cover({ protocol, height }: { protocol: Protocol; height: number }) {

@@ -22,37 +22,41 @@ interface Props {
   progress?: { day: number; followed: number[] };
 }
 
-/** Every phase as a row of its nights, with the chosen day written out beneath its row. */
 export function Days({ protocol, progress }: Props) {
-  const [picked, setPicked] = useState<number | null>(null);
-  const selected = picked ?? progress?.day ?? 1;
   return (
     <Section title="Day by day" hint="Choose a day to see its steps.">
-      <Stack gap="xl" role="radiogroup" aria-label="Day">
-        {protocol.phases.map((phase) => {
-          const open = phase.days.find(({ day }) => day === selected);
-          return (
-            <Stack key={phase.title} gap="sm">
-              <PhaseHeading phase={phase} />
-              <Inline gap="none">
-                {phase.days.map(({ day }) => (
-                  <DayButton
-                    key={day}
-                    protocol={protocol}
-                    day={day}
-                    selected={day === selected}
-                    followed={progress?.followed.includes(day) ?? false}
-                    onPress={() => setPicked(day)}
-                  />
-                ))}
-              </Inline>
-              {open && <DayCard protocol={protocol} {...open} />}
-            </Stack>
-          );
-        })}
+      <Stack gap="xl">
+        {protocol.phases.map((phase) => (
+          <Phase key={phase.title} protocol={protocol} progress={progress} phase={phase} />
+        ))}
       </Stack>
       <CycleLegend />
     </Section>
+  );
+}
+
+/** A row of nights. Each phase opens a day of its own, so that a choice never moves the page above it. */
+function Phase({ protocol, progress, phase }: Props & { phase: ProtocolPhase }) {
+  const [picked, setPicked] = useState<number | null>();
+  const selected = picked === undefined ? (progress?.day ?? 1) : picked;
+  const open = phase.days.find(({ day }) => day === selected);
+  return (
+    <Stack gap="sm">
+      <PhaseHeading phase={phase} />
+      <Inline gap="none">
+        {phase.days.map(({ day }) => (
+          <DayButton
+            key={day}
+            protocol={protocol}
+            day={day}
+            selected={day === selected}
+            followed={progress?.followed.includes(day) ?? false}
+            onPress={() => setPicked(day === selected ? null : day)}
+          />
+        ))}
+      </Inline>
+      {open && <DayCard protocol={protocol} {...open} />}
+    </Stack>
   );
 }
 
@@ -85,8 +89,7 @@ function DayButton({ protocol, day, selected, followed, onPress }: DayButtonProp
   const night = protocolNight(protocol, day);
   return (
     <Touchable
-      role="radio"
-      aria-checked={selected}
+      aria-expanded={selected}
       aria-label={`Day ${day}, ${CYCLE_LABELS[night].toLowerCase()} night${followed ? ', all done' : ''}`}
       onPress={onPress}
       style={[styles.day, selected && { backgroundColor: colors.surface, borderColor: colors.accent }]}
@@ -105,7 +108,7 @@ function DayButton({ protocol, day, selected, followed, onPress }: DayButtonProp
 function DayCard({ protocol, day, note }: { protocol: Protocol; day: number; note: string }) {
   return (
     <List>
-      <Stack gap="sm" style={styles.note} aria-live="polite">
+      <Stack gap="sm" style={styles.note}>
         <Inline spread wrap>
           <Text variant="overline" color="muted">
             Day {day}

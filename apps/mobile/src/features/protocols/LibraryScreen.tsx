@@ -43,9 +43,11 @@ export function LibraryScreen() {
       <Flagship protocol={FLAGSHIP_PROTOCOL} />
       {shelves.map(({ title, protocols }) => (
         <Section key={title} title={title}>
-          {protocols.map((protocol) => (
-            <Entry key={protocol.id} protocol={protocol} />
-          ))}
+          <Stack gap="xl">
+            {protocols.map((protocol) => (
+              <Entry key={protocol.id} protocol={protocol} />
+            ))}
+          </Stack>
         </Section>
       ))}
       {past.length > 0 && (

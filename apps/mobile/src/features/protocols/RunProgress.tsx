@@ -34,7 +34,7 @@ export function RunProgress({ protocol, run, day, followed }: Props) {
         <Text variant="small" color="muted">
           {followed.length > 0
             ? `Every step ticked on ${counted(followed.length, 'day')}.`
-            : 'No day has all of its steps ticked.'}
+            : 'A day gets a tick here once all its steps have one.'}
           {active && ` It ends on ${formatDay(run.endsAt)}.`}
         </Text>
       </Card>

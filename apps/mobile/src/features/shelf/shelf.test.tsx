@@ -78,12 +78,12 @@ test('a long shelf is searched, whatever the accents', async () => {
   const { user } = await renderApp({
     path: 'shelf',
     seed: async () => {
-      await shelve('Crème riche');
+      await shelve('Riche crème');
       for (let count = 0; count < 30; count++) await shelve(`Toner${count}`);
     },
   });
   await user.paste(await screen.findByLabelText('Search your shelf'), 'CREME');
-  expect(await screen.findByText('Crème riche')).toBeVisible();
+  expect(await screen.findByText('Riche crème')).toBeVisible();
   expect(screen.queryByText('Toner29')).toBeNull();
 });
 

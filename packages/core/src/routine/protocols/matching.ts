@@ -57,7 +57,8 @@ export function matchProtocol(
         ? routine.products.find(({ id }) => id === routine.titration?.productId)
         : undefined;
     const choice = choices[activeClass];
-    const chosen = candidates.find((one) => (choice === undefined ? !bringsMore(one) : one.id === choice));
+    const welcome = (one: RoutineProduct) => isSunscreen(one) || !bringsMore(one);
+    const chosen = candidates.find((one) => (choice === undefined ? welcome(one) : one.id === choice));
     // Beside a prescription, no second retinoid is put forward.
     const prescribed = routine.products.some(
       ({ id, traits }) => traits.retinoid === 'prescription' && inUse.has(id),

@@ -72,6 +72,13 @@ test('a retinol cream is no moisturiser, and a retinol mask or eye cream no reti
   expect(matches.map(({ candidates }) => candidates.map(({ id }) => id))).toEqual([['moisturiser'], [], []]);
 });
 
+test('a sunscreen with vitamin C in it is neither set aside nor passed over', () => {
+  const fluid = product('Fluid', 'sunscreen', ['vitaminC'], { acidVitaminC: true });
+  expect(start(routineOf([fluid, 'AM']), [fluid], true).ownActives).toEqual([]);
+  const [match] = matchProtocol(routineOf(), [fluid], { needs: [{ activeClass: 'sunscreen' }] }, MONDAY);
+  expect(match.product).toBe(fluid);
+});
+
 test('no second retinoid is put forward beside a prescription', () => {
   const { routine } = start(routineOf([tretinoin, 'PM', weeklyFrom(MONDAY, [1])]), [retinol], true);
   expect([weekOf(routine, retinol, MONDAY), weekOf(routine, tretinoin, MONDAY)]).toEqual([[], [1]]);

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type Day } from '../../days';
 import { routineProduct, unassign, USER_SOURCE } from '../calendar';
-import { strongClasses } from '../classes';
+import { isSunscreen, strongClasses } from '../classes';
 import { mergeClashes, type Block, type Clash } from '../conflicts';
 import { placeAround } from '../placing';
 import { dailyFrom, schedulesOf, within } from '../schedule';
@@ -19,9 +19,10 @@ export interface ProtocolStart {
   ownActives: RoutineProduct[];
 }
 
-/** Titration's nights and a prescription are never set aside: the plan has its pause, the other its prescriber. */
+/** A sunscreen is never set aside. Nor are titration's nights, which have their pause, or a prescription. */
 const canSetAside = (routine: Routine, product: RoutineProduct) =>
   strongClasses(product).length > 0 &&
+  !isSunscreen(product) &&
   product.traits.retinoid !== 'prescription' &&
   product.id !== routine.titration?.productId;
 

@@ -18,9 +18,9 @@ export const glassSkin = defineProtocol({
   id: 'glass-skin',
   title: 'Glass Skin Protocol',
   premium: true,
-  tagline: 'Four weeks to smoother, better-hydrated skin',
+  tagline: 'Four weeks of hydration and smoothing',
   summary:
-    'Skin shines when its surface is smooth and holds water. This protocol works on both, and brings in one active a week, so that you always know which one your skin is answering.',
+    'Skin shines when its surface is smooth and holds water. This protocol works on both, and brings in one active at a time, so that you always know which one your skin is answering.',
   goals: ['texture', 'hydration', 'lines'],
   expect:
     'Hydration comes first, and a smoother feel may follow the acid nights. Pores and some texture are normal and will stay. Trials of retinol ran for 8 to 24 weeks, so this month only starts that work.',
