@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { Button } from '../../ui/Button';
 import { DoseBar, doseText, spanText } from '../../ui/DoseBar';
-import { Icon } from '../../ui/Icon';
-import { Inline, List, Section } from '../../ui/layout';
+import { List, Section } from '../../ui/layout';
 import { StatusTag } from '../../ui/StatusTag';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Pair, type Sides } from './Pair';
 import { activesOf, openGrade, type Side } from './side';
@@ -63,10 +63,10 @@ function Dose({ activeId, side, other }: { activeId: string; side: Side; other: 
   const named = side.actives.some((active) => active.activeId === activeId);
   if (named && !grade) {
     return (
-      <Inline gap="xs">
-        <Icon glyph={Lock} color="muted" size={16} />
-        <Text variant="small">In it</Text>
-      </Inline>
+      <>
+        <Text variant="lead">In it</Text>
+        <Tag icon={Lock} label="dose locked" />
+      </>
     );
   }
   const helper = grade?.helpers.find((found) => found.activeId === activeId);

@@ -15,7 +15,7 @@ import { Card, Divider, Inline, Stack } from '../../ui/layout';
 import { packText } from '../../ui/price-format';
 import { Tag } from '../../ui/Tag';
 import { Heading, Text } from '../../ui/Text';
-import { space, type ColorName } from '../../ui/theme';
+import { radius, space, useColors, type ColorName } from '../../ui/theme';
 
 interface Props {
   dupe: Dupe;
@@ -29,6 +29,7 @@ const dated = (what: string, day: string | null) =>
 
 export function DupeCard({ dupe, currency, onCompare }: Props) {
   const navigation = useNavigation();
+  const { ground } = useColors();
   const { shelvedId, shelve, busy } = useShelving(dupe, currency);
   const { name, brand, category, letter, similarity, pricePerMl, savingsPercent } = dupe;
   const product = productOf(dupe, currency);
@@ -47,7 +48,7 @@ export function DupeCard({ dupe, currency, onCompare }: Props) {
             </Text>
           </Stack>
         </Inline>
-        <Inline wrap align="flex-start">
+        <Inline wrap align="flex-start" style={[styles.figures, { backgroundColor: ground }]}>
           <Figure value={`${Math.round(similarity * 100)}%`} label="match" />
           {perMl === null ? (
             <Figure value="–" label="no price" color="muted" />
@@ -60,12 +61,12 @@ export function DupeCard({ dupe, currency, onCompare }: Props) {
           {savingsPercent !== null && (
             <Figure
               value={savingsPercent < 1 ? '<1%' : `${Math.min(99, savingsPercent)}%`}
-              label="saved"
+              label="cheaper"
               color="good"
             />
           )}
         </Inline>
-        <Stack gap="xs">
+        <Inline wrap>
           <Text variant="caption" color="muted">
             {dotted(packText(product), dated('price', dupe.priceDate), dated('exchange rate', dupe.rateDate))}
           </Text>
@@ -76,7 +77,7 @@ export function DupeCard({ dupe, currency, onCompare }: Props) {
               {creditOf(dupe)}
             </Text>
           )}
-        </Stack>
+        </Inline>
       </Stack>
       <Divider />
       <Inline wrap spread gap="none" style={styles.actions}>
@@ -112,7 +113,7 @@ export function DupeCard({ dupe, currency, onCompare }: Props) {
 
 function Figure({ value, label, color }: { value: string; label: string; color?: ColorName }) {
   return (
-    <Text variant="title" color={color} style={styles.figure}>
+    <Text variant="title" color={color} centered style={styles.figure}>
       {value}
       {'\n'}
       <Text variant="small" color={color ?? 'muted'}>
@@ -125,6 +126,7 @@ function Figure({ value, label, color }: { value: string; label: string; color?:
 const styles = StyleSheet.create({
   card: { padding: 0 },
   facts: { padding: space.lg },
+  figures: { padding: space.sm, paddingTop: space.md, borderRadius: radius.md },
   figure: { flexGrow: 1, lineHeight: 24 },
   actions: { paddingHorizontal: space.lg },
 });

@@ -18,6 +18,7 @@ import { useRestorePurchases } from '../../data/sign-in';
 import { CurrencyPicker } from '../../ui/CurrencyPicker';
 import { DISCLAIMER } from '../../ui/disclaimer';
 import { dotted } from '../../ui/format';
+import { formatTime } from '../../ui/reminder-text';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -68,7 +69,7 @@ function You({ stored }: { stored: Profile }) {
         <Setting
           icon={Bell}
           title="Daily reminder"
-          detail={reminderTime ? `At ${reminderTime}` : 'Off'}
+          detail={reminderTime ? `At ${formatTime(reminderTime)}` : 'Off'}
           onPress={() => navigation.navigate('Reminder')}
         />
         <Setting
@@ -103,8 +104,8 @@ function Membership() {
       />
       <Setting
         icon={Sparkles}
-        title="Premium"
-        detail={plan && dotted(plan.title, plan.detail)}
+        title={plan?.state === 'running' ? plan.title : 'Premium'}
+        detail={plan && (plan.state === 'free' ? `You are on the free plan: ${plan.detail}` : plan.detail)}
         onPress={() => navigation.navigate('Paywall')}
       />
       <Setting icon={RotateCcw} title="Restore purchases" busy={busy} onPress={restore} />

@@ -3,18 +3,17 @@ import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { rowsOf, type Backup } from '../../data/backup/backup';
 import { chooseExport, exportData, importData } from '../../data/backup/transfer';
 import { grades } from '../../data/grades';
 import { checkIns, shelfItems } from '../../data/routine/tables';
 import { useAccount } from '../../data/session';
 import { deleteAllData } from '../../data/wipe';
+import { Button } from '../../ui/Button';
 import { counted, formatDate } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
 import { useOpenTab } from '../../ui/routes';
-import { Confirm } from '../../ui/Sheet';
-import { space } from '../../ui/theme';
+import { Confirm, Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
 import { Group, Setting } from './rows';
 
@@ -25,7 +24,7 @@ export function YourData() {
       <Setting
         icon={Download}
         title="Export your data"
-        detail="A JSON file of everything on this device"
+        detail="All of it, as one JSON file"
         busy={exporting.isPending}
         onPress={exporting.mutate}
       />
@@ -61,9 +60,10 @@ function Import() {
         onPress={choosing.mutate}
       />
       {error && (
-        <View style={styles.refusal}>
-          <Notice tone="bad" title="Nothing was imported" text={error.message} />
-        </View>
+        <Sheet title="Nothing was imported" onClose={choosing.reset}>
+          <Notice tone="bad" text={error.message} />
+          <Button kind="secondary" label="Back to Settings" onPress={choosing.reset} />
+        </Sheet>
       )}
       {backup && (
         <Confirm
@@ -106,5 +106,3 @@ function DeleteAll() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ refusal: { padding: space.md, paddingTop: 0 } });
