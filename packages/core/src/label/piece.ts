@@ -44,8 +44,9 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
     );
     const translates = known.length === names.length && known.every(({ name }) => name === known[0]?.name);
     if (whole.identity ? !addsActive : known.length === 0) continue;
-    if (translates && !whole.identity)
-      return restoreCommas(text, reading) ?? [{ ...whole, kind: 'name', identity: known[0] ?? null }];
+    if (translates && !whole.identity && pair[1] === text.length)
+      return [{ ...whole, kind: 'name', identity: known[0] ?? null }];
+    if (translates && restoreCommas(text, reading)) continue;
     const head = readSlice(readNames, text, 0, pair[0], reading, null).filter(({ identity }) => identity);
     const tail = readSlice(readNames, text, pair[1], text.length, reading, 'comma').filter(
       ({ identity }) => identity,

@@ -73,7 +73,9 @@ function blocksOf(tokens: readonly Token[]): Block[] {
     const returnsToMain = open?.section !== 'main' && waterIn(names) >= 0;
     if (!open || returnsToMain || names[0] !== first) {
       const lead = sentence.tokens[sentence.tokens.indexOf(names[0] ?? first) - 1] ?? held.at(-1);
-      const section = mentioned ? 'highlights' : ((heading && SECTIONS[heading.part.kind]) ?? 'main');
+      const section: Block['section'] = mentioned
+        ? 'highlights'
+        : ((heading && SECTIONS[heading.part.kind]) ?? 'main');
       open = { section, heading, title: title ?? lead?.part.text ?? null, tokens: [] };
       blocks.push(open);
       if (!heading) held = [];
