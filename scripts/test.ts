@@ -40,6 +40,7 @@ const onRequest = {
   acceptance: () => browser('e2e/acceptance'),
   native: checkNative,
   postgres: () => run('tsx', ['scripts/with-postgres.ts', 'npx', 'vitest', 'run', 'apps/server']),
+  outage: () => run('tsx', ['scripts/check-outage.ts']),
   package: () => run('tsx', ['scripts/check-package.ts', 'tarball']),
 };
 
