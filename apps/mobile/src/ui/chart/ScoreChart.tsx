@@ -47,6 +47,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const days = dayCount(range);
+  const weekly = daysPerPoint(range) > 1;
   const xOf = (day: number) => ((day + 0.5) / days) * width;
   const xOfDate = (date: Day) => xOf(daysBetween(range.from, date));
   const band = shaded &&
@@ -71,7 +72,12 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
       {scores.map((score) => {
         const mean = meanScore(checkIns, score);
         return (
-          <View key={score} accessible role="img" aria-label={describeScore(checkIns, score)}>
+          <View
+            key={score}
+            accessible
+            role="img"
+            aria-label={describeScore(checkIns, score) + (weekly ? ' Drawn by the week.' : '')}
+          >
             <Inline spread wrap>
               <Text variant="label">{SCORES[score].label}</Text>
               {mean !== null && (
@@ -133,7 +139,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
           </Text>
         </Inline>
       )}
-      {daysPerPoint(range) > 1 && (
+      {weekly && (
         <Text variant="small" color="muted">
           Each dot is a week’s average.
         </Text>
