@@ -30,10 +30,17 @@ const settingsSchema = v.object({
   SMTP_URL: v.optional(url('smtps', 'smtp')),
   MAIL_FROM: v.optional(v.string()),
   SENTRY_DSN: v.optional(url('https', 'http')),
+  EXPO_PUBLIC_SENTRY_DSN: v.optional(url('https', 'http')),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)),
 });
 
-export type DatabaseLocation = { url: string; poolSize: number } | { dataDir: string };
+export interface EmbeddedLocation {
+  dataDir: string;
+  /** Where a server holds the folder, work through that server. */
+  guest?: boolean;
+}
+
+export type DatabaseLocation = { url: string; poolSize: number } | EmbeddedLocation;
 
 export interface Config {
   /** Sandbox purchases, the sample catalog, and mail printed to the terminal. */
@@ -44,6 +51,8 @@ export interface Config {
   trustedProxies: number;
   mail: { smtpUrl: string; from: string } | undefined;
   sentryDsn: string | undefined;
+  /** Where the web app sends its crash reports, which its pages must be allowed to reach. */
+  appSentryOrigin: string | undefined;
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -73,6 +82,7 @@ export function readConfig({ demo = false, dataDir }: ConfigOptions, env = proce
     trustedProxies: settings.TRUSTED_PROXIES,
     mail: SMTP_URL && MAIL_FROM ? { smtpUrl: SMTP_URL, from: MAIL_FROM } : undefined,
     sentryDsn: settings.SENTRY_DSN,
+    appSentryOrigin: settings.EXPO_PUBLIC_SENTRY_DSN && new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin,
     logLevel: settings.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
   };
 }

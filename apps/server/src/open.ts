@@ -1,6 +1,6 @@
 import { pino, destination, type DestinationStream } from 'pino';
 import { readConfig, type Config, type ConfigOptions } from './config';
-import { connect } from './database/connect';
+import { connect, type Database } from './database/connect';
 import { migrate } from './database/migrate';
 import { features } from './features';
 import { JobRunner } from './jobs/runner';
@@ -15,6 +15,7 @@ export interface Outputs {
 export interface OpenServices {
   services: Services;
   startWorkers: () => void;
+  share: Database['share'];
   close: () => Promise<void>;
 }
 
@@ -23,7 +24,7 @@ export async function openServices(config: Config, outputs: Outputs = {}): Promi
   const { logTo = destination({ dest: process.stderr.fd, sync: false }), print = console.log } = outputs;
   const log = pino({ level: config.logLevel }, logTo);
   const { report, flush } = await createReporter(config, log);
-  const { db, exclusively, close: disconnect } = await connect(config.database, log);
+  const { db, exclusively, share, close: disconnect } = await connect(config.database, log);
   const jobs: JobRunner = new JobRunner(
     db,
     features.flatMap((feature) => feature.jobs ?? []),
@@ -49,7 +50,7 @@ export async function openServices(config: Config, outputs: Outputs = {}): Promi
     await close();
     throw error;
   }
-  return { services, startWorkers: () => jobs.work(), close };
+  return { services, startWorkers: () => jobs.work(), share, close };
 }
 
 /** Opens the database for one command: `dataDir` if given, else `DATABASE_URL`, else ./.skingrade. */
@@ -57,7 +58,9 @@ export async function withServices<T>(
   options: ConfigOptions,
   work: (services: Services) => Promise<T>,
 ): Promise<T> {
-  const { services, close } = await openServices(readConfig(options));
+  const config = readConfig(options);
+  if ('dataDir' in config.database) config.database.guest = true;
+  const { services, close } = await openServices(config);
   try {
     return await work(services);
   } finally {

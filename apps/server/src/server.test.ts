@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { unwrap } from '@skingrade/contract';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { readConfig } from './config';
 import { connect } from './database/connect';
 import { createTestDatabase } from './testing/databases';
 import { PASSWORD as password, startTestServer } from './testing/harness';
@@ -74,4 +75,16 @@ it('insists on HTTPS where its public address has it, and starts with no built p
   const response = await fetch(server.url);
   expect(response.headers.get('Strict-Transport-Security')).toBe('max-age=31536000');
   expect((await response.json()).error.message).toContain('npm run build');
+});
+
+it("lets pages reach the app's Sentry, and only where there is one", async () => {
+  const connectSrc = async (env) => {
+    const server = await startTestServer({ appSentryOrigin: readConfig({}, env).appSentryOrigin });
+    const { headers } = await fetch(`${server.url}/api/health`).finally(server.stop);
+    return /connect-src ([^;]*)/.exec(headers.get('Content-Security-Policy'))[1];
+  };
+  expect(await connectSrc({})).toBe("'self' blob: data:");
+  expect(await connectSrc({ EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example/7' })).toBe(
+    "'self' blob: data: https://sentry.example",
+  );
 });

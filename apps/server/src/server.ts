@@ -70,6 +70,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   });
   const handle = createApp(opened.services, handlers, distDir).callback();
   http.off('request', answerStarting).on('request', (request, response) => void handle(request, response));
+  await opened.share?.();
   if (workers) opened.startWorkers();
 
   return { url, services: opened.services, stop: () => stopListening(http).then(opened.close) };

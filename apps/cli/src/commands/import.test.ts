@@ -4,9 +4,9 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { withServices } from '@skingrade/server';
+import { readConfig, startServer, withServices } from '@skingrade/server';
 import { execa } from 'execa';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 const LIST = '"Aqua, Niacinamide, Phenoxyethanol"';
 const FILE = `name,price,size,colour,ingredients\nSerum,9.50,30 ml,red,${LIST}\nNo list,5,30 ml,red,\n`;
@@ -59,7 +59,16 @@ describe('skingrade import', { timeout: 180_000 }, () => {
     });
   });
 
-  it('says so when a server holds the folder', async () => {
+  it('fills a demo while it runs', async () => {
+    const config = readConfig({ demo: true, dataDir: join(folder, 'data') });
+    const { url, stop } = await startServer(config, { host: '127.0.0.1', port: 0, distDir: folder });
+    onTestFinished(stop);
+    await writeFile(join(folder, 'b.csv'), `name,barcode,ingredients\nLate,96385074,${LIST}`);
+    expect((await skingradeImport(join(folder, 'b.csv'))).stdout).toContain('1 added');
+    expect(await (await fetch(`${url}/api/barcode/96385074`)).json()).toMatchObject({ name: 'Late' });
+  });
+
+  it('says so when another command holds the folder', async () => {
     const { exitCode, stderr } = await withServices({ dataDir: join(folder, 'data') }, () =>
       skingradeImport(`${origin}/latest`),
     );

@@ -27,7 +27,7 @@ const setUp = ({ api }, printed, email) =>
   });
 
 it(
-  'keeps others out of a running demo, and keeps its data through a kill',
+  'lets commands into a running demo but no second server, and keeps its data through a kill',
   { timeout: 180_000 },
   async () => {
     const dataDir = await mkdtemp(join(tmpdir(), 'skingrade-serve-'));
@@ -36,10 +36,12 @@ it(
 
     const first = await serveDemo(dataDir);
     expect((await setUp(first, first.output, 'first@example.com')).ok).toBe(true);
-    const [sameFolder, samePort] = await Promise.all([
+    const [listed, sameFolder, samePort] = await Promise.all([
       curator('list'),
+      skingrade(['serve', '--demo', '--port', '0', '--data-dir', dataDir]),
       skingrade(['serve', '--demo', '--port', first.port, '--data-dir', dataDir]),
     ]);
+    expect(listed.stdout).toBe('first@example.com');
     expect(sameFolder).toMatchObject({
       exitCode: 1,
       stderr: expect.stringContaining('Another skingrade process'),

@@ -1,11 +1,14 @@
 import knex, { type Knex } from 'knex';
 import type { Logger } from 'pino';
-import type { DatabaseLocation } from '../config';
+import type { DatabaseLocation, EmbeddedLocation } from '../config';
+import { shareAddress, sharedAddress } from './folder-lock';
 
 export interface Database {
   db: Knex;
   /** Runs `work` while no other process does so on this database. */
   exclusively: (work: () => Promise<void>) => Promise<void>;
+  /** Lets commands use the embedded database, which this process holds. */
+  share?: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -22,13 +25,22 @@ function createPool(url: string, size: number, waitMs: number, log: Logger): Kne
   });
 }
 
+async function connectEmbedded({ dataDir, guest }: EmbeddedLocation, log: Logger): Promise<Database> {
+  const shared = guest && (await sharedAddress(dataDir));
+  const { url, stop } = shared
+    ? { url: shared, stop: undefined }
+    : await (await import('./embedded')).startEmbedded(dataDir);
+  const db = createPool(url, 1, 60_000, log);
+  return {
+    db,
+    exclusively: (work) => work(),
+    share: () => shareAddress(dataDir, url),
+    close: () => db.destroy().then(stop),
+  };
+}
+
 export async function connect(location: DatabaseLocation, log: Logger): Promise<Database> {
-  if ('dataDir' in location) {
-    const { startEmbedded } = await import('./embedded');
-    const embedded = await startEmbedded(location.dataDir);
-    const db = createPool(embedded.url, 1, 60_000, log);
-    return { db, exclusively: (work) => work(), close: () => db.destroy().then(embedded.stop) };
-  }
+  if ('dataDir' in location) return connectEmbedded(location, log);
 
   const db = createPool(location.url, location.poolSize, 7_000, log);
   try {

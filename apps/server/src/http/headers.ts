@@ -21,7 +21,7 @@ export const securityHeaders = (config: Config): Middleware =>
         imgSrc: [SELF, 'blob:', 'data:'],
         fontSrc: [SELF, 'data:'],
         mediaSrc: [SELF, 'blob:'],
-        connectSrc: [SELF, 'blob:', 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:', ...(config.appSentryOrigin ? [config.appSentryOrigin] : [])],
         objectSrc: [NONE],
         baseUri: [NONE],
         formAction: [SELF],
