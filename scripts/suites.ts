@@ -8,6 +8,7 @@ const suites = new Map(
   (await glob(`${folder}/*.${folder}.ts`)).sort().map((file) => [basename(file, `.${folder}.ts`), file]),
 );
 
+await run('tsx', ['scripts/build.ts']);
 for (const name of wanted.length > 0 ? wanted : suites.keys()) {
   const file = suites.get(name);
   if (!file) throw new Error(`No suite "${name}". There are: ${[...suites.keys()].join(', ')}.`);
