@@ -5,7 +5,7 @@ import { expo } from './shell';
 import { copyVendorFiles } from './vendor';
 
 /** Code that is fetched, and then kept, only when its feature is first used. Metro names it after its first file. */
-const ON_DEMAND = /\/(?:read-photo|barcode-decoder|sentry)[^/]*\.js$/i;
+const ON_DEMAND = /\/(?:photo-reader|barcode-decoder|sentry)[^/]*\.js$/i;
 
 async function buildServiceWorker(folder: string, revision: string) {
   const files = await glob(['index.html', 'icon.svg', '_expo/**/*.js', 'assets/**'], { cwd: folder });
