@@ -27,6 +27,10 @@ export function shapeOf(key: string): string {
 
 export const wordsOf = (text: string): string[] => fold(text).match(/[a-z]+/g) ?? [];
 
+export const firstWord = (name: string): string => /^[^ /]*/.exec(name)?.[0] ?? '';
+
+export const lastWord = (name: string): string => name.slice(name.lastIndexOf(' ') + 1);
+
 export const hasLetters = (text: string): boolean =>
   /[A-Za-z\u00c0-\u1fff\u3040-\ud7af\ufb00-\ufeff]/.test(text);
 

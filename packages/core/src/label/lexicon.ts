@@ -1,7 +1,7 @@
 import type { Reference } from '../reference/schema';
 import { familyOf, vocabulary } from '../vocabulary';
 import type { Substance } from '../vocabulary/types';
-import { keyOf, shapeOf, wordsOf } from './keys';
+import { firstWord, fold, keyOf, lastWord, shapeOf, wordsOf } from './keys';
 
 /** What a recognised name stands for. */
 export interface Identity {
@@ -34,6 +34,12 @@ export function familyIdentity(name: string): Identity | null {
 /** Every name that the reference or the vocabulary spells out. What only repairs need is built on first use. */
 export class Lexicon {
   readonly spellings = new Map<string, Spelling>();
+  /** The names that a grade can turn on, and the words that they start and end with. */
+  readonly decisive = {
+    spellings: [] as Spelling[],
+    firstWords: new Set<string>(),
+    lastWords: new Set<string>(),
+  };
   private readonly actives: Reference['actives'];
   private shapes?: Map<string, Spelling | null>;
   private words?: Set<string>;
@@ -50,11 +56,13 @@ export class Lexicon {
       if (key === '' || this.spellings.has(key)) return;
       const activeId = activeIds.get(key) ?? activeIds.get(nameKey) ?? null;
       const markerId = markerIds.get(key) ?? markerIds.get(nameKey) ?? null;
-      this.spellings.set(key, {
-        text,
-        key,
-        identity: { name, substance, activeId, markerId, byFamily: false },
-      });
+      const spelling = { text, key, identity: { name, substance, activeId, markerId, byFamily: false } };
+      this.spellings.set(key, spelling);
+      if (!isDecisive(spelling.identity)) return;
+      const plain = fold(text);
+      this.decisive.spellings.push(spelling);
+      this.decisive.firstWords.add(firstWord(plain));
+      this.decisive.lastWords.add(lastWord(plain));
     };
 
     for (const entry of vocabulary()) {

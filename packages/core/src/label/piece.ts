@@ -2,7 +2,7 @@ import { findAmounts } from './amounts';
 import { blank, bracketPairs, inside, splitBrackets } from './brackets';
 import { cut, type Gap } from './cut';
 import { findHeading } from './headings';
-import { fold, hasLetters } from './keys';
+import { firstWord, fold, hasLetters, lastWord } from './keys';
 import { isDecisive, type Lexicon } from './lexicon';
 import { restoreCommas } from './lost-commas';
 import { readName } from './name';
@@ -80,12 +80,16 @@ function readSlashed(text: string, reading: Reading): Part[] | null {
 const EDGE_WORDS = 4;
 
 /** A family rule or a translation can take in a neighbour that lost its comma: `Aqua/Eau Panthenol`. */
-function mayHideAnother(text: string, { identity, key }: Part, { spellings }: Lexicon): boolean {
+function mayHideAnother(text: string, { identity, key }: Part, { spellings, decisive }: Lexicon): boolean {
   if (spellings.has(key)) return false;
-  const { outer } = splitBrackets(text);
-  const words = fold(outer).match(/[a-z\d]+/g) ?? [];
+  const outer = fold(splitBrackets(text).outer);
+  const isLong = /(?:extract|oil)\s+\w+\s+\w|^\s*(?:\S+\s+){10}\S/.test(outer);
+  const plain = outer.replace(/[\s*]+/g, ' ').trim();
+  if (!isLong && !decisive.firstWords.has(firstWord(plain)) && !decisive.lastWords.has(lastWord(plain)))
+    return false;
+  const words = outer.match(/[a-z\d]+/g) ?? [];
   if (spellings.get(words.join(''))?.identity === identity) return false;
-  if (words.length > 2 * EDGE_WORDS + 2 || /(?:extract|oil)\s+\w+\s+\w/i.test(outer)) return true;
+  if (isLong) return true;
   let [opening, ending] = ['', ''];
   for (let count = 1; count <= EDGE_WORDS && count < words.length; count++) {
     opening += words[count - 1] ?? '';

@@ -77,58 +77,65 @@ const openingsOf = oncePer(
 const worth = (perWord: number, words: number): number => perWord * words - 3;
 const [DECISIVE, ENTRY, FAMILY] = [13, 10, 9];
 
-interface Choice {
+/** In more words than this, unknown ones may come before a family's name. In fewer, they are part of one name. */
+const SEVERAL_NAMES = 8;
+
+/** The best division of the words before some point. */
+interface Division {
   worth: number;
-  /** How many words the name that starts here takes, or 0 if none does. */
+  /** How many words the name that ends here takes, or 0 if none does. */
   length: number;
 }
 
-function bestChoices(words: Word[], lexicon: Lexicon): Choice[] {
+/** The names that start at a word, as their lengths in words and their worth. */
+function namesAt(words: Word[], first: number, tryFamilies: boolean, lexicon: Lexicon): Division[] {
   const openings = openingsOf(lexicon);
-  const prose = words.map(({ plain }) => isProseWord(plain));
-  const endsName = words.map(
-    ({ plain }) => /\d$|(?:ate|ide|one)$/.test(plain) || (plain.length > 2 && lexicon.hasWord(plain)),
-  );
-  const choices = new Array<Choice>(words.length + 1).fill({ worth: 0, length: 0 });
-  for (let first = words.length - 1; first >= 0; first--) {
-    let best: Choice = { worth: choices[first + 1]?.worth ?? 0, length: 0 };
-    let shape = '';
-    let plain = '';
-    let mayBeEntry = true;
-    let mayBeFamily = true;
-    for (let length = 1; length <= LONGEST_NAME_IN_WORDS && (mayBeEntry || mayBeFamily); length++) {
-      const word = words[first + length - 1];
-      if (!word || (length > 1 && (word.after === 'amount' || word.after === 'link'))) break;
-      shape += word.shape;
-      plain += length > 1 ? ` ${word.plain}` : word.plain;
-      mayBeEntry &&= shape.length < OPENING || openings.has(shape.slice(0, OPENING));
-      mayBeFamily &&= length <= 6 && !prose[first + length - 1] && word.plain.length > 1;
-      const entry =
-        (mayBeEntry ? lexicon.findByShape(shape)?.identity : null) ?? (length === 1 ? word.translated : null);
-      const rest = choices[first + length]?.worth ?? 0;
-      let value = 0;
-      if (entry) value = worth(isDecisive(entry) ? DECISIVE : ENTRY, length) + rest;
-      else if (mayBeFamily && endsName[first + length - 1] && worth(FAMILY, length) + rest > best.worth) {
-        if (familyIdentity(plain)) value = worth(FAMILY, length) + rest;
-      }
-      if (value > best.worth) best = { worth: value, length };
-    }
-    choices[first] = best;
+  const names: Division[] = [];
+  let [shape, plain] = ['', ''];
+  let [mayBeEntry, mayBeFamily] = [true, tryFamilies];
+  for (let length = 1; length <= LONGEST_NAME_IN_WORDS && (mayBeEntry || mayBeFamily); length++) {
+    const word = words[first + length - 1];
+    if (!word || (length > 1 && (word.after === 'amount' || word.after === 'link'))) break;
+    shape += word.shape;
+    plain += length > 1 ? ` ${word.plain}` : word.plain;
+    mayBeEntry &&= shape.length < OPENING || openings.has(shape.slice(0, OPENING));
+    mayBeFamily &&= length <= 6 && word.plain.length > 1 && !isProseWord(word.plain);
+    const entry =
+      (mayBeEntry ? lexicon.findByShape(shape)?.identity : null) ?? (length === 1 ? word.translated : null);
+    if (entry) names.push({ length, worth: worth(isDecisive(entry) ? DECISIVE : ENTRY, length) });
+    else if (mayBeFamily && mayEndName(word, length, lexicon) && familyIdentity(plain))
+      names.push({ length, worth: worth(FAMILY, length) });
   }
-  return choices;
+  return names;
 }
+
+/** Only a numbered series has names of one word. */
+const mayEndName = ({ plain }: Word, length: number, lexicon: Lexicon): boolean =>
+  /\d$/.test(plain) ||
+  (length > 1 && (/(?:ate|ide|one)$/.test(plain) || (plain.length > 2 && lexicon.hasWord(plain))));
 
 /** Divides words that have no commas between them into the known names that cover them best. */
 export function divide(words: Word[], lexicon: Lexicon): Stretch[] {
-  const choices = bestChoices(words, lexicon);
-  const stretches: Stretch[] = [];
-  for (let first = words[0]; first;) {
-    const length = choices[first.index]?.length ?? 0;
-    const last: Word = words[first.index + Math.max(0, length - 1)] ?? first;
-    const before = stretches.at(-1);
-    if (length === 0 && before?.known === false) before.last = last;
-    else stretches.push({ first, last, known: length > 0 });
-    first = words[last.index + 1];
+  const best: Division[] = [{ worth: 0, length: 0 }];
+  for (const { index, after } of words) {
+    const before = best[index] ?? { worth: 0, length: 0 };
+    const tryFamilies = index === 0 || before.length > 0 || after !== 'space' || words.length > SEVERAL_NAMES;
+    for (const name of [{ worth: 0, length: 0 }, ...namesAt(words, index, tryFamilies, lexicon)]) {
+      const end = index + Math.max(1, name.length);
+      const total = before.worth + name.worth;
+      if (total > (best[end]?.worth ?? -1) - (name.length > 0 ? 0.5 : 0))
+        best[end] = { worth: total, length: name.length };
+    }
   }
-  return stretches;
+
+  const stretches: Stretch[] = [];
+  for (let last = words.at(-1); last;) {
+    const length = best[last.index + 1]?.length ?? 0;
+    const first: Word = words[last.index - Math.max(0, length - 1)] ?? last;
+    const next = stretches.at(-1);
+    if (length === 0 && next?.known === false) next.first = first;
+    else stretches.push({ first, last, known: length > 0 });
+    last = words[first.index - 1];
+  }
+  return stretches.reverse();
 }

@@ -1,4 +1,4 @@
-import { keyOf, shapeOf, wordsOf } from './keys';
+import { keyOf, lastWord, shapeOf, wordsOf } from './keys';
 import { isDecisive, oncePer, type Lexicon, type Spelling } from './lexicon';
 
 /** Shorter names are too close to each other, and to ordinary words, for an edit to be safe. */
@@ -70,18 +70,22 @@ function within(a: string, b: string, edits: number, from = 0, to = 0): boolean 
   );
 }
 
-const namesByLength = oncePer(({ spellings }: Lexicon) => {
-  const index: { letters: number[]; spellings: Spelling[] }[] = [];
-  for (const spelling of spellings.values()) {
+type ByLength = { letters: number[]; spellings: Spelling[] }[];
+
+function byLength(spellings: Iterable<Spelling>): ByLength {
+  const index: ByLength = [];
+  for (const spelling of spellings) {
     const bucket = (index[spelling.key.length] ??= { letters: [], spellings: [] });
     bucket.letters.push(lettersOf(spelling.key));
     bucket.spellings.push(spelling);
   }
   return index;
-});
+}
 
-function nearest(key: string, lexicon: Lexicon): Spelling[] {
-  const index = namesByLength(lexicon);
+const allNames = oncePer((lexicon: Lexicon) => byLength(lexicon.spellings.values()));
+const decisiveNames = oncePer((lexicon: Lexicon) => byLength(lexicon.decisive.spellings));
+
+function nearest(key: string, index: ByLength): Spelling[] {
   const letters = lettersOf(key);
   const edits = key.length >= SHORTEST_EDITED_TWICE ? 2 : 1;
   const near: Spelling[] = [];
@@ -144,15 +148,6 @@ export interface Correction {
   suggestions: Spelling[];
 }
 
-const lastWord = (name: string): string => name.slice(name.lastIndexOf(' ') + 1);
-
-const decisiveEndings = oncePer(
-  ({ spellings }: Lexicon) =>
-    new Set(
-      [...spellings.values()].flatMap(({ text, identity }) => (isDecisive(identity) ? lastWord(text) : [])),
-    ),
-);
-
 const NO_CORRECTION: Correction = { repair: null, suggestions: [] };
 
 /**
@@ -160,7 +155,7 @@ const NO_CORRECTION: Correction = { repair: null, suggestions: [] };
  * is left alone, since species differ by a letter too, unless it could be an active or a marker.
  */
 export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Correction {
-  if (inFamily && !decisiveEndings(lexicon).has(lastWord(name))) return NO_CORRECTION;
+  if (inFamily && !lexicon.decisive.lastWords.has(lastWord(name))) return NO_CORRECTION;
   const key = keyOf(name);
   const lookAlike =
     key.length > 3
@@ -172,8 +167,8 @@ export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Corr
     : !/-\d+$/.test(name);
   if (lookAlike && lookAlike.key !== key && keepsNumber) return { repair: lookAlike, suggestions: [] };
 
-  const near = nearest(key, lexicon).filter(
-    ({ text, identity }) => (!inFamily || isDecisive(identity)) && numbersOf(text) === numbersOf(name),
+  const near = nearest(key, (inFamily ? decisiveNames : allNames)(lexicon)).filter(
+    ({ text }) => numbersOf(text) === numbersOf(name),
   );
   if (near.length === 0) return NO_CORRECTION;
   const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;

@@ -20,7 +20,7 @@ const SUBSTITUTES: readonly (readonly [RegExp, string])[] = [
   [/[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000\ufe0f\ufeff]|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m/gu, ' '],
 ];
 
-const UNUSUAL = /[^ !#-%'-;=-{\n]|\\n|\]\(/;
+const UNUSUAL = /[^ !#-%'-;=-[^-{\n]/;
 
 /** Cyrillic letters that pass for Latin ones, which lists typed on a Russian keyboard mix in. */
 const [CYRILLIC, LATIN] = ['АВЕКМНОРСТХаеорсух', 'ABEKMHOPCTXaeopcyx'];
@@ -36,6 +36,8 @@ const LEADER = /\.{2,80}(?= ?\d)/g;
 
 const COUNTER = /(?<=^|[\s,;])\d{1,3}(?:[.)](?=\s*[a-z\d])(?!\d)|(?<=(?:^|\n) ?\d+)(?=\s+\w))/gi;
 const STARTS_COUNTING = /(?:^|[\n:]) *1[.)\s]/;
+
+const COUNTING_STARTS_WITHIN = 200;
 
 const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
 
@@ -70,9 +72,9 @@ function withoutNumbering(text: string): string {
  */
 export function tidy(printed: string): string {
   let text = UNUSUAL.test(printed) ? plainCharacters(printed) : printed;
-  if (/:\/\/|www\./i.test(text)) text = overwrite(text, WEB_ADDRESS, '.');
+  if (text.includes('://') || text.includes('ww.')) text = overwrite(text, WEB_ADDRESS, '.');
   if (text.includes('..')) text = overwrite(text, LEADER, ' ');
-  if (STARTS_COUNTING.test(text)) text = withoutNumbering(text);
-  const marksSeparate = / [-*~>] /.test(text) && count(text, WEAK_SEPARATOR) > count(text, /[,;\n]/g) + 1;
+  if (STARTS_COUNTING.test(text.slice(0, COUNTING_STARTS_WITHIN))) text = withoutNumbering(text);
+  const marksSeparate = /[-*~>] /.test(text) && count(text, WEAK_SEPARATOR) > count(text, /[,;\n]/g) + 1;
   return marksSeparate ? overwrite(text, WEAK_SEPARATOR, ';') : text;
 }

@@ -16,9 +16,11 @@ function pieceReader(reading: Reading): (text: string) => readonly Part[] {
   return (text) => {
     let parts = remembered.get(text);
     if (parts) return parts;
-    parts = readPiece(text, reading);
+    // A slice of a string keeps the whole of it alive and is slow to compare, so a copy is what is kept.
+    const copy = text.split('').join('');
+    parts = readPiece(copy, reading);
     if (remembered.size >= REMEMBERED.names) remembered.clear();
-    if (text.length <= REMEMBERED.length) remembered.set(text, parts);
+    if (text.length <= REMEMBERED.length) remembered.set(copy, parts);
     return parts;
   };
 }
