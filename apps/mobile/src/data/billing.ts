@@ -11,19 +11,23 @@ export const billsLocally = __DEV__ && process.env.EXPO_PUBLIC_BILLING === 'loca
 
 const billing = billsLocally ? localBilling : serverBilling(api);
 
-let asked = 0;
-let answered = 0;
+type Ask = () => Promise<Result<Entitlement>>;
 
-/** Caches the answer, unless the account has changed or a later question was answered first. */
-async function cached(ask: () => Promise<Result<Entitlement>>): Promise<Entitlement> {
-  const turn = ++asked;
+async function askAndCache(ask: Ask): Promise<Entitlement> {
   const asker = await account.read();
   const answer = await unwrap(ask());
   await transact(async (transaction) => {
-    if (turn < answered || (await account.read())?.id !== asker?.id) return;
-    answered = turn;
-    entitlement.put(transaction, checkedNow(answer));
+    if ((await account.read())?.id === asker?.id) entitlement.put(transaction, checkedNow(answer));
   });
+  return answer;
+}
+
+let last: Promise<unknown> = Promise.resolve();
+
+/** One question at a time, or a check that crossed a purchase would overwrite it with "free". */
+function cached(ask: Ask): Promise<Entitlement> {
+  const answer = last.then(() => askAndCache(ask));
+  last = answer.catch(() => undefined);
   return answer;
 }
 
