@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { daySchema, daysFrom, type Day } from '../days';
 import { letterSchema, statusSchema, type Grade } from '../grade';
 import {
-  judgePeriod,
+  periodProgress,
   productsOn,
   skinScoresSchema,
   slotSchema,
@@ -81,6 +81,8 @@ export const coachContextSchema = v.object({
       ...v.pick(titrationPlanSchema, ['productId', 'state', 'startedAt']).entries,
       /** What the present period's check-ins come to so far. */
       forecast: titrationStepSchema,
+      checkInsNeeded: v.number(),
+      chancesLeft: v.number(),
     }),
   ),
   checkIns: list(skinScoresSchema, COACH_LIMITS.checkIns),
@@ -134,7 +136,7 @@ export function coachContext({ today, skinType, goals, shelf, routine, checkIns 
       AM: idsOn(date, 'AM'),
       PM: idsOn(date, 'PM'),
     })),
-    titration: plan && { ...plan, forecast: judgePeriod(plan, checkIns) },
+    titration: plan && { ...plan, ...periodProgress(plan, checkIns, today) },
     checkIns: checkIns.slice(-COACH_LIMITS.checkIns),
   });
 }

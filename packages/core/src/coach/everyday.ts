@@ -14,7 +14,8 @@ const IDIOMS = anyOf(`
   blistering(?:ly)?_(?:hot|heat|cold|sun|summer|wind|pace|speed|weather|day|fast|reviews?)
   infectious_(?:smile|laugh|enthusiasm|energy) (?:enthusiasm|smile|laugh|energy|hype)(?:_\\w+){0,5}_infectious
   rash_(?:decisions?|guards?|vests?|purchases?|choices?|move|buy) (?:be|being|too|anything|bit)_rash
-  breath_of_fresh_air (?:hold|holding|waste|wasting)_my_breath
+  (?:price|cost|pill)(?:_\\w+){0,4}_swallow swallow(?:_\\w+){0,2}_(?:price|cost)
+  (?:hasnt|has_not|havent|never|not)_changed breath_of_fresh_air (?:hold|holding|waste|wasting)_my_breath
   (?:skin|pores?|face)_(?:(?:cant|cannot|can|not|to|needs?|is|isnt|really|still|able|actually|doesnt|does|just)_)*breath\\w*
   (?:patch|spot)_test\\w* (?:pimple|acne|spot|eye|hydrocolloid)_patch(?:es)? red_(?:light|flags?|wine|carpet|algae)
   room_temperature water_temperature boil(?:s|ed)?_down

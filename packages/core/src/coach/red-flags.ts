@@ -1,165 +1,229 @@
 import { anyOf } from './text';
-import { FLUID, gap, MOLE, PLACE, PRODUCT, RASH, shortGap, SORE, SWELLING } from './vocabulary';
+import { FLUID, gap, PLACE, PRODUCT, RASH, shortGap, SORE, SWELLING } from './vocabulary';
 
-/** Each sign is a set of patterns that must all be somewhere in the message. */
+/** Patterns that must all be somewhere in the message. */
 type Sign = RegExp[];
 
 const all = (...patterns: string[]): Sign => patterns.map((pattern) => new RegExp(`\\b(?:${pattern})\\b`));
-const near = (a: string, b: string, words: number): Sign =>
-  all(`${a}${gap(words)}${b}|${b}${gap(words)}${a}`);
+const near = (a: string, b: string, words: number) => `${a}${gap(words)}${b}|${b}${gap(words)}${a}`;
+const without = (pattern: string) => `^(?!.*\\b(?:${pattern})\\b)`;
+
+const ON_SKIN = `${SORE}|${PLACE}`;
 
 const BLEEDING = [
   all(anyOf('bleed\\w* bled blood bloody bloodied bloodstain\\w* ha?emorrhag\\w* nosebleeds?')),
-  near(
-    anyOf('red_(?:stains?|drops|liquid|fluid|stuff)'),
-    anyOf('pillow\\w* towel tissue coming dripping'),
-    6,
+  all(
+    anyOf('red'),
+    anyOf('pillow\\w* sheets towel tissues? gauze bandage plaster'),
+    anyOf('stain\\w* soak\\w* dab\\w* comes?_away drops'),
+  ),
+  all('(?:dripping|running|trickling|leaking|gushing) red|gushing'),
+  all(near('red (?:drops|liquid|fluid|stuff)', anyOf('coming dripping running trickling'), 4)),
+  all(
+    `(?:split|cracked|broken?|burst|torn|ripped|splitting|cracking|breaking) open|keeps? (?:re ?opening|opening up)`,
+    ON_SKIN,
   ),
 ];
 
-const COLOURED = anyOf('yellow\\w* green\\w* honey golden amber cloudy smelly foul');
+const COLOURED = anyOf('yellow\\w* green\\w* honey golden amber cloudy milky smelly foul');
 const ESCAPING =
   anyOf(`leak\\w* seep\\w* drain(?:s|ing|ed)? drip\\w* secret(?:es|ing) (?:com(?:es?|ing)|came)_(?:out|from)
-  running_out pouring`);
-const HOT = anyOf('hot warm heat');
+  running_out pouring releasing producing giving_off`);
+const WOUND = anyOf('wounds? sores? cuts? scabs? spot pimple zit cyst lump bump patch lesion rash burn area');
 
 const INFECTION = [
   all(
-    anyOf(`infect\\w+ pus pus+y pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* wept discharg\\w+ abscess\\w* fester\\w*
-      septic sepsis cellulitis impetigo staph mrsa ulcer\\w* gangren\\w+ necro\\w+ carbuncles? shingles boils
-      (?:a|this|big|painful|huge)_boil (?:open|raw|wet)_(?:wounds?|sores?) (?:gone|going|turned|turning)_(?:green|black)`),
+    anyOf(`infect\\w+ pus+y? pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* discharg\\w+ abscess\\w* fester\\w* exud\\w+
+      septic sepsis cellulitis impetigo staph mrsa ulcer\\w* gangren\\w+ necro\\w+ carbuncles? shingles boils crust(?:ing|ed)
+      (?:a|this|big|painful|huge)_boil (?:open|raw|wet)_(?:wounds?|sores?)`),
   ),
   all(
-    `${COLOURED}${shortGap(3)}${FLUID}|(?:${FLUID}|crusted over)${shortGap(3)}${COLOURED}`,
-    `${SORE}|${PLACE}|crust\\w*`,
+    `${COLOURED}${shortGap(3)}${FLUID}|${FLUID}${shortGap(3)}${COLOURED}`,
+    `${ON_SKIN}|crust\\w*|it|out`,
+    without('serum|bottle|vitamin'),
   ),
   all(
-    `${SORE}${gap(6)}(?:leak(?:s|ing|ed)?|seep\\w*|draining|secreting)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`,
+    `${SORE}${gap(6)}(?:leak\\w*|seep\\w*|draining|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`,
   ),
   all(
-    `(?:${FLUID}|${COLOURED})${gap(3)}${ESCAPING}|${ESCAPING}${gap(3)}(?:fluid|liquid|${COLOURED})`,
-    `${SORE}|${PLACE}`,
+    `(?:${FLUID}|${COLOURED})${gap(4)}${ESCAPING}|${ESCAPING}${gap(3)}(?:${FLUID}|${COLOURED})`,
+    without('bottle|tube|pump|jar|dropper|cap'),
   ),
-  all(`${HOT} (?:to|when i) (?:the )?touch|radiating heat`),
-  all(HOT, anyOf('swollen swelling throb\\w* tender painful'), SORE),
-  all('throb\\w*', anyOf('swollen swelling red lump')),
+  all('(?:clear|sticky|watery|white|thick) (?:fluid|liquid|goo|gunk)', ON_SKIN, without(PRODUCT)),
   all(
-    `${anyOf('wounds? sores? cuts? scabs? spot pimple cyst lump')}${gap(6)}(?:smell\\w* (?:bad|foul|off|funny|awful|weird|rotten)|stinks?)`,
+    `${WOUND}${shortGap(4)}(?:wet|moist|gooey|goopy|mushy|gunky|crusty|(?:gone|going|turned|turning) (?:green|yellow|black|purple))(?! (?:skin|face))`,
   ),
-  all('red (?:streaks?|lines?)', anyOf('from out up down away towards? running going')),
+  all(near('raw', anyOf('wet sticky moist'), 3)),
+  all(`(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat`),
   all(
-    `${anyOf('wont not never isnt hasnt doesnt refuses_to')}${shortGap(1)}heal\\w*`,
-    anyOf('wound sore cut scab spot patch lesion bump lump'),
+    anyOf('hot warm heat'),
+    anyOf('swollen swelling throb\\w* tender painful puls\\w+ angry hard lump'),
+    ON_SKIN,
+    without('shower|bath|weather|water|sauna'),
   ),
-  near(anyOf('glands? lymph nodes?'), anyOf('swollen up tender enlarged'), 3),
+  all(`${COLOURED} (?:cent(?:er|re)|core|middle|head|film|inside)`, WOUND),
+  all('throb\\w*|pulsing', anyOf('swollen swelling red lump hard huge')),
+  all(`${WOUND}${gap(6)}(?:smell\\w*|stinks?|stench|odou?r)`, without(PRODUCT)),
+  all('red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going')),
+  all(`${anyOf('wont not never isnt hasnt doesnt refuses_to')}${shortGap(1)}(?:heal\\w*|close)`, WOUND),
+  all(
+    near(anyOf('glands? lymph nodes?'), anyOf('swollen up tender enlarged'), 3),
+    without('oil|sebaceous|sweat'),
+  ),
 ];
 
-const ONWARDS =
-  anyOf(`down up across over onto to into towards? along around outwards? past beyond further everywhere
-  from`);
-const SPREADS =
-  anyOf(`spread(?:s|ing|ed)? creep(?:s|ing|ed)? crept crawl(?:s|ing|ed) migrat\\w+ expand(?:s|ing|ed)
-  extend(?:s|ing|ed) multipl(?:y|ying|ied|ies) widening enlarg(?:ing|es) advancing
-  (?:mov(?:es?|ed|ing)|travel\\w*|climb\\w*|march\\w*|progress(?:es|ed|ing)|inching|radiating|jumped)(?:_\\w+)?_${ONWARDS}
-  (?:go(?:es|ing|ne)|went|run(?:s|ning)|heading)_(?:all_the_way_)?(?:down|up|across|onto|to|over)_(?:to_)?(?:my|the|both)_${PLACE}
-  (?:work|mak|made)\\w*_(?:its|their)_way tak(?:ing|en|es)_over (?:reach(?:ed|es|ing)|now_covers?|covering)_(?:my|both|half|most|more)
+const ONWARDS = anyOf(
+  'down up across over onto to into towards? along around out(?:wards?)? past beyond further everywhere from',
+);
+/** It is the rash that must move, and not the writer or a product. */
+const NOT_BY_ME = `(?<!\\b(?:i|im|we|were|am|ive|be|a|when|before|about|of|${PRODUCT})(?: (?:is|are|been|just|was))? )`;
+const SPREADS = `${NOT_BY_ME}${anyOf(`(?<!spots_)spread spread(?:s|ing|ed) creep(?:s|ing|ed)? crept crawl(?:s|ing|ed) migrat\\w+ expand(?:s|ing|ed)?
+  extend(?:s|ing|ed) multipl(?:y|ying|ied|ies) widen(?:s|ing|ed) enlarg(?:ing|es) advanc(?:ing|es) fanning radiating
+  (?:mov(?:es?|ed|ing)|travel\\w*|climb\\w*|march\\w*|progress(?:es|ed|ing)|inching|jumped|sneaking|snaking|trailing|wander\\w+)(?:_\\w+)?_${ONWARDS}(?!_(?:to_)?\\d)
+  (?:go(?:es|ing|ne)|went|run(?:s|ning)|heading)_(?:all_the_way_)?(?:down|up|across|onto|to|over)_(?:to_|onto_)?(?:my|the|both)_${PLACE}
+  (?:work|mak|made)\\w*_(?:its|their)_way t(?:aking|aken|akes|ook)_over (?:reach(?:ed|es|ing)|now_covers?|covering|climbing)_(?:my|both|half|most|more|the)
   (?:get|got|grow|grew|becom|look)\\w*_(?:\\w+_){0,2}(?:bigger|larger|wider) (?:bigger|larger|wider)_(?:every|each|by|than|today|now|and)
-  (?:keeps?|is|are|been|its|has|and)_grow(?:ing|n) grew doubled (?:twice|double)_(?:the_size|as_big)`);
+  grow(?:ing|n|s)(?!_(?:a|my|out_my|up|to_l|collagen|hair|beard)) grew doubled tripled (?:twice|double)_(?:the_size|as_big) increas\\w+_in_size
+  (?:more|new|other)_(?:places|areas|parts) more_(?:and_more_)?of_my_${PLACE} joining_(?:up|together) merging`)}`;
 const FLARE =
-  anyOf(`rash(?:es)? hives welts redness red_(?:\\w+_)?(?:patch(?:es)?|bumps|spots|dots|blotches|marks|area)
-  blotches itchy_(?:\\w+_)?(?:patch(?:es)?|bumps|spots) reaction`);
+  anyOf(`rash(?:es)? redness (?:red|itchy|angry)_(?:\\w+_)?(?:patch(?:es)?|bumps|spots|dots|marks|area) blotches
+  blotchiness reaction`);
+const STARTED = anyOf('started began begun was were first yesterday originally initially');
+const BODY = anyOf('neck chest arms? hands? back legs? shoulders? body torso stomach ears?');
 
 const SPREADING = [
   all(`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}`),
   all(
-    `(?:it|its|this|they|theyre|thing|whatever)(?: (?:is|are|has|have|keeps?|seems?|to|be|been|started|now|still|definitely|slowly))* (?:spreading|creeping)`,
+    `(?:it|its|this|they|theyre|thing|whatever)(?: (?:is|are|has|have|keeps?|seems?|to|be|been|started|now|still|\\w+ly))* (?:spreading|creeping)`,
   ),
   all(
-    `(?:spread(?:ing)?|creeping|crept)(?: \\w+)? ${ONWARDS}${shortGap(2)}${PLACE}`,
-    `^(?!.*\\b${PRODUCT}\\b)`,
+    `${SPREADS}${shortGap(3)}${PLACE}`,
+    anyOf('spread(?:ing)? creeping crept moving moved travel\\w+ crawling'),
+    without(PRODUCT),
   ),
   all(
     FLARE,
-    `(?:now|today|this morning)${gap(6)}(?:on|down|over|across|covers?)${shortGap(3)}${PLACE}`,
-    anyOf('started began was were first yesterday too also as_well'),
+    `(?:now|today|this morning)${gap(8)}${PLACE}`,
+    `${STARTED}|too|also|as well`,
+    `${PLACE}(?: [^ ]+)+? ${PLACE}|whole|entire|both|half`,
   ),
-  all(FLARE, `${PLACE}${gap(4)}now${gap(4)}${PLACE}`),
-  near(
-    anyOf('rash(?:es)? hives welts blotches'),
-    anyOf(`all_over everywhere (?:whole|entire)_(?:body|face) head_to_toe
-    worse worsening more_and_more new_(?:places|areas)`),
-    8,
+  all(
+    `(?:started|began|was (?:only|just))${gap(4)}${PLACE}(?: [^ ]+){0,8}? (?:now|today)${gap(6)}${BODY}`,
+    without(`using|applying|putting|use|${PRODUCT}`),
   ),
-  near(
+  all(
+    `${RASH}|redder`,
+    `${PLACE}(?: [^ ]+)+? ${BODY}`,
+    'then|now|today',
+    'first|started|began|as well|too|yesterday',
+    without(`use|using|apply`),
+  ),
+  all(
+    '(?<!(?:had|got) a )rash(?:es)?|reaction',
+    `no longer (?:just|only)|not just|further|beyond|keeps|made it|${ONWARDS} (?:to )?my ${BODY}|now${shortGap(4)}${PLACE}`,
+  ),
+  all(
+    RASH,
+    `was${shortGap(3)}(?:size|small|tiny|little)`,
+    `now${shortGap(4)}(?:size|big|huge|covers?|whole|half)`,
+  ),
+  all('bigger|larger|wider', 'redder|angrier|hotter|by the (?:hour|minute)|every hour'),
+  all(
+    `(?:${FLARE}|red and itchy)${shortGap(4)}(?:(?:all )?(?:down|up|along)|all over|across) (?:my|both) ${BODY}`,
+    'since|after|now|suddenly|today',
+  ),
+  all(
     FLARE,
-    anyOf('all_over_my_(?:body|neck|chest|arms|back|legs) more_(?:of_my|skin|area) new_(?:places|areas)'),
-    8,
+    `${PLACE}${gap(4)}now${gap(4)}${PLACE}|from${shortGap(2)}${PLACE}${shortGap(3)}(?:to|onto)${shortGap(2)}${BODY}`,
   ),
-  all(`(?:more|new) ${RASH}(?: \\w+)? (?:keep|every hour|by the hour)`, FLARE),
+  all(
+    'rash(?:es)?|blotches',
+    anyOf(
+      'all_over everywhere (?:whole|entire)_(?:body|face) head_to_toe worse worsening more_and_more covered covers',
+    ),
+  ),
+  all(near(FLARE, `all over my ${BODY}`, 8)),
+  all(`(?:more|new) (?:\\w+ )?${RASH}(?: \\w+){0,2} (?:keep|every|by the hour)`, FLARE),
   all('hives|welts'),
 ];
 
+const BUBBLES = anyOf('bubbles? sacs? pockets? blebs?');
+
 const BLISTERING = [
-  all(anyOf('blister\\w* vesicles? bullae chemical_burns? (?:second|third|2nd|3rd)_degree')),
+  all(anyOf('blister\\w* vesicles? bullae chemical(?:ly)?_burn\\w* (?:second|third|2nd|3rd)_degree')),
   all(
-    `(?:fluid|water|liquid) filled|(?:filled with|full of)${shortGap(1)}(?:fluid|water|liquid)`,
-    `${SORE}|bubbles?|sacs?|pockets?`,
+    `(?:fluid|water|liquid) filled|(?:filled with|full of)${shortGap(1)}(?:fluid|water|liquid)|(?:fluid|liquid|water) (?:in|inside) (?:them|it)`,
+    `${SORE}|${BUBBLES}`,
   ),
   all(
-    `(?:skin|burn|sunburn|${PLACE})(?: (?:is|has|have|are|started|to|all|just|now))* bubbl(?:ing|ed|e)|(?:watery|water|fluid) (?:bubbles?|bumps)`,
+    `(?:skin|burn|sunburn|${PLACE})(?: (?:is|has|have|are|started|to|all|just|now|\\w+ly))* bubbl(?:ing|ed|e)|(?:watery|water|fluid|clear) (?:${BUBBLES}|bumps)`,
   ),
   all(
-    `bubbles${shortGap(3)}(?:on|under) (?:my|the) (?:skin|${PLACE})`,
-    anyOf('burn\\w* peel fluid liquid painful formed appeared popped'),
+    `${BUBBLES}${shortGap(4)}(?:on|under|around) (?:my|the) (?:skin|${PLACE})`,
+    without('foam\\w*|cleanser|mask|lather'),
   ),
+  all(`(?:fluid|liquid|water) (?:trapped )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)),
   all(
-    `skin${shortGap(3)}(?:sloughing|(?:coming|came|peeling|falling) (?:off|away) in (?:sheets|strips|chunks))`,
+    `skin${shortGap(3)}(?:sloughing|(?:coming|came|peeling|falling|lifting) (?:off|away) in (?:\\w+ )?(?:sheets|strips|chunks|layers))`,
   ),
 ];
 
 const FEATURE = anyOf('lips? eyes? eye_?lids? lids? face mouth cheeks?');
 
 const SWOLLEN = [
-  near(FEATURE, SWELLING, 8),
+  all(FEATURE, SWELLING, without('acid swells?')),
   all(
-    `(?:lips?|eye ?lids?)${shortGap(4)}(?:huge|massive|enormous|sausages?)|lips?${shortGap(3)}puffy|puffy lips?|angio\\w*dema`,
+    `(?:lips?|eye ?lids?)${shortGap(5)}(?:huge|massive|enormous|sausages?|puffy|fatter|fat|thicker|doubled|(?:getting|got|gotten|way|much) bigger)|(?:puffy|fat|huge) (?:lips?|eye ?lids?)|angio\\w*dema`,
   ),
   all(
-    `(?:cant|cannot|can not|barely|hardly|wont|unable to)${shortGap(1)}open${shortGap(2)}eyes?|eyes?${shortGap(3)}(?:wont|barely|hardly) open`,
+    `(?:cant|cannot|can not|barely|hardly|wont|unable to|hard to)${shortGap(1)}(?:open|see out of)${shortGap(2)}eyes?|eyes?${shortGap(4)}(?:(?:wont|barely|hardly) open|slits|(?:nearly|almost|half) (?:shut|closed))`,
   ),
   all(
-    `(?:eyes?|eye ?lids?|face)${gap(5)}puff\\w*|puffy (?:eye\\w*|face)`,
+    near('(?:eyes?|face)', 'puff\\w*', 5),
     anyOf(
-      'shut suddenly allergic reaction itchy (?:after|since)_(?:using|applying|trying|i_(?:used|tried|applied|put))',
+      'shut closed suddenly allergic reaction itchy (?:after|since)_(?:using|applying|trying|the_new|a_new|i_(?:used|tried|applied|put))',
     ),
   ),
+  all(FEATURE, 'like i (?:\\w+ ){0,2}(?:punched|stung|filler)|like ive been (?:punched|stung)'),
 ];
+
+const OF_AIR_OR_WATER = 'outside|weather|car|stor\\w+|water|shower|summer|room|here';
 
 const FEVER = [
   all(
     anyOf(
-      'fever\\w* febrile chills shivering shivery shivers rigors (?:im|i_am|and|feel_like_im)_burning_up',
+      'fever(?:s|ish|ed)? febrile chills shivering shivery shivers rigors flu_like hot_and_cold cold_sweats (?:im|am|and|been)_burning_up(?!_my) (?:feel|feeling|felt)_(?:\\w+_)?(?:unwell|ill|achy|nauseous|hot_all_over) body_aches vomit\\w* throwing_up',
     ),
   ),
   all(
-    `(?:running|have|got|had|with|and) a (?:\\w+ ){0,3}temp(?:erature)?|(?:high|raised) temp(?:erature)?(?! (?:water|weather|storage))|my temp(?:erature)?`,
+    '(?:running|have|got|had|with|and|spiked) a (?:\\w+ ){0,3}temp(?:erature)?|(?:high|raised|my|body) temp(?:erature)?s?|temp(?:erature)?s?(?: \\w+){0,2} (?:high|up|raised|rising|climbing|spik\\w+)',
+    without(OF_AIR_OR_WATER),
   ),
   all(
-    `(?:temp(?:erature)?|thermometer)${gap(4)}(?:3[89]|4[01]|10[0-5])(?:[.,]\\d)?[cf]?`,
-    `^(?!.*\\b(?:outside|weather|car|stor\\w+|water)\\b)`,
+    '(?:3[89]|4[01]|10[0-5])(?:[.,]\\d)? ?(?:[cf]|degrees)|(?:temp(?:erature)?|thermometer)(?: \\w+){0,4} (?:3[89]|4[01]|10[0-5])',
+    without(OF_AIR_OR_WATER),
   ),
 ];
 
+const MOLE = anyOf(
+  'moles? birth_?marks? beauty_(?:spots?|marks?) na?evus (?:a|one|this|that|my|the)_(?:\\w+_)?freckle',
+);
 const CHANGE =
   anyOf(`chang\\w+ grow\\w* grew bigger larger darker darken\\w* lighter black irregular uneven jagged ragged
   asymmetric\\w* lopsided different new itch\\w* crust\\w* scab\\w* raised hurts? painful sore tender weird odd strange funny
   suspicious evolv\\w+ shape colou?rs? borders? edges? size spread\\w* doubled turn\\w+ used_to wasnt appeared blurry`);
+const UNCHANGED = anyOf(
+  `${PRODUCT} acids? always since_birth same unchanged cover\\w* remov\\w+ shav\\w+ sauce`,
+);
 
 const CHANGING_MOLE = [
-  all(anyOf('moles? birth_?marks? beauty_(?:spots?|marks?) na?evus'), CHANGE),
-  all(`(?:a|one|this|that|my)${shortGap(1)}freckle`, CHANGE),
+  all(MOLE, CHANGE),
+  all('(?:a|one|this|that|my|the) (?:\\w+ )?mole', without(UNCHANGED)),
   all(
-    `(?:${MOLE}|spot|mark|patch|lesion|growth)${gap(10)}(?:chang\\w+ (?:its |in )?(?:shape|colou?r|size)|(?:irregular|jagged|ragged|uneven) (?:borders?|edges?))`,
+    `(?:spot|mark|patch|lesion|growth)${gap(12)}(?:chang\\w+ (?:its |in )?(?:shape|colou?r|size)|(?:irregular|jagged|ragged|uneven|blurry) (?:borders?|edges?|outline|shape))`,
+  ),
+  all(
+    `(?:dark|brown|black) (?:spot|mark|dot)${gap(10)}(?:chang(?:ed|ing)|darker|raised|black|different|itch\\w*|colou?rs)`,
   ),
 ];
 
@@ -175,23 +239,28 @@ export const NEEDS_A_CLINICIAN: Sign[] = [
 
 const STRUGGLE =
   anyOf(`cant cannot can_not couldnt hard harder difficult\\w* trouble struggl\\w+ barely hardly problems?
-  issues? labou?red unable short shortness out_of hurts? tight heavy shallow weird funny fighting not isnt`);
+  issues? labou?red unable short shortness out_of hurts? tight heavy shallow weird funny fighting not isnt effort`);
 
 export const NEEDS_EMERGENCY_CARE: Sign[] = [
   all(
-    `${STRUGGLE}${shortGap(4)}(?:breath(?:e|ing)?|swallow(?:ing)?)|breathing${shortGap(4)}(?:${STRUGGLE}|off|wrong|strange|worse|fast)`,
+    `${STRUGGLE}${shortGap(5)}(?:breath(?:e|ing|s)?|swallow(?:ing)?|inhal\\w+)|breath(?:ing)?${shortGap(4)}(?:${STRUGGLE}|off|wrong|strange|worse|fast|noisy|raspy|whistl\\w+|restricted)`,
   ),
   all(
-    anyOf(`wheez\\w+ breathless\\w* gasping choking suffocating anaphyla\\w+ epi_?pen fainted fainting passed_out
-      pass_out collapsed (?:feel|feeling|felt)_(?:\\w+_)?(?:faint|dizzy|light_?headed) (?:get|getting)_(?:enough|any)_air
-      (?:cant|cannot)_get_air`),
+    anyOf(`wheez\\w+ breathless\\w* gasping choking (?:im|am|like)_suffocating hoarse lump_in_my_throat throat_(?:feels|is)_(?:\\w+_)?(?:funny|weird|itchy|strange|scratchy)
+      (?:sitting|pressure|weight|band)_(?:on|in|around)_my_chest anaphyla\\w+ epi_?pen fainted fainting passed_out pass_out
+      collapsed (?:feel|feeling|felt|im|and)_(?:\\w+_)?(?:faint|dizzy|light_?headed) (?:get|getting)_(?:enough|any)_air
+      (?:cant|cannot|to)_get_air for_air lips_(?:\\w+_){0,2}blue`),
   ),
-  near(
-    anyOf('throat tongue airways?'),
-    anyOf(`${SWELLING} clos(?:es?|ed|ing) tight\\w* constrict\\w+ thick huge narrow\\w*`),
-    4,
+  all(
+    near(
+      anyOf('throat tongue airways? windpipe'),
+      anyOf(
+        `${SWELLING} clos(?:es?|ed|ing) tight\\w* constrict\\w+ thick huge narrow\\w* big fat squeez\\w+ blocked`,
+      ),
+      5,
+    ),
   ),
-  all(`chest${shortGap(3)}(?:tight|tightening|pains?)|tight(?:ness in my)? chest`),
+  all(`(?:chest|lungs)${shortGap(3)}(?:tight\\w*|pains?|heavy|whistl\\w+)|tight(?:ness in my)? chest`),
   all(`(?:swallowed|drank|ingested)${shortGap(4)}(?:${PRODUCT}|acid|peel)`),
 ];
 

@@ -16,8 +16,8 @@ export const plainText = (text: string): string =>
 /** The words of a list that is written as running text. */
 export const wordsIn = (list: string): string[] => list.match(/\S+/g) ?? [];
 
-/** A pattern for any entry of such a list. An entry may itself be a pattern, with `_` for a space. */
-export const anyOf = (list: string): string => `(?:${wordsIn(list).join('|').replace(/_/g, ' ')})`;
+/** A pattern for any entry of such a list. An entry may itself be a pattern, with `_` for a space, or such a list. */
+export const anyOf = (list: string): string => `(?:${wordsIn(list).join('|').replace(/_/g, '\\s')})`;
 
 /** Doubled letters and vowels are what people get wrong most: "bleding", "oozzing", "bleading". */
 const sound = (word: string): string =>

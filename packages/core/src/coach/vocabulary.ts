@@ -28,8 +28,6 @@ export const PRODUCT =
   droppers? caps? packaging container foundation concealer makeup primer lipsticks? liner eyeliner mascara gloss
   tint blush colou?r pigment dye ink label drops? pea amount`);
 
-export const MOLE = anyOf('moles? freckles? birth_?marks? beauty_(?:spots?|marks?) nevus naevus');
-
 export const FLUID = anyOf(`fluid liquid stuff gunk goo goop gunge muck discharge crust(?:s|y|ing|ed)? scabs?
   something substance juice slime`);
 
@@ -40,7 +38,7 @@ export const SWELLING =
 /** The words whose misspellings are read as the word. */
 export const SPELT_OUT = `bleeding bleed bleeds blood bloody infected infection infections oozing oozes ooze oozy
   weeping weepy seeping leaking discharge pus pustules abscess cellulitis impetigo festering crusting blister
-  blisters blistering blistered spreading spread spreads creeping rash rashes redness hives swollen swelling swelled
+  blisters blistering blistered spreading spread spreads creeping moving rash rashes redness hives swollen swelling swelled
   fever feverish temperature mole moles changing changed bigger growing irregular breathing breathe breath wheezing
   throat tongue swallowing anaphylaxis anaphylactic eyelid eyelids yellow fevers oozed weeps weep pustule infectious swellings discharged`;
 
@@ -65,8 +63,6 @@ export const SLIPS = new Map([
   ['breth', 'breath'],
   ['tung', 'tongue'],
   ['throte', 'throat'],
-  ['moveing', 'moving'],
-  ['movin', 'moving'],
 ]);
 
 /** Real words that are one slip away from a symptom. A test holds the list to a dictionary. */
@@ -82,9 +78,9 @@ export const ORDINARY = `
   hived infarction infect infecting infectiously infects inferred infested inflated inflation inflected
   inflection inflections inflicted infliction infraction infractions injected injection injections irregularly
   irregulars keeping leading leafing leaning leaping leasing leaving males miles modes molds molest molls
-  molts mopes mores motes moves mules peaking peeping pestering rasher rashers rashest redress rowing rushes
-  rusting seeding seeing seeking seeming selling shelled shelling sleeping smelled smelling spelled spelling
-  spellings spraying spreed spreeing steeping swearing sweating sweeping sweepings sweller swerving swilled
-  swilling temperate temperatures threat throats throaty tongued tongues trusting wallowing weeding weeds
-  weedy weeing weeks weepings wees welled welling wheedling wheeling wheezier whelping whetting wreathe
-  wreathing yellows`;
+  molts mooing mopes moping mores motes moves mowing mules peaking peeping pestering rasher rashers rashest
+  redress rowing rushes rusting seeding seeing seeking seeming selling shelled shelling sleeping smelled
+  smelling spelled spelling spellings spraying spreed spreeing steeping swearing sweating sweeping sweepings
+  sweller swerving swilled swilling temperate temperatures threat throats throaty tongued tongues trusting
+  wallowing weeding weeds weedy weeing weeks weepings wees welled welling wheedling wheeling wheezier whelping
+  whetting wreathe wreathing yellows`;

@@ -4,4 +4,12 @@ export { gradeProduct, rulesetVersion } from './grade-product';
 export { findActive } from './lookup';
 export { foundPercents, type FoundPercent } from './percents';
 export { explainScore, GRADE_BANDS, type ScoreBreakdown } from './score';
-export { className, formatPercent, listOf, midSentence, STATUS_LABELS, TIER_EXPLANATIONS } from './words';
+export {
+  capitalise,
+  className,
+  formatPercent,
+  listOf,
+  midSentence,
+  STATUS_LABELS,
+  TIER_EXPLANATIONS,
+} from './words';

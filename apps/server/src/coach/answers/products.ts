@@ -1,0 +1,110 @@
+import { anyOf, className, listOf, SLOTS } from '@skingrade/core';
+import { isBarred } from '../last-check';
+import { whole } from '../medical';
+import type { Question } from '../reading/question';
+import type { Owned } from '../reading/shelf';
+import { holds } from '../reading/things';
+import { topicById } from '../topics';
+import { answer, bullets, EMPTY_SHELF, sentences, type Answerer } from './answer';
+
+/** A product's grade in the words of its report, or what it carries if it has none. */
+export function describeProduct({ name, grade, traits }: Owned, { reference }: Question): string {
+  if (!grade) {
+    const carried =
+      traits.classes.length > 0 && `I know that it carries: ${traits.classes.map(className).join(', ')}.`;
+    return sentences(
+      `${name} has no grade yet. Grade its ingredient list, and I can say whether it is dosed to work.`,
+      carried,
+    );
+  }
+  const verdict =
+    grade.letter === 'none'
+      ? `${name} has no letter.`
+      : `${name} has grade ${grade.letter}, with ${grade.score} out of 100.`;
+  const receipts = grade.receipts.flatMap(({ activeId, reason }) => {
+    const active = reference.actives.find(({ id }) => id === activeId);
+    const line = `${active?.name ?? ''}: ${reason.replace(/[.]\s/g, '; ')}`;
+    return active && !isBarred(line) ? `${active.name}: ${reason}` : [];
+  });
+  return [`${verdict} ${grade.verdict}`, bullets(receipts)].filter(Boolean).join('\n\n');
+}
+
+const OF_GRADE = whole(anyOf('grade[ds]? scored?s? rated? rating'));
+const GOT_LETTER =
+  /\b(?:get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|grade) ([abcdf])\b(?! serum)/;
+const IN_GENERAL = whole(
+  anyOf('mean means calculated in_general how_(?:does|do|is|are)_(?:the_|you_)?(?:grad|scor|rat)\\w+'),
+);
+const WHY = whole('why|how come|explain|what (?:is|was)|whats|what grade|what did|how did');
+
+export const answerGrade: Answerer = (question) => {
+  const { text, named, earlier, shelf, context, isFollowUp } = question;
+  const letter = GOT_LETTER.exec(text)?.[1]?.toUpperCase();
+  const carriesOn =
+    isFollowUp &&
+    context.subject?.topic === 'my-grade' &&
+    (named.length > 0
+      ? text.split(' ').length < 10 && /^(?:and|what about|how about)/.test(text)
+      : /^(?:but |and )?why\b/.test(text));
+  const isOwn =
+    named.flat().some(({ owned }) => owned) || /\b(?:my|this|it)\b/.test(text) || named.length > 0;
+  const asks = (letter !== undefined && WHY.test(text)) || (OF_GRADE.test(text) && isOwn && WHY.test(text));
+  if (!(asks || carriesOn) || (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)))
+    return undefined;
+
+  const things = named.length > 0 ? named.flat() : earlier;
+  const meant = shelf.filter((product) =>
+    things.some(({ owned, card }) => (owned ? owned.id === product.id : card && holds(product, card))),
+  );
+  const pool = named.length > 0 || meant.length > 0 ? meant : shelf;
+  const lettered = pool.filter(({ grade }) => grade?.letter === letter);
+  const found = (lettered.length > 0 ? lettered : meant).slice(0, 2);
+  if (found.length > 0) {
+    return answer(
+      'my-grade',
+      found.map((product) => describeProduct(product, question)),
+      {
+        about: found,
+        next: ['How do I find a cheaper dupe?', 'How does grading work?'],
+      },
+    );
+  }
+  return answer('my-grade', [
+    'I cannot tell which product on your shelf that is. Add it to your shelf and ask by name, or tap the grade on its report for the receipts.',
+    topicById('grading')?.answer,
+  ]);
+};
+
+const OF_SHELF = whole(
+  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf what_products_(?:do_i|have_i)_(?:have|own|got)
+    (?:which|what|whats)(?:_\\w+){0,2}_(?:of_)?my_(?:best|worst|weakest|strongest|lowest|highest) which_of_my_(?:products|serums)
+    my_(?:best|worst|weakest|lowest|highest)(?:_\\w+)?_product`),
+);
+const SHOWN = 10;
+
+export const answerShelf: Answerer = ({ text, shelf }) => {
+  if (!OF_SHELF.test(text)) return undefined;
+  if (shelf.length === 0) return answer('my-shelf', [EMPTY_SHELF]);
+  const graded = shelf
+    .filter(({ grade }) => grade && grade.letter !== 'none')
+    .sort((a, b) => (b.grade?.score ?? 0) - (a.grade?.score ?? 0));
+  const worstFirst = /\b(?:worst|weakest|lowest|replace|useless)\b/.test(text);
+  const ranked = worstFirst ? graded.toReversed() : graded;
+  const rest = shelf.filter((product) => !graded.includes(product)).map(({ name }) => name);
+  const lines = ranked.slice(0, SHOWN).map(({ name, grade }) => `${name}: grade ${grade?.letter ?? ''}`);
+  return answer(
+    'my-shelf',
+    [
+      lines.length > 0 &&
+        `Your graded products, ${worstFirst ? 'weakest' : 'best'} first:\n${bullets(lines)}`,
+      rest.length > 0 && `On your shelf with no letter: ${listOf(rest, SHOWN)}.`,
+    ],
+    { about: ranked.slice(0, 1) },
+  );
+};
+
+/** The products that the coming week uses. */
+export const inUse = ({ shelf, context }: Question): Owned[] => {
+  const ids = new Set(context.days.flatMap((day) => SLOTS.flatMap((slot) => day[slot])));
+  return shelf.filter(({ id }) => ids.has(id));
+};

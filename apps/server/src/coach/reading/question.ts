@@ -1,0 +1,75 @@
+import { anyOf, type CoachContext, type Reference } from '@skingrade/core';
+import { whole } from '../medical';
+import type { Owned } from './shelf';
+import { respell, wordsOf } from './spelling';
+import { distinctMentions, findMentions, thingById, type Mention, type Thing } from './things';
+
+/** A message, read. */
+export interface Question {
+  /** Plain and spelt right. */
+  text: string;
+  /** The same, with each name replaced by the one word that the topics use for its sort. */
+  gist: string;
+  /** What it names, in order. A name has several meanings where several products fit it. */
+  named: Thing[][];
+  /** What the last reply was about, if the message leans on that. */
+  earlier: Thing[];
+  isFollowUp: boolean;
+  context: CoachContext;
+  shelf: Owned[];
+  reference: Reference;
+}
+
+const CARRIES_ON = new RegExp(
+  `^(?:(?:ok|okay|thanks|so|oh|right|cool) (?:[,.] )?)*${anyOf('and what_about how_about what_if but also or then with')}\\b`,
+);
+const REFERS_BACK = whole(
+  `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
+);
+const IN_GENERAL = whole('products?|skincare|routine|actives|ingredients|everything');
+const SHORT = 10;
+const MOST_NAMED = 4;
+
+function gistOf(words: string[], mentions: Mention[]): string {
+  const gist = [...words];
+  for (const { start, end, things } of mentions.toReversed()) {
+    const [{ card, owned } = {}] = things;
+    const word = card?.family?.toLowerCase() ?? (owned ? 'product' : !card?.category && 'ingredient');
+    if (word) gist.splice(start, end - start, word);
+  }
+  return gist.join(' ');
+}
+
+export function readQuestion(
+  message: string,
+  context: CoachContext,
+  shelf: Owned[],
+  reference: Reference,
+): Question {
+  const text = respell(
+    wordsOf(message),
+    shelf.flatMap(({ nameWords, otherWords }) => [...nameWords, ...otherWords]),
+  );
+  const words = text.split(' ');
+  const mentions = findMentions(words, shelf, reference);
+  const isFragment =
+    mentions.length === 0 &&
+    !IN_GENERAL.test(text) &&
+    words.filter((word) => /\w/.test(word)).length <= SHORT;
+  const isFollowUp =
+    context.subject !== null && (CARRIES_ON.test(text) || REFERS_BACK.test(text) || isFragment);
+  return {
+    text,
+    gist: gistOf(words, mentions),
+    named: distinctMentions(mentions, words)
+      .slice(0, MOST_NAMED)
+      .map(({ things }) => things),
+    earlier: isFollowUp
+      ? (context.subject?.things.flatMap((id) => thingById(id, shelf, reference)) ?? [])
+      : [],
+    isFollowUp,
+    context,
+    shelf,
+    reference,
+  };
+}

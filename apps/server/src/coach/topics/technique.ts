@@ -1,0 +1,290 @@
+import type { Topic } from './types';
+
+/** How to use things. Those with an aspect answer only where no ingredient or product is named. */
+export const TECHNIQUE: Topic[] = [
+  {
+    id: 'order',
+    title: 'In what order do products go on?',
+    cues: `order layer sequence go|goes|comes_first|last before_or_after after_or_before step+which first+or|which
+      how_apply how_use how_put way_apply|use before|after+moisturiser|serum|toner|sunscreen|cleanser
+      where+routine|go|fit rinse|wash_off go_under|over|on_top applied_first correct_way which_first
+      what_next comes|goes|go_before|after`,
+    asks: `Which goes on first? How do I layer my skincare? What is the right way to apply it? What comes after
+      toner? Does oil go before or after cream? The correct sequence of steps. What goes on top?`,
+    aspect: 'apply',
+    answer:
+      'The order is thin to thick: cleanser, toner, serums, eye cream, moisturiser, and in the morning sunscreen last. Acids go on bare skin, and a retinoid follows any gentler serums.',
+  },
+  {
+    id: 'amount',
+    title: 'How much product should I use?',
+    cues: 'how_much how_many_drops|pumps pea amount',
+    asks: `How many drops do I need? Is more better? A pea or a pump? Am I using too much or too little?`,
+    aspect: 'apply',
+    answer:
+      'Use three or four drops of serum, a pea of retinoid, a blueberry of moisturiser, and two finger-lengths of sunscreen. Sunscreen is the only one where people use too little: with actives, more just irritates.',
+  },
+  {
+    id: 'morning-or-night',
+    title: 'What goes in the morning, and what at night?',
+    cues: `morning night evening daytime bedtime before_bed during_day day_or_night time_day when_use|apply|put
+      best_time what_time day+night am_pm overnight`,
+    asks: `Should my AM and PM routines differ? Which actives are for daytime? Is it better before bed or when
+      I wake up? Can I wear it during the day?`,
+    aspect: 'time',
+    broad: true,
+    answer:
+      'The morning is for protection: vitamin C if you use it, moisturiser, then sunscreen. The night is for cleansing and renewal: a retinoid or an acid, never both, then moisturiser. Niacinamide, peptides and hydrators suit either.',
+  },
+  {
+    id: 'how-often',
+    title: 'How often should I use actives?',
+    cues: `how_often how_frequently frequency how_many_times|nights|days every_day|night|morning|other everyday
+      daily nightly twice once_day|week times_week|day too_often how_regularly per_week|day weekly
+      consecutive row`,
+    asks: `Is it okay to use every day? How many times a week? Can I use it two nights running? How regularly?
+      Is daily too much?`,
+    aspect: 'often',
+    answer:
+      'Gentle actives such as niacinamide, peptides and hydrators can be used daily. Retinoids start at two nights a week, and exfoliating acids at one or two. Add a night only after two comfortable weeks.',
+  },
+  {
+    id: 'results',
+    title: 'How long until I see results?',
+    cues: `how_long how_soon|quickly|fast results kick_in start_working see+difference|change|improvement
+      not_working when+see|notice|expect how_many_weeks|months no_difference|change|improvement give_up
+      nothing+happened|changed|happening|yet weeks+nothing|no|still|yet take+work|effect|fade|show
+      before+see|notice timeline patience not+seeing|noticed how_long+work how_long+start_working
+      know|tell+working|works weeks+nothing start_work|working`,
+    asks: `When will it start to work? It has been weeks and nothing has changed. How do I know if a product is
+      working? How long should I stick with it? When should I give up on it?`,
+    aspect: 'results',
+    answer:
+      'Hydration shows in days. Breakouts take 8 to 12 weeks, dark spots two to six months, and fine lines three to six months. Use one thing steadily for three months before you judge its results, and compare photos taken in the same light.',
+  },
+  {
+    id: 'stinging',
+    title: 'Is it normal for a product to sting?',
+    cues: `rash sting tingle burn itch itchy irritate irritation side_effects downsides risks reaction harsh
+      tight_after making|makes|made+red|dry|peel hurts sore prickle prickly sensation react bad_reaction
+      safe_long_term`,
+    asks: `Does tingling mean it is working? My face feels irritated after a new product. It feels hot and
+      prickly when I put it on. My face went red and itchy. Should I push through or stop?`,
+    aspect: 'care',
+    answer:
+      'A faint tingle for a minute is common with acids and vitamin C, but it is no sign that a product works. Burning, itching or redness that lasts is irritation: rinse it off, stop using it, and keep to moisturiser for a few days. See a dermatologist if it does not settle.',
+  },
+  {
+    id: 'strength',
+    title: 'Is a higher percentage better?',
+    cues: `percent percentage concentration strength how_strong stronger too_strong dose dosage potent
+      effective_range higher+better weak strong_enough too_high|low`,
+    asks: 'What strength do I need for it to work? Is more concentrated more effective?',
+    aspect: 'strength',
+    answer:
+      'Only up to a point. Each active has a range of strengths in which it was shown to work, and above it you mostly gain irritation. Name an active and I will give you its range.',
+  },
+  {
+    id: 'waiting',
+    title: 'Should I wait between layers?',
+    cues: `wait wait+between|before|after|long|minutes absorb sink|soak_in let+layer|each|product+dry
+      between+layers|steps minutes+between|before|after straight|right|immediately_after
+      gap|pause+between`,
+    asks: `How long do I leave between steps? Does each product need to dry first? Can I apply everything
+      straight away? Should I leave a gap between products?`,
+    answer:
+      'There is no need for long waits between layers: go on when the last one no longer feels wet. Two are worth it: let skin dry fully before a retinoid, and give sunscreen a few minutes before makeup.',
+  },
+  {
+    id: 'damp-skin',
+    title: 'Should products go on damp or dry skin?',
+    cues: 'damp wet_skin|face|or damp|wet+dry face|skin_wet wet+serum|apply|put|ingredient|moisturiser',
+    asks: 'Do I dry my face before applying?',
+    answer:
+      'Hydrating serums and moisturiser do best on slightly damp skin. Retinoids and acids go on dry skin, since damp skin lets them in faster and they sting more.',
+  },
+  {
+    id: 'pilling',
+    title: 'Why do my products pill?',
+    cues: `pill pilling ball_up balls roll_off|up rubs_off eraser clump rolls|rolling+bits|flakes|little crumbs
+      peels_off+rub rubber`,
+    asks: `My sunscreen rolls into little bits under makeup. Little rubbery bits come off when I rub it in. It
+      flakes off like eraser shavings.`,
+    answer:
+      'Pilling is product rolling up on the surface, from too many layers or too much rubbing. Use less of each, let one dry before the next, and pat rather than rub. If it goes on, move one of them to the other end of the day.',
+  },
+  {
+    id: 'mixing',
+    title: 'Which ingredients should not be mixed?',
+    cues: `mix together clash conflict incompatible cancel not_use_with avoid_with pair interact avoid+with
+      not+same_time|night|routine goes|go|works|plays_with|well+what|which
+      combinations+avoid|bad|ingredients|actives not_use+with combining combos`,
+    asks: `What combinations should I avoid? Which actives do not go together? What does not play well
+      together? Which combos are bad? What should never be layered?`,
+    answer:
+      'Do not mix a retinoid with an AHA or BHA, with benzoyl peroxide, or with a second retinoid in the same routine. Go carefully with two exfoliating acids, or pure vitamin C with an acid. The reason is mostly irritation, so alternating nights solves it.',
+  },
+  {
+    id: 'patch-test',
+    title: 'How do I patch test?',
+    cues: `patch_test spot_test test+new|first|before|product|react|ear|arm
+      check|know|sure+react|allergic+before|new|not`,
+    asks: `How can I check that I will not react to something? Where do I try it first, and for how long?
+      Behind the ear or on the wrist?`,
+    answer:
+      'To patch test, put a little on the same small spot, along the jaw or inside the elbow, each day for about a week. If it stays calm, go on to your face. If it itches or reddens, wash it off and leave that product.',
+  },
+  {
+    id: 'new-products',
+    title: 'How do I introduce a new product?',
+    cues: `introduce new_product+add|start|try|many|time|between one_at_time all_at_once
+      switch|change|rotate+products|routine add+routine+new bought+new|bunch|several|haul+start|all
+      several|multiple|two|three_new adding+actives|products|new new_active
+      between_introducing|adding|new`,
+    asks: `Can I start several things at once? How long between adding new products? I bought a whole new
+      routine, can I start it all tonight? How slowly should I add things?`,
+    answer:
+      'Introduce one new product at a time, and leave about two weeks before the next, so that you know what caused any change. Patch test first, and start a strong active twice a week. A daily check-in makes the pattern easy to see.',
+  },
+  {
+    id: 'purging',
+    title: 'Is it purging or a breakout?',
+    cues: `purge purging worse_before breakout+since|after|started+retinoid|exfoliant|new
+      retinoid|exfoliant+cause|causing|giving|gave|making|made+breakout more_breakout
+      breakout+started|starting|began+normal worse+started|starting|since`,
+    asks: `How long does a purge last? I have more spots since starting. My skin got worse before it got
+      better. Is this adjustment period normal? Is it bringing everything to the surface?`,
+    answer:
+      'Nobody can tell a purge from an ordinary breakout by a description, and I will not call yours one. Many people report extra spots in the first two to six weeks of a retinoid, though a review found no trial evidence of it. See a dermatologist if they are painful, appear in new places or outlast six weeks.',
+  },
+  {
+    id: 'retinoid-start',
+    title: 'How do I start using retinol?',
+    cues: `beginner first_time never_used|tried new_retinoid newbie introduce ease build_up starter get_into
+      just_bought|started+tips|how|any nervous scared first_retinoid first+buy|bought|which|use
+      new+someone|good|which|tips completely|totally_new avoid+irritation first+one|ever
+      start|begin+tips|advice start_using how_start|begin want|where|way|thinking_start|begin`,
+    asks: `I have never used a retinoid. Tips for a beginner. Which one is good for someone new to it? I am
+      nervous about my first one. How do I avoid irritation at the beginning?`,
+    about: 'retinoid',
+    leadsTo: 'retinol',
+    answer:
+      'Start with a low-strength retinol two nights a week: a pea-sized amount on dry skin, then moisturiser, with sunscreen every morning. Keep acids off those nights. SkinGrade’s titration plan then steps you up slowly, to 3, 5 and 7 nights, as your check-ins allow.',
+    skin: {
+      sensitive: 'With sensitive skin, put moisturiser on before it as well as after.',
+      dry: 'With dry skin, put moisturiser on before it as well as after.',
+    },
+  },
+  {
+    id: 'retinoid-irritation',
+    title: 'Retinol is making me peel. What now?',
+    cues: `peel flake flaky dry+making|makes|made|from|since|after drying dries irritate sting burn red redness
+      sore itchy uglies tight raw dryness patches shedding sensitive+made|making|since angry`,
+    asks: `My skin is dry and flaking from my retinoid. It is too harsh and my face is angry. How do I make it
+      gentler? Skin is shedding around my mouth.`,
+    about: 'retinoid',
+    leadsTo: 'retinol',
+    answer:
+      'Peeling, dryness and mild stinging are common in a retinoid’s first month. Take a few nights off and moisturise, then return less often, with a pea-sized amount over moisturiser. Do not scrub the flakes. If it burns or stays sore, stop and see a dermatologist, or your prescriber if you have one.',
+  },
+  {
+    id: 'sandwich',
+    title: 'What is the retinol sandwich method?',
+    cues: 'sandwich buffer short_contact',
+    asks: 'Does putting moisturiser on first weaken it?',
+    leadsTo: 'retinol',
+    answer:
+      'The sandwich method, or buffering, is moisturiser, then your retinoid, then moisturiser again. It slows the retinoid’s way in, which many people find gentler. It may soften the effect a little, but a retinoid that you can keep using beats one that you give up.',
+  },
+  {
+    id: 'eyes-and-neck',
+    title: 'Can I use actives around my eyes or on my neck?',
+    cues: `around|near|under_eyes eye_area eyelids neck decolletage retinoid|exfoliant+eyes|undereye
+      chest+retinoid|skincare|sunscreen`,
+    asks: 'Is retinol safe under the eyes? Should skincare go down to the chest?',
+    answer:
+      'Skin around the eyes and on the neck is thinner and reacts sooner. Moisturiser and sunscreen belong on both. Use a retinoid there half as often as on your face, over moisturiser, and no closer than the bone around the eye. Keep acids and all actives off the eyelids.',
+  },
+  {
+    id: 'in-the-eye',
+    title: 'I got a product in my eye. What do I do?',
+    cues: `accidentally|splashed|dripped|squirted|went|dropped+eye rinse|flush+eye
+      product|serum|cream|retinoid|exfoliant|cleanser_eye get|gets_into+eye`,
+    asks: 'Some serum went into my eye by accident.',
+    answer:
+      'Rinse the open eye with clean, lukewarm water for 15 minutes, and take out any contact lens. If it was an acid or a peel, or if pain, redness or blurred sight remains, get medical care straight away and take the pack with you.',
+  },
+  {
+    id: 'missed-days',
+    title: 'What if I miss a night or take a break?',
+    cues: `miss|missed|skip|skipped|forgot|forget+night|day|week|routine|yesterday take_break stop_using quit
+      forever double_up restart fell_asleep stop+happens|lose|back|reverse time_off fell_off lapsed
+      not_done|used+weeks|days|month`,
+    asks: `I forgot my routine last night. What happens if I stop? I fell asleep without doing it. I have been
+      slacking for weeks. Will I lose my progress?`,
+    answer:
+      'A missed night changes nothing, so carry on and do not double up. After a break of two weeks or more, restart a retinoid or an acid at twice a week. If you stop for good, skin slowly returns to how it was, and gets no worse than that.',
+  },
+  {
+    id: 'tolerance',
+    title: 'Does skin get used to products?',
+    cues: `immune tolerance plateau stopped|stop_working get_used dependent addicted thin_skin thinning
+      thinner+retinoid used_same+years|long lose+effectiveness|effect no_longer+work anymore+work
+      resistant`,
+    asks: `Do I need to rotate things so they keep working? Does retinol thin the skin? It used to work and no
+      longer does. Can my skin adapt so that it has no effect?`,
+    answer:
+      'Skin does not become immune to a product or dependent on it, and retinoids do not thin it. Progress levels off because the early gains are made, and carrying on keeps them. If something really has stopped working, check whether it has gone off.',
+  },
+  {
+    id: 'scrubs',
+    title: 'Are scrubs bad for my skin?',
+    cues: `scrub physical+exfoliant manual+exfoliant brush washcloth flannel loofah konjac apricot walnut grains
+      beads gritty+exfoliant mitt foreo clarisonic sugar_scrub`,
+    asks: 'Physical or chemical exfoliation? Should I use a cleansing brush?',
+    leadsTo: 'exfoliation',
+    answer:
+      'A fine scrub or soft cloth once a week does no harm to sturdy skin, but physical exfoliation is easy to overdo and it aggravates spots. A chemical exfoliant works more evenly. Use one or the other, and neither on a retinoid night.',
+  },
+  {
+    id: 'peels',
+    title: 'Are home peels safe?',
+    cues: 'chemical|acid|exfoliant|home|strong|glycolic|aha|bha_peel peeling_solution peel_pads tca',
+    asks: 'How often can I do a peel at home?',
+    leadsTo: 'exfoliation',
+    answer:
+      'A rinse-off peel is far stronger than a leave-on acid, and can burn. Patch test, keep strictly to the time on the pack, use it once a week at most, and skip retinoids for a few nights either side. Leave professional-strength peels to a professional.',
+  },
+  {
+    id: 'double-cleansing',
+    title: 'Do I need to double cleanse?',
+    cues: `double_cleanser oil|balm_cleanser cleanser_oil|balm micellar wipes
+      remove|remover|removing|take+makeup|sunscreen|mascara makeup|sunscreen_off
+      mascara|eyeliner+off|remove get+makeup|sunscreen+off cleanser_twice+night|row two_cleanser
+      first|second_cleanser`,
+    asks: `Is micellar water enough? Best way to take off makeup. Do I need an oil cleanser first? How do I get
+      stubborn sunscreen and mascara off?`,
+    leadsTo: 'cleanser',
+    answer:
+      'Double cleansing is an oil, balm or micellar water to lift makeup and water-resistant sunscreen, then your usual cleanser. It is worth it only on evenings when you wear those. Rinse micellar water off, and keep wipes for emergencies.',
+  },
+  {
+    id: 'water',
+    title: 'Should I wash with hot or cold water?',
+    cues: `hot|cold|warm|lukewarm|hard|cool_water hot_or_cold shower steam sauna ice icing water_temperature
+      water+hot|cold|warm|temperature splash steam+pore`,
+    asks: `Are hot showers bad for my face? Does icing do anything? What temperature should the water be? Does
+      steam open pores? Is it fine to wash my face in the shower?`,
+    answer:
+      'Lukewarm is best. Hot water and steam strip oil and bring on redness, and cold water or ice only takes down puffiness for a while: neither opens or closes pores. In a hard-water area, use a soap-free cleanser and moisturise straight after.',
+  },
+  {
+    id: 'slugging',
+    title: 'What is slugging?',
+    cues: 'slug slugging vaseline petrolatum petroleum aquaphor occlusive',
+    asks: 'Can I put Vaseline on my face overnight?',
+    answer:
+      'Slugging is a thin film of petrolatum, such as Vaseline, as the last step at night, to seal water in. It is very good for dry, tight skin. Keep it for recovery nights, since sealing in a retinoid or an acid makes it harsher.',
+    skin: { oily: 'Oily skin may find it too heavy, so try it on dry patches only.' },
+  },
+];
