@@ -1,22 +1,38 @@
-/** The model's numbers, chosen by trying them against declared doses. */
+/**
+ * Every number of the model that is fitted to declared doses. `npm run eval -- dose` fits them afresh in each
+ * fold of its cross-validation, and prints the fit to all the cases, which is what stands here.
+ */
 export const COEFFICIENTS = {
-  /** How much the neighbours' usual levels count, against what is known of the active itself. */
-  neighbourWeight: 1.2,
-  /** How much more an ingredient's level varies between products than its usual range says. */
-  neighbourSpread: 3,
-  /** How much of its weight a later neighbour keeps once the maker has begun to move traces forward. */
-  weightAmongTraces: 0.7,
-  /** The weight of a neighbour that is there for show. It applies again within a run of them. */
-  weightForShow: 0.5,
-  /** An ingredient that is seldom used above this percentage is a trace. */
-  traceLevel: 0.5,
-  /** The level, in percent, that an active listed fifth seldom exceeds. */
-  fifthPlaceCeiling: 2.2,
-  /** The power of the position by which that ceiling falls. */
-  ceilingFall: 1.4,
-  ceilingFirmness: 2,
-  ceilingAmongGlycols: 0.6,
-  ceilingWithoutWater: 2,
-  /** From this position on, an active before the line may still be under 1%. */
-  farDown: 8,
-} as const;
+  /** How widely an ingredient's level varies between products, where its usual range spans a factor of ten. */
+  neighbourSpread: 2.1,
+  /** The power by which that spread grows with the width of the usual range. */
+  spreadGrowth: 2.1,
+  /** The chance that two ingredients at one level stand in the order that they do. */
+  tie: 0.3,
+  /** The odds that an ingredient at 1% or less stands out of descending order. */
+  outOfOrder: 0.012,
+  /** The same for an active that is used from 0.1% upwards, and for one that is used lower. */
+  activeOutOfOrder: 0.012,
+  microActiveOutOfOrder: 0.005,
+  /** What multiplies an active's odds for each extract, oil or the like that stands next to it. */
+  amongShowpieces: 2,
+  /** The odds of one of an active's common doses, against any other in its usual range. */
+  commonDose: 1.7,
+  /** The odds of a dose somewhat under the usual range, against one within it. */
+  modestDose: 0.12,
+  /** The odds of a token amount, down to parts per billion, in a Korean-style formula. */
+  token: 0.25,
+  /** What multiplies both those odds for an active with a second job. */
+  helper: 1.7,
+  /** The usual level of an active listed fifth, in percent, and the power of the rank by which it falls. */
+  fifthPlace: 2,
+  fallInKorea: 2.1,
+  fallElsewhere: 1.5,
+  /** How firmly an active is held down to the usual level of its place, and how firmly up to it. */
+  holdDown: 1.2,
+  holdUp: 1.2,
+  /** How much standing before the line counts against a dose under 0.1%, and after it against one above. */
+  side: 0.5,
+};
+
+export type Coefficients = typeof COEFFICIENTS;

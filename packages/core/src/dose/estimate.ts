@@ -1,92 +1,59 @@
 import type { Dose } from '../grade/schema';
+import { oncePer } from '../label/lexicon';
 import type { Ingredient, Label } from '../label/types';
 import type { Reference } from '../reference/schema';
-import { COEFFICIENTS as C } from './coefficients';
+import { forEachBelief, type Belief } from './beliefs';
+import { boundsOf, highestEstimate, TRACE_HEADING_LIMIT, type Bounds } from './bounds';
+import { COEFFICIENTS } from './coefficients';
 import * as explain from './explain';
 import { Knowledge, type Profile } from './knowledge';
-import { layoutOf, type Layout } from './layout';
-import { exp, levelAtMost, LEVELS, log, LOG_LEVELS, quantile, sum, type PerLevel } from './levels';
+import { levelReaching, LEVELS, sum } from './levels';
 import { onePercentLine } from './line';
-import { neighboursOf, type Neighbour } from './neighbourhood';
+import { lineupOf } from './lineup';
 
-const knowledgeByReference = new WeakMap<Reference, Knowledge>();
+const knowledgeOf = oncePer((reference: Reference) => new Knowledge(reference, COEFFICIENTS));
 
-interface OrderedList {
-  ingredients: readonly Ingredient[];
-  line: number;
-  marker: Ingredient;
-  layout: Layout;
-  neighbours: Neighbour[];
-}
+const within = (low: number, value: number, high: number): number => Math.min(Math.max(low, value), high);
 
-function add(total: PerLevel, values: PerLevel, weight: number): void {
-  for (let level = 0; level < total.length; level++)
-    total[level] = (total[level] ?? 0) + weight * (values[level] ?? 0);
-}
+/** A limit such as 100/7, rounded down to three decimal places. */
+const tidyLimit = (limit: number): number => Math.floor(limit * 1000 + 1e-6) / 1000;
 
-/** How likely each level is for an active, from its habits and the votes of those ahead of it and behind it. */
-function chancesOf(
-  { index, position }: Neighbour,
-  { habits }: Profile,
-  { line, layout }: OrderedList,
-  ahead: PerLevel,
-  behind: PerLevel,
-): PerLevel {
-  const cap = levelAtMost(Math.min(index >= line ? 1 : 100, 100 / position));
-  const behindWeight = index + 1 >= layout.firstTrace ? C.weightAmongTraces : 1;
-  const base =
-    (layout.manyGlycols ? C.ceilingAmongGlycols : 1) * (layout.anhydrous ? C.ceilingWithoutWater : 1);
-  const ceiling = log(C.fifthPlaceCeiling * base) - C.ceilingFall * log(position / 5);
-  const scores = LOG_LEVELS.map((logLevel, level) => {
-    if ((LEVELS[level] ?? 0) > cap) return -Infinity;
-    const votes = (ahead[level] ?? 0) + behindWeight * (behind[level] ?? 0);
-    return C.neighbourWeight * votes - C.ceilingFirmness * Math.max(0, logLevel - ceiling) ** 2;
-  });
-  const top = Math.max(...scores);
-  return scores.map((score, level) => exp(score - top) * (habits[level] ?? 0));
-}
-
-function excuseOf(
-  { index, position }: Neighbour,
-  { use, active }: Profile,
-  list: OrderedList,
-): explain.Excuse | null {
-  if (Math.min(use[1], active.irritationMax ?? 100) <= 1) return { kind: 'neverThatHigh' };
-  const lower = list.neighbours.find(
-    (other) => other.index < index && other.anchor !== null && other.anchor <= 1,
-  );
-  if (lower) return { kind: 'lowerDoseAhead', ingredient: lower.ingredient };
-  const trace = list.layout.firstTrace < index ? list.ingredients[list.layout.firstTrace] : undefined;
-  if (trace) return { kind: 'traceAhead', ingredient: trace };
-  return position >= C.farDown ? { kind: 'farDown' } : null;
-}
-
-function doseOf(listed: Neighbour, profile: Profile, list: OrderedList, chances: PerLevel): Dose {
-  const { index, position } = listed;
-  const total = sum(chances);
-  const excuse = excuseOf(listed, profile, list);
-  const floor = index < list.line && !excuse ? 1 : 0;
-  const percent = Math.min(
-    Math.max(floor, quantile(chances, total, 0.5)),
-    profile.use[1],
-    profile.active.irritationMax ?? 100,
-  );
-  const low = Math.min(percent, quantile(chances, total, 0.1));
-  const high = Math.max(percent, quantile(chances, total, 0.9));
-
-  let explanation = explain.asTheMarker(position);
-  if (index < list.line)
-    explanation = explain.beforeTheLine(position, list.marker, percent < 1 ? excuse : null);
-  if (index > list.line) explanation = explain.afterTheLine(position, list.marker);
+/** The median within its bounds, and the range from the 10th to the 90th percentile. */
+function doseWithin(
+  { profile, weights, total, median }: Omit<Belief, 'entry'>,
+  bounds: Pick<Bounds, 'low' | 'high' | 'behind'>,
+  explanation: (percent: number) => string,
+): Dose {
+  const limit = tidyLimit(bounds.high);
+  const percent = Math.min(within(bounds.low, median, limit), highestEstimate(profile));
+  const low = within(bounds.behind?.percent ?? 0, levelReaching(weights, 0.1 * total), percent);
+  const high = within(percent, levelReaching(weights, 0.9 * total), limit);
   const confidence = high <= 2 * low ? 'high' : high <= 5 * low ? 'medium' : 'low';
-  return { estimatedPercent: percent, range: [low, high], confidence, basis: 'position', explanation };
+  return {
+    estimatedPercent: percent,
+    range: [low, high],
+    confidence,
+    basis: 'position',
+    explanation: explanation(percent),
+  };
 }
 
-function whyUnknown({ section, position }: Ingredient, { alphabetical }: Label, line: number | null): string {
-  if (section === 'mayContain') return explain.UNKNOWN_BECAUSE.mayContain;
-  if (alphabetical) return explain.UNKNOWN_BECAUSE.alphabetical;
-  if (position === null) return explain.UNKNOWN_BECAUSE.unordered;
-  return line === null ? explain.UNKNOWN_BECAUSE.noMarker : explain.UNKNOWN_BECAUSE.noRange;
+/** For an active of which the list shows only that it is not above `high`. */
+function usualDose(profile: Profile, high: number, explanation: string): Dose {
+  const weights = profile.elsewhere.chances.map((chance, level) =>
+    (LEVELS[level] ?? 0) > high ? 0 : chance,
+  );
+  const total = sum(weights);
+  const median = levelReaching(weights, total / 2);
+  return doseWithin({ profile, weights, total, median }, { low: 0, high, behind: null }, () => explanation);
+}
+
+function unknownDose({ position }: Ingredient, { alphabetical }: Label, line: number | null): Dose {
+  let cause: keyof typeof explain.UNKNOWN_BECAUSE = line === null ? 'noMarker' : 'noRange';
+  if (position === null) cause = 'unordered';
+  if (alphabetical) cause = 'alphabetical';
+  const explanation = explain.UNKNOWN_BECAUSE[cause];
+  return { estimatedPercent: null, range: null, confidence: 'low', basis: 'unknown', explanation };
 }
 
 /** The dose of each listed active that has no declared percentage, by its id. */
@@ -94,38 +61,40 @@ export function estimateDoses(
   label: Label,
   declared: ReadonlyMap<string, number>,
   reference: Reference,
+  knowledge = knowledgeOf(reference),
 ): Map<string, Dose> {
-  const knowledge = knowledgeByReference.get(reference) ?? new Knowledge(reference, C.neighbourSpread);
-  knowledgeByReference.set(reference, knowledge);
   const { ingredients } = label;
   const doses = new Map<string, Dose>();
+  if (ingredients.every(({ activeId }) => activeId === null || declared.has(activeId))) return doses;
   const line = onePercentLine(label, reference);
   const marker = line === null ? undefined : ingredients[line];
 
   if (line !== null && marker) {
-    const layout = layoutOf(ingredients, line);
-    const neighbours = neighboursOf(ingredients, declared, line, layout, knowledge);
-    const list = { ingredients, line, marker, layout, neighbours };
-    const [ahead, behind] = [new Float64Array(LEVELS.length), new Float64Array(LEVELS.length)];
-    for (const { vote, weight } of neighbours) add(behind, vote.behind, weight);
-    for (const listed of neighbours) {
-      add(behind, listed.vote.behind, -listed.weight);
-      const id = listed.ingredient.activeId;
-      const profile = id === null || declared.has(id) ? null : knowledge.profileOf(id);
-      if (profile)
-        doses.set(
-          profile.active.id,
-          doseOf(listed, profile, list, chancesOf(listed, profile, list, ahead, behind)),
-        );
-      add(ahead, listed.vote.ahead, listed.weight);
-    }
+    const lineup = lineupOf(ingredients, declared, line, knowledge);
+    const hasTraceHeading = ingredients.some(({ section }) => section === 'trace');
+    forEachBelief(lineup, knowledge, (belief) => {
+      const { entry, profile } = belief;
+      const bounds = boundsOf(entry, profile, lineup.entries, hasTraceHeading);
+      const dose = doseWithin(belief, bounds, (percent) =>
+        entry.beforeLine
+          ? explain.beforeTheLine(entry.ingredient, marker, percent, bounds)
+          : explain.afterTheLine(entry.ingredient, marker),
+      );
+      doses.set(profile.active.id, dose);
+    });
   }
 
   for (const ingredient of ingredients) {
-    const id = ingredient.activeId;
-    if (id === null || declared.has(id) || doses.has(id)) continue;
-    const explanation = whyUnknown(ingredient, label, line);
-    doses.set(id, { estimatedPercent: null, range: null, confidence: 'low', basis: 'unknown', explanation });
+    const { activeId, position, section } = ingredient;
+    if (activeId === null || declared.has(activeId) || doses.has(activeId)) continue;
+    const profile = knowledge.profileOf(activeId);
+    let dose: Dose;
+    if (profile && section === 'trace') dose = usualDose(profile, TRACE_HEADING_LIMIT, explain.AMONG_TRACES);
+    // A marker, such as adenosine, is always at the line or after it, so its place says nothing more.
+    else if (profile && marker && position !== null)
+      dose = usualDose(profile, Math.min(1, 100 / position), explain.afterTheLine(ingredient, marker));
+    else dose = unknownDose(ingredient, label, line);
+    doses.set(activeId, dose);
   }
   return doses;
 }

@@ -1,23 +1,23 @@
 import type { Ingredient } from '../label/types';
-
-/** Why an active that stands before the 1% line may still be under 1%. */
-export type Excuse =
-  { kind: 'neverThatHigh' | 'farDown' } | { kind: 'lowerDoseAhead' | 'traceAhead'; ingredient: Ingredient };
+import type { Anchor, Bounds, Excuse } from './bounds';
 
 export const UNKNOWN_BECAUSE = {
   alphabetical:
     'The list is in alphabetical order, so it has no 1% line and position says nothing about amount.',
   noMarker: 'The list has no marker, such as a preservative, to show where the 1% line falls.',
-  mayContain: 'It is listed under “may contain”, where order says nothing about amount.',
   unordered: 'It is listed apart from the ordered ingredients, with no percentage.',
   noRange: 'It has no usual level in cosmetics to estimate from.',
 } as const;
 
+export const AMONG_TRACES =
+  'It is listed under the heading for trace ingredients, after the 1% line, so it is at 0.1% or less.';
+
 const nameOf = ({ name, text }: Ingredient): string => name ?? text;
 
-function ordinal(position: number): string {
-  const isTeen = position % 100 > 10 && position % 100 < 14;
-  return `${position}${(!isTeen && ['th', 'st', 'nd', 'rd'][position % 10]) || 'th'}`;
+function listed({ position }: Ingredient): string {
+  const place = position ?? 1;
+  const isTeen = place % 100 > 10 && place % 100 < 14;
+  return `It is listed ${place}${(!isTeen && ['th', 'st', 'nd', 'rd'][place % 10]) || 'th'}`;
 }
 
 function because(excuse: Excuse): string {
@@ -25,7 +25,7 @@ function because(excuse: Excuse): string {
     case 'neverThatHigh':
       return 'it is hardly ever used above 1%';
     case 'farDown':
-      return 'it is too far down the list to reach 1%';
+      return 'that is too far down the list to count on 1%';
     case 'lowerDoseAhead':
       return `${nameOf(excuse.ingredient)}, declared at 1% or less, stands ahead of it`;
     case 'traceAhead':
@@ -33,11 +33,20 @@ function because(excuse: Excuse): string {
   }
 }
 
-export const beforeTheLine = (position: number, marker: Ingredient, excuse: Excuse | null): string =>
-  `It is listed ${ordinal(position)}, before ${nameOf(marker)}, which marks the 1% line${excuse ? `, but ${because(excuse)}` : ''}.`;
+const declared = ({ ingredient, percent }: Anchor): string =>
+  `${nameOf(ingredient)}, which is declared at ${percent}%`;
 
-export const afterTheLine = (position: number, marker: Ingredient): string =>
-  `It is listed ${ordinal(position)}, after ${nameOf(marker)}, which marks the 1% line, so it is at 1% or less.`;
+/** What limits the estimate, if anything does. */
+function limit(percent: number, { excuse, ahead, behind }: Bounds): string {
+  if (percent < 1 && excuse) return `, but ${because(excuse)}`;
+  if (percent === behind?.percent) return `, and ahead of ${declared(behind)}`;
+  return percent === ahead?.percent ? `, and behind ${declared(ahead)}` : '';
+}
 
-export const asTheMarker = (position: number): string =>
-  `It is listed ${ordinal(position)} and is itself the first marker after the 1% line, so it is taken to be at its usual level.`;
+export const beforeTheLine = (own: Ingredient, marker: Ingredient, percent: number, bounds: Bounds): string =>
+  `${listed(own)}, before ${nameOf(marker)}, which marks the 1% line${limit(percent, bounds)}.`;
+
+export const afterTheLine = (own: Ingredient, marker: Ingredient): string =>
+  own === marker
+    ? `${listed(own)} and is itself the first marker after the 1% line, so it is taken to be at its usual level.`
+    : `${listed(own)}, after ${nameOf(marker)}, which marks the 1% line, so it is at 1% or less.`;

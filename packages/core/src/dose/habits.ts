@@ -1,52 +1,69 @@
 import type { Active } from '../reference/schema';
+import type { Coefficients } from './coefficients';
 import { COMMON_DOSES } from './common-doses';
-import { exp, log, LOG_LEVELS, sum, type PerLevel } from './levels';
+import { chancesUnder, exp, log, LOG_LEVELS, mixed, type PerLevel } from './levels';
 
-export const K = { tok: 0.1, tokN: 0.1, tau: 5, spike: 0.6, lean: 0, wide: 60, blur: 0.25 };
+export type Range = readonly [low: number, high: number];
 
-/** Half the distance to each neighbouring level: how much of the log scale a level stands for. */
-const WIDTHS = LOG_LEVELS.map(
-  (level, index) => ((LOG_LEVELS[index + 1] ?? level + 0.4) - (LOG_LEVELS[index - 1] ?? level - 2.3)) / 2,
-);
+/** On the log scale: how fast chances fade outside a usual range, and how far a common dose is blurred. */
+const EDGE = 0.1;
+const BLUR = 0.2;
+/** On the log scale: how fast the chance of a modest dose fades below the usual range. */
+const MODEST_FADE = 2;
+/** Parts per million are a Korean habit. Elsewhere they are this much rarer. */
+const TOKENS_ELSEWHERE = 0.1;
+/** Any ingredient may turn up at any level: as the carrier of an extract, say, or as the point of the product. */
+const SURPRISE_ODDS = 0.03;
+/** The percentage near which the first marker tends to stand. */
+const AT_THE_LINE = 0.1;
+/** Far down a list, rank stops counting against a dose under this percentage. */
+const LOWEST_CEILING = 0.3;
+
+const bell = (distance: number): number => exp((-distance * distance) / 2);
 
 /** The range in which makers use an active on purpose. Where the reference gives none, the range that works. */
-export function typicalUse({
-  typicalUse,
-  effectiveMin,
-  effectiveMax,
-}: Active): readonly [number, number] | null {
-  return typicalUse ?? (effectiveMin === null ? null : [effectiveMin, effectiveMax ?? effectiveMin]);
+export const typicalUse = ({ typicalUse, effectiveMin, effectiveMax }: Active): Range | null =>
+  typicalUse ?? (effectiveMin === null ? null : [effectiveMin, effectiveMax ?? effectiveMin]);
+
+/** The chance of each level of an active, before its place is known: a usual dose, a modest one, or a token. */
+export function activeHabits(active: Active, [low, high]: Range, korean: boolean, C: Coefficients): PerLevel {
+  const [from, to] = [log(low), log(high)];
+  const doses = (COMMON_DOSES.get(active.id) ?? [active.effectiveMin ?? low, high]).map(log);
+  const usual = chancesUnder((level) => exp(-Math.max(0, from - level, level - to) / EDGE));
+  const common = chancesUnder((level) => doses.reduce((all, dose) => all + bell((level - dose) / BLUR), 0));
+  const modest = chancesUnder((level) => (level < from ? exp((level - from) / MODEST_FADE) : 0));
+  const token = chancesUnder((level) => (level < from ? 1 : 0));
+  const helper = active.nonActiveRole === null ? 1 : C.helper;
+  return mixed(
+    [1, mixed([1, usual], [C.commonDose, common])],
+    [helper * C.modestDose, modest],
+    [helper * C.token * (korean ? 1 : TOKENS_ELSEWHERE), token],
+  );
 }
 
-const normalised = (weights: PerLevel): PerLevel => {
-  const total = sum(weights);
-  return weights.map((weight) => (total > 0 ? weight / total : 0));
-};
+function around(centre: number, spread: number): PerLevel {
+  const likely = chancesUnder((level) => bell((level - centre) / spread));
+  return mixed([1, likely], [SURPRISE_ODDS, chancesUnder(() => 1)]);
+}
 
-/** The chance of each level, before anything is known of the product. */
-export function habitsOf(active: Active, [low, high]: readonly [number, number]): PerLevel {
-  const [from, to] = [log(low), log(high)];
-  const lean = high / low < K.wide ? K.lean / Math.max(0.5, to - from) : 0;
-  const purposeful = normalised(
-    LOG_LEVELS.map((level, index) => {
-      const outside = Math.max(0, from - level, level - to);
-      const inside = Math.min(to, Math.max(from, level)) - from;
-      return (WIDTHS[index] ?? 0) * exp(lean * inside - 15 * outside * outside);
-    }),
-  );
-  const token = normalised(
-    LOG_LEVELS.map((level, index) => (level < from ? (WIDTHS[index] ?? 0) * exp((level - from) / K.tau) : 0)),
-  );
-  const doses = COMMON_DOSES.get(active.id) ?? [active.effectiveMin ?? low, high];
-  const common = normalised(
-    LOG_LEVELS.map(
-      (level, index) =>
-        (WIDTHS[index] ?? 0) * doses.reduce((t, d) => t + exp(-(((level - log(d)) / K.blur) ** 2) / 2), 0),
-    ),
-  );
-  const tokenShare = active.nonActiveRole === null ? K.tok : K.tokN;
-  return purposeful.map(
-    (chance, index) =>
-      (1 - tokenShare - K.spike) * chance + tokenShare * (token[index] ?? 0) + K.spike * (common[index] ?? 0),
-  );
+/** The chance of each level of any other ingredient. */
+export function neighbourHabits([low, high]: Range, C: Coefficients): PerLevel {
+  const decades = log(high / low) / log(10);
+  return around(log(low * high) / 2, C.neighbourSpread * exp(C.spreadGrowth * log(decades)));
+}
+
+export const declaredLevel = (percent: number): PerLevel => around(log(percent), BLUR);
+
+/** How well each level suits an active of this rank, on this side of the line. */
+export function suitability(rank: number, beforeLine: boolean, korean: boolean, C: Coefficients): PerLevel {
+  const usual = log(C.fifthPlace) - (korean ? C.fallInKorea : C.fallElsewhere) * log(rank / 5);
+  const ceiling = Math.max(usual, log(LOWEST_CEILING));
+  const line = log(AT_THE_LINE);
+  return LOG_LEVELS.map((logLevel) => {
+    const over = Math.max(0, logLevel - ceiling);
+    // Order is free under 1%, so a lower level is no stranger than 1% itself.
+    const under = Math.max(0, usual - Math.max(0, logLevel));
+    const wrongSide = Math.max(0, beforeLine ? line - logLevel : logLevel - line);
+    return exp(-C.holdDown * over * over - C.holdUp * under - C.side * wrongSide);
+  });
 }

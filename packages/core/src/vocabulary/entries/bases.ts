@@ -13,11 +13,11 @@ export const BASES: readonly Group[] = [
     rosa damascena flower water = rose water; camellia sinensis leaf water; centella asiatica leaf water;
     cocos nucifera water = coconut water; oryza sativa bran water = rice water; betula platyphylla japonica juice`],
 
-  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = vegetable glycerin = glyzerin;
-    butylene glycol = 1,3-butylene glycol = 1,3-butanediol = butilenglicol`],
-  ['humectant', 1.5, 8, `dipropylene glycol; methylpropanediol`],
+  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = vegetable glycerin = glyzerin`],
+  ['humectant', 1.5, 8, `butylene glycol = 1,3-butylene glycol = 1,3-butanediol = butilenglicol; dipropylene glycol;
+    methylpropanediol`],
   ['humectant', 1, 8, `propanediol = 1,3-propanediol; propylene glycol = propilenglicol = 1,2-propanediol`],
-  ['humectant', 1, 4, `pentylene glycol = 1,2-pentanediol; glycereth-26; 2,3-butanediol; isopentyldiol;
+  ['humectant', 0.8, 4, `pentylene glycol = 1,2-pentanediol; glycereth-26; 2,3-butanediol; isopentyldiol;
     methyl gluceth-20; methyl gluceth-10; peg-8 = peg-400; peg/ppg-17/6 copolymer; peg/ppg-14/7 dimethyl ether;
     peg/ppg-17/4 dimethyl ether; peg/ppg/polybutylene glycol-8/5/3 glycerin; bis-peg-18 methyl ether dimethyl silane`],
   ['humectant', 1, 2.5, `1,2-hexanediol`],
@@ -25,11 +25,11 @@ export const BASES: readonly Group[] = [
     peg-75; peg-12; peg-20; peg-4; polyethylene glycol; glycereth-7; glycereth-18; glycereth-20; ppg-24-glycereth-24;
     glycereth-25 pca isostearate; glycereth-7 triacetate; glycereth-7 trimethyl ether; ppg-10 methyl glucose ether;
     ppg-20 methyl glucose ether; hydroxypropyl tetrahydropyrantriol; hydroxyethylpiperazine ethane sulfonic acid`],
-  ['humectant', 0.3, 2.5, `betaine; sorbitol; erythritol`],
-  ['humectant', 0.1, 2, `trehalose; xylitol; sodium pca; sodium lactate; sucrose = sugar; saccharide isomerate;
+  ['humectant', 0.3, 2.5, `betaine; sorbitol; erythritol; trehalose`],
+  ['humectant', 0.1, 1.5, `xylitol; sodium pca; sodium lactate; sucrose = sugar; saccharide isomerate;
     xylitylglucoside; glycosyl trehalose; maltitol; isomalt; honey = mel = miel; potassium lactate; ammonium lactate;
     acetamide mea; lactamide mea; sorbitol solution; invert sugar`],
-  ['humectant', 0.02, 1, `anhydroxylitol; glucose = dextrose; fructose; maltose; lactose = lactose monohydrate; mannitol;
+  ['humectant', 0.01, 0.5, `anhydroxylitol; glucose = dextrose; fructose; maltose; lactose = lactose monohydrate; mannitol;
     inositol; raffinose; glyceryl glucoside; hydrogenated starch hydrolysate; maltooligosyl glucoside; inulin; lactitol;
     fructooligosaccharides; alpha-glucan oligosaccharide; saccharide hydrolysate; polydextrose; fructan; levan; pca;
     potassium pca; hexanediol; 1,2,6-hexanetriol; ethyl hexanediol; benzyl glycol; glycol; triethylene glycol;
@@ -46,9 +46,10 @@ export const BASES: readonly Group[] = [
 
   ['solvent', 1.5, 15, `alcohol denat. = denatured alcohol = sd alcohol 40-b = sd alcohol 40
     = sd alcohol = sd alcohol 40-2 = alcohol desnaturalizado`],
-  ['solvent', 0.1, 10, `alcohol = ethanol = ethyl alcohol = alcool = alkohol = etanol`],
-  ['solvent', 0.8, 10, `dimethyl isosorbide; ethoxydiglycol; diethoxyethyl succinate; acetone; ethyl acetate; butyl acetate;
+  ['solvent', 0.02, 8, `alcohol = ethanol = ethyl alcohol = alcool = alkohol = etanol`],
+  ['solvent', 0.8, 10, `dimethyl isosorbide; ethoxydiglycol; acetone; ethyl acetate; butyl acetate;
     bis-ethoxydiglycol cyclohexane 1,4-dicarboxylate; isopropyl lauroyl sarcosinate; ppg-9; ppg-17; butyloctanol`],
+  ['solvent', 0.5, 2, `diethoxyethyl succinate`],
   ['solvent', 0.05, 2, `isopropyl alcohol = isopropanol; propylene carbonate; triethyl citrate; triacetin; isosorbide;
     acetyl tributyl citrate; dimethyl sulfone = msm; butoxydiglycol; ethyl lactate; dipropylene glycol dibenzoate;
     perfluorodecalin; perfluorohexane; perfluoroperhydrophenanthrene; methyl perfluorobutyl ether;

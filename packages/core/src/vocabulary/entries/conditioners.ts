@@ -7,7 +7,7 @@ export const CONDITIONERS: readonly Group[] = [
     cetyl tranexamate hcl; 4-t-butylcyclohexanol; piperidinepropionic acid; aluminum sucrose octasulfate`],
   ['skin conditioner', 0.5, 4, `potassium azeloyl diglycinate; hydroquinone; resorcinol; hydrogen peroxide;
     urea peroxide = carbamide peroxide; azelamidopropyl dimethyl amine; sodium sulfacetamide; thioglycolic acid`],
-  ['skin conditioner', 0.05, 0.5, `allantoin = alantoína = allantoïne`],
+  ['skin conditioner', 0.05, 0.3, `allantoin = alantoína = allantoïne`],
   ['skin conditioner', 0.02, 0.4, `bisabolol = alpha-bisabolol = levomenol; dipotassium glycyrrhizate; glycyrrhetinic acid;
     ammonium glycyrrhizate; tripotassium glycyrrhizate; stearyl glycyrrhetinate; glycyrrhizic acid; azelamide mea;
     disodium azelate; glucosamine hcl; glucosamine sulfate; disodium acetyl glucosamine phosphate; creatine; carnitine;

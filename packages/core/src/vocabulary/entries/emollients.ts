@@ -2,7 +2,7 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const EMOLLIENTS: readonly Group[] = [
-  ['emollient', 1.5, 9, `caprylic/capric triglyceride = caprylic/capric triglycerides = mct oil; cetyl ethylhexanoate;
+  ['emollient', 1, 8, `caprylic/capric triglyceride = caprylic/capric triglycerides = mct oil; cetyl ethylhexanoate;
     triethylhexanoin; ethylhexyl palmitate = octyl palmitate; c12-15 alkyl benzoate; dicaprylyl carbonate;
     isononyl isononanoate; coco-caprylate/caprate; coco-caprylate; isopropyl myristate; isopropyl palmitate;
     hydrogenated polydecene; hydrogenated poly(c6-14 olefin); pentaerythrityl tetraethylhexanoate; dibutyl adipate;
@@ -43,9 +43,9 @@ export const EMOLLIENTS: readonly Group[] = [
     jojoba oil/macadamia seed oil esters; methyl hydrogenated rosinate; methyl dihydroabietate; octyldodecyl pca;
     lanolin alcohol; acetylated lanolin; acetylated lanolin alcohol; ethyl linoleate; butyl avocadate; lauryl pca`],
 
-  ['oil', 0.5, 5, `butyrospermum parkii butter = shea butter = beurre de karité = vitellaria paradoxa butter;
+  ['oil', 0.5, 4, `butyrospermum parkii butter = shea butter = beurre de karité = vitellaria paradoxa butter;
     hydrogenated vegetable oil; vegetable oil = olus oil = huile végétale`],
-  ['oil', 0.05, 5, `helianthus annuus seed oil = sunflower oil = sunflower seed oil; canola oil; hydrogenated castor oil;
+  ['oil', 0.02, 3, `helianthus annuus seed oil = sunflower oil = sunflower seed oil; canola oil; hydrogenated castor oil;
     simmondsia chinensis seed oil = jojoba oil = jojoba seed oil; cocos nucifera oil = coconut oil;
     olea europaea fruit oil = olive oil; prunus amygdalus dulcis oil = sweet almond oil; persea gratissima oil = avocado oil;
     carthamus tinctorius seed oil = safflower oil; vitis vinifera seed oil = grapeseed oil;
@@ -70,15 +70,15 @@ export const EMOLLIENTS: readonly Group[] = [
     amodimethicone; bis-aminopropyl dimethicone; dimethicone silylate; silanetriol; methylsilanol mannuronate;
     isopropyl titanium triisostearate; disodium carboxyethyl siliconate`],
 
-  ['wax', 0.8, 4, `cetearyl alcohol = cetostearyl alcohol = alcohol cetearílico; cetyl alcohol = alcohol cetílico`],
-  ['wax', 0.4, 3, `stearyl alcohol; behenyl alcohol; stearic acid = ácido esteárico; c14-22 alcohols; cetyl palmitate;
+  ['wax', 0.6, 3, `cetearyl alcohol = cetostearyl alcohol = alcohol cetearílico; cetyl alcohol = alcohol cetílico`],
+  ['wax', 0.3, 2, `stearyl alcohol; behenyl alcohol; stearic acid = ácido esteárico; c14-22 alcohols; cetyl palmitate;
     cetyl esters; beeswax = cera alba = cire d'abeille = cera flava = cera de abejas; synthetic beeswax; synthetic wax;
     microcrystalline wax = cera microcristallina = cire microcristalline; paraffin; ceresin; ozokerite; tribehenin;
     euphorbia cerifera wax = candelilla wax = candelilla cera = euphorbia cerifera cera = cire de candelilla
     = candelilla cera hydrocarbons; copernicia cerifera wax = carnauba wax = copernicia cerifera cera = cera carnauba
     = cire de carnauba; helianthus annuus seed wax; oryza sativa bran wax; pentaerythrityl distearate; polyethylene;
     emulsifying wax = emulsifying wax nf; c18-36 acid triglyceride; behenyl behenate; stearyl stearate; c30-45 olefin`],
-  ['wax', 0.05, 1.5, `palmitic acid; myristic acid; lauric acid; behenic acid; arachidyl alcohol; myristyl alcohol;
+  ['wax', 0.05, 1, `palmitic acid; myristic acid; lauric acid; behenic acid; arachidyl alcohol; myristyl alcohol;
     lauryl alcohol; coconut alcohol; c12-16 alcohols; c20-22 alcohols; c20-40 alcohols; batyl alcohol; jojoba alcohol;
     hydroxystearic acid; trihydroxystearin; coconut acid; hydrogenated coconut acid; palm acid; palm kernel acid;
     glyceryl behenate; glyceryl dibehenate; glyceryl behenate/eicosadioate; distearyl ether; brassica glycerides`],

@@ -2,20 +2,21 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const KEEPING: readonly Group[] = [
-  ['preservative', 0.35, 0.9, `phenoxyethanol = 2-phenoxyethanol = fenoxietanol`],
-  ['preservative', 0.1, 0.7, `benzyl alcohol = alcohol bencílico; caprylyl glycol = 1,2-octanediol = octanediol;
-    hydroxyacetophenone; glyceryl caprylate; phenethyl alcohol = phenylethyl alcohol; phenylpropanol; sodium levulinate;
+  ['preservative', 0.3, 0.8, `phenoxyethanol = 2-phenoxyethanol = fenoxietanol; hydroxyacetophenone`],
+  ['preservative', 0.08, 0.6, `benzyl alcohol = alcohol bencílico; caprylyl glycol = 1,2-octanediol = octanediol;
+    glyceryl caprylate; phenethyl alcohol = phenylethyl alcohol; phenylpropanol; sodium levulinate;
     levulinic acid; sorbitan caprylate; glyceryl caprylate/caprate; phenoxyisopropanol; xylityl sesquicaprylate;
     methylheptylglycerin; hexylglycerin; caprylyl glyceryl ether; capryloyl glycine; undecylenoyl glycine`],
   ['preservative', 0.1, 0.3, `chlorphenesin; methylparaben = metilparabeno; sodium methylparaben;
     diazolidinyl urea; imidazolidinyl urea; dmdm hydantoin; sodium hydroxymethylglycinate`],
-  ['preservative', 0.03, 0.3, `ethylhexylglycerin; ethylparaben; sodium ethylparaben; decylene glycol;
+  ['preservative', 0.04, 0.15, `ethylhexylglycerin`],
+  ['preservative', 0.03, 0.3, `ethylparaben; sodium ethylparaben; decylene glycol;
     propylparaben = propilparabeno; sodium propylparaben; butylparaben; sodium butylparaben; isobutylparaben;
     isopropylparaben; dehydroacetic acid; sodium dehydroacetate; caprylhydroxamic acid; glyceryl undecylenate; p-anisic acid;
     sodium anisate; piroctone olamine; triclosan; triclocarban; climbazole; chloroxylenol; zinc pyrithione;
     quaternium-15; sodium salicylate; raspberry ketone; undecylenic acid; dichlorobenzyl alcohol; dedm hydantoin;
     dm hydantoin; mdm hydantoin; ethyl lauroyl arginate hcl`],
-  ['preservative', 0.005, 0.4, `sodium benzoate = benzoato de sodio; potassium sorbate = sorbato de potasio; benzoic acid;
+  ['preservative', 0.001, 0.3, `sodium benzoate = benzoato de sodio; potassium sorbate = sorbato de potasio; benzoic acid;
     sorbic acid; potassium benzoate; 4-hydroxybenzoic acid; 3-hydroxybenzoic acid; formic acid; sodium formate`],
   ['preservative', 0.005, 0.1, `chlorhexidine digluconate = chlorhexidine gluconate; chlorhexidine; o-cymen-5-ol; tropolone;
     chlorhexidine dihydrochloride; polyaminopropyl biguanide; benzalkonium chloride; benzethonium chloride; glutaral;
@@ -23,18 +24,19 @@ export const KEEPING: readonly Group[] = [
     myrtrimonium bromide; didecyldimonium chloride; hypochlorous acid; sodium hypochlorite; lactoperoxidase; glucose oxidase`],
   ['preservative', 0.0001, 0.01, `methylisothiazolinone; methylchloroisothiazolinone; iodopropynyl butylcarbamate`],
 
-  ['chelator', 0.02, 0.15, `disodium edta = edetate disodium = edta disódico; tetrasodium edta; trisodium edta; edta;
+  ['chelator', 0.02, 0.1, `disodium edta = edetate disodium = edta disódico; tetrasodium edta; trisodium edta; edta;
     dipotassium edta; calcium disodium edta; hedta; trisodium hedta; trisodium nta; sodium phytate; pentasodium pentetate;
     trisodium ethylenediamine disuccinate; tetrasodium glutamate diacetate; etidronic acid; tetrasodium etidronate;
     trisodium dicarboxymethyl alaninate; tetrasodium iminodisuccinate; sodium metaphosphate; sodium hexametaphosphate`],
   ['chelator', 0.02, 0.5, `phytic acid; sodium gluconate; gluconic acid; tetrasodium pyrophosphate; disodium pyrophosphate;
     tetrapotassium pyrophosphate; pentasodium triphosphate; glucarolactone; glucuronolactone; glucoheptonolactone`],
 
-  ['pH adjuster', 0.02, 1, `sodium hydroxide = hidróxido de sodio; potassium hydroxide; ammonium hydroxide = ammonia;
+  ['pH adjuster', 0.01, 1, `sodium hydroxide = hidróxido de sodio; potassium hydroxide; ammonium hydroxide = ammonia;
     triethanolamine = trolamine = trietanolamina; aminomethyl propanol; aminomethyl propanediol; ethanolamine;
     tetrahydroxypropyl ethylenediamine; sodium glycolate; ammonium glycolate; diisopropanolamine; triisopropanolamine`],
-  ['pH adjuster', 0.05, 0.5, `tromethamine; arginine = l-arginine`],
-  ['pH adjuster', 0.005, 0.4, `citric acid = acide citrique = ácido cítrico = citronensäure; potassium citrate;
+  ['pH adjuster', 0.08, 0.4, `tromethamine`],
+  ['pH adjuster', 0.02, 0.5, `arginine = l-arginine`],
+  ['pH adjuster', 0.002, 0.2, `citric acid = acide citrique = ácido cítrico = citronensäure; potassium citrate;
     sodium citrate = trisodium citrate; monosodium citrate; malic acid; tartaric acid; succinic acid; fumaric acid;
     acetic acid; adipic acid; pyruvic acid; boric acid; phosphoric acid; hydrochloric acid; sulfuric acid; sodium acetate;
     disodium phosphate; sodium phosphate; trisodium phosphate; potassium phosphate; dipotassium phosphate; sodium borate;
@@ -52,7 +54,7 @@ export const KEEPING: readonly Group[] = [
 
   ['antioxidant', 0.05, 0.7, `tocopheryl acetate = vitamin e acetate = tocopherol acetate = acetato de tocoferilo;
     ferulic acid; diethylhexyl syringylidenemalonate; acetyl zingerone; phloretin`],
-  ['antioxidant', 0.002, 0.4, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol;
+  ['antioxidant', 0.0005, 0.2, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol;
     resveratrol; carnosine; ascorbyl palmitate; ascorbyl dipalmitate; ascorbyl stearate; sodium ascorbate; oryzanol;
     calcium ascorbate; potassium ascorbate; magnesium ascorbate; aminopropyl ascorbyl phosphate; 2-o-ethyl ascorbic acid;
     3-o-cetyl ascorbic acid; diethyl ascorbic acid; dehydroascorbic acid; 3-glyceryl ascorbate; bis-glyceryl ascorbate;
@@ -73,9 +75,9 @@ export const KEEPING: readonly Group[] = [
     tetrahydrodemethoxydiferuloylmethane; tetrahydrobisdemethoxydiferuloylmethane; honokiol; magnolol; melatonin;
     thiotaurine; decarboxy carnosine hcl; ethylbisiminomethylguaiacol manganese chloride; acetyl cysteine`],
 
-  ['fragrance', 0.03, 0.5, `fragrance = parfum = perfume = fragancia = fragrância = profumo = duftstoffe
+  ['fragrance', 0.01, 0.3, `fragrance = parfum = perfume = fragancia = fragrância = profumo = duftstoffe
     = natural fragrance; aroma = flavor = flavour = flavors = natural flavor = arôme`],
-  ['fragrance', 0.001, 0.05, `limonene = d-limonene; linalool; citronellol; geraniol; citral; eugenol; isoeugenol; coumarin;
+  ['fragrance', 0.0001, 0.01, `limonene = d-limonene; linalool; citronellol; geraniol; citral; eugenol; isoeugenol; coumarin;
     farnesol; hexyl cinnamal; amyl cinnamal; cinnamal; cinnamyl alcohol; amylcinnamyl alcohol; hydroxycitronellal;
     alpha-isomethyl ionone; benzyl salicylate; benzyl benzoate; benzyl cinnamate; anise alcohol = anisyl alcohol;
     butylphenyl methylpropional; hydroxyisohexyl 3-cyclohexene carboxaldehyde; methyl 2-octynoate; linalyl acetate;

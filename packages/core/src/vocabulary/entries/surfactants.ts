@@ -2,7 +2,7 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const SURFACTANTS: readonly Group[] = [
-  ['emulsifier', 0.6, 3, `glyceryl stearate = glyceryl monostearate; glyceryl stearate se; glyceryl stearate citrate;
+  ['emulsifier', 0.5, 2.5, `glyceryl stearate = glyceryl monostearate; glyceryl stearate se; glyceryl stearate citrate;
     polyglyceryl-3 methylglucose distearate; cetearyl olivate; polyglyceryl-6 distearate; polyglyceryl-6 stearate;
     polyglyceryl-3 distearate; polyglyceryl-2 stearate; methyl glucose sesquistearate; peg-10 dimethicone;
     cetyl peg/ppg-10/1 dimethicone; lauryl peg-9 polydimethylsiloxyethyl dimethicone; peg-30 dipolyhydroxystearate;
@@ -10,7 +10,7 @@ export const SURFACTANTS: readonly Group[] = [
     polyglyceryl-6 polyricinoleate; polyglyceryl-2 dipolyhydroxystearate; polyglyceryl-4 isostearate;
     polyglyceryl-4 diisostearate/polyhydroxystearate/sebacate; polyglyceryl-2 triisostearate; peg-20 glyceryl triisostearate;
     sorbeth-30 tetraoleate; candelilla/jojoba/rice bran polyglyceryl-3 esters; propylene glycol stearate`],
-  ['emulsifier', 0.3, 2, `peg-100 stearate; peg-40 stearate; peg-75 stearate; peg-20 stearate; peg-8 stearate;
+  ['emulsifier', 0.25, 1.5, `peg-100 stearate; peg-40 stearate; peg-75 stearate; peg-20 stearate; peg-8 stearate;
     sorbitan olivate; sorbitan stearate; cetearyl glucoside; potassium cetyl phosphate; ceteareth-20; ceteareth-12;
     ceteareth-25; ceteareth-6 olivate; steareth-2; steareth-21; steareth-10; steareth-100; ceteth-20; ceteth-10;
     beheneth-20; beheneth-25; beheneth-30; isoceteth-20; oleth-10; oleth-20; laureth-23; laureth-4; sucrose stearate;
@@ -19,7 +19,7 @@ export const SURFACTANTS: readonly Group[] = [
     sodium stearoyl lactylate; sorbitan sesquioleate; glycol stearate; glycol distearate; glycol palmitate;
     peg/ppg-18/18 dimethicone; peg-12 dimethicone; peg-8 dimethicone; peg-11 methyl ether dimethicone; cetyl phosphate;
     dicetyl phosphate; c20-22 alkyl phosphate; ceteth-10 phosphate; c12-20 acid peg-8 ester; octyldodecyl xyloside`],
-  ['emulsifier', 0.1, 1.2, `polysorbate 20; polysorbate 60; polysorbate 40;
+  ['emulsifier', 0.06, 1, `polysorbate 20; polysorbate 60; polysorbate 40;
     polysorbate 80; polysorbate 85; peg-40 hydrogenated castor oil; peg-60 hydrogenated castor oil;
     peg-35 castor oil; polyglyceryl-10 laurate; polyglyceryl-10 myristate; polyglyceryl-10 oleate; polyglyceryl-4 caprate;
     polyglyceryl-10 dioleate; polyglyceryl-6 caprylate; polyglyceryl-4 laurate; octyldodeceth-16; ppg-26-buteth-26;
@@ -30,11 +30,11 @@ export const SURFACTANTS: readonly Group[] = [
     sorbitan laurate; sorbitan palmitate; sorbitan tristearate; sorbitan trioleate; glyceryl oleate; glyceryl laurate;
     glyceryl oleate citrate; glyceryl citrate/lactate/linoleate/oleate; glyceryl distearate; glyceryl dioleate;
     steareth-20; poloxamer 407; poloxamer 338; poloxamer 188; polyhydroxystearic acid; trilaureth-4 phosphate`],
-  ['emulsifier', 0.02, 1, `hydrogenated lecithin; lecithin = soy lecithin; lysolecithin; hydroxylated lecithin;
+  ['emulsifier', 0.02, 0.7, `hydrogenated lecithin; lecithin = soy lecithin; lysolecithin; hydroxylated lecithin;
     sodium lauroyl lactylate; inulin lauryl carbamate; stearoyl inulin; choleth-24; ceteth-24; ceteth-3; ceteth-5;
     peg-5 rapeseed sterol; peg-10 rapeseed sterol; peg-10 phytosterol; hydrogenated palm glycerides citrate;
     sucrose tetrastearate triacetate; sucrose dilaurate; sodium starch octenylsuccinate; octoxynol-9; nonoxynol-9`],
-  ['emulsifier', 0.01, 0.2, `sorbitan isostearate; sorbitan oleate; laureth-7; laureth-12; trideceth-6; trideceth-9;
+  ['emulsifier', 0.01, 0.1, `sorbitan isostearate; sorbitan oleate; laureth-7; laureth-12; trideceth-6; trideceth-9;
     trideceth-10; trideceth-12; trideceth-6 phosphate; sodium surfactin; sodium dilauramidoglutamide lysine; saponins`],
 
   ['surfactant', 2, 12, `sodium laureth sulfate = sodium lauryl ether sulfate; sodium lauryl sulfate; sodium coco-sulfate;

@@ -2,19 +2,19 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const TEXTURE: readonly Group[] = [
-  ['thickener', 0.05, 0.4, `xanthan gum = goma xantana = gomme xanthane; dehydroxanthan gum; sclerotium gum;
-    carbomer = carbomer 940 = carbomer 980 = carbomère = carbomero = carbopol; sodium carbomer;
+  ['thickener', 0.03, 0.3, `xanthan gum = goma xantana = gomme xanthane; dehydroxanthan gum; sclerotium gum`],
+  ['thickener', 0.12, 0.45, `carbomer = carbomer 940 = carbomer 980 = carbomère = carbomero = carbopol; sodium carbomer;
     acrylates/c10-30 alkyl acrylate crosspolymer; acrylates/vinyl isodecanoate crosspolymer`],
-  ['thickener', 0.01, 0.4, `gellan gum; welan gum; cyamopsis tetragonoloba gum = guar gum; hydroxypropyl guar; agar; algin;
+  ['thickener', 0.01, 0.2, `gellan gum; welan gum; cyamopsis tetragonoloba gum = guar gum; hydroxypropyl guar; agar; algin;
     sodium alginate; potassium alginate; calcium alginate; hydrolyzed algin; carrageenan; sodium carrageenan; pectin;
     chondrus crispus; chondrus crispus powder; cellulose gum; ceratonia siliqua gum; caesalpinia spinosa gum; glucomannan;
     acacia senegal gum = gum arabic; tamarindus indica seed gum; succinoglycan; rhizobian gum; pullulan; amylopectin;
     hydrolyzed sclerotium gum; galactoarabinan; dextran; gelatin; glyceryl acrylate/acrylic acid copolymer;
     pvm/ma copolymer; pvm/ma decadiene crosspolymer; peg-14m; peg-45m; peg-90m; peg-7m; polyacrylic acid; chitosan`],
-  ['thickener', 0.08, 0.8, `hydroxyethylcellulose; hydroxypropyl methylcellulose; methylcellulose;
+  ['thickener', 0.08, 0.6, `hydroxyethylcellulose; hydroxypropyl methylcellulose; methylcellulose;
     hydroxypropylcellulose; cetyl hydroxyethylcellulose; hydroxypropyl methylcellulose stearoxy ether; ethylcellulose;
     sodium polyacrylate; sodium polyacrylate starch; sodium acrylic acid/ma copolymer; acrylic acid/vp crosspolymer`],
-  ['thickener', 0.2, 1.3, `ammonium acryloyldimethyltaurate/vp copolymer; polyacrylate crosspolymer-6; polyacrylate-13;
+  ['thickener', 0.2, 1, `ammonium acryloyldimethyltaurate/vp copolymer; polyacrylate crosspolymer-6; polyacrylate-13;
     hydroxyethyl acrylate/sodium acryloyldimethyl taurate copolymer; polyacrylamide; sodium acrylates copolymer;
     sodium acrylate/sodium acryloyldimethyl taurate copolymer; sodium polyacryloyldimethyl taurate;
     ammonium polyacryloyldimethyl taurate = ammonium polyacryldimethyltauramide; polyacrylate crosspolymer-11;
@@ -28,7 +28,7 @@ export const TEXTURE: readonly Group[] = [
     quaternium-18 bentonite; hydroxypropyl starch phosphate; sodium hydroxypropyl starch phosphate; dextrin palmitate;
     potato starch modified; dibutyl lauroyl glutamide; dibutyl ethylhexanoyl glutamide; poly c10-30 alkyl acrylate;
     ethylene/propylene/styrene copolymer; butylene/ethylene/styrene copolymer; aluminum/magnesium hydroxide stearate`],
-  ['thickener', 0.002, 0.5, `maltodextrin; dextrin; cyclodextrin; hydroxypropyl cyclodextrin; hydrolyzed corn starch`],
+  ['thickener', 0.003, 0.2, `maltodextrin; dextrin; cyclodextrin; hydroxypropyl cyclodextrin; hydrolyzed corn starch`],
 
   ['film former', 0.1, 2.5, `acrylates copolymer; styrene/acrylates copolymer; pvp = polyvinylpyrrolidone = povidone;
     vp/va copolymer; vp/eicosene copolymer; vp/hexadecene copolymer; triacontanyl pvp; polyvinyl alcohol; polyester-7;
