@@ -1,67 +1,49 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { catalogRows, hasRealData, realDataPath } from '@skingrade/core/testing';
+import { hasRealData } from '@skingrade/core/testing';
 import { percentile, printFigures } from '../scripts/figures';
 import { withReaderPage } from './photos/page';
+import { realPhotos, renderedPhotos, type Sample } from './photos/samples';
+import { KINDS, type Kind } from './photos/scenes';
 import { scoreReading, type Score } from './photos/score';
 
-interface Sample {
-  names: string[];
-  uri: string;
-}
+const OF_EACH_KIND = 6;
+/** The reader was developed on labels with seeds under 1,000, and never on these. */
+const FIRST_SEED = 5000;
 
-const RENDERED = 24;
+type Reading = Score & { seconds: number };
+type Readings = Record<'app' | 'plain', Reading>;
 
-function realPhotos(): Sample[] {
-  const lines = readFileSync(realDataPath('label-photos', 'transcripts.jsonl'), 'utf8').trim().split('\n');
-  return lines.map((line) => {
-    const { image, ingredients } = JSON.parse(line) as { image: string; ingredients: string[] };
-    const photo = readFileSync(realDataPath('label-photos', image), 'base64');
-    return { names: ingredients, uri: `data:image/jpeg;base64,${photo}` };
-  });
-}
-
-async function renderedPhotos(page: Page): Promise<Sample[]> {
-  const lists = catalogRows()
-    .map(({ ingredients }) => ingredients.replace(/\.$/, '').split(', '))
-    .filter(
-      (names) =>
-        names.length >= 12 && names.length <= 45 && names.every((name) => /^[\w ()/,-]{3,60}$/.test(name)),
-    );
-  const samples: Sample[] = [];
-  for (let seed = 1000; seed < 1000 + RENDERED; seed++) {
-    const names = lists[(seed * 37) % lists.length] ?? [];
-    samples.push({
-      names,
-      uri: await page.evaluate((label) => window.tools.renderLabel(label), { names, seed }),
-    });
-  }
-  return samples;
-}
-
-async function measure(page: Page, samples: Sample[], tool: 'readAsTheAppDoes' | 'readWithPlainTesseract') {
-  const scores: Score[] = [];
-  const seconds: number[] = [];
-  for (const { names, uri } of samples) {
+async function readBothWays(page: Page, samples: Sample[]): Promise<Readings[]> {
+  async function read(tool: 'readAsTheAppDoes' | 'readWithPlainTesseract', { names, uri }: Sample) {
     const start = performance.now();
     const text = await page.evaluate((call) => window.tools[call.tool](call.uri), { tool, uri });
-    seconds.push((performance.now() - start) / 1000);
-    scores.push(scoreReading(names, text));
+    return { seconds: (performance.now() - start) / 1000, ...scoreReading(names, text) };
   }
-  const total = (count: (score: Score) => number) => scores.reduce((sum, score) => sum + count(score), 0);
-  const [right, names] = [total((score) => score.right), total((score) => score.names)];
+  const readings: Readings[] = [];
+  for (const sample of samples) {
+    readings.push({
+      app: await read('readAsTheAppDoes', sample),
+      plain: await read('readWithPlainTesseract', sample),
+    });
+  }
+  return readings;
+}
+
+function summary(readings: Reading[]) {
+  const total = (count: (reading: Reading) => number) => readings.reduce((sum, one) => sum + count(one), 0);
+  const [right, names] = [total((one) => one.right), total((one) => one.names)];
+  const seconds = readings.map((one) => one.seconds);
   return {
     share: right / names,
     right: `${((100 * right) / names).toFixed(1)}% (${right} of ${names})`,
-    invented: total((score) => score.invented.length),
+    invented: readings.flatMap((one) => one.invented),
     time: `median ${percentile(seconds, 0.5).toFixed(1)} s, longest ${percentile(seconds, 1).toFixed(1)} s`,
   };
 }
 
-async function report(page: Page, kind: string, samples: Sample[]): Promise<void> {
-  const app = await measure(page, samples, 'readAsTheAppDoes');
-  const plain = await measure(page, samples, 'readWithPlainTesseract');
-  const set = `${samples.length} ${kind}`;
+function report(kind: string, readings: Readings[]): void {
+  const [app, plain] = [summary(readings.map((one) => one.app)), summary(readings.map((one) => one.plain))];
+  const set = `${readings.length} ${kind}`;
   printFigures([
     {
       what: `Names right and in order after repair, ${set}`,
@@ -71,9 +53,9 @@ async function report(page: Page, kind: string, samples: Sample[]): Promise<void
     },
     {
       what: `Actives invented, ${set}`,
-      measured: String(app.invented),
-      baseline: String(plain.invented),
-      target: { text: 'none', met: app.invented === 0 },
+      measured: app.invented.join(', ') || 'none',
+      baseline: plain.invented.join(', ') || 'none',
+      target: { text: 'none', met: app.invented.length === 0 },
     },
     { what: `Time for a photo, ${set}`, measured: app.time, baseline: plain.time },
   ]);
@@ -81,7 +63,14 @@ async function report(page: Page, kind: string, samples: Sample[]): Promise<void
 
 if (hasRealData) {
   await withReaderPage(async (page) => {
-    await report(page, 'real photos', realPhotos());
-    await report(page, 'rendered labels', await renderedPhotos(page));
+    report('real photos', await readBothWays(page, realPhotos()));
+    const rendered: Readings[] = [];
+    for (const kind of Object.keys(KINDS) as Kind[]) {
+      const seeds = Array.from({ length: OF_EACH_KIND }, (_, index) => FIRST_SEED + rendered.length + index);
+      const readings = await readBothWays(page, await renderedPhotos(page, kind, seeds));
+      report(`${kind} labels`, readings);
+      rendered.push(...readings);
+    }
+    report('rendered labels in all', rendered);
   });
 }

@@ -23,11 +23,11 @@ export const files: Files = {
   },
 
   // Any type is offered, since Android's providers give a JSON file several, and would grey it out.
-  async pick(use) {
+  async pick(read) {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (!assets?.[0]) return null;
     const copy = new File(assets[0].uri);
-    return use(copy).finally(() => copy.delete());
+    return read(copy).finally(() => copy.delete());
   },
 
   clear: () => [SHARED, ...PICKED].forEach(removeFolder),

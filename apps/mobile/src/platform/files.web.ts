@@ -12,11 +12,11 @@ export const files: Files = {
     return Promise.resolve();
   },
 
-  async pick(use) {
+  async pick(read) {
     const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
     if (!asset?.file) return null;
     URL.revokeObjectURL(asset.uri);
-    return use(asset.file);
+    return read(asset.file);
   },
 
   // The browser keeps no copy.

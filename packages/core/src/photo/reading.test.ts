@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { readLabel } from '../label';
 import { bundledReference as reference } from '../reference';
 import { isLegible } from './compare';
 import { listInPhoto, rereadDoubts } from './reading';
@@ -67,8 +68,19 @@ test.each([
     'Aqua, Cocamidopropyl Betaine, Cocos Nucifera Oil',
   ],
   ['Aqua, Glycerin, Squalane, (ETRIMONIUM (HLORIDE', 'Aqua, Glycerin, Squalane, CETRIMONIUM CHLORIDE'],
+  [
+    'Aqua, Glycerin, Lavandula Angustifoha {Lavender) Oil',
+    'Aqua, Glycerin, Lavandula Angustifolia (Lavender) Oil',
+  ],
 ])('%s is tidied to %s', (seen, tidied) => {
   expect(listIn(seen).rows).toEqual([tidied]);
+});
+
+test('a speck does not make two lists of one, and two real lists stay two', () => {
+  const first = 'Ingredients: Aqua, Glycerin, Squalane, Betaine, Allantoin,';
+  const errorOf = (...rows) => readLabel(listIn(...rows).rows.join('\n'), reference).error?.code;
+  expect(errorOf(first, 'Rosa Damascena Flower. Water, Bisabolol, Niacinamide, Carbomer')).toBeUndefined();
+  expect(errorOf(first, 'Bisabolol. Aqua, Glycerin, Niacinamide, Carbomer')).toBe('severalLists');
 });
 
 test('a letter at the end of a row stays where it starts a broken name', () => {

@@ -2,6 +2,7 @@ import type { Reference } from '../reference';
 import { betterRow, doubtfulRows } from './compare';
 import { findListRows, fromHeading } from './find';
 import { inReadingOrder, type PlacedText } from './order';
+import { polish } from './polish';
 import { tidyRow, usesBullets, secondGuess } from './tidy';
 
 /** The ingredient list in a photo: its rows, and the pieces that each was made of. */
@@ -27,7 +28,7 @@ export function listInPhoto<Piece extends PlacedText>(
   for (const index of doubtfulRows(rows, reference)) {
     rows[index] = betterRow(rows, index, secondGuess(rows[index] ?? ''), reference);
   }
-  return { rows, pieces: pieces.filter((_, index) => kept.includes(index)) };
+  return { rows: polish(rows, reference), pieces: pieces.filter((_, index) => kept.includes(index)) };
 }
 
 /**
@@ -55,5 +56,5 @@ export async function rereadDoubts<Piece>(
       onProgress((done + (index + 1) / rows.length) / ways.length);
     }
   }
-  return rows;
+  return polish(rows, reference);
 }

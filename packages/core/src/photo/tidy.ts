@@ -12,6 +12,8 @@ export function tidyRow(row: string, bullets: boolean): string {
   const tidied = row
     .replace(/(?<=\p{Ll}y)[!|\]]/gu, 'l')
     .replace(/(?<!\S)[|\\_~—‘’“”"'`!{}[\]¥§]+(?!\S)/g, ' ')
+    .replace(/\{(?=\p{L})/gu, '(')
+    .replace(/(?<=\p{L})\}/gu, ')')
     .replace(/\b[Q0](?=il\b|IL\b)/g, 'O')
     .replace(COLOUR_INDEX, 'CI $1');
   return (bullets ? tidied.replace(BULLET, ' • ').replace(/•(?:\s+•)+/g, '•') : tidied)

@@ -1,3 +1,4 @@
+import { oncePer } from '../label/lexicon';
 import type { Reference } from '../reference';
 import { vocabulary } from '../vocabulary';
 
@@ -12,22 +13,12 @@ export interface KnownWords {
   resembles: (word: string) => boolean;
 }
 
-const built = new WeakMap<Reference, KnownWords>();
-
-export function knownWords(reference: Reference): KnownWords {
-  let known = built.get(reference);
-  if (!known) {
-    const names = [
-      ...vocabulary().flatMap(({ name, synonyms }) => [name, ...synonyms]),
-      ...reference.actives.flatMap((active) => active.inciAliases),
-    ];
-    const words = new Set(wordsIn(names.join(' ')));
-    const ends = new Set([...words].flatMap(endsOf));
-    known = {
-      has: (word) => words.has(word),
-      resembles: (word) => endsOf(word).some((end) => ends.has(end)),
-    };
-    built.set(reference, known);
-  }
-  return known;
-}
+export const knownWords = oncePer((reference: Reference): KnownWords => {
+  const names = [
+    ...vocabulary().flatMap(({ name, synonyms }) => [name, ...synonyms]),
+    ...reference.actives.flatMap((active) => active.inciAliases),
+  ];
+  const words = new Set(wordsIn(names.join(' ')));
+  const ends = new Set([...words].flatMap(endsOf));
+  return { has: (word) => words.has(word), resembles: (word) => endsOf(word).some((end) => ends.has(end)) };
+});

@@ -1,5 +1,16 @@
 import type { Print } from './print';
-import { blur, clamp, pixel, rasterOf, sample, sampleShrunk, shrink, spread, type Raster } from './raster';
+import {
+  blur,
+  clamp,
+  pixel,
+  quantile,
+  rasterOf,
+  sample,
+  sampleShrunk,
+  shrink,
+  spread,
+  type Raster,
+} from './raster';
 
 /** The height of a letter on a page, in pixels. */
 export const LETTER = 36;
@@ -10,9 +21,9 @@ function frameOf({ angle, letterHeight, letters }: Print) {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const along = letters.map(({ x, y }) => x * cos + y * sin);
   const below = letters.map(({ x, y }) => y * cos - x * sin);
-  const left = Math.min(...along) - letterHeight * 5;
+  const left = Math.min(...along) - letterHeight * 8;
   const top = Math.min(...below) - letterHeight * 3;
-  const width = Math.max(...along) + letterHeight * 5 - left;
+  const width = Math.max(...along) + letterHeight * 8 - left;
   const height = Math.max(...below) + letterHeight * 3 - top;
   const step = Math.max(letterHeight / LETTER, Math.sqrt((width * height) / MOST_PIXELS));
   return {
@@ -56,10 +67,19 @@ export function cleanPage(photo: Raster, print: Print): Raster {
     (x, y) => sampleShrunk(ground, cell, x, y) - pixel(page, x, y),
   );
   const strongest = blur(spread(shrink(ink, cell, 'highest'), 2, Math.max), 2);
+  // Most of a page is ground, so its usual "ink" is grain, which matters where the print is faint.
+  const grain = Math.max(
+    0,
+    quantile(
+      ink.data.filter((_, index) => index % 97 === 0),
+      0.4,
+    ),
+  );
+  const { data } = grain > print.contrast * 0.15 ? blur(ink, 1) : ink;
   const clean = fill((x, y, index) => {
     if (x < 0 || y < 0 || x > photo.width || y > photo.height) return 0;
     const full = sampleShrunk(strongest, cell, index % page.width, Math.floor(index / page.width));
-    return clamp((ink.data[index] ?? 0) / Math.max(full, print.contrast * 0.5), 0, 1);
+    return clamp(((data[index] ?? 0) - grain) / Math.max(full - grain, print.contrast * 0.5), 0, 1);
   });
   wipeUprights(clean);
   return clean;

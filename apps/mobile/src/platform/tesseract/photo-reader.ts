@@ -8,6 +8,7 @@ import { cleanPage } from './page';
 import { findPrint } from './print';
 import type { Raster } from './raster';
 import { cutStrip, turnRound, type Strip } from './strip';
+import { unbend } from './unbend';
 
 const FIRST_LOOK: Rendering = { pitch: 0.45, levels: [0.25, 0.9], sharpen: 1 };
 /** For rows in doubt: wider and thinner, as printed and bolder, and much sharper. */
@@ -20,6 +21,8 @@ const MOST_LINES = 90;
 /** Below this, Tesseract is guessing at something that is not print, or is upside down. */
 const LEAST_CONFIDENCE = 30;
 const SURE_CONFIDENCE = 70;
+/** A guess of up to this many characters is grain or an edge, and not worth a second look. */
+const LONGEST_SPECK = 8;
 
 type ReadStrip = (strip: Strip, rendering: Rendering) => ReturnType<Engine['readLine']>;
 
@@ -51,10 +54,11 @@ async function readPage(
   const strips = await upright(found, read);
 
   const pieces = [];
-  for (const strip of strips) {
-    const { text } = await read(strip, FIRST_LOOK);
-    pieces.push({ ...strip.place, text, strip });
-    onProgress(0.2 + (0.5 * pieces.length) / strips.length);
+  for (const [index, strip] of strips.entries()) {
+    const { text, confidence } = await read(strip, FIRST_LOOK);
+    if (confidence >= LEAST_CONFIDENCE || text.length > LONGEST_SPECK)
+      pieces.push({ ...strip.place, text, strip });
+    onProgress(0.2 + (0.5 * (index + 1)) / strips.length);
   }
 
   const ways = FURTHER_LOOKS.map((rendering) => async (row: { strip: Strip }[]) => {
@@ -82,7 +86,7 @@ export const readWithTesseract: ReadListInPhoto = async ({ uri }, job) => {
     job.onProgress(0.1);
     let best: string[] = [];
     for (const print of findPrint(photo)) {
-      const rows = await readPage(cleanPage(photo, print), read, job);
+      const rows = await readPage(unbend(cleanPage(photo, print)), read, job);
       if (readingScore(rows, reference) > readingScore(best, reference)) best = rows;
       if (isLegible(best, reference)) break;
     }

@@ -1,4 +1,5 @@
 import type { PlacedText } from '@skingrade/core';
+import { throughGlare } from './glare';
 import type { Course } from './lines';
 import { LETTER } from './page';
 import { blur, eachPatch, pixel, quantile, rasterOf, sample, type Raster } from './raster';
@@ -59,7 +60,9 @@ function ownInk(band: Raster, { top, bodyTop, bodyBottom, bottom }: Limits): Ras
 
 /** Null where the course follows something that is not a line of print. */
 export function cutStrip(page: Raster, { left, path }: Course): Strip | null {
-  const band = rasterOf(path.length, REACH * 2, (x, y) => sample(page, left + x, (path[x] ?? 0) + y - REACH));
+  const band = throughGlare(
+    rasterOf(path.length, REACH * 2, (x, y) => sample(page, left + x, (path[x] ?? 0) + y - REACH)),
+  );
   const limits = limitsOf(band);
   const body = limits.bodyBottom - limits.bodyTop + 1;
   if (body > LETTER * 2) return null;
