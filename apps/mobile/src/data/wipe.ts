@@ -17,13 +17,14 @@ function forgetWhatWasShown(): void {
 /** Leaves the app as it was when it was installed. A step that fails does not keep the others from running. */
 export async function deleteAllData(): Promise<void> {
   const failures: unknown[] = [];
-  for (const step of [
+  const steps: (() => unknown)[] = [
     forgetAccount,
     () => eraseDatabase(layout),
     syncReminder,
     files.clear,
     forgetWhatWasShown,
-  ]) {
+  ];
+  for (const step of steps) {
     try {
       await step();
     } catch (error) {

@@ -60,6 +60,7 @@ const RULES: Rule[] = [
   pointsAt(shelfItems, routine.tickedDays, ({ AM, PM }) => [...AM, ...PM]),
   pointsAt(shelfItems, overrides, ({ productIds }) => productIds),
   pointsAt(shelfItems, titrationPlans, ({ productId }) => [productId]),
+  pointsAt(shelfItems, routine.jarDates, ({ id }) => [id]),
   pointsAt(shelfItems, routine.productStarts, ({ id }) => [id]),
   pointsAt(shelfItems, protocolRuns, ({ matches, setAside }) =>
     [...matches, ...setAside].map(({ productId }) => productId),

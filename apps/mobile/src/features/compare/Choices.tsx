@@ -1,22 +1,25 @@
 import type { Dupe } from '@skingrade/contract';
-import type { Letter } from '@skingrade/core';
+import { productTraits, type Letter } from '@skingrade/core';
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import type { ReactNode } from 'react';
 import { productOf } from '../../data/catalog';
 import { useRecentReports } from '../../data/grades';
-import { productTitle, type NewProduct } from '../../data/products';
+import { gradeInputOf, productTitle, type NewProduct } from '../../data/products';
+import { useReference } from '../../data/reference';
 import { useShelf } from '../../data/routine/shelf';
 import { Button } from '../../ui/Button';
-import { CategoryIcon } from '../../ui/CategoryIcon';
 import { dotted } from '../../ui/format';
 import { GradeBadge } from '../../ui/GradeBadge';
 import { List, Stack } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { packText } from '../../ui/price-format';
 import { useOpenTab } from '../../ui/routes';
 import { Row } from '../../ui/Row';
+import { ShelfList } from '../../ui/ShelfList';
 import { EmptyState } from '../../ui/states';
 import { Heading } from '../../ui/Text';
 
-const RECENT = 20;
+const RECENT = 10;
 
 interface Choice {
   id: string;
@@ -34,22 +37,23 @@ interface Props {
 /** The products that can take a side: recent grades, the rest of the shelf, and dupes. */
 export function Choices({ dupes, except, onPick }: Props) {
   const openTab = useOpenTab();
-  const recent = useRecentReports(RECENT);
-  const shelf = useShelf();
-  if (!recent || !shelf) return null;
+  const reference = useReference();
+  const reports = useRecentReports(RECENT);
+  const entries = useShelf();
+  if (!reports || !entries) return null;
 
-  const graded = recent.map(({ product, grade }) => ({ id: product.id, product, letter: grade.letter }));
-  const letters = new Map(graded.map(({ id, letter }) => [id, letter]));
-  const shelved = shelf.map(({ product }) => ({ id: product.id, product, letter: letters.get(product.id) }));
-  const groups = Object.entries<Choice[]>({
-    'On your shelf': shelved,
-    'Recent grades': graded.filter(({ id }) => !shelved.some((other) => other.id === id)),
-    Dupes: dupes.map((dupe) => ({ id: dupe.id, product: productOf(dupe, ''), letter: dupe.letter })),
-  })
-    .map(([title, choices]) => ({ title, choices: choices.filter(({ id }) => !except.includes(id)) }))
-    .filter(({ choices }) => choices.length > 0);
+  const offered = (choices: Choice[]) => choices.filter(({ id }) => !except.includes(id));
+  const recent = offered(
+    reports.map(({ product, grade }) => ({ id: product.id, product, letter: grade.letter })),
+  );
+  const shelf = offered(entries.map(({ product }) => ({ id: product.id, product }))).filter(
+    ({ id }) => !recent.some((other) => other.id === id),
+  );
+  const listed = offered(
+    dupes.map((dupe) => ({ id: dupe.id, product: productOf(dupe, ''), letter: dupe.letter })),
+  );
 
-  if (groups.length === 0) {
+  if (recent.length + shelf.length + listed.length === 0) {
     return (
       <EmptyState
         icon={Columns2}
@@ -60,24 +64,52 @@ export function Choices({ dupes, except, onPick }: Props) {
       </EmptyState>
     );
   }
-  return groups.map(({ title, choices }) => (
-    <Stack key={title} gap="sm">
-      <Heading level={3} variant="overline" color="muted">
+
+  const row = ({ id, product, letter }: Choice) => (
+    <Row
+      key={id}
+      leading={
+        letter ? (
+          <GradeBadge letter={letter} />
+        ) : (
+          <ProductArt traits={productTraits(gradeInputOf(product), reference)} />
+        )
+      }
+      title={productTitle(product)}
+      detail={dotted(product.brand, packText(product))}
+      onPress={() => onPick(id)}
+    />
+  );
+  return (
+    <>
+      {recent.length > 0 && (
+        <Group title="Recent grades">
+          <List>{recent.map(row)}</List>
+        </Group>
+      )}
+      {shelf.length > 0 && (
+        <Group title="On your shelf">
+          <ShelfList items={shelf} textOf={({ product }) => `${product.brand} ${productTitle(product)}`}>
+            {row}
+          </ShelfList>
+        </Group>
+      )}
+      {listed.length > 0 && (
+        <Group title="Dupes">
+          <List>{listed.map(row)}</List>
+        </Group>
+      )}
+    </>
+  );
+}
+
+function Group({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Stack gap="sm">
+      <Heading variant="overline" color="muted">
         {title}
       </Heading>
-      <List>
-        {choices.map(({ id, product, letter }) => (
-          <Row
-            key={id}
-            leading={
-              letter ? <GradeBadge letter={letter} size={44} /> : <CategoryIcon category={product.category} />
-            }
-            title={productTitle(product)}
-            detail={dotted(product.brand, packText(product))}
-            onPress={() => onPick(id)}
-          />
-        ))}
-      </List>
+      {children}
     </Stack>
-  ));
+  );
 }

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useShelving } from '../../data/dupes';
 import { productTitle } from '../../data/products';
 import { Button } from '../../ui/Button';
-import { CategoryIcon } from '../../ui/CategoryIcon';
 import { GradeBadge } from '../../ui/GradeBadge';
 import { Icon } from '../../ui/Icon';
 import { Card, Inline, Stack } from '../../ui/layout';
+import { ProductArt } from '../../ui/packs';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -22,7 +22,14 @@ export function SideCard({ side, onChange }: { side: Side; onChange: () => void 
     <Card gap="xs" style={styles.card}>
       <Touchable accessibilityHint="Chooses another product" onPress={onChange} style={styles.product}>
         <Inline spread align="flex-start">
-          {letter ? <GradeBadge letter={letter} size={56} /> : <CategoryIcon category={product.category} />}
+          {letter ? (
+            <GradeBadge letter={letter} size={56} />
+          ) : (
+            <ProductArt
+              size={56}
+              traits={{ category: product.category, classes: side.actives.map((active) => active.class) }}
+            />
+          )}
           <Icon glyph={ChevronDown} color="muted" />
         </Inline>
         <Stack gap="none">

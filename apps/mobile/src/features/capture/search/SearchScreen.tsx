@@ -1,13 +1,18 @@
 import type { CatalogProduct } from '@skingrade/contract';
+import { productTraits } from '@skingrade/core';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { creditOf, SHORTEST_SEARCH, useCatalogSearch } from '../../../data/catalog';
+import { creditOf, productOf, SHORTEST_SEARCH, useCatalogSearch } from '../../../data/catalog';
+import { gradeInputOf } from '../../../data/products';
+import { useReference } from '../../../data/reference';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/Field';
-import { categoryLabel, counted, dotted, formatPrice } from '../../../ui/format';
+import { counted, dotted } from '../../../ui/format';
 import { List, Stack } from '../../../ui/layout';
+import { ProductArt } from '../../../ui/packs';
+import { packText } from '../../../ui/price-format';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState, Loading } from '../../../ui/states';
@@ -82,7 +87,7 @@ function Results({ text }: { text: string }) {
         </Text>
         <List>
           {products.map((product) => (
-            <ProductRow key={product.id} product={product} onPress={() => handOver(fieldsOf(product))} />
+            <ProductRow key={product.id} listed={product} onPress={() => handOver(fieldsOf(product))} />
           ))}
         </List>
       </Stack>
@@ -97,21 +102,21 @@ function Results({ text }: { text: string }) {
   );
 }
 
-function ProductRow({ product, onPress }: { product: CatalogProduct; onPress: () => void }) {
-  const { name, brand, category, sizeMl, priceMinor, currency, sample } = product;
-  const detail = dotted(
-    brand,
-    category !== 'other' && categoryLabel(category),
-    sizeMl !== null && `${Number(sizeMl.toFixed(1))} ml`,
-    priceMinor !== null && currency !== null && formatPrice(priceMinor, currency),
-  );
+function ProductRow({ listed, onPress }: { listed: CatalogProduct; onPress: () => void }) {
+  const product = productOf(listed, '');
+  const traits = productTraits(gradeInputOf(product), useReference());
   return (
-    <Row title={name} detail={detail} onPress={onPress}>
-      {sample ? (
+    <Row
+      leading={<ProductArt traits={traits} />}
+      title={product.name}
+      detail={dotted(product.brand, packText(product))}
+      onPress={onPress}
+    >
+      {listed.sample ? (
         <Tag label="Fictional sample" />
       ) : (
         <Text variant="caption" color="muted">
-          {creditOf(product)}
+          {creditOf(listed)}
         </Text>
       )}
     </Row>
