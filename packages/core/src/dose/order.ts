@@ -13,9 +13,9 @@ import type { Entry } from './lineup';
 export const newRow = (): PerLevel => new Float64Array(LEVELS.length);
 
 /** The state before the first ingredient, which nothing limits. */
-export const LIST_START: PerLevel = newRow().fill(1, TOP);
+export const LIST_START = newRow().fill(1, TOP);
 /** After the last ingredient, any state fits. */
-export const LIST_END: PerLevel = newRow().fill(1);
+export const LIST_END = newRow().fill(1);
 
 /** Turns the chance of each state before an ingredient into the chance of each after it. */
 export function descend(states: PerLevel, { prior, beforeLine }: Entry, tie: number): void {
