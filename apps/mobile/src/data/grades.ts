@@ -55,7 +55,7 @@ export const storeGrade = (fields: NewProduct | Product, grade: Grade): Promise<
   });
 
 /** Grades a stored product again with the current reference, if it has a grade. This uses no quota. */
-export async function regrade(transaction: Transaction, product: Product): Promise<void> {
+async function putNewGrade(transaction: Transaction, product: Product): Promise<void> {
   for (const stored of await grades.where(Q.where('productId', product.id))) {
     const result = gradeProduct(gradeInputOf(product), await readReference());
     if (!result.ok) throw new Error(result.error.message);
@@ -63,11 +63,13 @@ export async function regrade(transaction: Transaction, product: Product): Promi
   }
 }
 
+export const regrade = (product: Product) => transact((transaction) => putNewGrade(transaction, product));
+
 /** Writes a product's changes. Its grade is worked out again only if they bear on it. */
 export async function putProduct(transaction: Transaction, product: Product): Promise<void> {
   const before = await products.find(product.id);
   transaction.put(products, product);
-  if (before && !dequal(gradeInputOf(before), gradeInputOf(product))) await regrade(transaction, product);
+  if (before && !dequal(gradeInputOf(before), gradeInputOf(product))) await putNewGrade(transaction, product);
 }
 
 export const saveProduct = (product: Product) => transact((transaction) => putProduct(transaction, product));

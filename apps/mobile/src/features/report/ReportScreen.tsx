@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { profile } from '../../data/profile';
 import { DISCLAIMER } from '../../ui/disclaimer';
+import { ForYourSkin } from '../../ui/ForYourSkin';
 import { UnrecognisedNames } from '../../ui/LabelReview';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -9,6 +11,7 @@ import { Actives, Unscored } from './Actives';
 import { Hero } from './Hero';
 import { IngredientList } from './IngredientList';
 import { LockedActives } from './LockedActives';
+import { Regrade } from './Regrade';
 import { MainActions, MoreActions } from './actions';
 import { withReport, type ReportProps } from './withReport';
 
@@ -21,10 +24,12 @@ const cautionTitles = {
 function ReportView({ report, locked }: ReportProps) {
   const navigation = useNavigation();
   const { id: gradeId, grade, product } = report;
+  const skin = profile.useValue();
   const unrecognised = grade.ingredients.flatMap(({ name, text }) => (name === null ? text : []));
   return (
     <Screen footer={<MainActions report={report} />}>
       <Hero report={report} locked={locked} />
+      <Regrade report={report} locked={locked} />
       {locked ? (
         <LockedActives grade={grade} />
       ) : (
@@ -43,6 +48,7 @@ function ReportView({ report, locked }: ReportProps) {
           ))}
         </Stack>
       )}
+      {skin && <ForYourSkin grade={grade} skin={skin} locked={locked} />}
       {!locked && <Unscored grade={grade} />}
       {!locked && grade.ingredients.length > 0 && <IngredientList grade={grade} />}
       {unrecognised.length > 0 && <UnrecognisedNames names={unrecognised} />}

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { Report } from '../../data/grades';
 import { addToShelf, deleteProduct, useIsOnShelf } from '../../data/routine/shelf';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Inline, List, Stack } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
 import { Row } from '../../ui/Row';
@@ -47,14 +51,20 @@ export function MoreActions({ report: { id, productId } }: { report: Report }) {
     <Stack>
       <List>
         <Row
+          leading={<Icon glyph={Columns2} color="accent" />}
+          title="Compare"
+          detail="Side by side with another product"
+          onPress={() => navigation.navigate('Compare', { productId })}
+        />
+        <Row
+          leading={<Icon glyph={Pencil} color="accent" />}
           title="Edit details"
           detail="Name, price, size or a printed percentage"
           onPress={() => navigation.navigate('EditReport', { gradeId: id })}
         />
-
         <Row
+          leading={<Icon glyph={BookOpen} color="accent" />}
           title="How grading works"
-
           onPress={() => navigation.navigate('HowItWorks')}
         />
       </List>
