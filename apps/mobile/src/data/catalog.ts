@@ -1,5 +1,7 @@
 import { unwrap, type CatalogProduct } from '@skingrade/contract';
+import { localDate } from '@skingrade/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { formatDate } from '../ui/format';
 import { api } from './api';
 import type { NewProduct } from './products';
 import { queryClient } from './query-client';
@@ -40,7 +42,9 @@ export function creditOf({ sample, source, licence }: CatalogProduct): string {
 /** A catalog product as the user's own. `currency` stands where it has no price. */
 export const productOf = (listed: CatalogProduct, currency: string): NewProduct => ({
   source: 'catalog',
-  credit: creditOf(listed) + (listed.priceDate === null ? '' : `, with its price of ${listed.priceDate}`),
+  credit:
+    creditOf(listed) +
+    (listed.priceDate === null ? '' : `, with its price of ${formatDate(localDate(listed.priceDate))}`),
   name: listed.name,
   brand: listed.brand,
   barcode: listed.barcode,

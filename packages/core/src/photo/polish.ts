@@ -1,6 +1,7 @@
 import { readLabel } from '../label';
 import { findHeading } from '../label/headings';
 import type { Reference } from '../reference';
+import { secondGuess } from './tidy';
 import { knownWords, wordsIn } from './words';
 
 /** What recognisers make of small print, and what was printed. */
@@ -37,13 +38,13 @@ function withPlantsSpelt(rows: readonly string[], reference: Reference): string[
   );
 }
 
-/** A speck that is read as a full stop or a colon can make one list look like two. Two real ones repeat a name. */
+/** A speck that is read as a full stop or a stray letter can make one list look like two. Two real ones repeat a name. */
 function asOneList(rows: readonly string[], reference: Reference): readonly string[] {
   const read = readLabel(rows.join('\n'), reference);
   if (read.ok || read.error.code !== 'severalLists') return rows;
   const unstopped = rows.map((row) => {
     const start = findHeading(row)?.end ?? 0;
-    return row.slice(0, start) + row.slice(start).replace(/:|\.(?!\d|$)/g, '');
+    return row.slice(0, start) + secondGuess(row.slice(start).replace(/:|\.(?!\d)/g, ''));
   });
   const again = readLabel(unstopped.join('\n'), reference);
   if (!again.ok) return rows;

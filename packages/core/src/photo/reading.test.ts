@@ -80,6 +80,9 @@ test('a speck does not make two lists of one, and two real lists stay two', () =
   const first = 'Ingredients: Aqua, Glycerin, Squalane, Betaine, Allantoin,';
   const errorOf = (...rows) => readLabel(listIn(...rows).rows.join('\n'), reference).error?.code;
   expect(errorOf(first, 'Rosa Damascena Flower. Water, Bisabolol, Niacinamide, Carbomer')).toBeUndefined();
+  expect(
+    errorOf(first, 'Rosa Damascena Flower = I', 'Water, Bisabolol, Niacinamide, Carbomer'),
+  ).toBeUndefined();
   expect(errorOf(first, 'Bisabolol. Aqua, Glycerin, Niacinamide, Carbomer')).toBe('severalLists');
 });
 

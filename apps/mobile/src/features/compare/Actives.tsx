@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { Button } from '../../ui/Button';
 import { DoseBar, doseText, spanText } from '../../ui/DoseBar';
 import { List, Section } from '../../ui/layout';
@@ -65,7 +64,7 @@ function Dose({ activeId, side, other }: { activeId: string; side: Side; other: 
     return (
       <>
         <Text variant="lead">In it</Text>
-        <Tag icon={Lock} label="dose locked" />
+        <Tag label="dose locked" />
       </>
     );
   }

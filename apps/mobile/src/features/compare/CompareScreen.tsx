@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { profileOf, similarity } from '@skingrade/core';
 import PackageX from 'lucide-react-native/icons/package-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
@@ -7,25 +6,19 @@ import { productOf } from '../../data/catalog';
 import { useDupes, type DupeResults } from '../../data/dupes';
 import { usePremium } from '../../data/entitlement';
 import { productTitle } from '../../data/products';
+import { profile } from '../../data/profile';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
-import { Inline, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOpenTab, useParams } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { EmptyState, Loading } from '../../ui/states';
-import { Heading, Text } from '../../ui/Text';
-import { useLargeText } from '../../ui/text-scale';
-import { Actives } from './Actives';
+import { Heading } from '../../ui/Text';
 import { Choices } from './Choices';
-import type { Sides } from './Pair';
-import { Prices } from './Prices';
-import { openGrade, sideOf, type Side } from './side';
-import { SideCard } from './SideCard';
+import { Comparison, type Place } from './Comparison';
+import { sideOf, type Side } from './side';
 import { useStoredCandidate } from './useStoredCandidate';
-
-type Place = 'left' | 'right';
 
 /** Undefined while it is read, and null where the id names neither a stored product nor one of the dupes. */
 function useSide(
@@ -36,12 +29,13 @@ function useSide(
   const stored = useStoredCandidate(id);
   const premium = usePremium();
   const reference = useReference();
+  const skinType = profile.useValue()?.skinType ?? null;
   const dupe = dupes?.items.find((item) => item.id === id);
   return useMemo(() => {
     if (stored === undefined || premium === undefined) return undefined;
     const candidate = stored ?? (dupe && { id: dupe.id, product: productOf(dupe, currency), dupe });
-    return candidate ? sideOf(candidate, premium, reference) : null;
-  }, [stored, dupe, currency, premium, reference]);
+    return candidate ? sideOf(candidate, { premium, skinType }, reference) : null;
+  }, [stored, dupe, currency, premium, skinType, reference]);
 }
 
 export function CompareScreen() {
@@ -120,52 +114,5 @@ export function CompareScreen() {
         </>
       )}
     </Screen>
-  );
-}
-
-function Comparison({ sides, onChange }: { sides: Sides; onChange: (place: Place) => void }) {
-  const stacked = useLargeText();
-  const [left, right] = sides;
-  const [first, second] = sides.map(openGrade);
-  const Columns = stacked ? Stack : Inline;
-  return (
-    <>
-      <Stack>
-        <Columns gap="sm" align="stretch">
-          <Stack grow={!stacked}>
-            <SideCard side={left} onChange={() => onChange('left')} />
-          </Stack>
-          <Stack grow={!stacked}>
-            <SideCard side={right} onChange={() => onChange('right')} />
-          </Stack>
-        </Columns>
-        {first && second && first.items.length + second.items.length > 0 && (
-          <Text variant="lead" centered>
-            Their actives are a {Math.round(similarity(profileOf(first), profileOf(second)) * 100)}% match.
-          </Text>
-        )}
-        <Prices sides={sides} />
-      </Stack>
-      <Actives sides={sides} />
-      {sides.map(
-        ({ id, product, cautions }) =>
-          cautions.length > 0 && (
-            <Notice
-              key={id}
-              tone="caution"
-              title={productTitle(product)}
-              text={cautions.map(({ text }) => text).join('\n\n')}
-            />
-          ),
-      )}
-      {sides.map(
-        ({ id, product }) =>
-          product.credit !== null && (
-            <Text key={id} variant="caption" color="muted">
-              {productTitle(product)}: {product.credit}.
-            </Text>
-          ),
-      )}
-    </>
   );
 }

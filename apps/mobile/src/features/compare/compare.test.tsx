@@ -46,6 +46,7 @@ test('without a plan, a locked report and a dupe show letters, names and prices,
 test('without a plan, an ungraded product gets no letter, and its helpers look like its actives', async () => {
   await compare('Shelved Serum');
   expect(letters()).toEqual(['Grade D']);
+  expect(cell('Only in this one: Mine').getByText('Glycerin')).toBeOnTheScreen();
   expect(cell('Lactic acid: Shelved Serum').getByText('dose locked')).toBeOnTheScreen();
   expect(everyText()).not.toMatch(HIDDEN);
 });

@@ -1,5 +1,12 @@
 import type { Dupe } from '@skingrade/contract';
-import { gradeProduct, type Grade, type Letter, type Reference } from '@skingrade/core';
+import {
+  gradeProduct,
+  skinCautions,
+  type Grade,
+  type Letter,
+  type Reference,
+  type SkinType,
+} from '@skingrade/core';
 import { isLocked, type StoredGrade } from '../../data/grades';
 import { gradeInputOf, type NewProduct } from '../../data/products';
 
@@ -18,7 +25,9 @@ export interface Side extends Pick<Candidate, 'id' | 'product' | 'dupe'> {
   gradeId: string | null;
   letter: Letter | null;
   actives: NamedActive[];
-  cautions: Grade['cautions'];
+  /** Each name once, with no percentage. */
+  ingredients: string[];
+  cautions: string[];
   /** `unreadable`: it has no list that can be graded. */
   detail: Grade | 'locked' | 'unreadable';
 }
@@ -33,12 +42,23 @@ const named = ({ activeId, name, class: activeClass }: NamedActive): NamedActive
  * Comparing uses no quota, so it gives a free user nothing that a grade would. A dupe shows what a locked report
  * does. An ungraded product shows no letter, and not which of its actives would be scored: only what its label says.
  */
-export function sideOf({ stored, ...candidate }: Candidate, premium: boolean, reference: Reference): Side {
+export function sideOf(
+  { stored, ...candidate }: Candidate,
+  { premium, skinType }: { premium: boolean; skinType: SkinType | null },
+  reference: Reference,
+): Side {
   const { product, dupe } = candidate;
   const result = stored ? { ok: true as const, ...stored } : gradeProduct(gradeInputOf(product), reference);
   const side = { ...candidate, gradeId: stored?.id ?? null };
   if (!result.ok)
-    return { ...side, letter: dupe?.letter ?? null, actives: [], cautions: [], detail: 'unreadable' };
+    return {
+      ...side,
+      letter: dupe?.letter ?? null,
+      actives: [],
+      ingredients: [],
+      cautions: [],
+      detail: 'unreadable',
+    };
 
   const { grade } = result;
   const open = stored ? !isLocked(stored, premium) : premium;
@@ -47,7 +67,8 @@ export function sideOf({ stored, ...candidate }: Candidate, premium: boolean, re
     ...side,
     letter: summarised ? grade.letter : null,
     actives: [...grade.items, ...grade.ungraded, ...(summarised ? [] : grade.helpers)].map(named),
-    cautions: grade.cautions,
+    ingredients: [...new Set(grade.ingredients.map(({ name, text }) => name ?? text.toLowerCase()))],
+    cautions: [...grade.cautions.map(({ text }) => text), ...skinCautions(grade, skinType)],
     detail: open ? grade : 'locked',
   };
 }
