@@ -1,20 +1,18 @@
 import { addDays, daysBetween, formatMeanScore, meanScore, type Day, type SkinScores } from '@skingrade/core';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../format';
 import { Inline, Stack } from '../layout';
 import { formatDay } from '../routine-format';
 import { SCORES, type ScoreName } from '../scores';
 import { Text } from '../Text';
-import { radius, space, useColors } from '../theme';
+import { radius, useColors } from '../theme';
+import { Lane, SCALE_WIDTH } from './Lane';
 import { dayCount, daysPerPoint, pointsOf, type DayRange } from './points';
 
-const ScoreLine = lazy(() => import('./ScoreLine'));
-
-const SCALE_WIDTH = 16;
-const PLOT_HEIGHT = 80;
-const PLOT_TOP = 10;
 const PIN = 22;
+/** Keeps the first and last dots whole. */
+const EDGE = 3;
 
 export interface ChartMark {
   /** A rule is drawn on each day, and the pin stands over the first. */
@@ -48,13 +46,16 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
   const [width, setWidth] = useState(0);
   const days = dayCount(range);
   const weekly = daysPerPoint(range) > 1;
-  const xOf = (day: number) => ((day + 0.5) / days) * width;
+  const dayWidth = (width - 2 * EDGE) / days;
+  const xOf = (day: number) => EDGE + (day + 0.5) * dayWidth;
   const xOfDate = (date: Day) => xOf(daysBetween(range.from, date));
-  const band = shaded &&
-    shaded.until >= range.from && {
-      left: Math.max(0, xOfDate(shaded.from) - xOf(0)),
-      right: Math.max(0, width - xOfDate(shaded.until) - xOf(0)),
-    };
+  const shown = shaded && shaded.until >= range.from ? shaded : null;
+  const plot = {
+    width,
+    xOf,
+    band: shown && { left: xOfDate(shown.from) - dayWidth / 2, right: xOfDate(shown.until) + dayWidth / 2 },
+    rules: marks.flatMap(({ dates }) => dates.map(xOfDate)),
+  };
 
   return (
     <Stack gap="sm">
@@ -86,39 +87,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
                 </Text>
               )}
             </Inline>
-            <View style={styles.lane}>
-              <View style={styles.behind}>
-                {band && (
-                  <View
-                    style={[styles.upright, styles.band, band, { backgroundColor: colors.cautionSoft }]}
-                  />
-                )}
-                {marks
-                  .flatMap(({ dates }) => dates)
-                  .map((date) => (
-                    <View
-                      key={date}
-                      style={[
-                        styles.upright,
-                        { left: xOfDate(date), width: 1, backgroundColor: colors.outline },
-                      ]}
-                    />
-                  ))}
-              </View>
-              {width > 0 && (
-                <Suspense>
-                  <ScoreLine
-                    points={pointsOf(checkIns, score, range)}
-                    tone={SCORES[score].tone}
-                    scaleWidth={SCALE_WIDTH}
-                    width={width}
-                    height={PLOT_HEIGHT}
-                    headroom={PLOT_TOP}
-                    xOf={xOf}
-                  />
-                </Suspense>
-              )}
-            </View>
+            <Lane {...plot} points={pointsOf(checkIns, score, range)} tone={SCORES[score].tone} />
           </View>
         );
       })}
@@ -129,13 +98,13 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
           </Text>
         ))}
       </Inline>
-      {band && (
+      {shown && (
         <Inline>
           <View
             style={[styles.swatch, { backgroundColor: colors.cautionSoft, borderColor: colors.caution }]}
           />
           <Text variant="small" color="muted">
-            Shaded: {shaded.label}, {formatDay(shaded.from)} to {formatDay(shaded.until)}
+            Shaded: {shown.label}, {formatDay(shown.from)} to {formatDay(shown.until)}
           </Text>
         </Inline>
       )}
@@ -171,9 +140,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  lane: { height: PLOT_TOP + PLOT_HEIGHT + space.sm, pointerEvents: 'none' },
-  behind: { position: 'absolute', top: PLOT_TOP, height: PLOT_HEIGHT, left: SCALE_WIDTH, right: 0 },
-  upright: { position: 'absolute', top: 0, bottom: 0 },
-  band: { opacity: 0.7 },
   swatch: { width: PIN, height: 14, borderWidth: 1, borderRadius: 3 },
 });

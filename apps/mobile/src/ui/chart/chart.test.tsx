@@ -2,7 +2,7 @@ import { addDays } from '@skingrade/core';
 import { render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { pointsOf } from './points';
-import ScoreLine from './ScoreLine';
+import { ScoreLine } from './ScoreLine';
 
 const from = '2027-01-04';
 const checkIns = (irritations) =>
@@ -32,8 +32,7 @@ test('the library draws each point where its day and score belong', () => {
     { day: 2, value: 5, gapAfter: false },
     { day: 6, value: 1, gapAfter: false },
   ];
-  const size = { scaleWidth: 16, width: 100, height: 80, headroom: 10 };
-  render(<ScoreLine points={points} tone="accent" {...size} xOf={(day) => day * 10} />);
+  render(<ScoreLine points={points} color="black" width={100} xOf={(day) => day * 10} />);
   const lines = screen.UNSAFE_getAllByType(Path).map(({ props }) => props.d.trim());
   expect(lines).toContain('M10 90 L20 10 L60 74');
 });

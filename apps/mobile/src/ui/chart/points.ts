@@ -14,6 +14,10 @@ export interface Point {
   gapAfter: boolean;
 }
 
+/** The room above a plot, and the height of one point of a score. */
+export const PLOT_TOP = 10;
+export const SCORE_HEIGHT = 16;
+
 /** Past this many days a day is too narrow to see, and each point is a week's mean. */
 const DAILY_LIMIT = 100;
 
