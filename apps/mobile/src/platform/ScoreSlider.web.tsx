@@ -1,4 +1,3 @@
-import type { CSSProperties } from 'react';
 import { SCORE_WORDS, TOP_SCORE } from '../ui/scores';
 import { useColors } from '../ui/theme';
 import type { ScoreSliderProps } from './ScoreSlider.types';
@@ -35,7 +34,7 @@ export function ScoreSlider({ label, value, onChange }: ScoreSliderProps) {
         aria-label={label}
         aria-valuetext={`${value}, ${SCORE_WORDS[value]}`}
         onChange={({ target }) => onChange(target.valueAsNumber)}
-        style={style as CSSProperties}
+        style={style}
       />
     </>
   );

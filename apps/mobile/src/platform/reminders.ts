@@ -107,7 +107,9 @@ notifee.onForegroundEvent((event) => void handleEvent(event));
 export const notifier: Notifier | null = {
   schedule,
 
-  askPermission: async () => void (await notifee.requestPermission({ badge: false, carPlay: false })),
+  async askPermission() {
+    await notifee.requestPermission({ badge: false, carPlay: false });
+  },
 
   async delivery() {
     const { authorizationStatus } = await notifee.getNotificationSettings();

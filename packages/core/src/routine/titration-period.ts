@@ -81,3 +81,9 @@ export function suggestsPause(plan: TitrationPlan): boolean {
   const last = plan.steps.at(-1);
   return plan.pauses.length === 0 && last?.outcome === 'hold' && last.cause === 'irritated';
 }
+
+/** Tolerance may fade in a pause of two whole periods, so the plan then offers to begin again. */
+export function suggestsRestart({ state, pauses, nightsPerWeek }: TitrationPlan, today: Day): boolean {
+  const pausedOn = pauses.at(-1)?.from ?? today;
+  return state === 'paused' && nightsPerWeek > FIRST_LEVEL && daysBetween(pausedOn, today) >= 2 * PERIOD_DAYS;
+}

@@ -43,7 +43,12 @@ export const stopTitration = (routine: Routine, today: Day): Routine =>
   );
 
 /** Starts at two nights a week, in place of any earlier plan and of the product's own repeats. */
-export function startTitration(routine: Routine, product: RoutineProduct, today: Day): Routine {
+export function startTitration(
+  routine: Routine,
+  product: RoutineProduct,
+  today: Day,
+  ceiling: number = LAST_LEVEL,
+): Routine {
   if (!canTitrate(product)) {
     throw new Error(product.traits.retinoid ? FOLLOW_PRESCRIBER : `${product.name} has no retinoid.`);
   }
@@ -52,7 +57,7 @@ export function startTitration(routine: Routine, product: RoutineProduct, today:
     state: 'active',
     startedAt: today,
     nightsPerWeek: FIRST_LEVEL,
-    ceiling: LAST_LEVEL,
+    ceiling,
     ...periodFrom(today),
     skipped: [],
     pausedWeekdays: [],

@@ -1,9 +1,9 @@
 import { ALL_WEEKDAYS, setTick } from '@skingrade/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { readCheckIns, saveCheckIn } from '../../data/routine/check-ins';
 import { changeRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
+import { returnToApp } from '../../testing/app-state';
 import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
 
 beforeEach(() => setToday(MONDAY));
@@ -63,7 +63,7 @@ test('at midnight the open form becomes the new day’s, keeps what was typed, a
   const { press } = await open(() => saveCheckIn(checkIn({ irritation: 3 })));
   fireEvent.changeText(screen.getByLabelText('Note'), 'Typed late');
   setToday(day(1));
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+  returnToApp();
   expect(await screen.findByText('A new day has begun')).toBeVisible();
   await press('Save');
   await savedAndHome();

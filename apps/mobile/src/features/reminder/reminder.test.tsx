@@ -1,8 +1,9 @@
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { profile, updateProfile } from '../../data/profile';
 import { renderApp } from '../../testing/app';
+import { returnToApp } from '../../testing/app-state';
 
 const phone = NativeModules.NotifeeApiModule;
 const android = Platform.OS === 'android';
@@ -41,7 +42,7 @@ test('a refusal is explained with the way to Settings, and clears on coming back
   else expect(Linking.openSettings).toHaveBeenCalled();
 
   phone.settings = { ...phone.settings, authorizationStatus: AuthorizationStatus.AUTHORIZED };
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+  returnToApp();
   expect(await screen.findByText(/^Set for/)).toBeVisible();
   expect(scheduledTimes()).toEqual(['21:00']);
 });

@@ -2,12 +2,15 @@ import {
   canMoveToOtherSlot,
   conflictKey,
   describeTitrationStep,
+  FIRST_LEVEL,
   moveAside,
   offersToStay,
   pauseTitration,
   skinReferral,
+  startTitration,
   stayAtLevel,
   suggestsPause,
+  suggestsRestart,
   titrationObstacles,
 } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
@@ -19,7 +22,7 @@ import { Notice } from '../../ui/Notice';
 import { ReferralNotice } from '../../ui/ReferralNotice';
 
 /** What asks for a decision, the most pressing first. */
-export function Advice({ plan, routine, checkIns, today }: PlanView) {
+export function Advice({ plan, product, routine, checkIns, today }: PlanView) {
   const { mutate } = useMutation({ mutationFn: changeRoutine });
   const last = plan.steps.at(-1);
   return (
@@ -41,6 +44,19 @@ export function Advice({ plan, routine, checkIns, today }: PlanView) {
       {last && suggestsPause(plan) && (
         <Notice tone="caution" title="Time for a break?" text={describeTitrationStep(last).reason}>
           <Button kind="quiet" label="Take a break" onPress={() => mutate(pauseTitration)} />
+        </Notice>
+      )}
+      {suggestsRestart(plan, today) && (
+        <Notice
+          tone="caution"
+          title="It has been a while"
+          text={`After four weeks or more without it, ${plan.nightsPerWeek} nights may be more than your skin is used to. A new plan would replace this one.`}
+        >
+          <Button
+            kind="quiet"
+            label={`Start again at ${FIRST_LEVEL} nights`}
+            onPress={() => mutate((stored, date) => startTitration(stored, product, date, plan.ceiling))}
+          />
         </Notice>
       )}
       {titrationObstacles(routine, today).map((obstacle) => {

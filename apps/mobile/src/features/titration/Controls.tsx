@@ -16,7 +16,7 @@ import { Confirm, Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Ceiling } from './Ceiling';
 
-export function Controls({ plan, name }: PlanView) {
+export function Controls({ plan, product }: PlanView) {
   const { mutate, isPending } = useMutation({ mutationFn: changeRoutine });
   const [stopping, setStopping] = useState(false);
   const [lowering, setLowering] = useState<TitrationLevel | null>(null);
@@ -49,7 +49,7 @@ export function Controls({ plan, name }: PlanView) {
         <Sheet title="Stop this plan?" onClose={() => setStopping(false)}>
           <Text color="muted">
             Its reviews are deleted, and a new plan would start from the first level. Your check-ins stay, and{' '}
-            {name} stays on your shelf.
+            {product.name} stays on your shelf.
           </Text>
           <Stack gap="sm">
             {plan.state !== 'paused' && (

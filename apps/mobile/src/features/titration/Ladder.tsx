@@ -18,7 +18,7 @@ interface Look {
 }
 
 const LOOKS: Record<LadderRung['standing'], Look> = {
-  passed: { bars: 'accent', faint: true, ink: 'muted', icon: Check, word: 'Reached' },
+  passed: { bars: 'accent', faint: true, ink: 'muted', icon: Check, word: 'From' },
   current: { bars: 'accent', ink: 'accent', word: 'Now' },
   ahead: { bars: 'line', ink: 'ink', word: 'Earliest' },
   capped: { bars: 'line', faint: true, ink: 'muted', icon: Lock, word: 'Capped' },

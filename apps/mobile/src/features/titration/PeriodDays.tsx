@@ -33,15 +33,9 @@ export function PeriodDays({ days, today, isRetinoidNight }: Props) {
           )}
         </Inline>
       ))}
-      <Inline gap="xs" wrap aria-hidden>
-        <Text variant="caption" color="muted">
-          Each day’s irritation.
-        </Text>
-        <Icon glyph={Moon} color="accent" size={12} />
-        <Text variant="caption" color="muted">
-          Retinoid night
-        </Text>
-      </Inline>
+      <Text variant="caption" color="muted" aria-hidden>
+        The number is that day’s irritation, and a moon marks a retinoid night.
+      </Text>
     </Stack>
   );
 }

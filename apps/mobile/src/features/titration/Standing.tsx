@@ -16,6 +16,7 @@ import { Card, Divider, Inline, Stack } from '../../ui/layout';
 import { describeRepeat, formatDay, formatWeekday } from '../../ui/routine-format';
 import { Tag } from '../../ui/Tag';
 import { Heading, Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/text-scale';
 import { Ladder } from './Ladder';
 
 function nextStepLabel({ nightsPerWeek, ceiling }: TitrationPlan): string {
@@ -24,7 +25,7 @@ function nextStepLabel({ nightsPerWeek, ceiling }: TitrationPlan): string {
 }
 
 /** Where the plan stands: its level, the ladder, and the next dates that matter. */
-export function Standing({ routine, plan, name, today }: PlanView) {
+export function Standing({ routine, plan, product, today }: PlanView) {
   const weekdays = repeatDays(routine, plan.productId, 'PM');
   const nextNight = nextUse(routine, plan.productId, today);
   const pausedOn = plan.pauses.at(-1)?.from ?? today;
@@ -34,7 +35,7 @@ export function Standing({ routine, plan, name, today }: PlanView) {
     <Card gap="lg">
       <Stack gap="xs">
         <Text variant="overline" color="muted">
-          {name}
+          {product.name}
         </Text>
         <Heading level={2} variant="display">
           {plan.nightsPerWeek} nights a week
@@ -74,13 +75,14 @@ export function Standing({ routine, plan, name, today }: PlanView) {
 }
 
 function Fact({ label, value, detail }: Record<'label' | 'value' | 'detail', string>) {
+  const alone = useLargeText();
   return (
     <Stack
       gap="none"
       accessible
       role="group"
       aria-label={`${label}: ${value}. ${detail}`}
-      style={styles.fact}
+      style={[styles.fact, alone && styles.alone]}
     >
       <Text variant="small" color="muted">
         {label}
@@ -93,4 +95,7 @@ function Fact({ label, value, detail }: Record<'label' | 'value' | 'detail', str
   );
 }
 
-const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  alone: { flexBasis: '100%' },
+});

@@ -8,7 +8,6 @@ import {
   nextUse,
   PERIOD_DAYS,
   repeatDays,
-  setTitrationCeiling,
   skinReferral,
   startTitration,
   TITRATION_LEVELS,
@@ -37,9 +36,6 @@ import { Ceiling } from './Ceiling';
 import { Ladder } from './Ladder';
 
 const UNSTARTED = TITRATION_LEVELS.map((nights) => ({ nights, standing: 'ahead' as const, date: null }));
-
-const begin = (product: RoutineProduct, ceiling: TitrationLevel) => (routine: Routine, today: Day) =>
-  setTitrationCeiling(startTitration(routine, product, today), ceiling, today);
 
 /** What starting would put in the calendar, and what it would replace or run into. */
 function describeStart(before: Routine, after: Routine, { id, name }: RoutineProduct, today: Day): string {
@@ -71,7 +67,7 @@ export function Start() {
   const retinoids = shelf.filter(({ traits }) => traits.retinoid);
   const chosen = retinoids.find(({ id }) => id === chosenId) ?? retinoids.find(canTitrate) ?? retinoids[0];
   const product = chosen && canTitrate(chosen) ? chosen : null;
-  const preview = product && begin(product, ceiling)(routine, today);
+  const preview = product && startTitration(routine, product, today, ceiling);
 
   return (
     <Screen
@@ -80,7 +76,7 @@ export function Start() {
           <Button
             label={`Start at ${FIRST_LEVEL} nights a week`}
             busy={start.isPending}
-            onPress={() => start.mutate(begin(product, ceiling))}
+            onPress={() => start.mutate((stored, date) => startTitration(stored, product, date, ceiling))}
           />
         ) : (
           <Button

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { saveCheckIn } from '../../data/routine/check-ins';
 import { changeRoutine, readRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
+import { returnToApp } from '../../testing/app-state';
 import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
 
 beforeEach(() => setToday(MONDAY));
@@ -120,4 +121,16 @@ test.each([
   await press(`Stop, and ${choice} its nights`);
   await screen.findByRole('button', { name: 'Start at 2 nights a week' });
   expect(await nightsOn(0)).toEqual(nights);
+});
+
+test('after a long pause it offers to start again from the first level', async () => {
+  const { press } = await openAfter(times(7, 0), 14);
+  await press('Pause plan');
+  await screen.findByText(/^Paused since/);
+  expect(screen.queryByText('It has been a while')).toBeNull();
+  setToday(day(42));
+  returnToApp();
+  await press('Start again at 2 nights');
+  await level(2);
+  expect(await nightsOn(42)).toHaveLength(2);
 });
