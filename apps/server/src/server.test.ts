@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { createConnection } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { unwrap } from '@skingrade/contract';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -22,7 +23,12 @@ it('finishes a request that is under way when it stops, and still has its data a
   const late = request(`${first.url}/api/auth/register`, { method: 'POST', headers });
   await once(late, 'continue');
 
+  const spare = createConnection(new URL(first.url).port, '127.0.0.1');
+  await once(spare, 'connect');
+  await unwrap(first.api.getHealth());
+
   const stopped = first.stop();
+  await once(spare, 'close');
   expect((await first.api.getHealth()).failure.kind).toBe('offline');
   const [response] = await once(late.end(JSON.stringify(body)), 'response');
   const { account } = await json(response);

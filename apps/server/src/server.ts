@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import type { Config } from './config';
 import { handlers } from './features';
 import { createApp } from './http/app';
@@ -41,13 +41,21 @@ async function listen(http: Server, host: string, port: number): Promise<string>
   return `http://${isIPv6(reachableAt) ? `[${reachableAt}]` : reachableAt}:${(http.address() as AddressInfo).port}`;
 }
 
-async function stopListening(http: Server): Promise<void> {
-  // A kept-alive connection turns idle only when its request ends.
-  const sweep = setInterval(() => http.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await once(http.close(), 'close');
-  clearInterval(sweep);
-  clearTimeout(deadline);
+/** Gives the function that stops `http` once the requests under way have ended. */
+function stopperFor(http: Server): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  http.on('connection', (socket) => sockets.add(socket.on('close', () => sockets.delete(socket))));
+  return async () => {
+    const closed = once(http.close(), 'close');
+    // Browsers open spare connections, which Node does not count as idle until they have been used.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    // A kept-alive connection turns idle only when its request ends.
+    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  };
 }
 
 const answerStarting: RequestListener = (_, response) => {
@@ -61,11 +69,12 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   const { host, port, distDir, workers = true } = options;
   // Idle connections outlast a load balancer's usual 60 s, and a large upload may take an hour.
   const http = createServer({ keepAliveTimeout: 65_000, requestTimeout: 60 * 60_000 }, answerStarting);
+  const stopListening = stopperFor(http);
   const url = await listen(http, host, port);
 
   const publicUrl = config.publicUrl ?? (config.demo ? url : undefined);
   const opened = await openServices({ ...config, publicUrl }, options).catch(async (error: unknown) => {
-    await stopListening(http);
+    await stopListening();
     throw error;
   });
   const handle = createApp(opened.services, handlers, distDir).callback();
@@ -73,5 +82,5 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   await opened.share?.();
   if (workers) opened.startWorkers();
 
-  return { url, services: opened.services, stop: () => stopListening(http).then(opened.close) };
+  return { url, services: opened.services, stop: () => stopListening().then(opened.close) };
 }

@@ -88,6 +88,11 @@ it('says why there are none', async () => {
   expect(await reason({ currency: 'ISK' })).toBe('noExchangeRate');
 });
 
+it("says so when it is the catalog's currency that lacks a rate", async () => {
+  await importFile(sheet([{ price: 500, currency: 'ISK', size: '30 ml' }]));
+  expect((await dupes()).reason).toBe('noExchangeRate');
+});
+
 it('follows a price cut and a deletion at once', async () => {
   const form = { name: 'Eye Gel', currency: 'USD', size: '30 ml' };
   const { id, inciText } = await add({ ...form, price: '200' });

@@ -12,6 +12,7 @@ import {
   type NoDupesReason,
 } from '@skingrade/core';
 import type { Knex } from 'knex';
+import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
 import { GroupIndex, type Match } from './groups';
 import { presented, PUBLIC_COLUMNS, type PublicRow } from './product';
@@ -88,14 +89,13 @@ const indexes = new WeakMap<Knex, GroupIndex>();
 export async function findDupes(
   db: Knex,
   query: DupeQuery,
-  rates: ExchangeRates,
 ): Promise<{ items: Dupe[]; reason: NoDupesReason | null }> {
   const unmatchable = whyUnmatchable(query);
   if (unmatchable) return { items: [], reason: unmatchable };
 
   const index = indexes.get(db) ?? new GroupIndex();
   indexes.set(db, index);
-  await index.catchUp(db);
+  const [{ exchangeRates: rates }] = await Promise.all([currentReference(db), index.catchUp(db)]);
   const matches = index.matches(query.profile);
 
   const { priceMinor, currency, sizeMl } = query;
@@ -103,11 +103,15 @@ export async function findDupes(
   const ceilingIn = sourcePerMl === null ? null : ceilings(sourcePerMl, currency, rates);
 
   async function whyNone(): Promise<NoDupesReason> {
-    const widened = async (limit: Ceiling | null) =>
-      (await bestHits(db, matches, { ...query, sameCategory: false }, limit)).length > 0;
-    if (query.sameCategory && (await widened(ceilingIn))) return 'otherCategories';
-    if (ceilingIn && (await widened(null)))
-      return ceilingIn('USD') === null ? 'noExchangeRate' : 'noneCheaper';
+    const widened = (limit: Ceiling | null) =>
+      bestHits(db, matches, { ...query, sameCategory: false }, limit);
+    if (query.sameCategory && (await widened(ceilingIn)).length > 0) return 'otherCategories';
+    const similar = ceilingIn ? await widened(null) : [];
+    if (similar.length > 0) {
+      const priced = similar.flatMap((hit) => hit.currency ?? []);
+      const incomparable = priced.length > 0 && priced.every((code) => ceilingIn?.(code) === null);
+      return incomparable ? 'noExchangeRate' : 'noneCheaper';
+    }
     return (await catalogIsEmpty(db)) ? 'emptyCatalog' : 'noneSimilar';
   }
 

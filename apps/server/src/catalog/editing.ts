@@ -18,7 +18,7 @@ import {
   type StoredProduct,
 } from './product';
 import { rate } from './rating';
-import { exactQuery, tolerantQuery, typedWords } from './search';
+import { queriesFor } from './spellings';
 import { lockCatalog, removeSamples, saveProducts, selectProducts } from './store';
 
 interface Target {
@@ -43,11 +43,12 @@ export async function listProducts(db: Knex, { q, page }: { q: string; page: num
     return { items: rows.map(forCurators), total };
   }
 
-  const [barcode, words] = [readBarcode(q), typedWords(q)];
+  const barcode = readBarcode(q);
   if (barcode.ok) return list('barcode in (?, ?)', barcode.gtin, barcode.alternative ?? '');
-  if (words.length === 0) return list('true');
-  const exact = await list('words @@ ?::tsquery', exactQuery(words));
-  return exact.total > 0 ? exact : list('words @@ ?::tsquery', await tolerantQuery(db, words));
+  const queries = await queriesFor(db, q);
+  if (!queries) return list('true');
+  const exact = await list('words @@ ?::tsquery', queries.exact);
+  return exact.total > 0 ? exact : list('words @@ ?::tsquery', queries.tolerant);
 }
 
 export async function getProduct(db: Knex, id: string): Promise<StoredProduct> {

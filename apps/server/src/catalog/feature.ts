@@ -2,7 +2,6 @@ import { Readable } from 'node:stream';
 import type { catalogEndpoints } from '@skingrade/contract';
 import type { adminCatalogEndpoints } from '@skingrade/contract/admin';
 import { readBarcode } from '@skingrade/core';
-import { currentReference } from '../curation/current';
 import type { Feature } from '../feature';
 import { HttpError } from '../http/errors';
 import { exportCatalog } from '../imports/export';
@@ -46,8 +45,7 @@ export const catalog: Feature<typeof catalogEndpoints & typeof adminCatalogEndpo
     searchCatalog: async ({ services, query }) => ({
       items: (await searchProducts(services.db, query.q)).map(presented),
     }),
-    findDupes: async ({ services: { db }, body }) =>
-      findDupes(db, body, (await currentReference(db)).exchangeRates),
+    findDupes: ({ services, body }) => findDupes(services.db, body),
 
     listProducts: ({ services, query }) => listProducts(services.db, query),
     getProduct: async ({ services, params }) => forCurators(await getProduct(services.db, params.id)),
@@ -59,7 +57,7 @@ export const catalog: Feature<typeof catalogEndpoints & typeof adminCatalogEndpo
     getCatalogStatus: ({ services }) => catalogStatus(services.db),
     exportCatalog: ({ services }) => ({
       fileName: 'skingrade-catalog.csv',
-      content: Readable.from(exportCatalog(services.db), { objectMode: false }),
+      content: Readable.from(exportCatalog(services.db), { highWaterMark: 2 }),
     }),
 
     async startImport({ services, account, query: { fileName, mode, ...defaults }, upload }) {

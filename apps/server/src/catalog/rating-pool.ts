@@ -2,12 +2,13 @@ import { availableParallelism } from 'node:os';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Reference } from '@skingrade/core';
+import { chunk } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { labelOf, type Label, type Rated } from './rating';
 import type { RatingTask } from './rating-thread';
 
-/** Postgres cannot take rows faster than three threads grade them. */
-const THREADS = Math.max(1, Math.min(3, availableParallelism() - 1));
+/** An import cannot save rows much faster than two threads grade them, and each takes about 70 MB. */
+const THREADS = Math.min(2, availableParallelism());
 const MIN_LABELS_PER_THREAD = 100;
 
 const extension = extname(import.meta.url);
@@ -29,9 +30,7 @@ export async function rateAll<Item>(
 ): Promise<(Item & { rated: Rated })[]> {
   const text = JSON.stringify(reference);
   const size = Math.max(MIN_LABELS_PER_THREAD, Math.ceil(items.length / THREADS));
-  const shares = Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size).map((item) => labelOf(labelIn(item))),
-  );
+  const shares = chunk(items.map(labelIn).map(labelOf), size);
   const results = (await Promise.all(shares.map((labels) => pool.run({ labels, reference: text })))).flat();
   return items.map((item, index) => ({ rated: results[index] as Rated, ...item }));
 }

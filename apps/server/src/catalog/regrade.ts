@@ -1,4 +1,6 @@
+import { Readable } from 'node:stream';
 import type { Letter, Reference } from '@skingrade/core';
+import { chunk } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
@@ -8,6 +10,7 @@ import { rulesetOf } from './rating';
 import { rateAll } from './rating-pool';
 import { lockCatalog, saveRatings, selectProducts } from './store';
 
+const JOB_ROWS = 4_000;
 const BATCH_ROWS = 1_000;
 const PREVIEW_ROWS = 5_000;
 const PREVIEW_EXAMPLES = 100;
@@ -16,19 +19,19 @@ const PREVIEW_EXAMPLES = 100;
 async function regraded(products: StoredProduct[], reference: Reference): Promise<StoredProduct[]> {
   const ungraded = { letter: 'none', score: 0, profile: {}, ruleset: rulesetOf(reference) } as const;
   const results = await rateAll(products, (product) => product, reference);
-  return results.map(({ rated, ...product }) => ({ ...product, ...(rated.ok ? rated.rating : ungraded) }));
+  return results.map(({ rated, ...product }) => Object.assign(product, rated.ok ? rated.rating : ungraded));
 }
 
 /** Two ranges of the index, where `<>` would read the whole table to find none. */
 async function someOutdated(db: Knex, ruleset: string) {
   const beyond = (side: '<' | '>') =>
-    selectProducts(db, `where ruleset ${side} ? order by ruleset limit ${BATCH_ROWS}`, [ruleset]);
+    selectProducts(db, `where ruleset ${side} ? order by ruleset limit ${JOB_ROWS}`, [ruleset]);
   const earlier = await beyond('<');
   return earlier.length > 0 ? earlier : beyond('>');
 }
 
 /**
- * Re-grades one batch and queues the next. The rows themselves say what is left, so any process can resume.
+ * Re-grades some batches and queues itself again. The rows themselves say what is left, so any process can resume.
  * It also runs by the clock, for a product that was being saved while a version was published.
  */
 export const regradeJob: Job = {
@@ -38,12 +41,20 @@ export const regradeJob: Job = {
     const reference = await currentReference(services.db);
     const outdated = await someOutdated(services.db, rulesetOf(reference));
     if (outdated.length === 0) return;
-    const products = await regraded(outdated, reference);
-    await services.db.transaction(async (trx) => {
-      await lockCatalog(trx);
-      await saveRatings(trx, products);
-      await startRegrade(services, trx);
-    });
+    // The next batch is graded while Postgres writes the last.
+    const graded = Readable.from(chunk(outdated, BATCH_ROWS)).map(
+      (batch: StoredProduct[]) => regraded(batch, reference),
+      {
+        concurrency: 2,
+      },
+    );
+    for await (const products of graded as AsyncIterable<StoredProduct[]>) {
+      await services.db.transaction(async (trx) => {
+        await lockCatalog(trx);
+        await saveRatings(trx, products);
+      });
+    }
+    await startRegrade(services);
   },
 };
 

@@ -68,6 +68,14 @@ describe('search', () => {
     [`' & !(:* | \\ % ?`, []],
   ])('for %s', async (q, names) => expect(await search(q)).toEqual(names));
 
+  it('completes a start that many words share', async () => {
+    const letters = [...'abcdefgh'];
+    await importFile(
+      sheet(letters.flatMap((a) => letters.map((b) => ({ brand: `Zo${a}${b}`, name: `${a}${b} gel` })))),
+    );
+    expect(await search('hh zo')).toEqual(['hh gel']);
+  });
+
   it('gives curators near spellings only where nothing matches as typed', async () => {
     expect(await list('retinol')).toHaveLength(1);
     expect(await list('retinul')).toHaveLength(2);

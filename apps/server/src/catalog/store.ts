@@ -44,7 +44,7 @@ function groupOf(product: Product): Group | null {
 /** One transaction at a time does this, so the groups' revisions become visible in order. */
 async function saveGroupsAndWords(trx: Knex.Transaction, groups: (Group | null)[], words: string[]) {
   const values = [
-    [...new Set(words)].filter((word) => /^\D{3}/.test(word)),
+    [...new Set(words)].filter((word) => /^\D{2}/.test(word)),
     JSON.stringify(groups.filter(Boolean)),
   ];
   await trx.raw(`select pg_advisory_xact_lock(hashtext('skingrade groups'))`);

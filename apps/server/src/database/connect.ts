@@ -1,4 +1,5 @@
 import knex, { type Knex } from 'knex';
+import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseLocation, EmbeddedLocation } from '../config';
 import { shareAddress, sharedAddress } from './folder-lock';
@@ -12,13 +13,17 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+/** Compiling a search costs more than running it, and a broad search's bitmap outgrows the usual 4 MB. */
+const configureSession = (connection: Client, done: (error?: Error) => void) =>
+  connection.query(`set jit = off; set work_mem = '32MB'`, (error) => done(error));
+
 function createPool(url: string, size: number, waitMs: number, log: Logger): Knex {
   // Knex's own notes repeat errors that reach their callers anyway.
   const note = (message: unknown) => log.debug(message);
   return knex({
     client: 'pg',
     connection: { connectionString: url, keepAlive: true, connectionTimeoutMillis: waitMs },
-    pool: { min: 1, max: size },
+    pool: { min: 1, max: size, afterCreate: configureSession },
     acquireConnectionTimeout: waitMs,
     compileSqlOnError: false,
     log: { warn: note, error: note, deprecate: note, debug: note },
