@@ -14,6 +14,7 @@ const GUESSES: Coefficients = {
   outOfOrder: 0.01,
   activeOutOfOrder: 0.01,
   microActiveOutOfOrder: 0.01,
+  heldBack: 0.3,
   amongShowpieces: 2,
   commonDose: 1,
   modestDose: 0.2,
@@ -40,7 +41,7 @@ function surprise(known: Case, knowledge: Knowledge): number {
   const { label, activeId, percent, effectiveMin } = known;
   const line = label && onePercentLine(label, bundledReference);
   if (!label || line === null) return 0;
-  const lineup = lineupOf(label.ingredients, new Map(), line, knowledge);
+  const lineup = lineupOf(label.ingredients, new Map(), line, bundledReference, knowledge);
   for (const entry of lineup.entries) if (entry.ingredient.activeId !== activeId) entry.profile = null;
 
   let [near, sameVerdict] = [0, 0];
@@ -58,7 +59,7 @@ function surprise(known: Case, knowledge: Knowledge): number {
 export function fit(cases: readonly Case[]): Coefficients {
   const names = Object.keys(GUESSES) as (keyof Coefficients)[];
   const costOf = (coefficients: Coefficients): number => {
-    const knowledge = new Knowledge(bundledReference, coefficients);
+    const knowledge = new Knowledge(coefficients);
     const straying = names.reduce((all, name) => all + Math.log(coefficients[name] / GUESSES[name]) ** 2, 0);
     return cases.reduce((all, known) => all + surprise(known, knowledge), CAUTION * straying);
   };

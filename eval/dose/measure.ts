@@ -14,7 +14,7 @@ export interface Outcome extends Case {
 }
 
 export function outcomesOf(cases: readonly Case[], coefficients: Coefficients): Outcome[] {
-  const knowledge = new Knowledge(bundledReference, coefficients);
+  const knowledge = new Knowledge(coefficients);
   return cases.map((known) => {
     const { label, activeId } = known;
     const dose = label && estimateDoses(label, new Map(), bundledReference, knowledge).get(activeId);

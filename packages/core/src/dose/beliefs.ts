@@ -14,75 +14,73 @@ export interface Belief {
   median: number;
 }
 
-/** Western makers keep little order after the line. They declare too few doses there to fit this to. */
-const WESTERN_TAIL_DISORDER = 20;
-
-const behindRows: PerLevel[] = [];
 const [ahead, aheadOfLater, weights, laterWeights] = [newRow(), newRow(), newRow(), newRow()];
+/** For each index, how well each state fits the entries after it. */
+const behindRows: PerLevel[] = [];
 
-/** Passes on a belief for each active that is to be estimated, in list order. */
-export function forEachBelief(
-  { entries, korean }: Lineup,
-  knowledge: Knowledge,
-  take: (belief: Belief) => void,
-): void {
-  const { tie, amongShowpieces } = knowledge.coefficients;
-  let waiting = 0;
-  for (const { profile } of entries) if (profile) waiting++;
-  if (waiting === 0) return;
+function behindOf(entries: readonly Entry[], index: number): PerLevel {
+  return index === entries.length - 1 ? LIST_END : (behindRows[index] ??= newRow());
+}
 
-  const behindOf = (index: number): PerLevel =>
-    index === entries.length - 1 ? LIST_END : (behindRows[index] ??= newRow());
-  for (let index = entries.length - 1, left = waiting; left > 0; index--) {
+/** The active at `own`, as if it had moved to `index`, past the entries between them. */
+function placingOf(own: number, index: number, { entries, korean }: Lineup, knowledge: Knowledge): Placing {
+  const { amongShowpieces } = knowledge.coefficients;
+  const [active, there] = [entries[own], entries[index]];
+  const previous = index === own ? entries[index - 1] : there;
+  const beforeLine = there?.beforeLine ?? false;
+  const rank = Math.max(Math.min(2, index + 1), index + 1 - (there?.bases ?? 0));
+  return {
+    ahead: index === own ? ahead : aheadOfLater,
+    behind: behindOf(entries, index),
+    habits: active?.prior.chances ?? LIST_END,
+    suitability: knowledge.suitability(rank, beforeLine, korean),
+    moves:
+      (active?.profile?.moves ?? 0) *
+      (active?.forms ?? 1) *
+      (previous?.showpiece ? amongShowpieces : 1) *
+      (entries[index + 1]?.showpiece ? amongShowpieces : 1),
+    beforeLine,
+  };
+}
+
+function highestLaterMedian(own: number, from: number, most: number, lineup: Lineup, knowledge: Knowledge) {
+  const { tie } = knowledge.coefficients;
+  let median = from;
+  aheadOfLater.set(ahead);
+  for (let index = own + 1; median < most; index++) {
+    const passed = lineup.entries[index];
+    if (!passed || (!passed.beforeLine && (median >= 1 || !lineup.korean))) break;
+    descend(aheadOfLater, passed, tie);
+    const total = weigh(placingOf(own, index, lineup, knowledge), knowledge.coefficients, laterWeights);
+    median = Math.max(median, levelReaching(laterWeights, total / 2));
+  }
+  return median;
+}
+
+/** Passes on a belief for each active that is to be estimated from its place, in list order. */
+export function forEachBelief(lineup: Lineup, knowledge: Knowledge, take: (belief: Belief) => void): void {
+  const { entries, korean } = lineup;
+  const { tie } = knowledge.coefficients;
+  const first = entries.findIndex(({ profile }) => profile !== null);
+  if (first < 0) return;
+
+  let last = -1;
+  for (let index = entries.length - 1; index >= first; index--) {
     const entry = entries[index];
-    if (entry?.profile) left--;
-    if (entry && left > 0) ascend(behindOf(index), entry, tie, behindOf(index - 1));
+    if (entry?.profile && last < 0) last = index;
+    if (entry && index > first) ascend(behindOf(entries, index), entry, tie, behindOf(entries, index - 1));
   }
 
-  /** Weighs an active that follows `previous` and has taken the place at `index`. */
-  const place = (
-    placing: Placing,
-    moves: number,
-    index: number,
-    previous: Entry | undefined,
-    into: PerLevel,
-  ) => {
-    placing.behind = behindOf(index);
-    const rank = Math.max(Math.min(2, index + 1), index + 1 - (entries[index]?.bases ?? 0));
-    placing.suitability = knowledge.suitability(rank, placing.beforeLine, korean);
-    placing.moves =
-      moves *
-      (previous?.showpiece ? amongShowpieces : 1) *
-      (entries[index + 1]?.showpiece ? amongShowpieces : 1) *
-      (placing.beforeLine || korean ? 1 : WESTERN_TAIL_DISORDER);
-    return weigh(placing, tie, into);
-  };
-
   ahead.set(LIST_START);
-  for (let index = 0; waiting > 0; index++) {
-    const entry = entries[index];
-    if (!entry) break;
-    const { profile, beforeLine, prior, forms } = entry;
+  for (const [index, entry] of entries.entries()) {
+    const { profile } = entry;
     if (profile) {
-      waiting--;
-      const moves = profile.moves * forms;
-      const habits = prior.chances;
-      const placing = { ahead, behind: LIST_END, habits, suitability: LIST_END, moves, beforeLine };
-      const total = place(placing, moves, index, entries[index - 1], weights);
-      let median = levelReaching(weights, total / 2);
-
-      placing.ahead = aheadOfLater;
-      aheadOfLater.set(ahead);
-      for (let later = index + 1; median < profile.use[1]; later++) {
-        const passed = entries[later];
-        if (!passed || (median >= 1 && !passed.beforeLine)) break;
-        descend(aheadOfLater, passed, tie);
-        placing.beforeLine = passed.beforeLine;
-        const laterTotal = place(placing, moves, later, passed, laterWeights);
-        median = Math.max(median, levelReaching(laterWeights, laterTotal / 2));
-      }
+      const total = weigh(placingOf(index, index, lineup, knowledge), knowledge.coefficients, weights);
+      const here = Math.max(levelReaching(weights, total / 2), korean ? 0 : profile.afterLine[1]);
+      const median = highestLaterMedian(index, here, profile.use[1], lineup, knowledge);
       take({ entry, profile, weights, total, median });
     }
+    if (index === last) return;
     descend(ahead, entry, tie);
   }
 }

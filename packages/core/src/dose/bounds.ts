@@ -24,19 +24,13 @@ export interface Bounds {
 
 /** From this position on, an active before the line may be under 1% for no other reason. */
 const FAR_DOWN = 8;
-/** A Chinese label lists whatever is at or under this percentage apart, under a heading. */
-export const TRACE_HEADING_LIMIT = 0.1;
 
 /** The most that a position can show: any more would be unheard of, or is for a label to state. */
 export const highestEstimate = ({ use, active }: Profile): number =>
   Math.min(use[1], active.irritationMax ?? 100);
 
-export function boundsOf(
-  own: Entry,
-  profile: Profile,
-  entries: readonly Entry[],
-  hasTraceHeading: boolean,
-): Bounds {
+/** `least` is what the label's own layout promises of everything in its ordered list. */
+export function boundsOf(own: Entry, profile: Profile, entries: readonly Entry[], least: number): Bounds {
   const position = own.ingredient.position ?? 1;
   let ahead: Anchor | null = null;
   let behind: Anchor | null = null;
@@ -66,10 +60,6 @@ export function boundsOf(
     own.beforeLine ? Math.max(1, Math.min(undeclared, ahead?.percent ?? 100)) : 1,
     100 / position,
   );
-  const low = Math.max(
-    own.beforeLine && !excuse ? 1 : 0,
-    hasTraceHeading ? TRACE_HEADING_LIMIT : 0,
-    behind?.percent ?? 0,
-  );
+  const low = Math.max(own.beforeLine && !excuse ? 1 : 0, least, behind?.percent ?? 0);
   return { low: Math.min(low, high), high, behind, ahead, excuse };
 }

@@ -19,6 +19,8 @@ const AT_THE_LINE = 0.1;
 /** Far down a list, rank stops counting against a dose under this percentage. */
 const LOWEST_CEILING = 0.3;
 
+const ANY_LEVEL = chancesUnder(() => 1);
+
 const bell = (distance: number): number => exp((-distance * distance) / 2);
 
 /** The range in which makers use an active on purpose. Where the reference gives none, the range that works. */
@@ -26,7 +28,7 @@ export const typicalUse = ({ typicalUse, effectiveMin, effectiveMax }: Active): 
   typicalUse ?? (effectiveMin === null ? null : [effectiveMin, effectiveMax ?? effectiveMin]);
 
 /** The chance of each level of an active, before its place is known: a usual dose, a modest one, or a token. */
-export function activeHabits(active: Active, [low, high]: Range, korean: boolean, C: Coefficients): PerLevel {
+export function activeHabits(active: Active, [low, high]: Range, C: Coefficients) {
   const [from, to] = [log(low), log(high)];
   const doses = (COMMON_DOSES.get(active.id) ?? [active.effectiveMin ?? low, high]).map(log);
   const usual = chancesUnder((level) => exp(-Math.max(0, from - level, level - to) / EDGE));
@@ -34,16 +36,15 @@ export function activeHabits(active: Active, [low, high]: Range, korean: boolean
   const modest = chancesUnder((level) => (level < from ? exp((level - from) / MODEST_FADE) : 0));
   const token = chancesUnder((level) => (level < from ? 1 : 0));
   const helper = active.nonActiveRole === null ? 1 : C.helper;
-  return mixed(
-    [1, mixed([1, usual], [C.commonDose, common])],
-    [helper * C.modestDose, modest],
-    [helper * C.token * (korean ? 1 : TOKENS_ELSEWHERE), token],
-  );
+  const onPurpose = mixed([1, usual], [C.commonDose, common]);
+  const withTokens = (odds: number) =>
+    mixed([1, onPurpose], [helper * C.modestDose, modest], [helper * odds, token]);
+  return { korean: withTokens(C.token), elsewhere: withTokens(C.token * TOKENS_ELSEWHERE) };
 }
 
 function around(centre: number, spread: number): PerLevel {
   const likely = chancesUnder((level) => bell((level - centre) / spread));
-  return mixed([1, likely], [SURPRISE_ODDS, chancesUnder(() => 1)]);
+  return mixed([1, likely], [SURPRISE_ODDS, ANY_LEVEL]);
 }
 
 /** The chance of each level of any other ingredient. */

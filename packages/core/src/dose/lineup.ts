@@ -1,4 +1,6 @@
 import type { Ingredient } from '../label/types';
+import { activesById } from '../reference/by-id';
+import type { Reference } from '../reference/schema';
 import type { Role } from '../vocabulary/types';
 import { declaredLevel, type Range } from './habits';
 import { priorOf, type Knowledge, type Prior, type Profile } from './knowledge';
@@ -28,6 +30,8 @@ export interface Lineup {
 }
 
 const UNRECOGNISED: Range = [0.001, 2];
+/** In a list that is unsorted after the line, only this many names past the marker show how high the line stands. */
+const PAST_THE_MARKER = 3;
 const TRACE = 0.5;
 /** A declared dose ahead of the water is printed apart, as a medicine's is, unless it is at least this. */
 const RIVALS_WATER = 20;
@@ -64,7 +68,7 @@ const STYLE: ReadonlyMap<string | null, number> = new Map(
 );
 
 /** Korean makers keep to descending order below 1% too, and declare more token amounts. */
-export function isKoreanStyle(ingredients: readonly Ingredient[]): boolean {
+function isKoreanStyle(ingredients: readonly Ingredient[]): boolean {
   let balance = 0;
   for (const { name } of ingredients) balance += STYLE.get(name) ?? 0;
   return balance > 0;
@@ -75,6 +79,7 @@ export function lineupOf(
   ingredients: readonly Ingredient[],
   declared: ReadonlyMap<string, number>,
   line: number,
+  reference: Reference,
   knowledge: Knowledge,
 ): Lineup {
   const korean = isKoreanStyle(ingredients);
@@ -95,13 +100,16 @@ export function lineupOf(
       continue;
     }
 
+    if (index > line + PAST_THE_MARKER && !korean) continue;
+
     const beforeLine = index < line;
     const stated = activeId === null ? ingredient.percent : (declared.get(activeId) ?? null);
     const ranked =
       stated !== null &&
       stated > 0 &&
       (beforeLine ? index > water || water > line || stated >= RIVALS_WATER : stated <= 1);
-    const profile = activeId === null ? null : knowledge.profileOf(activeId);
+    const active = activeId === null ? undefined : activesById(reference).get(activeId);
+    const profile = active ? knowledge.profileOf(active) : null;
     const usual = profile?.use ?? substance?.usual ?? UNRECOGNISED;
     const showpiece = activeId === null && (substance === null || SHOWPIECES.has(substance.role));
 
@@ -116,7 +124,10 @@ export function lineupOf(
       ingredient,
       prior,
       beforeLine,
-      profile: profile && stated === null && !marksLine(ingredient, knowledge.reference) ? profile : null,
+      profile:
+        profile && (korean || beforeLine) && stated === null && !marksLine(ingredient, reference)
+          ? profile
+          : null,
       forms: 1,
       bases,
       declared: ranked ? stated : null,

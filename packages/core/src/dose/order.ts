@@ -1,3 +1,4 @@
+import type { Coefficients } from './coefficients';
 import { LEVELS, ONE_PERCENT, TOP, type PerLevel } from './levels';
 import type { Entry } from './lineup';
 
@@ -75,20 +76,27 @@ export interface Placing {
 }
 
 /** Writes the weight of each level for an active so placed, and returns their total. */
-export function weigh(placing: Placing, tie: number, weights: PerLevel): number {
+export function weigh(placing: Placing, { tie, heldBack }: Coefficients, weights: PerLevel): number {
   const { ahead, behind, habits, suitability, moves, beforeLine } = placing;
-  let passed = 0;
-  for (let level = 0; level <= TOP; level++)
-    passed += (ahead[level] ?? 0) * (behind[Math.min(level, ONE_PERCENT)] ?? 0);
-
-  const top = beforeLine ? TOP : ONE_PERCENT;
   let above = 0;
   let total = 0;
-  for (let level = TOP; level >= 0; level--) {
+  for (let level = TOP; level > ONE_PERCENT; level--) {
     const here = ahead[level] ?? 0;
-    const inOrder = level > top ? 0 : (above + tie * here) * (behind[level] ?? 0);
-    const outOfOrder = level > ONE_PERCENT ? 0 : moves * passed;
-    total += weights[level] = (inOrder + outOfOrder) * (habits[level] ?? 0) * (suitability[level] ?? 0);
+    const inOrder = beforeLine ? (above + tie * here) * (behind[level] ?? 0) : 0;
+    total += weights[level] = inOrder * (habits[level] ?? 0) * (suitability[level] ?? 0);
+    above += here;
+  }
+
+  // How well the list fits without the active: in all, and where it has not yet come down past a level.
+  let higher = above * (behind[ONE_PERCENT] ?? 0);
+  let without = higher;
+  for (let level = 0; level <= ONE_PERCENT; level++) without += (ahead[level] ?? 0) * (behind[level] ?? 0);
+  for (let level = ONE_PERCENT; level >= 0; level--) {
+    const here = ahead[level] ?? 0;
+    const fit = behind[level] ?? 0;
+    higher += here * fit;
+    const either = (above + tie * here) * fit + moves * (heldBack * without + (1 - heldBack) * higher);
+    total += weights[level] = either * (habits[level] ?? 0) * (suitability[level] ?? 0);
     above += here;
   }
   return total;

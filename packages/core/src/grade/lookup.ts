@@ -1,5 +1,6 @@
 import { keyOf } from '../label/keys';
 import { oncePer } from '../label/lexicon';
+import { activesById } from '../reference/by-id';
 import type { Active, Reference } from '../reference/schema';
 
 export interface Lookup {
@@ -8,14 +9,15 @@ export interface Lookup {
   groups: ReadonlyMap<string, ReadonlySet<string>>;
 }
 
-export const lookupOf = oncePer(({ actives, ingredientGroups }: Reference): Lookup => {
+export const lookupOf = oncePer((reference: Reference): Lookup => {
+  const { actives, ingredientGroups } = reference;
   const spelling = (name: string) => name.trim().toLowerCase();
   const aliases = new Map(
     actives.flatMap(({ inciAliases }) => inciAliases.map((alias) => [spelling(alias), inciAliases] as const)),
   );
   const withAliases = (name: string) => (aliases.get(spelling(name)) ?? [name]).map(spelling);
   return {
-    actives: new Map(actives.map((active) => [active.id, active])),
+    actives: activesById(reference),
     groups: new Map(
       Object.entries(ingredientGroups).map(([group, names]) => [group, new Set(names.flatMap(withAliases))]),
     ),

@@ -1,0 +1,6 @@
+import { oncePer } from '../label/lexicon';
+import type { Reference } from './schema';
+
+export const activesById = oncePer(
+  ({ actives }: Reference) => new Map(actives.map((active) => [active.id, active])),
+);
