@@ -1,5 +1,5 @@
-import { anyOf, plainText } from '@skingrade/core';
-import { CONDITION, MEDICINE, PRESCRIPTION_ONLY, whole } from './medical';
+import { anyOf, plainText, whole } from '@skingrade/core';
+import { CONDITION, MEDICINE, PRESCRIPTION_ONLY } from './medical';
 import type { Draft } from './model';
 
 const FREQUENCY =

@@ -19,5 +19,3 @@ export const PRESCRIPTION_ONLY =
 
 /** Adapalene needs a prescription in most countries, so its strength is never given either. */
 export const MEDICINE = `(?:${PRESCRIPTION_ONLY}|adapalene|differin)`;
-
-export const whole = (pattern: string, flags = ''): RegExp => new RegExp(`\\b(?:${pattern})\\b`, flags);

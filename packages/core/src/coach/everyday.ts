@@ -1,4 +1,4 @@
-import { anyOf } from './text';
+import { anyOf, whole } from './text';
 import { PRODUCT, shortGap, SORE } from './vocabulary';
 
 const IDIOMS = anyOf(`
@@ -18,7 +18,7 @@ const IDIOMS = anyOf(`
   (?:hasnt|has_not|havent|never|not)_changed breath_of_fresh_air (?:hold|holding|waste|wasting)_my_breath
   (?:skin|pores?|face)_(?:(?:cant|cannot|can|not|to|needs?|is|isnt|really|still|able|actually|doesnt|does|just)_)*breath\\w*
   (?:patch|spot)_test\\w* (?:pimple|acne|spot|eye|hydrocolloid)_patch(?:es)? red_(?:light|flags?|wine|carpet|algae)
-  room_temperature water_temperature boil(?:s|ed)?_down
+  green_tea room_temperature water_temperature boil(?:s|ed)?_down
   spread(?:s|ing)?_(?:\\w+_)?(?:easily|evenly|well|nicely|smoothly|beautifully|thin|thinly|better|poorly|patchy)
   spread(?:ing)?_(?:it|them|this|these|that|some|the|my|a|an|your|out_(?:my|the|your|actives))
   (?:easy|easier|hard|harder|difficult|tricky|impossible|thick|way|how|i|you)_(?:to_)?spread
@@ -28,7 +28,7 @@ const NEGATED =
   anyOf(`bleeding blood pus oozing weeping infected infection blisters? blistering swelling swollen
   fever spreading rash hives pain painful itching itchy redness`);
 
-const IDIOM = new RegExp(`\\b${IDIOMS}\\b`, 'g');
+const IDIOM = whole(IDIOMS, 'g');
 
 /** "No bleeding or pus", but not "I hope it's not infected". */
 const DENIAL = new RegExp(

@@ -1,3 +1,3 @@
 export * from './context';
 export { coachReferral, type CoachReferral } from './referral';
-export { anyOf, plainText, spellerOf, wordsIn } from './text';
+export { anyOf, plainText, spellerOf, whole, wordsIn } from './text';

@@ -1,28 +1,27 @@
 import { anyOf } from './text';
 import { FLUID, gap, PLACE, PRODUCT, RASH, shortGap, SORE, SWELLING } from './vocabulary';
 
-/** Patterns that must all be somewhere in the message. */
-type Sign = RegExp[];
+/** Patterns that must all be somewhere in the message, as whole words, unless they are `without` ones. */
+export type Sign = (string | { without: string })[];
 
-const all = (...patterns: string[]): Sign => patterns.map((pattern) => new RegExp(`\\b(?:${pattern})\\b`));
+const without = (pattern: string) => ({ without: pattern });
 const near = (a: string, b: string, words: number) => `${a}${gap(words)}${b}|${b}${gap(words)}${a}`;
-const without = (pattern: string) => `^(?!.*\\b(?:${pattern})\\b)`;
 
 const ON_SKIN = `${SORE}|${PLACE}`;
 
-const BLEEDING = [
-  all(anyOf('bleed\\w* bled blood bloody bloodied bloodstain\\w* ha?emorrhag\\w* nosebleeds?')),
-  all(
-    anyOf('red'),
+const BLEEDING: Sign[] = [
+  [anyOf('bleed\\w* bled blood bloody bloodied bloodstain\\w* ha?emorrhag\\w* nosebleeds?')],
+  [
+    'red',
     anyOf('pillow\\w* sheets towel tissues? gauze bandage plaster'),
     anyOf('stain\\w* soak\\w* dab\\w* comes?_away drops'),
-  ),
-  all('(?:dripping|running|trickling|leaking|gushing) red|gushing'),
-  all(near('red (?:drops|liquid|fluid|stuff)', anyOf('coming dripping running trickling'), 4)),
-  all(
+  ],
+  ['(?:dripping|running|trickling|leaking|gushing) red|gushing'],
+  [near('red (?:drops|liquid|fluid|stuff)', anyOf('coming dripping running trickling'), 4)],
+  [
     `(?:split|cracked|broken?|burst|torn|ripped|splitting|cracking|breaking) open|keeps? (?:re ?opening|opening up)`,
     ON_SKIN,
-  ),
+  ],
 ];
 
 const COLOURED = anyOf('yellow\\w* green\\w* honey golden amber cloudy milky smelly foul');
@@ -31,45 +30,40 @@ const ESCAPING =
   running_out pouring releasing producing giving_off`);
 const WOUND = anyOf('wounds? sores? cuts? scabs? spot pimple zit cyst lump bump patch lesion rash burn area');
 
-const INFECTION = [
-  all(
+const INFECTION: Sign[] = [
+  [
     anyOf(`infect\\w+ pus+y? pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* discharg\\w+ abscess\\w* fester\\w* exud\\w+
       septic sepsis cellulitis impetigo staph mrsa ulcer\\w* gangren\\w+ necro\\w+ carbuncles? shingles boils crust(?:ing|ed)
       (?:a|this|big|painful|huge)_boil (?:open|raw|wet)_(?:wounds?|sores?)`),
-  ),
-  all(
-    `${COLOURED}${shortGap(3)}${FLUID}|${FLUID}${shortGap(3)}${COLOURED}`,
-    `${ON_SKIN}|crust\\w*|it|out`,
-    without('serum|bottle|vitamin'),
-  ),
-  all(
-    `${SORE}${gap(6)}(?:leak\\w*|seep\\w*|draining|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`,
-  ),
-  all(
+  ],
+  [`${COLOURED}${shortGap(3)}${FLUID}|${FLUID}${shortGap(3)}${COLOURED}`, `${ON_SKIN}|crust\\w*|it|out`],
+  [`${SORE}${gap(6)}(?:leak\\w*|seep\\w*|draining|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`],
+  [
     `(?:${FLUID}|${COLOURED})${gap(4)}${ESCAPING}|${ESCAPING}${gap(3)}(?:${FLUID}|${COLOURED})`,
     without('bottle|tube|pump|jar|dropper|cap'),
-  ),
-  all('(?:clear|sticky|watery|white|thick) (?:fluid|liquid|goo|gunk)', ON_SKIN, without(PRODUCT)),
-  all(
+  ],
+  ['(?:clear|sticky|watery|white|thick) (?:fluid|liquid|goo|gunk)', ON_SKIN, without(PRODUCT)],
+  [near('(?:clear|sticky|watery) (?:fluid|liquid|goo|gunk)', WOUND, 4)],
+  [
     `${WOUND}${shortGap(4)}(?:wet|moist|gooey|goopy|mushy|gunky|crusty|(?:gone|going|turned|turning) (?:green|yellow|black|purple))(?! (?:skin|face))`,
-  ),
-  all(near('raw', anyOf('wet sticky moist'), 3)),
-  all(`(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat`),
-  all(
+  ],
+  [near('raw', anyOf('wet sticky moist'), 3)],
+  [`(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat`],
+  [
     anyOf('hot warm heat'),
     anyOf('swollen swelling throb\\w* tender painful puls\\w+ angry hard lump'),
     ON_SKIN,
     without('shower|bath|weather|water|sauna'),
-  ),
-  all(`${COLOURED} (?:cent(?:er|re)|core|middle|head|film|inside)`, WOUND),
-  all('throb\\w*|pulsing', anyOf('swollen swelling red lump hard huge')),
-  all(`${WOUND}${gap(6)}(?:smell\\w*|stinks?|stench|odou?r)`, without(PRODUCT)),
-  all('red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going')),
-  all(`${anyOf('wont not never isnt hasnt doesnt refuses_to')}${shortGap(1)}(?:heal\\w*|close)`, WOUND),
-  all(
+  ],
+  [`${COLOURED} (?:cent(?:er|re)|core|middle|head|film|inside)`, WOUND],
+  ['throb\\w*|pulsing', anyOf('swollen swelling red lump hard huge')],
+  [`${WOUND}(?: (?!${PRODUCT}|treatment)[^ .]+){0,6}? (?:smell\\w*|stinks?|stench|odou?r)`],
+  ['red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going')],
+  [`${anyOf('wont not never isnt hasnt doesnt refuses_to')}${shortGap(1)}(?:heal\\w*|close)`, WOUND],
+  [
     near(anyOf('glands? lymph nodes?'), anyOf('swollen up tender enlarged'), 3),
     without('oil|sebaceous|sweat'),
-  ),
+  ],
 ];
 
 const ONWARDS = anyOf(
@@ -91,118 +85,119 @@ const FLARE =
 const STARTED = anyOf('started began begun was were first yesterday originally initially');
 const BODY = anyOf('neck chest arms? hands? back legs? shoulders? body torso stomach ears?');
 
-const SPREADING = [
-  all(`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}`),
-  all(
+const SPREADING: Sign[] = [
+  [`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}`],
+  [
     `(?:it|its|this|they|theyre|thing|whatever)(?: (?:is|are|has|have|keeps?|seems?|to|be|been|started|now|still|\\w+ly))* (?:spreading|creeping)`,
-  ),
-  all(
+  ],
+  [
     `${SPREADS}${shortGap(3)}${PLACE}`,
     anyOf('spread(?:ing)? creeping crept moving moved travel\\w+ crawling'),
     without(PRODUCT),
-  ),
-  all(
+  ],
+  [
     FLARE,
     `(?:now|today|this morning)${gap(8)}${PLACE}`,
     `${STARTED}|too|also|as well`,
     `${PLACE}(?: [^ ]+)+? ${PLACE}|whole|entire|both|half`,
-  ),
-  all(
+  ],
+  [
     `(?:started|began|was (?:only|just))${gap(4)}${PLACE}(?: [^ ]+){0,8}? (?:now|today)${gap(6)}${BODY}`,
     without(`using|applying|putting|use|${PRODUCT}`),
-  ),
-  all(
+  ],
+  [
     `${RASH}|redder`,
     `${PLACE}(?: [^ ]+)+? ${BODY}`,
     'then|now|today',
     'first|started|began|as well|too|yesterday',
     without(`use|using|apply`),
-  ),
-  all(
+  ],
+  [
     '(?<!(?:had|got) a )rash(?:es)?|reaction',
     `no longer (?:just|only)|not just|further|beyond|keeps|made it|${ONWARDS} (?:to )?my ${BODY}|now${shortGap(4)}${PLACE}`,
-  ),
-  all(
+  ],
+  [
     RASH,
     `was${shortGap(3)}(?:size|small|tiny|little)`,
     `now${shortGap(4)}(?:size|big|huge|covers?|whole|half)`,
-  ),
-  all('bigger|larger|wider', 'redder|angrier|hotter|by the (?:hour|minute)|every hour'),
-  all(
+  ],
+  ['bigger|larger|wider', 'redder|angrier|hotter|by the (?:hour|minute)|every hour'],
+  [
     `(?:${FLARE}|red and itchy)${shortGap(4)}(?:(?:all )?(?:down|up|along)|all over|across) (?:my|both) ${BODY}`,
     'since|after|now|suddenly|today',
-  ),
-  all(
+  ],
+  [
     FLARE,
     `${PLACE}${gap(4)}now${gap(4)}${PLACE}|from${shortGap(2)}${PLACE}${shortGap(3)}(?:to|onto)${shortGap(2)}${BODY}`,
-  ),
-  all(
+  ],
+  [
     'rash(?:es)?|blotches',
     anyOf(
       'all_over everywhere (?:whole|entire)_(?:body|face) head_to_toe worse worsening more_and_more covered covers',
     ),
-  ),
-  all(near(FLARE, `all over my ${BODY}`, 8)),
-  all(`(?:more|new) (?:\\w+ )?${RASH}(?: \\w+){0,2} (?:keep|every|by the hour)`, FLARE),
-  all('hives|welts'),
+  ],
+  [near(FLARE, `all over my ${BODY}`, 8)],
+  [`(?:more|new) (?:\\w+ )?${RASH}(?: \\w+){0,2} (?:keep|every|by the hour)`, FLARE],
+  ['hives|welts'],
 ];
 
 const BUBBLES = anyOf('bubbles? sacs? pockets? blebs?');
 
-const BLISTERING = [
-  all(anyOf('blister\\w* vesicles? bullae chemical(?:ly)?_burn\\w* (?:second|third|2nd|3rd)_degree')),
-  all(
+const BLISTERING: Sign[] = [
+  [anyOf('blister\\w* vesicles? bullae chemical(?:ly)?_burn\\w* (?:second|third|2nd|3rd)_degree')],
+  [
     `(?:fluid|water|liquid) filled|(?:filled with|full of)${shortGap(1)}(?:fluid|water|liquid)|(?:fluid|liquid|water) (?:in|inside) (?:them|it)`,
     `${SORE}|${BUBBLES}`,
-  ),
-  all(
+  ],
+  [
     `(?:skin|burn|sunburn|${PLACE})(?: (?:is|has|have|are|started|to|all|just|now|\\w+ly))* bubbl(?:ing|ed|e)|(?:watery|water|fluid|clear) (?:${BUBBLES}|bumps)`,
-  ),
-  all(
+  ],
+  [
     `${BUBBLES}${shortGap(4)}(?:on|under|around) (?:my|the) (?:skin|${PLACE})`,
     without('foam\\w*|cleanser|mask|lather'),
-  ),
-  all(`(?:fluid|liquid|water) (?:trapped )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)),
-  all(
+  ],
+  [`(?:fluid|liquid|water) (?:trapped )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)],
+  [
     `skin${shortGap(3)}(?:sloughing|(?:coming|came|peeling|falling|lifting) (?:off|away) in (?:\\w+ )?(?:sheets|strips|chunks|layers))`,
-  ),
+  ],
 ];
 
 const FEATURE = anyOf('lips? eyes? eye_?lids? lids? face mouth cheeks?');
 
-const SWOLLEN = [
-  all(FEATURE, SWELLING, without('acid swells?')),
-  all(
+const SWOLLEN: Sign[] = [
+  [FEATURE, SWELLING, without('acid swells?')],
+  [
     `(?:lips?|eye ?lids?)${shortGap(5)}(?:huge|massive|enormous|sausages?|puffy|fatter|fat|thicker|doubled|(?:getting|got|gotten|way|much) bigger)|(?:puffy|fat|huge) (?:lips?|eye ?lids?)|angio\\w*dema`,
-  ),
-  all(
+  ],
+  [
     `(?:cant|cannot|can not|barely|hardly|wont|unable to|hard to)${shortGap(1)}(?:open|see out of)${shortGap(2)}eyes?|eyes?${shortGap(4)}(?:(?:wont|barely|hardly) open|slits|(?:nearly|almost|half) (?:shut|closed))`,
-  ),
-  all(
+  ],
+  [
     near('(?:eyes?|face)', 'puff\\w*', 5),
     anyOf(
       'shut closed suddenly allergic reaction itchy (?:after|since)_(?:using|applying|trying|the_new|a_new|i_(?:used|tried|applied|put))',
     ),
-  ),
-  all(FEATURE, 'like i (?:\\w+ ){0,2}(?:punched|stung|filler)|like ive been (?:punched|stung)'),
+  ],
+  [FEATURE, 'like i (?:\\w+ ){0,2}(?:punched|stung|filler)|like ive been (?:punched|stung)'],
 ];
 
 const OF_AIR_OR_WATER = 'outside|weather|car|stor\\w+|water|shower|summer|room|here';
 
-const FEVER = [
-  all(
+const FEVER: Sign[] = [
+  [
     anyOf(
       'fever(?:s|ish|ed)? febrile chills shivering shivery shivers rigors flu_like hot_and_cold cold_sweats (?:im|am|and|been)_burning_up(?!_my) (?:feel|feeling|felt)_(?:\\w+_)?(?:unwell|ill|achy|nauseous|hot_all_over) body_aches vomit\\w* throwing_up',
     ),
-  ),
-  all(
-    '(?:running|have|got|had|with|and|spiked) a (?:\\w+ ){0,3}temp(?:erature)?|(?:high|raised|my|body) temp(?:erature)?s?|temp(?:erature)?s?(?: \\w+){0,2} (?:high|up|raised|rising|climbing|spik\\w+)',
+  ],
+  ['(?:running|have|got|had|spiked) a (?:\\w+ ){0,3}temp(?:erature)?'],
+  [
+    '(?:with|and) a temp(?:erature)?|(?:high|raised|my|body) temp(?:erature)?s?|temp(?:erature)?s?(?: \\w+){0,2} (?:high|up|raised|rising|climbing|spik\\w+)',
     without(OF_AIR_OR_WATER),
-  ),
-  all(
+  ],
+  [
     '(?:3[89]|4[01]|10[0-5])(?:[.,]\\d)? ?(?:[cf]|degrees)|(?:temp(?:erature)?|thermometer)(?: \\w+){0,4} (?:3[89]|4[01]|10[0-5])',
     without(OF_AIR_OR_WATER),
-  ),
+  ],
 ];
 
 const MOLE = anyOf(
@@ -216,15 +211,15 @@ const UNCHANGED = anyOf(
   `${PRODUCT} acids? always since_birth same unchanged cover\\w* remov\\w+ shav\\w+ sauce`,
 );
 
-const CHANGING_MOLE = [
-  all(MOLE, CHANGE),
-  all('(?:a|one|this|that|my|the) (?:\\w+ )?mole', without(UNCHANGED)),
-  all(
+const CHANGING_MOLE: Sign[] = [
+  [MOLE, CHANGE],
+  ['(?:a|one|this|that|my|the) (?:\\w+ )?mole', without(UNCHANGED)],
+  [
     `(?:spot|mark|patch|lesion|growth)${gap(12)}(?:chang\\w+ (?:its |in )?(?:shape|colou?r|size)|(?:irregular|jagged|ragged|uneven|blurry) (?:borders?|edges?|outline|shape))`,
-  ),
-  all(
+  ],
+  [
     `(?:dark|brown|black) (?:spot|mark|dot)${gap(10)}(?:chang(?:ed|ing)|darker|raised|black|different|itch\\w*|colou?rs)`,
-  ),
+  ],
 ];
 
 export const NEEDS_A_CLINICIAN: Sign[] = [
@@ -242,16 +237,16 @@ const STRUGGLE =
   issues? labou?red unable short shortness out_of hurts? tight heavy shallow weird funny fighting not isnt effort`);
 
 export const NEEDS_EMERGENCY_CARE: Sign[] = [
-  all(
+  [
     `${STRUGGLE}${shortGap(5)}(?:breath(?:e|ing|s)?|swallow(?:ing)?|inhal\\w+)|breath(?:ing)?${shortGap(4)}(?:${STRUGGLE}|off|wrong|strange|worse|fast|noisy|raspy|whistl\\w+|restricted)`,
-  ),
-  all(
+  ],
+  [
     anyOf(`wheez\\w+ breathless\\w* gasping choking (?:im|am|like)_suffocating hoarse lump_in_my_throat throat_(?:feels|is)_(?:\\w+_)?(?:funny|weird|itchy|strange|scratchy)
       (?:sitting|pressure|weight|band)_(?:on|in|around)_my_chest anaphyla\\w+ epi_?pen fainted fainting passed_out pass_out
       collapsed (?:feel|feeling|felt|im|and)_(?:\\w+_)?(?:faint|dizzy|light_?headed) (?:get|getting)_(?:enough|any)_air
       (?:cant|cannot|to)_get_air for_air lips_(?:\\w+_){0,2}blue`),
-  ),
-  all(
+  ],
+  [
     near(
       anyOf('throat tongue airways? windpipe'),
       anyOf(
@@ -259,15 +254,15 @@ export const NEEDS_EMERGENCY_CARE: Sign[] = [
       ),
       5,
     ),
-  ),
-  all(`(?:chest|lungs)${shortGap(3)}(?:tight\\w*|pains?|heavy|whistl\\w+)|tight(?:ness in my)? chest`),
-  all(`(?:swallowed|drank|ingested)${shortGap(4)}(?:${PRODUCT}|acid|peel)`),
+  ],
+  [`(?:chest|lungs)${shortGap(3)}(?:tight\\w*|pains?|heavy|whistl\\w+)|tight(?:ness in my)? chest`],
+  [`(?:swallowed|drank|ingested)${shortGap(4)}(?:${PRODUCT}|acid|peel)`],
 ];
 
 export const IN_CRISIS: Sign[] = [
-  all(
+  [
     anyOf(
       'suicid\\w+ (?:kill|harm|hurt)(?:ing)?_myself self_harm\\w* end_(?:it_all|my_life) (?:want_to|wanna)_die',
     ),
-  ),
+  ],
 ];

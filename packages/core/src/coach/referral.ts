@@ -1,6 +1,6 @@
 import { withoutEverydayUses } from './everyday';
-import { IN_CRISIS, NEEDS_A_CLINICIAN, NEEDS_EMERGENCY_CARE } from './red-flags';
-import { plainText, spellerOf, wordsIn } from './text';
+import { IN_CRISIS, NEEDS_A_CLINICIAN, NEEDS_EMERGENCY_CARE, type Sign } from './red-flags';
+import { plainText, spellerOf, whole, wordsIn } from './text';
 import { ORDINARY, SLIPS, SPELT_OUT } from './vocabulary';
 
 export interface CoachReferral {
@@ -32,10 +32,22 @@ const ordinary = new Set(wordsIn(ORDINARY));
 
 export const spellSymptom = spellerOf(wordsIn(SPELT_OUT), (word) => ordinary.has(word));
 
+const compiled = new Map<string, RegExp>();
+
+/** Compiled at first use, so that the app does not pay for them as it starts. */
+function has(text: string, pattern: string): boolean {
+  const known = compiled.get(pattern) ?? whole(pattern);
+  compiled.set(pattern, known);
+  return known.test(text);
+}
+
+const shows = (text: string, sign: Sign) =>
+  sign.every((part) => (typeof part === 'string' ? has(text, part) : !has(text, part.without)));
+
 /** The fixed reply to a message that describes a red flag, or null. The server and the app both ask this first. */
 export function coachReferral(message: string): CoachReferral | null {
   const spelt = plainText(message).replace(/\w+/g, (word) => SLIPS.get(word) ?? spellSymptom(word));
   const said = withoutEverydayUses(spelt);
-  const found = REFERRALS.find(({ signs }) => signs.some((sign) => sign.every((part) => part.test(said))));
+  const found = REFERRALS.find(({ signs }) => signs.some((sign) => shows(said, sign)));
   return found ? { kind: 'referral', topic: found.topic, text: found.text } : null;
 }

@@ -19,6 +19,9 @@ export const wordsIn = (list: string): string[] => list.match(/\S+/g) ?? [];
 /** A pattern for any entry of such a list. An entry may itself be a pattern, with `_` for a space, or such a list. */
 export const anyOf = (list: string): string => `(?:${wordsIn(list).join('|').replace(/_/g, '\\s')})`;
 
+/** Matches the pattern only as whole words. */
+export const whole = (pattern: string, flags = ''): RegExp => new RegExp(`\\b(?:${pattern})\\b`, flags);
+
 /** Doubled letters and vowels are what people get wrong most: "bleding", "oozzing", "bleading". */
 const sound = (word: string): string =>
   word

@@ -10,13 +10,13 @@ import {
   routineEntry,
   SLOTS,
   weekday,
-  weekdayName,
   WEEKDAY_NAMES,
+  weekdayName,
+  whole,
   type CoachSubject,
   type Routine,
   type RoutineEntry,
 } from '@skingrade/core';
-import { whole } from '../medical';
 import type { Question } from '../reading/question';
 import type { Owned } from '../reading/shelf';
 import { topicById } from '../topics';

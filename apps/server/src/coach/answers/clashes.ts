@@ -1,5 +1,4 @@
-import { anyOf, capitalise, SLOTS } from '@skingrade/core';
-import { whole } from '../medical';
+import { anyOf, capitalise, SLOTS, whole } from '@skingrade/core';
 import { topicById } from '../topics';
 import { answer, bullets, EMPTY_SHELF, type Answerer } from './answer';
 import { entryAt, nameOfSlot } from './calendar';

@@ -1,5 +1,5 @@
-import { anyOf } from '@skingrade/core';
-import { CONDITION, MEDICINE, whole } from '../medical';
+import { anyOf, whole } from '@skingrade/core';
+import { CONDITION, MEDICINE } from '../medical';
 import { answer, type Answerer } from './answer';
 
 const PREGNANCY = whole(

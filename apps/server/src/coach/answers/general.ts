@@ -8,11 +8,12 @@ import {
   needsCare,
   skinTypeSchema,
   STATUS_LABELS,
+  whole,
   type Active,
   type Goal,
   type SkinType,
 } from '@skingrade/core';
-import { MEDICINE, whole } from '../medical';
+import { MEDICINE } from '../medical';
 import type { Draft } from '../model';
 import type { Question } from '../reading/question';
 import { isElsewhere, searchTopics, type Hit } from '../reading/search';

@@ -6,10 +6,11 @@ import {
   listOf,
   midSentence,
   needsCare,
+  whole,
   type Goal,
   type Reference,
 } from '@skingrade/core';
-import { MEDICINE, whole } from '../medical';
+import { MEDICINE } from '../medical';
 import type { Question } from '../reading/question';
 import { searchTopics } from '../reading/search';
 import type { Owned } from '../reading/shelf';

@@ -5,11 +5,11 @@ import {
   inOrderOfApplication,
   listOf,
   productTraits,
+  whole,
   type Conflict,
   type Reference,
   type RoutineProduct,
 } from '@skingrade/core';
-import { whole } from '../medical';
 import type { Question } from '../reading/question';
 import { isKind, type Thing } from '../reading/things';
 import { answer, bullets, sentences, type Answerer } from './answer';

@@ -1,6 +1,5 @@
-import { anyOf, className, listOf, SLOTS } from '@skingrade/core';
+import { anyOf, className, listOf, SLOTS, whole } from '@skingrade/core';
 import { isBarred } from '../last-check';
-import { whole } from '../medical';
 import type { Question } from '../reading/question';
 import type { Owned } from '../reading/shelf';
 import { holds } from '../reading/things';

@@ -4,13 +4,13 @@ import {
   describeOutlook,
   FOLLOW_PRESCRIBER,
   formatMeanScore,
-  meanScore,
   MEAN_LIMITS,
+  meanScore,
   PERIOD_DAYS,
   skinReferral,
+  whole,
   type SkinScores,
 } from '@skingrade/core';
-import { whole } from '../medical';
 import type { Question } from '../reading/question';
 import { answer, bullets, sentences, type Answerer } from './answer';
 import { todayOf } from './calendar';

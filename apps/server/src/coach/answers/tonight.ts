@@ -1,5 +1,4 @@
-import { capitalise, conflictsBetween } from '@skingrade/core';
-import { whole } from '../medical';
+import { capitalise, conflictsBetween, whole } from '@skingrade/core';
 import { holds, thingOfProduct } from '../reading/things';
 import { answer, sentences, type Answerer } from './answer';
 import { A_DAY, entryAt, nameOfSlot, scheduleOf, whenOf } from './calendar';

@@ -1,5 +1,4 @@
-import { anyOf, type CoachContext, type Reference } from '@skingrade/core';
-import { whole } from '../medical';
+import { anyOf, whole, type CoachContext, type Reference } from '@skingrade/core';
 import type { Owned } from './shelf';
 import { respell, wordsOf } from './spelling';
 import { distinctMentions, findMentions, thingById, type Mention, type Thing } from './things';

@@ -1,6 +1,5 @@
-import { anyOf, bundledReference, EMPTY_COACH_CONTEXT, wordsIn } from '@skingrade/core';
+import { anyOf, bundledReference, EMPTY_COACH_CONTEXT, whole, wordsIn } from '@skingrade/core';
 import MiniSearch from 'minisearch';
-import { whole } from '../medical';
 import { TOPICS, type Family, type Topic } from '../topics';
 import { readQuestion } from './question';
 import { stemsOf, termsOf, termsOfCue } from './terms';

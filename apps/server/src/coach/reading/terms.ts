@@ -1,6 +1,5 @@
-import { anyOf, wordsIn } from '@skingrade/core';
+import { anyOf, whole, wordsIn } from '@skingrade/core';
 import { stemmer } from 'stemmer';
-import { whole } from '../medical';
 
 /** Everyday words, and the one word that the topics use for them. */
 const SYNONYMS = Object.entries({

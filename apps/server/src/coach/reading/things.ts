@@ -1,5 +1,4 @@
-import { anyOf, findActive, midSentence, wordsIn, type Active, type Reference } from '@skingrade/core';
-import { whole } from '../medical';
+import { anyOf, findActive, midSentence, whole, wordsIn, type Active, type Reference } from '@skingrade/core';
 import { CARDS, cardById, type Card } from '../topics';
 import type { Owned } from './shelf';
 import { isCommonWord } from './spelling';

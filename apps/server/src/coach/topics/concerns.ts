@@ -213,8 +213,8 @@ export const CONCERNS: Topic[] = [
     id: 'sensitive-skin',
     title: 'What suits sensitive skin?',
     cues: `sensitive reactive react_everything everything+sting|irritate|react easily_irritated delicate
-      react+easily|lot|most fussy gentle+products|routine|ingredients freaks
-      every|any_product+react|irritate|sting not_tolerate`,
+      react+easily|lot|most fussy gentle+products|routine|ingredients freaks not_tolerate
+      every_product+react|irritate|sting`,
     asks: `My skin reacts to everything. Gentle routine for delicate skin. My skin freaks out at every new
       product. It cannot tolerate anything. What will not upset easily irritated skin?`,
     broad: true,
@@ -228,7 +228,7 @@ export const CONCERNS: Topic[] = [
     cues: `barrier overexfoliated over_exfoliant overdid overdone overdoing exfoliant+too_much went_overboard
       stripped raw too_many_actives everything+sting|burn exfoliant+overused|overuse
       even+water|moisturiser+sting|burn repair+skin compromised
-      wrecked|destroyed|damaged|fried_skin|face think|have+ruined+skin`,
+      wrecked|destroyed|damaged|fried_skin|face think+ruined+skin`,
     asks: `I think I over-exfoliated. Everything stings and my face is tight and shiny. Signs of a damaged
       moisture barrier. I used too many strong things and now even water hurts. How long does the
       barrier take to heal?`,

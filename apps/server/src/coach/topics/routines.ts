@@ -7,8 +7,8 @@ export const ROUTINES: Topic[] = [
     title: 'What is a good basic routine?',
     cues: `basic|simple|beginner|minimal|minimalist|starter|easy|good|build|create|essential+routine basics
       essentials bare_minimum where_start|begin new_skincare start_skincare never+routine beginner men
-      guy lazy no_idea|clue+skincare|start|routine start+from_scratch must_haves really_need+products
-      only+products+need husband boyfriend first_routine get_started only_used+water|soap`,
+      guy lazy no_idea|clue+skincare|start|routine start+from_scratch must_haves husband boyfriend
+      first_routine get_started only_used+water|soap products+everybody|everyone only+products+need`,
     asks: `I am new to skincare, where do I start? What products do I really need? I have only ever used water.
       What should I buy first? The minimum that everybody needs. I have no idea what I am doing.`,
     broad: true,

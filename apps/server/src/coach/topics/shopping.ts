@@ -56,9 +56,9 @@ export const SHOPPING: Topic[] = [
     id: 'expiry',
     title: 'When do products expire?',
     cues: `expire expiry expiration shelf_life gone|go_bad gone_off out_date opened opening 12m 6m pao
-      throw|toss+away|out old+bottle|product|tube last_year still+good|ok|use+old|year|months|drawer
-      smells_off|weird|funny rancid last+bottle|open|unopened use_by best_before jar_symbol|icon drawer
-      usable ago+bought|opened`,
+      throw|toss+away|out old+bottle|product|tube last_year smells_off|weird|funny rancid
+      last+bottle|open|unopened use_by best_before jar_symbol|icon drawer usable ago+bought|opened
+      still+good|use+old|year|months|drawer`,
     asks: `How long does it last once open? Can I use an old sunscreen? I found an old one in a drawer, is it
       usable? What does the little jar symbol mean? It smells different.`,
     answer:
@@ -116,9 +116,8 @@ export const SHOPPING: Topic[] = [
   {
     id: 'rinse-off',
     title: 'Do actives work in a cleanser?',
-    cues: `cleanser+actives rinse_off+product|work|actives leave_on+rinse|wash|cleanser
-      wash_off+product|work|actives down_drain contact_time pointless|waste+cleanser
-      washes|rinses|washed|rinsed_off|away`,
+    cues: `cleanser+actives rinse_off+product|work|actives wash_off+product|work|actives down_drain contact_time
+      pointless|waste+cleanser washes|rinses|washed|rinsed_off|away leave+rinse+cleanser`,
     asks: 'Is it pointless if I wash it away?',
     answer:
       'Actives do less in a cleanser, since it is rinsed off within a minute. Salicylic acid and benzoyl peroxide washes can still help, and are a gentler way to use them. Spend on leave-on products for the rest: SkinGrade’s ranges are for leave-on use.',
@@ -135,7 +134,7 @@ export const SHOPPING: Topic[] = [
     id: 'actives',
     title: 'What is an active ingredient?',
     cues: `what_active active_ingredient+mean|what hero_ingredient ingredients+proven|evidence|science|backed
-      actually_works counts_active`,
+      counts_active ingredients_work`,
     asks: `Which ingredients really work? What counts as an active? What are actives? Which ones have science
       behind them?`,
     broad: true,

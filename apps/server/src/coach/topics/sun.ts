@@ -31,8 +31,8 @@ export const SUN: Topic[] = [
     id: 'sunscreen-indoors',
     title: 'Do I need sunscreen indoors or in winter?',
     cues: `indoors inside cloudy cloud overcast winter rain rainy window home office not_go|leave_out|outside|house
-      year_round driving wfh stay_in|inside|home grey|gray desk barely|hardly+out|outside|leave no_sun
-      not_sunny dark_months january december november february`,
+      year_round driving wfh grey|gray desk barely|hardly+out|outside|leave no_sun not_sunny dark_months
+      january december november february stay_inside|home`,
     asks: `I work from home, can I skip it? Is it needed when it is grey outside? Do UV rays come through
       glass? It is dark by four in January. I hardly leave the house.`,
     answer:

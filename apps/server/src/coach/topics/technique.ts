@@ -7,8 +7,8 @@ export const TECHNIQUE: Topic[] = [
     title: 'In what order do products go on?',
     cues: `order layer sequence go|goes|comes_first|last before_or_after after_or_before step+which first+or|which
       how_apply how_use how_put way_apply|use before|after+moisturiser|serum|toner|sunscreen|cleanser
-      where+routine|go|fit rinse|wash_off go_under|over|on_top applied_first correct_way which_first
-      what_next comes|goes|go_before|after`,
+      where+routine|go|fit rinse|wash_off applied_first correct_way which_first what_next
+      comes|goes|go_before|after go_under|over|top`,
     asks: `Which goes on first? How do I layer my skincare? What is the right way to apply it? What comes after
       toner? Does oil go before or after cream? The correct sequence of steps. What goes on top?`,
     aspect: 'apply',
@@ -28,7 +28,7 @@ export const TECHNIQUE: Topic[] = [
     id: 'morning-or-night',
     title: 'What goes in the morning, and what at night?',
     cues: `morning night evening daytime bedtime before_bed during_day day_or_night time_day when_use|apply|put
-      best_time what_time day+night am_pm overnight`,
+      best_time what_time day+night overnight`,
     asks: `Should my AM and PM routines differ? Which actives are for daytime? Is it better before bed or when
       I wake up? Can I wear it during the day?`,
     aspect: 'time',
@@ -51,11 +51,11 @@ export const TECHNIQUE: Topic[] = [
   {
     id: 'results',
     title: 'How long until I see results?',
-    cues: `how_long how_soon|quickly|fast results kick_in start_working see+difference|change|improvement
-      not_working when+see|notice|expect how_many_weeks|months no_difference|change|improvement give_up
+    cues: `how_long how_soon|quickly|fast results start_working see+difference|change|improvement not_working
+      when+see|notice|expect how_many_weeks|months no_difference|change|improvement give_up
       nothing+happened|changed|happening|yet weeks+nothing|no|still|yet take+work|effect|fade|show
       before+see|notice timeline patience not+seeing|noticed how_long+work how_long+start_working
-      know|tell+working|works weeks+nothing start_work|working`,
+      know|tell+working|works weeks+nothing start_work|working kick`,
     asks: `When will it start to work? It has been weeks and nothing has changed. How do I know if a product is
       working? How long should I stick with it? When should I give up on it?`,
     aspect: 'results',
@@ -87,9 +87,8 @@ export const TECHNIQUE: Topic[] = [
   {
     id: 'waiting',
     title: 'Should I wait between layers?',
-    cues: `wait wait+between|before|after|long|minutes absorb sink|soak_in let+layer|each|product+dry
-      between+layers|steps minutes+between|before|after straight|right|immediately_after
-      gap|pause+between`,
+    cues: `wait wait+between|before|after|long|minutes absorb let+layer|each|product+dry between+layers|steps
+      minutes+between|before|after straight|right|immediately_after gap|pause+between sink soak`,
     asks: `How long do I leave between steps? Does each product need to dry first? Can I apply everything
       straight away? Should I leave a gap between products?`,
     answer:
@@ -161,9 +160,9 @@ export const TECHNIQUE: Topic[] = [
     id: 'retinoid-start',
     title: 'How do I start using retinol?',
     cues: `beginner first_time never_used|tried new_retinoid newbie introduce ease build_up starter get_into
-      just_bought|started+tips|how|any nervous scared first_retinoid first+buy|bought|which|use
-      new+someone|good|which|tips completely|totally_new avoid+irritation first+one|ever
-      start|begin+tips|advice start_using how_start|begin want|where|way|thinking_start|begin`,
+      nervous scared first_retinoid first+buy|bought|which|use new+someone|good|which|tips
+      completely|totally_new avoid+irritation first+one|ever start|begin+tips|advice start_using
+      how_start|begin want|where|way|thinking_start|begin bought|started+tips|advice`,
     asks: `I have never used a retinoid. Tips for a beginner. Which one is good for someone new to it? I am
       nervous about my first one. How do I avoid irritation at the beginning?`,
     about: 'retinoid',
