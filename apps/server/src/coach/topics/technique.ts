@@ -161,8 +161,8 @@ export const TECHNIQUE: Topic[] = [
     title: 'How do I start using retinol?',
     cues: `beginner first_time never_used|tried new_retinoid newbie introduce ease build_up starter get_into
       nervous scared first_retinoid first+buy|bought|which|use new+someone|good|which|tips
-      completely|totally_new avoid+irritation first+one|ever start|begin+tips|advice start_using
-      how_start|begin want|where|way|thinking_start|begin bought|started+tips|advice`,
+      completely|totally_new avoid+irritation start|begin+tips|advice start_using how_start|begin
+      want|where|way|thinking_start|begin bought|started+tips|advice first+one`,
     asks: `I have never used a retinoid. Tips for a beginner. Which one is good for someone new to it? I am
       nervous about my first one. How do I avoid irritation at the beginning?`,
     about: 'retinoid',
