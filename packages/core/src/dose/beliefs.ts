@@ -72,7 +72,9 @@ export function forEachBelief(lineup: Lineup, knowledge: Knowledge, take: (belie
   }
 
   ahead.set(LIST_START);
-  for (const [index, entry] of entries.entries()) {
+  for (let index = 0; index <= last; index++) {
+    const entry = entries[index];
+    if (!entry) return;
     const { profile } = entry;
     if (profile) {
       const total = weigh(placingOf(index, index, lineup, knowledge), knowledge.coefficients, weights);
@@ -80,7 +82,6 @@ export function forEachBelief(lineup: Lineup, knowledge: Knowledge, take: (belie
       const median = highestLaterMedian(index, here, profile.use[1], lineup, knowledge);
       take({ entry, profile, weights, total, median });
     }
-    if (index === last) return;
     descend(ahead, entry, tie);
   }
 }

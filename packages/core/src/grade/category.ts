@@ -23,6 +23,7 @@ const CUES: readonly (readonly [Category, RegExp])[] = [
 ];
 
 function categoryOf(text: string): Category | undefined {
+  if (text === '') return undefined;
   const words = text.normalize('NFKC').toLowerCase();
   if (SUNSCREEN.test(words) && !NOT_SUNSCREEN.test(words)) return 'sunscreen';
   return CUES.find(([, cue]) => cue.test(words))?.[0];

@@ -74,6 +74,7 @@ function settle(declared: readonly DeclaredPercent[], reference: Reference): Sta
 }
 
 function rangeError(stated: readonly Stated[]): GradeError | null {
+  if (stated.length === 0) return null;
   const wrong = stated.find(({ printed }) => !(printed > 0 && printed <= 100));
   if (wrong)
     return refusal(

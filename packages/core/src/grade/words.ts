@@ -34,7 +34,7 @@ export const className = (activeClass: ActiveClass): string =>
 /** "4%", "0.075%": at most four significant digits, and never an exponent. */
 export function formatPercent(percent: number): string {
   const plain = String(percent);
-  if (plain.length <= 5 && percent >= 1e-6) return `${plain}%`;
+  if (percent >= 1e-6 && (plain.length <= 5 || /^0\.0*\d{1,4}$/.test(plain))) return `${plain}%`;
   const rounded = Number(percent.toPrecision(4));
   return `${rounded < 1e-6 ? rounded.toFixed(12).replace(/\.?0+$/, '') : rounded}%`;
 }

@@ -58,6 +58,9 @@ describe('familyOf', () => {
     ['isocetyl myristate', 'emollient'],
     ['potassium myristoyl glutamate', 'surfactant'],
     ['magnesium citrate', 'salt'],
+    ['pigment red 57:1', 'colourant'],
+    ['sd alcohol 39-c', 'solvent'],
+    ['kalanchoe pinnata leaf cell culture', 'extract'],
   ])('takes %s for %s', (name, role) => {
     expect(familyOf(name)).toMatchObject({ name, role });
   });

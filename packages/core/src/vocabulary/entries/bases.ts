@@ -7,7 +7,8 @@ export const BASES: readonly Group[] = [
     = agua purificada = purified water usp = declustered water = eau de-structuree`],
   ['water', 0.1, 60, `sea water = maris aqua = aqua maris = eau de mer; spring water; mineral water;
     thermal water = thermal spring water = eau thermale = avene thermal spring water = avene aqua;
-    onsen-sui = hot spring water; glacier water; carbonated water; collagen water`],
+    onsen-sui = hot spring water; glacier water; carbonated water; collagen water; peat water;
+    royal jelly water`],
   ['plant water', 0.1, 40, `aloe barbadensis leaf juice = aloe vera = aloe vera juice = aloe vera gel = aloe vera leaf juice;
     aloe barbadensis leaf water; hamamelis virginiana water = witch hazel = witch hazel water;
     rosa damascena flower water = rose water; camellia sinensis leaf water; centella asiatica leaf water;
@@ -20,7 +21,7 @@ export const BASES: readonly Group[] = [
   ['humectant', 0.8, 4, `pentylene glycol = 1,2-pentanediol; glycereth-26; 2,3-butanediol; isopentyldiol;
     methyl gluceth-20; methyl gluceth-10; peg-8 = peg-400; peg/ppg-17/6 copolymer; peg/ppg-14/7 dimethyl ether;
     peg/ppg-17/4 dimethyl ether; peg/ppg/polybutylene glycol-8/5/3 glycerin; bis-peg-18 methyl ether dimethyl silane`],
-  ['humectant', 1, 2.5, `1,2-hexanediol`],
+  ['humectant', 1, 2.5, `1,2-hexanediol = 2-hexanediol`],
   ['humectant', 0.5, 3, `diglycerin; polyglycerin-3; polyglycerin-6; polyglycerin-10; hydroxyethyl urea; peg-6; peg-32;
     peg-75; peg-12; peg-20; peg-4; polyethylene glycol; glycereth-7; glycereth-18; glycereth-20; ppg-24-glycereth-24;
     glycereth-25 pca isostearate; glycereth-7 triacetate; glycereth-7 trimethyl ether; ppg-10 methyl glucose ether;

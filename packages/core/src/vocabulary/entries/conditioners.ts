@@ -23,7 +23,8 @@ export const CONDITIONERS: readonly Group[] = [
     nicotinamide riboside chloride; hexyl nicotinate; methyl nicotinate; picolinamide; theobromine; theophylline;
     1-methylhydantoin-2-imide; glutamylamidoethyl imidazole; amino esters-1; humic acids; fulvic acid; kinetin;
     hydrolyzed sponge; retinoxytrimethylsilane; retinamide; polyethoxylated retinamide; tocopheryl retinoate;
-    oleyl adapalenate; hydroxymethoxyphenyl propylmethylmethoxybenzofuran; thymol trimethoxycinnamate`],
+    oleyl adapalenate; hydroxymethoxyphenyl propylmethylmethoxybenzofuran; thymol trimethoxycinnamate;
+    benzyl nicotinate; myristyl malate phosphonic acid; sodium propoxyhydroxypropyl thiosulfate silica`],
   ['skin conditioner', 0.1, 60, `snail secretion filtrate`],
 
   ['vitamin', 0.00005, 0.05, `biotin; niacin = nicotinic acid; folic acid; cyanocobalamin = vitamin b12; riboflavin;
@@ -52,7 +53,8 @@ export const CONDITIONERS: readonly Group[] = [
     hexapeptide-9; nonapeptide-1; dipeptide-2; sh-oligopeptide-1; sh-polypeptide-1; acetyl dipeptide-1 cetyl ester;
     dipeptide diaminobutyroyl benzylamide diacetate; tetradecyl aminobutyroylvalylaminobutyric urea trifluoroacetate;
     acetylarginyltryptophyl diphenylglycine; arginine/lysine polypeptide; ascorbic acid polypeptide;
-    retinol/saccharomyces polypeptide`],
+    retinol/saccharomyces polypeptide; tripeptide-10 citrulline; palmitoyl dipeptide-5 diaminohydroxybutyrate;
+    palmitoyl dipeptide-5 diaminobutyroyl hydroxythreonine`],
 
   ['ferment', 0.01, 3, `lactobacillus ferment; lactobacillus ferment lysate; lactobacillus; bifida ferment lysate;
     saccharomyces ferment filtrate; galactomyces ferment filtrate; lactococcus ferment lysate; bacillus ferment;
@@ -66,5 +68,6 @@ export const CONDITIONERS: readonly Group[] = [
     scutellaria baicalensis root extract; houttuynia cordata extract; portulaca oleracea extract; pyrus malus fruit extract;
     melia azadirachta leaf extract; melia azadirachta flower extract; oryza sativa bran extract; algae extract;
     chondrus crispus extract; plankton extract; propolis extract; honey extract = mel extract = extrait de miel;
-    royal jelly extract; collagen extract; psoralea corylifolia seed extract`],
+    royal jelly extract; collagen extract; psoralea corylifolia seed extract; olivine extract; sea silt extract;
+    hypericum perforatum extract = st. john's wort = st. john's wort extract`],
 ];

@@ -2,7 +2,8 @@ import type { Group } from '../types';
 
 // prettier-ignore
 export const EMOLLIENTS: readonly Group[] = [
-  ['emollient', 1, 8, `caprylic/capric triglyceride = caprylic/capric triglycerides = mct oil; cetyl ethylhexanoate;
+  ['emollient', 1, 8, `caprylic/capric triglyceride = caprylic/capric triglycerides = mct oil
+    = fractionated coconut oil; cetyl ethylhexanoate;
     triethylhexanoin; ethylhexyl palmitate = octyl palmitate; c12-15 alkyl benzoate; dicaprylyl carbonate;
     isononyl isononanoate; coco-caprylate/caprate; coco-caprylate; isopropyl myristate; isopropyl palmitate;
     hydrogenated polydecene; hydrogenated poly(c6-14 olefin); pentaerythrityl tetraethylhexanoate; dibutyl adipate;
@@ -81,7 +82,8 @@ export const EMOLLIENTS: readonly Group[] = [
   ['wax', 0.05, 1, `palmitic acid; myristic acid; lauric acid; behenic acid; arachidyl alcohol; myristyl alcohol;
     lauryl alcohol; coconut alcohol; c12-16 alcohols; c20-22 alcohols; c20-40 alcohols; batyl alcohol; jojoba alcohol;
     hydroxystearic acid; trihydroxystearin; coconut acid; hydrogenated coconut acid; palm acid; palm kernel acid;
-    glyceryl behenate; glyceryl dibehenate; glyceryl behenate/eicosadioate; distearyl ether; brassica glycerides`],
+    glyceryl behenate; glyceryl dibehenate; glyceryl behenate/eicosadioate; distearyl ether; brassica glycerides;
+    candelilla wax esters`],
 
   ['lipid', 0.002, 0.3, `cholesterol; phytosterols; beta-sitosterol; glycine soja sterols; brassica campestris sterols;
     punica granatum sterols; linoleic acid; linolenic acid; oleic acid; arachidic acid; caprylic acid; capric acid;

@@ -8,7 +8,7 @@ export const KEEPING: readonly Group[] = [
     levulinic acid; sorbitan caprylate; glyceryl caprylate/caprate; phenoxyisopropanol; xylityl sesquicaprylate;
     methylheptylglycerin; hexylglycerin; caprylyl glyceryl ether; capryloyl glycine; undecylenoyl glycine`],
   ['preservative', 0.1, 0.3, `chlorphenesin; methylparaben = metilparabeno; sodium methylparaben;
-    diazolidinyl urea; imidazolidinyl urea; dmdm hydantoin; sodium hydroxymethylglycinate`],
+    diazolidinyl urea; imidazolidinyl urea; dmdm hydantoin = dmdm hidantoina; sodium hydroxymethylglycinate`],
   ['preservative', 0.04, 0.15, `ethylhexylglycerin`],
   ['preservative', 0.03, 0.3, `ethylparaben; sodium ethylparaben; decylene glycol;
     propylparaben = propilparabeno; sodium propylparaben; butylparaben; sodium butylparaben; isobutylparaben;
@@ -54,7 +54,8 @@ export const KEEPING: readonly Group[] = [
 
   ['antioxidant', 0.05, 0.7, `tocopheryl acetate = vitamin e acetate = tocopherol acetate = acetato de tocoferilo;
     ferulic acid; diethylhexyl syringylidenemalonate; acetyl zingerone; phloretin`],
-  ['antioxidant', 0.0005, 0.2, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol;
+  ['antioxidant', 0.0005, 0.2, `tocopherol = vitamin e = mixed tocopherols = alpha-tocopherol = tocoferol
+    = vitamina e = vitamine e;
     resveratrol; carnosine; ascorbyl palmitate; ascorbyl dipalmitate; ascorbyl stearate; sodium ascorbate; oryzanol;
     calcium ascorbate; potassium ascorbate; magnesium ascorbate; aminopropyl ascorbyl phosphate; 2-o-ethyl ascorbic acid;
     3-o-cetyl ascorbic acid; diethyl ascorbic acid; dehydroascorbic acid; 3-glyceryl ascorbate; bis-glyceryl ascorbate;

@@ -10,7 +10,10 @@ export const SURFACTANTS: readonly Group[] = [
     polyglyceryl-6 polyricinoleate; polyglyceryl-2 dipolyhydroxystearate; polyglyceryl-4 isostearate;
     polyglyceryl-4 diisostearate/polyhydroxystearate/sebacate; polyglyceryl-2 triisostearate; peg-20 glyceryl triisostearate;
     sorbeth-30 tetraoleate; candelilla/jojoba/rice bran polyglyceryl-3 esters; propylene glycol stearate`],
-  ['emulsifier', 0.25, 1.5, `peg-100 stearate; peg-40 stearate; peg-75 stearate; peg-20 stearate; peg-8 stearate;
+  ['emulsifier', 0.25, 1.5, `peg-100 stearate; peg-40 stearate = polyoxyl 40 stearate; peg-75 stearate;
+    peg-20 stearate; peg-8 stearate; jojoba wax peg-120 esters; peg-40 sorbitan peroleate; dimethicone peg-8 beeswax;
+    bis-peg-12 dimethicone beeswax; polyglyceryl-3 disiloxane dimethicone; peg-7 trimethylolpropane coconut ether;
+    sorbitan oleate decylglucoside crosspolymer;
     sorbitan olivate; sorbitan stearate; cetearyl glucoside; potassium cetyl phosphate; ceteareth-20; ceteareth-12;
     ceteareth-25; ceteareth-6 olivate; steareth-2; steareth-21; steareth-10; steareth-100; ceteth-20; ceteth-10;
     beheneth-20; beheneth-25; beheneth-30; isoceteth-20; oleth-10; oleth-20; laureth-23; laureth-4; sucrose stearate;
@@ -37,7 +40,8 @@ export const SURFACTANTS: readonly Group[] = [
   ['emulsifier', 0.01, 0.1, `sorbitan isostearate; sorbitan oleate; laureth-7; laureth-12; trideceth-6; trideceth-9;
     trideceth-10; trideceth-12; trideceth-6 phosphate; sodium surfactin; sodium dilauramidoglutamide lysine; saponins`],
 
-  ['surfactant', 2, 12, `sodium laureth sulfate = sodium lauryl ether sulfate; sodium lauryl sulfate; sodium coco-sulfate;
+  ['surfactant', 2, 12, `sodium laureth sulfate = sodium lauryl ether sulfate = sodium laureth sulphate; sodium coco-sulfate;
+    sodium lauryl sulfate = sodium lauryl sulphate;
     ammonium lauryl sulfate; ammonium laureth sulfate; sodium myreth sulfate; sodium trideceth sulfate; tea-lauryl sulfate;
     sodium c12-13 pareth sulfate; sodium c14-16 olefin sulfonate; sodium cocoyl isethionate; sodium lauroyl isethionate;
     sodium lauroyl methyl isethionate; sodium cocoyl glycinate; potassium cocoyl glycinate; sodium lauroyl glycinate;

@@ -28,7 +28,8 @@ export const TEXTURE: readonly Group[] = [
     quaternium-18 bentonite; hydroxypropyl starch phosphate; sodium hydroxypropyl starch phosphate; dextrin palmitate;
     potato starch modified; dibutyl lauroyl glutamide; dibutyl ethylhexanoyl glutamide; poly c10-30 alkyl acrylate;
     ethylene/propylene/styrene copolymer; butylene/ethylene/styrene copolymer; aluminum/magnesium hydroxide stearate`],
-  ['thickener', 0.003, 0.2, `maltodextrin; dextrin; cyclodextrin; hydroxypropyl cyclodextrin; hydrolyzed corn starch`],
+  ['thickener', 0.003, 0.2, `maltodextrin; dextrin; cyclodextrin; hydroxypropyl cyclodextrin; hydrolyzed corn starch;
+    hydrolyzed corn starch octenylsuccinate`],
 
   ['film former', 0.1, 2.5, `acrylates copolymer; styrene/acrylates copolymer; pvp = polyvinylpyrrolidone = povidone;
     vp/va copolymer; vp/eicosene copolymer; vp/hexadecene copolymer; triacontanyl pvp; polyvinyl alcohol; polyester-7;
@@ -36,7 +37,8 @@ export const TEXTURE: readonly Group[] = [
     acrylates/octylacrylamide copolymer; capryloyl glycerin/sebacic acid copolymer; castor oil/ipdi copolymer;
     dilinoleic acid/butanediol copolymer; dilinoleic acid/propanediol copolymer; ppg-12/smdi copolymer; nitrocellulose;
     hydrogenated styrene/isoprene copolymer; hydrogenated polycyclopentadiene; sodium polystyrene sulfonate; shellac;
-    vp/polycarbamyl polyglycol ester; glyceryl rosinate; rosin = colophonium; cellulose acetate butyrate`],
+    vp/polycarbamyl polyglycol ester; glyceryl rosinate; rosin = colophonium; cellulose acetate butyrate;
+    hydrolyzed wheat protein/pvp crosspolymer`],
   ['film former', 0.001, 0.5, `lactic acid/glycolic acid copolymer; polylactic acid = poly-l-lactic acid; polyglycolic acid;
     polycaprolactone; allyl methacrylates crosspolymer; methyl methacrylate/glycol dimethacrylate crosspolymer;
     acrylates/ammonium methacrylate copolymer; polyoxymethylene urea; polyoxymethylene melamine; polylysine;
@@ -52,7 +54,8 @@ export const TEXTURE: readonly Group[] = [
     hdi/trimethylol hexyllactone crosspolymer; ethylene/acrylic acid copolymer; lauroyl lysine; magnesium stearate;
     zinc stearate; calcium stearate; aluminum stearate; aluminum distearate; magnesium carbonate; magnesium hydroxide;
     zeolite; barium sulfate; cellulose acetate; polyethylene terephthalate; ptfe; hydroxyapatite; zinc ricinoleate;
-    calcium silicate; calcium sulfate; volcanic ash; volcanic soil; volcanic sand; peat; silt; sea silt = maris limus`],
+    calcium silicate; calcium sulfate; volcanic ash; volcanic soil; volcanic sand; peat; silt; sea silt = maris limus;
+    polypropylene; polymethylsilsesquioxane/silica crosspolymer`],
   ['powder', 0.01, 1, `alumina; aluminum hydroxide; magnesium oxide; charcoal powder = activated charcoal = charcoal;
     sodium potassium aluminum silicate; calcium sodium borosilicate; calcium aluminum borosilicate; sodium silicate;
     synthetic fluorphlogopite; sodium magnesium fluorosilicate; quartz = quartz powder`],

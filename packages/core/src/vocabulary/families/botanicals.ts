@@ -12,12 +12,12 @@ const formsOf = (words: string, form: Kind) => words.split(' ').map((word) => [w
 /** The words that close a botanical's name and say what was made from the plant. */
 const FORMS = new Map([
   ...formsOf('extract extracts polyphenols polysaccharide polysaccharides exopolysaccharides', EXTRACT),
-  ...formsOf('extracellular vesicles conditioned media saponins nonvolatiles', EXTRACT),
+  ...formsOf('extracellular vesicles conditioned media saponins nonvolatiles culture', EXTRACT),
   ...formsOf('ferment filtrate lysate', FERMENT),
   ...formsOf('water juice distillate', PLANT_WATER),
-  ...formsOf('oil butter oleosomes', CARRIER_OIL),
+  ...formsOf('oil butter oleosomes expressed', CARRIER_OIL),
   ...formsOf('wax cera', kind('wax', 0.05, 2)),
-  ...formsOf('powder flour starch', kind('powder', 0.005, 1.5)),
+  ...formsOf('powder flour starch meal', kind('powder', 0.005, 1.5)),
   ...formsOf('unsaponifiables sterol sterols lipids glycerides esters', kind('lipid', 0.01, 1)),
   ...formsOf('protein peptide amino acids', kind('protein', 0.0005, 0.3)),
 ]);
@@ -38,6 +38,8 @@ const NOT_LATIN = new RegExp(
 const looksLatin = (word: string): boolean => LATIN.test(word) && !NOT_LATIN.test(word);
 const isGenus = (word: string): boolean =>
   GENERA.has(word) || AROMATIC_GENERA.has(word) || MICROBES.has(word);
+
+const opensBotanical = (word: string): boolean => isGenus(word) || TREATMENTS.has(word);
 
 /** Whether the words name one organism. Without a form to vouch for them, only a known genus's species do. */
 function isOrganism(words: readonly string[], hasForm: boolean): boolean {
@@ -65,6 +67,8 @@ function oilKind(name: string, genus: string): Kind {
 /** Reads a name as organisms, their parts and a form: `camellia sinensis leaf extract`, `bacillus/soybean ferment`. */
 export function botanicalKind(name: string): Kind | undefined {
   const form = FORMS.get(name.slice(name.lastIndexOf(' ') + 1));
+  // Most names are chemicals, and fail here at little cost.
+  if (!form && !opensBotanical(name.slice(0, name.search(/[ /]|$/)))) return undefined;
   const organisms = name
     .split('/')
     .map(organismWords)

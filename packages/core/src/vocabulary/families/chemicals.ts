@@ -4,6 +4,7 @@ import { kind, type Kind } from './kind';
 const EMULSIFIER = kind('emulsifier', 0.1, 2);
 const EMOLLIENT = kind('emollient', 0.3, 5);
 const SURFACTANT = kind('surfactant', 0.1, 4);
+const COLOURANT = kind('colourant', 0.00005, 0.05);
 const SALT = kind('salt', 0.005, 0.5);
 /** An acid's name is complete, so other words after it belong to the next ingredient. */
 const ENDS_AT_ACID = / acid (?!(?:co|cross)polymer|esters?$|(?:tri)?glycerides?$)/;
@@ -15,13 +16,15 @@ const ENDS_IN_TWO_WORDS = /peptide-\d+ (?:amide|acetate|hcl|palmitate|trifluoroa
 const SERIES: readonly (readonly [RegExp, Kind])[] = [
   [
     /^(?:c\.?i\.? ?\d{5}(?::\d)?|(?:ext\.? )?(?:f?d ?& ?c )?(?:red|yellow|blue|green|orange|violet|black|brown) (?:no\.? ?|#)?\d{1,2})(?: (?:aluminum |al )?lake)?$/,
-    kind('colourant', 0.00005, 0.05),
+    COLOURANT,
   ],
   [
     /^(?:polyacrylate(?: crosspolymer)?|polyurethane|polyester|polyamide|polysilicone|nylon)-\d{1,3}$/,
     kind('film former', 0.1, 2),
   ],
   [/^(?:poly)?quaternium-\d{1,3}$/, kind('hair conditioner', 0.02, 0.5)],
+  [/^pigment (?:red|yellow|blue|green|orange|violet|black|white) \d{1,3}(?::\d)?$/, COLOURANT],
+  [/^sd alcohol \d{1,2}(?:-?[a-h1-9])?$/, kind('solvent', 1.5, 15)],
   [/^(?:poloxamer \d{3}|polysorbate \d{2})$/, EMULSIFIER],
 ];
 

@@ -31,11 +31,12 @@ export const GENERA =
   sargassum saxifraga schisandra sclerocarya scutellaria sesamum shorea sigesbeckia silybum simmondsia solanum sophora
   sorghum spilanthes spinacia spiraea spirulina stellaria stevia swertia symphytum tamarindus taraxacum terminalia theobroma tilia
   tremella trifolium trigonella triticum tropaeolum tuber ulmus ulva undaria urtica vaccinium vanilla verbena viola
-  vitex vitis withania yucca zanthoxylum zea ziziphus zizyphus`);
+  vitex vitis withania yucca zanthoxylum zea ziziphus zizyphus artemia balanites daphne kalanchoe litchi myroxylon nicotiana
+  phragmites schinus secale sisymbrium spondias tricholoma uncaria`);
 
 export const MICROBES = wordsOf(`alteromonas aspergillus aureobasidium bacillus bifida candida galactomyces
   kluyveromyces lactobacillus lactococcus leuconostoc micrococcus monascus pichia pseudoalteromonas pseudozyma
-  rhizopus saccharomyces schizosaccharomyces streptococcus thermus vibrio vitreoscilla xylinum yeast`);
+  rhizopus saccharomyces schizosaccharomyces sphingomonas streptococcus thermus vibrio vitreoscilla xylinum yeast`);
 
 /** The words of English names for what is extracted, pressed or fermented. */
 export const COMMON_WORDS =
