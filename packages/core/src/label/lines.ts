@@ -38,8 +38,10 @@ const LONGEST_TITLE = 120;
 const UNWRAPPED = 150;
 const SEPARATOR = /[,;](?![^()]*\))(?<!\d,(?=\d))/;
 
-const identityOf = (text = '', lexicon: Lexicon): Identity | null =>
-  readName(text.trim(), { lexicon, keepAsTyped: [] }).identity;
+const LONGEST_NAME = 80;
+
+const identityOf = (text: string, lexicon: Lexicon): Identity | null =>
+  text.length > LONGEST_NAME ? null : readName(text.trim(), { lexicon, keepAsTyped: [] }).identity;
 
 /** Whether a line that opens a paragraph, and that a list follows, is a product's name and no part of the list. */
 function isTitle(line: string, next: string, lexicon: Lexicon): boolean {
@@ -61,12 +63,12 @@ function isTitle(line: string, next: string, lexicon: Lexicon): boolean {
 /** What ends a line that was never wrapped: a paragraph after a full stop, and a stop between two whole names. */
 function endOfLongLine(line: string, next: string, lexicon: Lexicon): string {
   if (/(?<!denat)\. *$/i.test(line)) return PARAGRAPH;
-  const last = line.slice(-UNWRAPPED).split(SEPARATOR).at(-1);
-  const [first] = next.slice(0, UNWRAPPED).split(SEPARATOR);
-  const standsAlone = isWater(identityOf(first, lexicon)) && !/^\s*water\s*$/i.test(first ?? '');
-  const areWhole =
-    /\w/.test(last ?? '') && (standsAlone || (identityOf(last, lexicon) && identityOf(first, lexicon)));
-  return areWhole && (standsAlone || !identityOf(`${last}\n${first}`, lexicon)) ? '.' : '\n';
+  const last = line.slice(-UNWRAPPED).split(SEPARATOR).at(-1) ?? '';
+  const [first = ''] = next.slice(0, UNWRAPPED).split(SEPARATOR);
+  const opening = /\w/.test(last) ? identityOf(first, lexicon) : null;
+  // A plain `Water` may end the name before it, but `Aqua` never does.
+  if (isWater(opening) && !/^\s*water\s*$/i.test(first)) return '.';
+  return opening && identityOf(last, lexicon) && !identityOf(`${last}\n${first}`, lexicon) ? '.' : '\n';
 }
 
 /** Writes a colon after each title line, and a stop for each break that is not just a wrapped line's. */

@@ -10,6 +10,7 @@ const BARE_LIST = { names: 4, share: 0.6 };
 const CHAIN = /peptide-\d+ \S*peptide|\/.*(?:ferment|filtrate|lysate|polymer)(?: \w+)?$/i;
 const MIXED_FERMENT = /(?:\/[^/]{1,80}){3}ferment(?:\s\w+){0,3}$/i;
 const LONGEST_CHAIN = 400;
+const LONGEST_UNKNOWN = 100;
 const LEADING_LINK = new RegExp(String.raw`^\s*(?:(?:${LINK})\s+)?`, 'i');
 const TRAILING_LINK = new RegExp(String.raw`\s(?:${LINK})$`, 'i');
 
@@ -50,9 +51,9 @@ function segmentsOf(text: string, reading: Reading): Segment[] {
       segments.pop();
       const { start } = left.part;
       const { end } = current.part;
-      // Prose stays prose whatever joins it, and need not be read again.
+      // Prose stays prose whatever joins it, as does a run of unknown words, so neither is read again.
       current =
-        left.part.kind === 'prose'
+        left.part.kind === 'prose' || (!left.part.identity && left.part.text.length > LONGEST_UNKNOWN)
           ? { first: left.first, last, part: { ...left.part, end, text: text.slice(start, end) } }
           : read(left.first, last);
     }

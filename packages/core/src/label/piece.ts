@@ -67,13 +67,13 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
 /** `Retinol/Tocopherol`: known names that are not translations of each other. */
 function readSlashed(text: string, reading: Reading): Part[] | null {
   if (!text.includes('/') || /polymer|ferment/i.test(text)) return null;
-  const names = Array.from(text.matchAll(/[^/\s][^/]*/g), ({ 0: name, index }) =>
-    shiftPart(readName(name.trim(), reading), index, index > 0 ? 'comma' : null),
-  );
-  const allEntries = names.every(
-    ({ identity, repairs }) => identity?.byFamily === false && repairs.length === 0,
-  );
-  return names.length > 1 && allEntries ? names : null;
+  const names: Part[] = [];
+  for (const { 0: name, index } of text.matchAll(/[^/\s][^/]*/g)) {
+    const part = readName(name.trim(), reading);
+    if (part.identity?.byFamily !== false || part.repairs.length > 0) return null;
+    names.push(shiftPart(part, index, index > 0 ? 'comma' : null));
+  }
+  return names.length > 1 ? names : null;
 }
 
 /** The names of actives and markers run to this many words. */
@@ -124,7 +124,7 @@ function readNames(text: string, reading: Reading): Part[] {
 const CARRIES_ON =
   /(?:less\sthan|under|below|<)\s?\d|%\sor\sless|^(?:preservatives?|allergens?|colou?r(?:ant)?s?)$/i;
 
-const isKnown = (text: string, reading: Reading): boolean => readName(text.trim(), reading).identity !== null;
+const isKnown = (text: string, reading: Reading): boolean => !text.includes(':') && readName(text.trim(), reading).identity !== null;
 
 /** Words before a colon are a title (`Step 1:`), unless they are a name that a remark follows. */
 function readTitled(text: string, reading: Reading): Part[] {

@@ -9,9 +9,6 @@ import type { ReadOptions, ReadRefusal, ReadResult } from './types';
 
 export const LIST_LIMITS = { characters: 20_000, ingredients: 500 } as const;
 
-/** Room for the commas and full stops of any prose around a list at the limit. */
-const MOST_PIECES = 3 * LIST_LIMITS.ingredients;
-
 const refuse = (code: Exclude<ReadRefusal['code'], 'severalLists'>, message: string): ReadResult => ({
   ok: false,
   error: { code, message },
@@ -62,7 +59,7 @@ export function readLabel(
   }
   if (!/\S/.test(text)) return refuse('empty', 'The ingredient list is empty. Paste or type it first.');
 
-  const tokens = tokenise(text, { lexicon: lexiconOf(reference), keepAsTyped }, MOST_PIECES);
+  const tokens = tokenise(text, { lexicon: lexiconOf(reference), keepAsTyped }, LIST_LIMITS.ingredients);
   if (!tokens) return tooMany();
   const blocks = sectionsOf(tokens);
   if (blocks.reduce((sum, block) => sum + block.tokens.length, 0) > LIST_LIMITS.ingredients) return tooMany();

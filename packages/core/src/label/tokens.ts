@@ -1,7 +1,7 @@
 import { startsSentence } from './cut';
 import { oncePer, type Lexicon } from './lexicon';
 import { piecesOf } from './lines';
-import type { Part, Reading, Token } from './parts';
+import { makePart, type Part, type Reading, type Token } from './parts';
 import { readPiece } from './piece';
 import { tidy } from './tidy';
 
@@ -37,16 +37,26 @@ function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
   return !left.identity && !right.identity && LOCANT_END.test(left.text) && LOCANT_START.test(right.text);
 }
 
-/** Everything that the text holds, in order, or null if it falls into more pieces than `most`. */
+/** Room for the commas and full stops of any prose around a list at the limit, and for the names that it mentions. */
+const ROOM = { pieces: 3, names: 1.2 };
+
+/** Long stretches with no separator are slow to divide. There is room for 250 names in them, and the rest is prose. */
+const RUN_ON = { length: 200, total: 5000 };
+
+/** Everything that the text holds, in order, or null as soon as that is clearly more than `most` ingredients. */
 export function tokenise(printed: string, reading: Reading, most: number): Token[] | null {
   const { text, pieces } = piecesOf(tidy(printed), reading.lexicon);
-  if (pieces.length > most) return null;
+  if (pieces.length > ROOM.pieces * most) return null;
 
   const read = pieceReader(reading);
   const tokens: Token[] = [];
   let last: Token | undefined;
+  let [names, runOn] = [0, 0];
   for (const { start, end, gap } of pieces) {
-    for (const part of read(text.slice(start, end))) {
+    const piece = text.slice(start, end);
+    if (piece.length > RUN_ON.length) runOn += piece.length;
+    const isRead = piece.length <= RUN_ON.length || runOn <= RUN_ON.total;
+    for (const part of isRead ? read(piece) : [makePart('prose', piece, 0, piece.length)]) {
       if (part.kind === 'amount') {
         // `Retinol, 0.3%`, but not a footnote's figure after the list has ended.
         if (last && !startsSentence(gap))
@@ -61,6 +71,7 @@ export function tokenise(printed: string, reading: Reading, most: number): Token
           continue;
         }
       }
+      if (part.kind === 'name' && ++names > ROOM.names * most) return null;
       tokens.push((last = { part, offset: start, gap: part.gap ?? gap }));
     }
   }
