@@ -29,5 +29,9 @@ export default defineConfig(
   },
   { files: ['apps/{mobile,admin}/src/**'], extends: [reactHooks.configs.flat.recommended] },
   { files: untyped, extends: [tseslint.configs.disableTypeChecked] },
-  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 );

@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/query-client';
 import { COLUMN_WIDTH, useColors } from '../ui/theme';
 import { Toast } from '../ui/toast';
-import { Crashed } from './Crashed';
+import { CrashGuard } from './CrashGuard';
 import { Startup } from './Startup';
 import { Welcomed } from './Welcomed';
 
@@ -16,11 +15,11 @@ export function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.sunken }}>
       <QueryClientProvider client={queryClient}>
         <View role="main" style={[styles.column, { backgroundColor: colors.ground }]}>
-          <ErrorBoundary FallbackComponent={Crashed}>
+          <CrashGuard>
             <Startup>
               <Welcomed />
             </Startup>
-          </ErrorBoundary>
+          </CrashGuard>
           <Toast />
         </View>
         <StatusBar style="auto" />

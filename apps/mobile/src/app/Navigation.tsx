@@ -2,14 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Reminders } from '../features/reminder/Reminders';
 import { keepStoredData } from '../platform/offline';
 import { Icon } from '../ui/Icon';
 import { fonts, palettes, useColors } from '../ui/theme';
-import { Crashed } from './Crashed';
+import { CrashGuard } from './CrashGuard';
 import { screens, tabs } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -43,9 +42,7 @@ function themeOf(scheme: 'light' | 'dark'): Theme {
 
 const themes = { light: themeOf('light'), dark: themeOf('dark') };
 
-const guarded = ({ children }: { children: React.ReactElement }) => (
-  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
-);
+const guarded = ({ children }: { children: React.ReactElement }) => <CrashGuard>{children}</CrashGuard>;
 
 function Tabs() {
   const colors = useColors();
