@@ -16,7 +16,7 @@ export const slotCard = (page: Page, slot: Slot) => page.getByRole('group', { na
 export const calendarDay = (page: Page, weekday: string) =>
   page.getByRole('radio', { name: new RegExp(`^${weekday},`) });
 
-/** From any tab, shelves a product by its name. A slot repeats daily, or on two nights for a retinoid. */
+/** From any tab, shelves a product by its name. A slot repeats daily, or on two nights for a retinoid or an acid. */
 export async function shelve(page: Page, name: string, ...slots: Slot[]) {
   await openTab(page, 'Shelf');
   await button(page, 'Add a product').click();

@@ -2,24 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import {
   addDays,
   conflictKey,
-  PURGE_LABELS,
-  skinReferral,
   type Clash,
   type Conflict,
-  type Day,
   type Obstacle,
-  type Routine,
   type RoutineEntry,
-  type SkinScores,
   type StepCheck,
 } from '@skingrade/core';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Stack } from './layout';
 import { Notice } from './Notice';
-import { describeClash, formatDay } from './routine-format';
+import { describeClash } from './routine-format';
 
 const WARNING_TITLES = {
   twoAcids: 'Two acids at once',
@@ -49,21 +43,29 @@ export function ConflictNotice({ conflict, when, children }: Props) {
   );
 }
 
-/** All that a step would meet, blocks first. */
-export function StepConflicts({
-  check: { blocks, warnings },
-  accepted,
-}: {
+interface StepProps {
   check: StepCheck;
   accepted?: boolean;
-}) {
-  return [...blocks, ...warnings].map((clash) => (
+  /** The ways round its blocks. */
+  children?: ReactNode;
+}
+
+/** All that a step would meet, blocks first. */
+export function StepConflicts({ check: { blocks, warnings }, accepted, children }: StepProps) {
+  const notice = (clash: Clash, overridden: 'always' | null = null) => (
     <ConflictNotice
       key={conflictKey(clash)}
-      conflict={{ ...clash, overridden: accepted && clash.severity === 'block' ? 'always' : null }}
+      conflict={{ ...clash, overridden }}
       when={describeClash(clash)}
     />
-  ));
+  );
+  return (
+    <>
+      {blocks.map((block) => notice(block, accepted ? 'always' : null))}
+      {children}
+      {warnings.map((warning) => notice(warning))}
+    </>
+  );
 }
 
 /** Answers a slot's sun warning, by opening the morning that it is about. */
@@ -90,28 +92,6 @@ export const SkippedNotices = ({ skipped }: { skipped: Clash[] }) =>
       text={`${clash.message}\n${describeClash(clash)}`}
     />
   ));
-
-export function ReferralNotice({
-  checkIns,
-  routine,
-  today,
-}: {
-  checkIns: SkinScores[];
-  routine: Routine;
-  today: Day;
-}) {
-  const referral = skinReferral(checkIns, routine.titration, today);
-  return (
-    referral && (
-      <Notice
-        tone="bad"
-        icon={Stethoscope}
-        title={PURGE_LABELS.referral}
-        text={`${formatDay(referral.date)}: ${referral.reason} SkinGrade cannot tell what is causing it.`}
-      />
-    )
-  );
-}
 
 interface ObstacleProps {
   obstacle: Obstacle;

@@ -7,6 +7,7 @@ import {
   routineFlags,
   settleRoutine,
   SLOTS,
+  startingWeekdays,
   startTitration,
   suggestForCycle,
   weeklyFrom,
@@ -17,6 +18,7 @@ import {
   cream,
   day,
   MONDAY,
+  product,
   retinal,
   retinol,
   routineOf,
@@ -118,4 +120,12 @@ test('any shelf plans with no block, and each product is placed or explained', (
     }),
     { seed: 3, numRuns: 200 },
   );
+});
+
+test('a strong product starts on a few free nights, and a mild one on all', () => {
+  const routine = routineOf([retinol, 'PM', weeklyFrom(MONDAY, [0, 3])]);
+  const starts = (one) => startingWeekdays(routine, one, MONDAY);
+  const peel = product('Peel', 'peel', ['aha']);
+  expect([toner, peel, acidWash, cream].map((one) => starts(one).length)).toEqual([2, 1, 7, 7]);
+  expect([...starts(toner), ...starts(peel)].filter((night) => night === 0 || night === 3)).toEqual([]);
 });

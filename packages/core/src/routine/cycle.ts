@@ -59,14 +59,13 @@ export function suggestForCycle<T extends RoutineProduct>(
   return chosen;
 }
 
-/** The days that a product gets when it is first given a slot: all of them, but two for a new retinoid. */
-export const startingWeekdays = (
-  routine: Routine,
-  product: RoutineProduct,
-  slot: Slot,
-  today: Day,
-): number[] =>
-  slot === 'PM' && canTitrate(product) ? chooseNights(routine, product, FIRST_LEVEL, today) : ALL_WEEKDAYS;
+/** The days that a product gets when it is first given a slot: all, but two for a retinoid or a leave-on acid, and one for a peel or mask. */
+export function startingWeekdays(routine: Routine, product: RoutineProduct, today: Day): number[] {
+  const { category } = product.traits;
+  if (category === 'peel' || category === 'mask') return chooseNights(routine, product, 1, today);
+  const strong = canTitrate(product) || roleOf(product) === 'exfoliant';
+  return strong ? chooseNights(routine, product, FIRST_LEVEL, today) : ALL_WEEKDAYS;
+}
 
 const without = (weekdays: readonly number[]) => ALL_WEEKDAYS.filter((day) => !weekdays.includes(day));
 

@@ -4,6 +4,7 @@ import {
   nextUse,
   REFERRAL_LOOKBACK_DAYS,
   settleRoutine,
+  skinReferral,
   type Added,
   type CheckIn,
   type Day,
@@ -26,6 +27,9 @@ export interface RoutineView {
   /** The shelf's side of `routine.products`. */
   inUse: ShelfProduct[];
 }
+
+export const referralOf = ({ checkIns, routine, today }: RoutineView) =>
+  skinReferral(checkIns, routine.titration, today);
 
 /** Past days to read as well. */
 export interface Window {

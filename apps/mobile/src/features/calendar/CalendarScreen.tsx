@@ -14,7 +14,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useToday } from '../../data/clock';
 import { useRoutine } from '../../data/routine/store';
 import { Button, IconButton } from '../../ui/Button';
@@ -24,15 +24,20 @@ import { formatDay, formatWeekday } from '../../ui/routine-format';
 import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { useLargeText } from '../../ui/text-scale';
+import { GUTTER, space } from '../../ui/theme';
 import { Attention } from './Attention';
 import { Programmes } from './Programmes';
 import { SlotCard } from './SlotCard';
 import { WeekGrid } from './WeekGrid';
 
+const NARROW_WIDTH = 360;
+
 export function CalendarScreen() {
   const navigation = useNavigation();
   const today = useToday();
+  const largeText = useLargeText();
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   /** Null follows today, past midnight too. */
   const [picked, setPicked] = useState<Day | null>(null);
   const wanted = picked ?? today;
@@ -50,19 +55,13 @@ export function CalendarScreen() {
   }));
   const pick = (date: Day) => setPicked(date === today ? null : date);
   const empty = routine.assignments.length === 0 && monday === startOfWeek(today);
+  const protocols = { icon: BookOpen, label: 'Protocols', onPress: () => navigation.navigate('Protocols') };
   const plan = () => navigation.navigate('PlanCycle');
 
   return (
     <Screen
       title="Routine"
-      action={
-        <Button
-          kind="secondary"
-          icon={BookOpen}
-          label="Protocols"
-          onPress={() => navigation.navigate('Protocols')}
-        />
-      }
+      action={largeText ? <IconButton {...protocols} /> : <Button kind="secondary" {...protocols} />}
     >
       {empty && (
         <Card tone="accent">
@@ -74,7 +73,7 @@ export function CalendarScreen() {
         </Card>
       )}
       <Attention view={view} />
-      <Card gap="sm" style={styles.week}>
+      <Card gap="sm" style={[styles.week, narrow && styles.wide]}>
         <Inline spread>
           <IconButton label="Previous week" icon={ChevronLeft} onPress={() => pick(addDays(wanted, -7))} />
           <Text variant="strong" aria-live="polite">
@@ -107,4 +106,8 @@ export function CalendarScreen() {
   );
 }
 
-const styles = StyleSheet.create({ week: { padding: space.xs, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  week: { padding: space.xs, paddingBottom: space.md },
+  // Into the margins, so that each day is wide enough for a thumb on the smallest phone.
+  wide: { marginHorizontal: space.xs - GUTTER, paddingHorizontal: 0 },
+});

@@ -32,6 +32,7 @@ export function PlanProducts({ shelf, listed, chosen, plan, onTick }: Props) {
       return weekdays.length > 0 ? describeRepeat(slot, weekdays) : [];
     });
     if (places.length > 0) return `Used ${places.join(' and ')}`;
+    if (plan.fixedIds.includes(id)) return 'Stays as it is';
     return `Left out. ${plan.leftOut.find(({ product }) => product.id === id)?.reason ?? ''}`;
   }
 

@@ -96,7 +96,10 @@ function Plan({
         </>
       }
     >
-      <Section title="Your nights" hint="The week repeats, and you can change any night afterwards.">
+      <Section
+        title="Your nights"
+        hint="The week repeats, and you can change any night. A retinoid starts on two, and titration adds more."
+      >
         <Card>
           <NightStrip routine={plan.routine} from={plan.from} legend />
         </Card>

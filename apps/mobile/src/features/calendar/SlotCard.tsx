@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { withdrawOverride, type Block, type RoutineEntry, type RoutineProduct } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +49,6 @@ export function SlotCard({ entry, view }: { entry: RoutineEntry; view: RoutineVi
             }
             title={product.name}
             detail={describeTraits(product.traits)}
-            trailing={editable && <Icon glyph={Ellipsis} color="muted" />}
             onPress={editable ? () => setOpened(product) : undefined}
           />
         ))}

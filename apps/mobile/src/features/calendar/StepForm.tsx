@@ -16,13 +16,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { changeRoutine, unlessBlocked, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
-import { Checkbox, Chips, optionsOf } from '../../ui/choices';
+import { Checkbox, optionsOf } from '../../ui/choices';
 import { StepConflicts } from '../../ui/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
 import { ProductArt } from '../../ui/packs';
 import { describePlacement, describeTraits, formatWeekday } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Segments } from '../../ui/Segments';
 import { showToast } from '../../ui/toast';
 import { WeekdayPicker } from '../../ui/WeekdayPicker';
 
@@ -99,24 +100,25 @@ export function StepForm({ title, product, date, slot, view, onBack }: Props) {
         </List>
       </Section>
       <Stack>
-        <Chips label="Repeat" options={optionsOf(REPEATS)} selected={repeat} onPress={setRepeat} />
+        <Segments label="Repeat" options={optionsOf(REPEATS)} selected={repeat} onPress={setRepeat} />
         {repeat === 'weekly' && <WeekdayPicker label="Days" weekdays={weekdays} onChange={setWeekdays} />}
       </Stack>
       <Stack gap="sm">
-        <StepConflicts check={check} />
-        {blocked && (
-          <Checkbox
-            label="Always allow this pair"
-            detail={
-              meetsOnce
-                ? `Otherwise “Use anyway” covers only ${formatWeekday(blocks[0]?.firstDate ?? date)}.`
-                : 'They meet more than once, so “Use anyway” allows them for good.'
-            }
-            checked={always || !meetsOnce}
-            disabled={!meetsOnce}
-            onChange={setAlways}
-          />
-        )}
+        <StepConflicts check={check}>
+          {blocked && (
+            <Checkbox
+              label="Always allow this pair"
+              detail={
+                meetsOnce
+                  ? `Otherwise “Use anyway” covers only ${formatWeekday(blocks[0]?.firstDate ?? date)}.`
+                  : 'They meet more than once, so “Use anyway” allows them for good.'
+              }
+              checked={always || !meetsOnce}
+              disabled={!meetsOnce}
+              onChange={setAlways}
+            />
+          )}
+        </StepConflicts>
       </Stack>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/text-scale';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -15,10 +16,11 @@ export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }
   const navigation = useNavigation();
   const streak = currentStreak(checkIns, today);
   const checkedIn = checkIns.some(({ date }) => date === today);
+  const Layout = useLargeText() ? Stack : Inline;
   const open = () => navigation.navigate('CheckIn');
   return (
     <Card style={styles.card}>
-      <Inline wrap>
+      <Layout>
         <Touchable onPress={() => navigation.navigate('History')} style={styles.streak}>
           <Inline>
             <Icon glyph={Flame} color={streak > 0 ? 'poor' : 'muted'} size={26} />
@@ -35,12 +37,12 @@ export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }
         ) : (
           <Button label="Check in" onPress={open} />
         )}
-      </Inline>
+      </Layout>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  streak: { flexGrow: 1, flexBasis: 140 },
+  streak: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
 import { ALL_WEEKDAYS, bundledReference } from '@skingrade/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { connection } from '../../data/database/connection';
 import { downloadedReference } from '../../data/reference';
 import { saveCheckIn } from '../../data/routine/check-ins';
+import { readRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
 import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
 
@@ -60,6 +61,23 @@ test('a block that a new reference causes is flagged at once', async () => {
   const json = JSON.stringify({ ...bundledReference, version, actives });
   await act(() => downloadedReference.update(() => ({ etag: '', version, json })));
   expect(await screen.findByText('1 conflict to resolve')).toBeVisible();
+});
+
+test('a tick on a screen that has not yet turned to the new day loses nothing', async () => {
+  const { press } = await renderApp({
+    seed: async () => {
+      await shelve('Gentle cleanser', { PM: [0] });
+      await shelve('Barrier cream', { PM: [0] });
+    },
+  });
+  await press(/Gentle cleanser/, 'checkbox');
+  const ticks = async () => (await readRoutine(MONDAY)).routine.ticks;
+  await waitFor(async () => expect(await ticks()).toHaveLength(1));
+  const stale = await screen.findByRole('checkbox', { name: /Barrier cream/ });
+  setToday(day(1));
+  fireEvent.press(stale);
+  expect(await screen.findByText(/That day has ended/)).toBeVisible();
+  expect(await ticks()).toMatchObject([{ productId: 'gentle' }]);
 });
 
 test('irritation 5 shows the referral with no routine at all', async () => {

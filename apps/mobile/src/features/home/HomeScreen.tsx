@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { routineEntry, SLOTS } from '@skingrade/core';
 import Settings from 'lucide-react-native/icons/settings';
 import { useNow, useToday } from '../../data/clock';
-import { useRoutine, type RoutineView } from '../../data/routine/store';
+import { referralOf, useRoutine, type RoutineView } from '../../data/routine/store';
 import { IconButton } from '../../ui/Button';
-import { ReferralNotice } from '../../ui/conflicts';
 import { Stack } from '../../ui/layout';
+import { ReferralNotice } from '../../ui/ReferralNotice';
 import { formatWeekday } from '../../ui/routine-format';
 import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
@@ -29,7 +29,7 @@ export function HomeScreen() {
       overline={formatWeekday(today)}
       action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}
     >
-      {view && <ReferralNotice {...view} />}
+      {view && <ReferralNotice referral={referralOf(view)} />}
       <JustFinished />
       {view && (view.inUse.length > 0 ? <Today view={view} /> : <FirstDay view={view} />)}
     </Screen>

@@ -25,9 +25,14 @@ function useTicks({ date, slot, steps }: RoutineEntry) {
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: ({ productIds, done }: Change) =>
-      changeRoutine((routine) =>
-        productIds.reduce((next, productId) => setTick(next, { productId, slot, date }, done), routine),
-      ),
+      changeRoutine((routine, today) => {
+        // A change reads no earlier day, and would write over that day's other ticks.
+        if (date !== today) throw new Error('That day has ended, so its steps can no longer be ticked.');
+        return productIds.reduce(
+          (next, productId) => setTick(next, { productId, slot, date }, done),
+          routine,
+        );
+      }),
   });
   const saving = useMutationState({
     filters: { mutationKey, status: 'pending' },

@@ -1,6 +1,6 @@
-import { CYCLE_LABELS, routineEntry, skinReferral, type CycleType } from '@skingrade/core';
+import { CYCLE_LABELS, routineEntry, type CycleType } from '@skingrade/core';
 import { StyleSheet } from 'react-native';
-import type { RoutineView } from '../../data/routine/store';
+import { referralOf, type RoutineView } from '../../data/routine/store';
 import { CYCLE_LOOKS, NightStrip } from '../../ui/cycle';
 import { Card, Stack } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
@@ -15,7 +15,8 @@ const ADVICE: Record<CycleType, string> = {
 };
 
 /** Tonight's cycle type, over the nights that follow it. */
-export function Tonight({ view: { routine, checkIns, today } }: { view: RoutineView }) {
+export function Tonight({ view }: { view: RoutineView }) {
+  const { routine, today } = view;
   const openTab = useOpenTab();
   const colors = useColors();
   const { cycleType, steps } = routineEntry(routine, today, 'PM');
@@ -24,7 +25,7 @@ export function Tonight({ view: { routine, checkIns, today } }: { view: RoutineV
   let advice = ADVICE[cycleType];
   if (steps.some(({ product }) => product.traits.retinoid === 'prescription')) {
     advice = 'Use it as your prescriber said.';
-  } else if (cycleType !== 'recovery' && skinReferral(checkIns, routine.titration, today)) {
+  } else if (cycleType !== 'recovery' && referralOf(view)) {
     advice = 'Consider leaving it out until you have had advice.';
   }
 

@@ -17,13 +17,14 @@ import { usePremium } from '../../data/entitlement';
 import { beginProtocol, shelveNeeds } from '../../data/routine/protocols';
 import { useShelfProducts } from '../../data/routine/shelf';
 import type { ShelfProduct } from '../../data/routine/shelf-products';
-import { useRoutine, type RoutineView } from '../../data/routine/store';
+import { referralOf, useRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
-import { ReferralNotice, SkippedNotices } from '../../ui/conflicts';
+import { SkippedNotices } from '../../ui/conflicts';
 import { NightStrip } from '../../ui/cycle';
 import { Card, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { ReferralNotice } from '../../ui/ReferralNotice';
 import { useOpenTab } from '../../ui/routes';
 import { formatWeekday } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
@@ -120,7 +121,7 @@ function Preview({
           From today until {formatWeekday(activeRun(preview.routine)?.endsAt ?? today)}.
         </Text>
       </Stack>
-      <ReferralNotice {...view} />
+      <ReferralNotice referral={referralOf(view)} />
       <Section title="Your products" hint="Matched from your shelf. Choose one to swap it.">
         {missing.length > 0 && (
           <Notice

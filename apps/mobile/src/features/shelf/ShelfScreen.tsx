@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { inOrderOfApplication, nextUse } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
-import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
@@ -12,19 +11,17 @@ import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { counted } from '../../ui/format';
 import { Card, Stack } from '../../ui/layout';
-import { useOpenTab } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { matchesWords, SEARCH_FROM } from '../../ui/ShelfList';
-import { EmptyState } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { GUTTER, space } from '../../ui/theme';
+import { EmptyShelf } from './EmptyShelf';
 import { ShelfRow } from './ShelfRow';
 
 const PLAN_FROM = 2;
 
 export function ShelfScreen() {
   const navigation = useNavigation();
-  const openTab = useOpenTab();
   const shelf = useShelf();
   const view = useRoutine();
   const [search, setSearch] = useState('');
@@ -34,14 +31,7 @@ export function ShelfScreen() {
   if (shelf.length === 0) {
     return (
       <Screen title="Shelf">
-        <EmptyState
-          icon={ShelvingUnit}
-          title="What is in your bathroom?"
-          text="Add what you use, and SkinGrade puts it in order and keeps apart what clashes. It is free, and needs no grade."
-        >
-          <Button icon={Plus} label="Add a product" onPress={add} />
-          <Button kind="quiet" label="Scan or grade one" onPress={() => openTab('Grade')} />
-        </EmptyState>
+        <EmptyShelf onAdd={add} />
       </Screen>
     );
   }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  ALL_WEEKDAYS,
   canTitrate,
   checkStep,
   FOLLOW_PRESCRIBER,
@@ -79,7 +78,7 @@ function SlotField({ slot, edited, view: { routine, today } }: Props & { slot: S
       <Checkbox
         label={SLOT_LABELS[slot]}
         checked={weekdays.length > 0}
-        onChange={(on) => set(slot, on ? startingWeekdays(known, edited, slot, today) : [])}
+        onChange={(on) => set(slot, on ? startingWeekdays(known, edited, today) : [])}
       />
       {weekdays.length > 0 && (
         <WeekdayPicker
@@ -88,31 +87,30 @@ function SlotField({ slot, edited, view: { routine, today } }: Props & { slot: S
           onChange={(days) => set(slot, days)}
         />
       )}
-      {slot === 'PM' &&
-        weekdays.length > 0 &&
-        weekdays.length < ALL_WEEKDAYS.length &&
-        canTitrate(edited) && (
-          <Text variant="small" color="muted">
-            A retinoid is best started slowly. Titration, on the Routine tab, adds nights as your skin allows.
-          </Text>
-        )}
-      <StepConflicts check={check(weekdays)} accepted={useAnyway} />
-      {blocks.length > 0 && !useAnyway && (
-        <>
-          {nearestFree && (
-            <Button
-              kind="secondary"
-              label={`Use ${describePlacement(nearestFree)} instead`}
-              onPress={() => {
-                const staying = nearestFree.slot === slot ? kept : repeats[nearestFree.slot].weekdays;
-                set(slot, kept);
-                set(nearestFree.slot, [...staying, ...nearestFree.schedule.weekdays]);
-              }}
-            />
-          )}
-          <Button kind="danger" label="Use anyway" onPress={() => set(slot, weekdays, true)} />
-        </>
+      {weekdays.length > 0 && canTitrate(edited) && (
+        <Text variant="small" color="muted">
+          A retinoid is best started slowly, at night. Titration, on the Routine tab, adds nights as your skin
+          allows.
+        </Text>
       )}
+      <StepConflicts check={check(weekdays)} accepted={useAnyway}>
+        {blocks.length > 0 && !useAnyway && (
+          <>
+            {nearestFree && (
+              <Button
+                kind="secondary"
+                label={`Use ${describePlacement(nearestFree)} instead`}
+                onPress={() => {
+                  const staying = nearestFree.slot === slot ? kept : repeats[nearestFree.slot].weekdays;
+                  set(slot, kept);
+                  set(nearestFree.slot, [...staying, ...nearestFree.schedule.weekdays]);
+                }}
+              />
+            )}
+            <Button kind="danger" label="Use anyway" onPress={() => set(slot, weekdays, true)} />
+          </>
+        )}
+      </StepConflicts>
     </Stack>
   );
 }

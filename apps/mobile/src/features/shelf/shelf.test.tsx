@@ -36,6 +36,8 @@ test('a slot that is blocked offers the free nights', async () => {
     },
   });
   await press('Evening', 'checkbox');
+  await press('Saturday', 'checkbox');
+  await press('Friday', 'checkbox');
   expect(await screen.findByText('Blocking conflict')).toBeVisible();
   await press('Use Sat and Sun evenings instead');
   await press('Save');
