@@ -7,16 +7,17 @@ import { useState } from 'react';
 import { useToday } from '../../data/clock';
 import { useHistory } from '../../data/routine/check-ins';
 import { Button, IconButton } from '../../ui/Button';
-import { Pin, ScoreChart } from '../../ui/chart/ScoreChart';
+import { ScoreChart } from '../../ui/chart/ScoreChart';
 import { counted, formatDate } from '../../ui/format';
-import { Card, Divider, Inline, Stack } from '../../ui/layout';
+import { Card, Inline, Stack } from '../../ui/layout';
 import { SCORE_NAMES } from '../../ui/scores';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { EmptyState } from '../../ui/states';
-import { Heading, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { PastCheckIns } from './PastCheckIns';
 import { startMarks } from './start-marks';
+import { StartsLegend } from './StartsLegend';
 
 const RANGES = [
   { value: 14, label: '14 days' },
@@ -73,20 +74,7 @@ export function HistoryScreen() {
         </Inline>
         <Card>
           <ScoreChart range={range} checkIns={checkIns} scores={SCORE_NAMES} marks={marks} />
-          {marks.length > 0 && (
-            <>
-              <Divider />
-              <Heading level={2} variant="overline" color="muted">
-                Products started
-              </Heading>
-              {marks.map(({ pin, text }) => (
-                <Inline key={pin} align="flex-start">
-                  <Pin label={pin} />
-                  <Text variant="small">{text}</Text>
-                </Inline>
-              ))}
-            </>
-          )}
+          {marks.length > 0 && <StartsLegend marks={marks} />}
         </Card>
       </Stack>
       {checkIns.length > 0 && <PastCheckIns key={range.from} checkIns={checkIns} />}

@@ -1,4 +1,10 @@
-import { describeTitrationStep, FIRST_LEVEL, type TitrationPlan, type TitrationStep } from '@skingrade/core';
+import {
+  describeTitrationStep,
+  FIRST_LEVEL,
+  localDate,
+  type TitrationPlan,
+  type TitrationStep,
+} from '@skingrade/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
@@ -7,9 +13,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { formatDate } from '../../ui/format';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
-import { formatWeekday } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors, type Tone } from '../../ui/theme';
@@ -43,7 +49,7 @@ export function Decisions({ plan }: { plan: TitrationPlan }) {
             <Row
               key={date}
               title={title}
-              detail={formatWeekday(date)}
+              detail={formatDate(localDate(date))}
               leading={
                 <View style={[styles.disc, { backgroundColor: colors[`${tone}Soft`] }]}>
                   <Icon glyph={icon} color={tone} size={18} />

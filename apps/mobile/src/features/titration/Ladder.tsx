@@ -1,8 +1,8 @@
-import { LAST_LEVEL, type LadderRung } from '@skingrade/core';
+import { addDays, LAST_LEVEL, localDate, type Day, type LadderRung } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
-import { dotted } from '../../ui/format';
+import { dotted, formatDate } from '../../ui/format';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
 import { formatDay } from '../../ui/routine-format';
@@ -28,16 +28,14 @@ const BAR = 11;
 const BAR_GAP = 3;
 
 /** The four levels as stairs, with a bar for each night. */
-export function Ladder({ rungs }: { rungs: readonly LadderRung[] }) {
+export function Ladder({ rungs, today }: { rungs: readonly LadderRung[]; today: Day }) {
   const colors = useColors();
+  const dayOf = (date: Day) => (date < addDays(today, -180) ? formatDate(localDate(date)) : formatDay(date));
   return (
     <Inline align="flex-start">
       {rungs.map(({ nights, standing, date }) => {
         const { bars, faint, ink, icon, word } = LOOKS[standing];
-        const notes = [
-          (standing !== 'ahead' || date) && word,
-          date && standing !== 'current' && formatDay(date),
-        ];
+        const notes = [(standing !== 'ahead' || date) && word, date && standing !== 'current' && dayOf(date)];
         return (
           <Stack
             key={nights}

@@ -48,7 +48,7 @@ export function Standing({ routine, plan, product, today }: PlanView) {
           </Text>
         )}
       </Stack>
-      <Ladder rungs={titrationLadder(plan)} />
+      <Ladder today={today} rungs={titrationLadder(plan)} />
       {plan.state !== 'paused' && (
         <>
           <Divider />

@@ -123,7 +123,7 @@ export function Start() {
           <Text variant="overline" color="muted">
             Nights a week
           </Text>
-          <Ladder rungs={preview?.titration ? titrationLadder(preview.titration) : UNSTARTED} />
+          <Ladder today={today} rungs={preview?.titration ? titrationLadder(preview.titration) : UNSTARTED} />
           {product && preview && (
             <Text variant="small">{describeStart(routine, preview, product, today)}</Text>
           )}

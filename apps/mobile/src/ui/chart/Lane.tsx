@@ -19,10 +19,11 @@ interface Props {
   xOf: (day: number) => number;
   band: { left: number; right: number } | null;
   rules: number[];
+  notches: number[];
 }
 
 /** One score's plot. Each kind of mark is a single path, so that a long range costs no more than a short one. */
-export function Lane({ points, tone, width, xOf, band, rules }: Props) {
+export function Lane({ points, tone, width, xOf, band, rules, notches }: Props) {
   const colors = useColors();
   // The web fetches the chart library only now. Until it is in, and if that fails, the dots tell the same.
   const library = useQuery({
@@ -56,7 +57,15 @@ export function Lane({ points, tone, width, xOf, band, rules }: Props) {
               />
             )}
             <Path d={SCORE_WORDS.map((_, score) => across(score)).join('')} stroke={colors.line} />
-            <Path d={across(0) + rules.map(upright).join('')} stroke={colors.outline} strokeWidth={0.75} />
+            <Path
+              d={[
+                across(0),
+                ...rules.map(upright),
+                ...notches.map((x) => `M${x} ${PLOT_TOP}v${space.sm}`),
+              ].join('')}
+              stroke={colors.outline}
+              strokeWidth={0.75}
+            />
             <Path
               d={points.map(({ day, value }) => `M${xOf(day)} ${yOf(value)}h0.01`).join('')}
               stroke={colors[tone]}

@@ -15,7 +15,7 @@ const PIN = 22;
 const EDGE = 3;
 
 export interface ChartMark {
-  /** A rule is drawn on each day, and the pin stands over the first. */
+  /** The pin and a rule stand on the first day, and each of the others has a notch. */
   dates: Day[];
   pin: string;
 }
@@ -54,7 +54,8 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
     width,
     xOf,
     band: shown && { left: xOfDate(shown.from) - dayWidth / 2, right: xOfDate(shown.until) + dayWidth / 2 },
-    rules: marks.flatMap(({ dates }) => dates.map(xOfDate)),
+    rules: marks.flatMap(({ dates }) => dates.slice(0, 1).map(xOfDate)),
+    notches: marks.flatMap(({ dates }) => dates.slice(1).map(xOfDate)),
   };
 
   return (

@@ -22,11 +22,12 @@ export function ScoreLine({ points, color, width, xOf }: Props) {
     <LineChart
       // The library does not redraw its line when only the spacing changes.
       key={JSON.stringify(data)}
-      data={data}
-      lineSegments={points.flatMap(({ gapAfter }, index) =>
+      // As the second series, because each point of the first also gets a view for an axis label.
+      data2={data}
+      lineSegments2={points.flatMap(({ gapAfter }, index) =>
         gapAfter ? { startIndex: index, endIndex: index + 1, thickness: 1, strokeDashArray: [2, 3] } : [],
       )}
-      color={color}
+      color2={color}
       thickness={2}
       width={width}
       height={(TOP_SCORE + LIFT) * SCORE_HEIGHT}
