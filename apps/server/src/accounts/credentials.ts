@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import type { Context } from 'koa';
 import { secondsFromNow } from '../database/time';
+import { signedOut } from '../http/access';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import type { AccountRow } from './account';
@@ -92,6 +93,15 @@ export async function confirmPassword(
     throw new HttpError(403, 'wrong_password', message, { fields: { [field]: message } });
   }
   await forgive(db, counter);
+}
+
+/**
+ * Holds the account until the transaction ends, if the caller's session still stands. A reset or a curator's
+ * invitation during a slow password check has taken the account from them, and they must not take it back.
+ */
+export async function lockOwnAccount(trx: Knex.Transaction, { account, sessionId }: SignedIn): Promise<void> {
+  await trx('accounts').where({ id: account.id }).forUpdate();
+  if (!(await trx('sessions').where({ id: sessionId }).first('id'))) throw signedOut();
 }
 
 /** Sets the password, and ends all that the old one gave: sessions, known devices and reset links. */

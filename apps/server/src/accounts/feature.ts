@@ -7,7 +7,7 @@ import { expiryJob } from '../jobs/expiry';
 import type { Services } from '../services';
 import { toAccount, type Account, type AccountRow } from './account';
 import { readCookie, writeCookie } from './cookies';
-import { confirmPassword, rememberDevice, replacePassword, signInWith } from './credentials';
+import { confirmPassword, lockOwnAccount, rememberDevice, replacePassword, signInWith } from './credentials';
 import { LIFETIME_SECONDS } from './lifetimes';
 import { migrations } from './migrations';
 import { hashPassword } from './passwords';
@@ -103,7 +103,10 @@ export const accounts: Feature<typeof accountEndpoints> = {
       const { services, ctx, account, sessionId, body } = call;
       await confirmPassword(services.db, call, 'currentPassword', body.currentPassword);
       const passwordHash = await hashPassword(body.newPassword);
-      await services.db.transaction((trx) => replacePassword(trx, account.id, passwordHash, sessionId));
+      await services.db.transaction(async (trx) => {
+        await lockOwnAccount(trx, call);
+        await replacePassword(trx, account.id, passwordHash, sessionId);
+      });
       await rememberDevice(services, ctx, account.id);
       return {};
     },
@@ -111,7 +114,10 @@ export const accounts: Feature<typeof accountEndpoints> = {
     async deleteAccount(call) {
       const { services, ctx, account, body } = call;
       await confirmPassword(services.db, call, 'password', body.password);
-      await services.db('accounts').where({ id: account.id }).delete();
+      await services.db.transaction(async (trx) => {
+        await lockOwnAccount(trx, call);
+        await trx('accounts').where({ id: account.id }).delete();
+      });
       writeCookie(ctx, services.config, 'refresh', null);
       return {};
     },
