@@ -125,3 +125,8 @@ it.each([
   expect(response.status).toBe(status);
   expect(await response.json()).toEqual({ error: { code: expect.any(String), message: expect.any(String) } });
 });
+
+it('gives an address that is too long for Node the same shape of error', async () => {
+  const response = await fetch(`${server.url}/api/barcode/${'1'.repeat(20_000)}`);
+  expect([response.status, (await response.json()).error.code]).toEqual([431, 'too_large']);
+});

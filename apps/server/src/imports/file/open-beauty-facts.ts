@@ -1,16 +1,9 @@
 import { inferCategory, parseSize, readBarcode } from '@skingrade/core';
+import { unescape } from 'es-toolkit';
 import { withLeadingZeros, type Layout } from './layout';
 
-const ENTITIES: Record<string, string> = {
-  '&quot;': '"',
-  '&amp;': '&',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&#39;': "'",
-};
-
 /** Contributors' text holds HTML escapes. */
-const tidy = (cell: string) => cell.replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? entity).trim();
+const tidy = (cell: string) => unescape(cell).trim();
 
 /**
  * The layout of an Open Beauty Facts export, if this row is its header. The full export has one name and one

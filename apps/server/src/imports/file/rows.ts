@@ -36,7 +36,8 @@ function checkRow(row: number, { fields, problem, notes = [] }: Draft): FileRow 
 
   const facts = factsOf(checked.output);
   const size = facts.priceMinor && !facts.sizeMl ? parseSize(facts.size) : null;
-  if (size?.ok === false) notes.push(`It has no price per ml. ${size.message}`);
+  if (size?.ok === false)
+    notes.push(`It has no price per ml. ${facts.size ? size.message : 'It states no size.'}`);
   return { row, facts, unstated: DEFAULTED.filter((field) => !checked.output[field]), notes };
 }
 
