@@ -1,4 +1,4 @@
-import { blank, bracketPairs, inside } from './brackets';
+import { blank, bracketPairs, inside } from './text/brackets';
 
 export type HeadingKind = 'main' | 'active' | 'highlights' | 'mayContain' | 'trace' | 'other';
 

@@ -1,4 +1,4 @@
 export type * from './types';
-export { declaredPercents } from './percents';
-export { claimsInName } from './product-name';
+export { declaredPercents } from './percents/percents';
+export { claimsInName } from './percents/product-name';
 export { LIST_LIMITS, readLabel } from './read';

@@ -120,6 +120,13 @@ describe('a list as people really paste it', () => {
     expect(placesIn(`Aqua, ${name}, Retinol`)).toEqual([1, 2, 3]);
   });
 
+  it('closes up a word whose line break became a space', () => {
+    expect(namesIn('Aqua, Niacin- amide, Rosa Canina Fruit Ex- tract').slice(1)).toEqual([
+      'niacinamide',
+      'rosa canina fruit extract',
+    ]);
+  });
+
   it('joins a name that a stray separator cut in two', () => {
     expect(namesIn('Aqua, Caprylic, Capric Triglyceride')).toEqual(['water', 'caprylic/capric triglyceride']);
   });

@@ -1,10 +1,10 @@
 import type { Reference } from '../reference/schema';
 import { hasLetters } from './keys';
-import { listsOf, type List } from './kits';
-import { labelOf } from './label';
+import { listsOf, type List } from './layout/kits';
+import { labelOf } from './layout/label';
+import { sectionsOf } from './layout/sections';
+import { tokenise } from './layout/tokens';
 import { lexiconOf } from './lexicon';
-import { sectionsOf } from './sections';
-import { tokenise } from './tokens';
 import type { ReadOptions, ReadRefusal, ReadResult } from './types';
 
 export const LIST_LIMITS = { characters: 20_000, ingredients: 500 } as const;

@@ -1,6 +1,6 @@
-import type { Reference } from '../reference/schema';
+import type { Reference } from '../../reference/schema';
+import type { DeclaredPercent, Label } from '../types';
 import { mentionsIn, type Subject } from './product-name';
-import type { DeclaredPercent, Label } from './types';
 
 const PURITY = 90;
 

@@ -1,7 +1,7 @@
-import { hasLetters } from './keys';
-import { isDecisive, isWater } from './lexicon';
+import { hasLetters } from '../keys';
+import { isDecisive, isWater } from '../lexicon';
+import { isGrammar, opensDenial } from '../text/prose';
 import type { Part } from './parts';
-import { isGrammar, opensDenial } from './prose';
 import type { Word } from './run-on';
 
 /** Some of the words in text that lacks commas, and what they read as. */

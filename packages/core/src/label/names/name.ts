@@ -1,13 +1,13 @@
-import { findAmounts, type Amount } from './amounts';
-import { blank, bracketPairs, splitBrackets } from './brackets';
+import { displayName, hasLetters, keyOf } from '../keys';
+import type { Spelling } from '../lexicon';
+import { findAmounts, type Amount } from '../text/amounts';
+import { blank, bracketPairs, splitBrackets } from '../text/brackets';
+import { isCompound, isProse } from '../text/prose';
+import type { Span } from '../types';
 import { identify, plainName } from './identify';
-import { displayName, hasLetters, keyOf } from './keys';
-import type { Spelling } from './lexicon';
 import { closeUp } from './line-breaks';
 import { makePart, type Part, type Reading } from './parts';
-import { isCompound, isProse } from './prose';
 import { correct } from './spelling';
-import type { Span } from './types';
 
 /** A vitamin is a family of ingredients, so the user says which one the pack means. */
 const VITAMIN_FORMS = new Map([
@@ -77,7 +77,11 @@ export function readName(text: string, reading: Reading): Part {
   if (part.identity) return part;
   if (text.length > LONGEST_NAME) return isCompound(text) ? part : { ...part, kind: 'prose' };
 
-  const closed = closeUp(printed, lexicon);
+  // A hyphen and a space in a word are a line break that was since lost.
+  const closed = closeUp(
+    printed.includes('- ') ? printed.replace(/(?<=[a-z])- (?=[a-z])/g, '-\n') : printed,
+    lexicon,
+  );
   const bracketed = splitBrackets(closed);
   const name = plainName(bracketed.outer);
   part.identity = identify(name, bracketed, lexicon);

@@ -1,4 +1,4 @@
-import type { Span } from './types';
+import type { Span } from '../types';
 
 /** The outermost pairs of brackets, of any kind, since a camera often reads `)` as `]`. */
 export function bracketPairs(text: string): Span[] {

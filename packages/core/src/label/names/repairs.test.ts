@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { bundledReference } from '../reference';
-import { readLabel } from './read';
+import { bundledReference } from '../../reference';
+import { readLabel } from '../read';
 
 const labelOf = (text, keepAsTyped) => readLabel(text, bundledReference, { keepAsTyped }).label;
 const namesIn = (text, keepAsTyped) => labelOf(text, keepAsTyped).ingredients.map(({ name }) => name);

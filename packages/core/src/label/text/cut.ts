@@ -1,4 +1,4 @@
-import { opensMayContain } from './headings';
+import { opensMayContain } from '../headings';
 
 /** What stands before a piece of text: a comma or its like, a line break, a full stop, a blank line, or only a space. */
 export type Gap = 'comma' | 'line' | 'stop' | 'paragraph' | 'space';

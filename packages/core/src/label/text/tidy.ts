@@ -17,7 +17,7 @@ const SUBSTITUTES: readonly (readonly [RegExp, string])[] = [
     /<\/?(?:a|b|i|u|em|strong|span|sup)(?:\s[^<>]{0,200})?>|\[(?=[^[\]]{1,80}\]\(http)|\]\(http[^\s)]{1,200}\)/g,
     ' ',
   ],
-  [/[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000\ufe0f\ufeff]|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m/gu, ' '],
+  [/[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000\ufeff]|\ufe0f|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m/gu, ' '],
 ];
 
 const UNUSUAL = /[^ !#-%'-;=-[^-{\n]/;

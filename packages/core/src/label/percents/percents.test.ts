@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { bundledReference } from '../reference';
+import { bundledReference } from '../../reference';
+import { readLabel } from '../read';
 import { declaredPercents } from './percents';
 import { claimsInName } from './product-name';
-import { readLabel } from './read';
 
 function declared(text, name) {
   const found = declaredPercents(readLabel(text, bundledReference).label, name, bundledReference);
@@ -144,6 +144,8 @@ describe('claims in the name', () => {
     ['Glycolic Toner with Vitamin C', ['glycolic-acid'], ['vitaminC', 'aha']],
     ['Bakuchiol Retinol Alternative', ['bakuchiol'], ['bakuchiol']],
     ['Retinol-Free Eye Cream', [], []],
+    ['Vita-C Brightening Cream', [], ['vitaminC']],
+    ['Vita Glow Crema con Vitamina E', [], []],
     ['Phat Alpha Bureau', [], []],
   ])('reads %s', (name, activeIds, classes) => {
     expect(claimsInName(name, bundledReference)).toEqual({ activeIds, classes });

@@ -1,9 +1,9 @@
+import { shiftRepair, type Token } from '../names/parts';
+import { isRole } from '../text/prose';
+import type { Ingredient, Label, Repair } from '../types';
 import type { List } from './kits';
 import { settlePanel } from './panel';
-import { shiftRepair, type Token } from './parts';
-import { isRole } from './prose';
 import type { Block } from './sections';
-import type { Ingredient, Label, Repair } from './types';
 
 const isRemark = ({ part, gap }: Token): boolean =>
   part.isRemark || (gap === 'line' && !part.identity && isRole(part.text));

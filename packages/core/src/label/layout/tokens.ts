@@ -1,9 +1,9 @@
-import { startsSentence } from './cut';
-import { oncePer, type Lexicon } from './lexicon';
+import { oncePer, type Lexicon } from '../lexicon';
+import { makePart, type Part, type Reading, type Token } from '../names/parts';
+import { readPiece } from '../names/piece';
+import { startsSentence } from '../text/cut';
+import { tidy } from '../text/tidy';
 import { piecesOf } from './lines';
-import { makePart, type Part, type Reading, type Token } from './parts';
-import { readPiece } from './piece';
-import { tidy } from './tidy';
 
 /** Different products print the same few thousand names, so a name's reading is kept, within these bounds. */
 const REMEMBERED = { names: 20_000, length: 200 };

@@ -1,4 +1,4 @@
-import { findAmounts } from './amounts';
+import { findAmounts } from '../text/amounts';
 import { standApart, type Segment } from './boundaries';
 import { readName, withoutUndone } from './name';
 import { shiftPart, type Part, type Reading } from './parts';

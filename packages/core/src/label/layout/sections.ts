@@ -1,8 +1,8 @@
-import { isDecisive, isWater } from './lexicon';
-import { isSame, type Token } from './parts';
-import { introducesMention } from './prose';
+import { isDecisive, isWater } from '../lexicon';
+import { isSame, type Token } from '../names/parts';
+import { introducesMention } from '../text/prose';
+import type { Ingredient } from '../types';
 import { countKnown, isAside, listedIn, opensWithWater, sentencesOf } from './sentences';
-import type { Ingredient } from './types';
 
 /** Names in a row under one heading, with no prose between them. */
 export interface Block {

@@ -1,13 +1,13 @@
-import { findAmounts } from './amounts';
-import { blank, bracketPairs, inside, splitBrackets } from './brackets';
-import { cut, type Gap } from './cut';
-import { findHeading } from './headings';
-import { firstWord, fold, hasLetters, lastWord } from './keys';
-import { isDecisive, type Lexicon } from './lexicon';
+import { findHeading } from '../headings';
+import { firstWord, fold, hasLetters, lastWord } from '../keys';
+import { isDecisive, type Lexicon } from '../lexicon';
+import { findAmounts } from '../text/amounts';
+import { blank, bracketPairs, inside, splitBrackets } from '../text/brackets';
+import { cut, type Gap } from '../text/cut';
+import { isProse } from '../text/prose';
 import { restoreCommas } from './lost-commas';
 import { readName } from './name';
 import { makePart, shiftPart, type Part, type Reading } from './parts';
-import { isProse } from './prose';
 
 type Reader = (text: string, reading: Reading) => Part[];
 
@@ -124,7 +124,8 @@ function readNames(text: string, reading: Reading): Part[] {
 const CARRIES_ON =
   /(?:less\sthan|under|below|<)\s?\d|%\sor\sless|^(?:preservatives?|allergens?|colou?r(?:ant)?s?)$/i;
 
-const isKnown = (text: string, reading: Reading): boolean => !text.includes(':') && readName(text.trim(), reading).identity !== null;
+const isKnown = (text: string, reading: Reading): boolean =>
+  !text.includes(':') && readName(text.trim(), reading).identity !== null;
 
 /** Words before a colon are a title (`Step 1:`), unless they are a name that a remark follows. */
 function readTitled(text: string, reading: Reading): Part[] {

@@ -1,8 +1,8 @@
-import type { ActiveClass, Reference } from '../reference/schema';
-import { findAmounts } from './amounts';
-import { blank } from './brackets';
-import { keyOf } from './keys';
-import { lexiconOf, oncePer } from './lexicon';
+import type { ActiveClass, Reference } from '../../reference/schema';
+import { keyOf } from '../keys';
+import { lexiconOf, oncePer } from '../lexicon';
+import { findAmounts } from '../text/amounts';
+import { blank } from '../text/brackets';
 
 /** What some words of a product's name stand for: any of a few actives, or a whole class. */
 export type Subject = { activeIds: readonly string[] } | { class: ActiveClass };
@@ -13,7 +13,7 @@ export interface Mention {
 }
 
 const CLASS_WORDS: Record<ActiveClass, string> = {
-  vitaminC: 'vitamin c, vitamine c, vitamina c, vit c',
+  vitaminC: 'vitamin c, vitamine c, vitamina c, vit c, vita c',
   retinoid: 'retinoid, retinoids, vitamin a, vitamine a, vitamina a, vit a, pro-retinol',
   aha: 'aha, ahas, alpha hydroxy, alpha hydroxy acid, alpha hydroxy acids',
   bha: 'bha, bhas, beta hydroxy, beta hydroxy acid',
@@ -45,6 +45,9 @@ const SHORT_NAMES: Record<string, string> = {
   'hyaluronic-acid': 'hyaluronic, hyaluron, ha',
   panthenol: 'b5, vitamin b5',
 };
+
+/** Spaces never decide a match, but `Vita` and `Vitamina` are not `Vit A` and `Vitamin A`. */
+const NOT_VITAMIN_A = /^vit(?:amin)?a$/;
 
 const LONGEST_SUBJECT_IN_WORDS = 4;
 
@@ -102,7 +105,7 @@ function itemsIn(name: string, reference: Reference): Item[] {
         : at;
     for (let last = at, key = ''; last < end; last++) {
       const subject = subjects.get((key += words[last] ?? ''));
-      if (subject) found = { subject, last };
+      if (subject && !(last === at && NOT_VITAMIN_A.test(word))) found = { subject, last };
     }
     const percent = word.startsWith('\0') ? amounts.shift()?.percent : null;
     if (typeof percent === 'number') items.push({ percent });

@@ -1,10 +1,10 @@
-import { findAmounts } from './amounts';
-import { blank, bracketPairs } from './brackets';
-import { matchesAt } from './cut';
+import { fold, keyOf, shapeOf } from '../keys';
+import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from '../lexicon';
+import { findAmounts } from '../text/amounts';
+import { blank, bracketPairs } from '../text/brackets';
+import { matchesAt } from '../text/cut';
+import { isProseWord } from '../text/prose';
 import { byEntry, plainName } from './identify';
-import { fold, keyOf, shapeOf } from './keys';
-import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from './lexicon';
-import { isProseWord } from './prose';
 
 export interface Word {
   index: number;

@@ -1,4 +1,4 @@
-import { wordsOf } from './keys';
+import { wordsOf } from '../keys';
 
 const setOf = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
 

@@ -1,6 +1,6 @@
-import { fold } from './keys';
-import { familyIdentity, type Lexicon } from './lexicon';
-import { isGrammar } from './prose';
+import { fold } from '../keys';
+import { familyIdentity, type Lexicon } from '../lexicon';
+import { isGrammar } from '../text/prose';
 
 const isGenus = (word: string): boolean => familyIdentity(`${word} officinalis`) !== null;
 

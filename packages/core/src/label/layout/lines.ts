@@ -1,9 +1,9 @@
-import { cut, PARAGRAPH, type Piece } from './cut';
-import { findHeading } from './headings';
-import { fold } from './keys';
-import { isWater, type Identity, type Lexicon } from './lexicon';
-import { readName } from './name';
-import { isProse, namesProduct } from './prose';
+import { findHeading } from '../headings';
+import { fold } from '../keys';
+import { isWater, type Identity, type Lexicon } from '../lexicon';
+import { readName } from '../names/name';
+import { cut, PARAGRAPH, type Piece } from '../text/cut';
+import { isProse, namesProduct } from '../text/prose';
 
 const DESCRIBED = /^([^:\n]{2,80}?)(?::| -) +(?![\d.(]).+$/gm;
 

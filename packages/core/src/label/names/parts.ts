@@ -1,7 +1,7 @@
-import type { Gap } from './cut';
-import type { HeadingKind } from './headings';
-import type { Identity, Lexicon } from './lexicon';
-import type { Repair } from './types';
+import type { HeadingKind } from '../headings';
+import type { Identity, Lexicon } from '../lexicon';
+import type { Gap } from '../text/cut';
+import type { Repair } from '../types';
 
 /** One thing found in a piece of text. Its offsets count from the start of that piece. */
 export interface Part {

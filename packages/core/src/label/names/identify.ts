@@ -1,7 +1,7 @@
-import type { Bracketed } from './brackets';
-import { fold, hasLetters } from './keys';
-import { familyIdentity, isDecisive, isWater, type Identity, type Lexicon } from './lexicon';
-import { isProse } from './prose';
+import { fold, hasLetters } from '../keys';
+import { familyIdentity, isDecisive, isWater, type Identity, type Lexicon } from '../lexicon';
+import type { Bracketed } from '../text/brackets';
+import { isProse } from '../text/prose';
 
 /** Words that say how an ingredient was sourced or graded, and do not change what it is. */
 const QUALIFIERS =

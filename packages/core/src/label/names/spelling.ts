@@ -1,5 +1,5 @@
-import { keyOf, lastWord, shapeOf, wordsOf } from './keys';
-import { isDecisive, oncePer, type Lexicon, type Spelling } from './lexicon';
+import { keyOf, lastWord, shapeOf, wordsOf } from '../keys';
+import { isDecisive, oncePer, type Lexicon, type Spelling } from '../lexicon';
 
 /** Shorter names are too close to each other, and to ordinary words, for an edit to be safe. */
 const SHORTEST_EDITED = 6;

@@ -1,5 +1,5 @@
-import { keyOf } from './keys';
-import { isSame, type Token } from './parts';
+import { keyOf } from '../keys';
+import { isSame, type Token } from '../names/parts';
 import type { Block } from './sections';
 
 /** The drugs that a US Drug Facts panel prints with their strength, ahead of the list and outside its order. */

@@ -1,7 +1,7 @@
-import { startsSentence } from './cut';
-import { isWater } from './lexicon';
-import type { Token } from './parts';
-import { namesProduct } from './prose';
+import { isWater } from '../lexicon';
+import type { Token } from '../names/parts';
+import { startsSentence } from '../text/cut';
+import { namesProduct } from '../text/prose';
 import { untitled, type Block } from './sections';
 
 /** One product's blocks. */

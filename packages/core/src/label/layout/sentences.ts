@@ -1,7 +1,7 @@
-import { startsSentence } from './cut';
-import { isWater } from './lexicon';
-import type { Token } from './parts';
-import { hasGrammar, isNegation, opensDenial, opensPredicate } from './prose';
+import { isWater } from '../lexicon';
+import type { Token } from '../names/parts';
+import { startsSentence } from '../text/cut';
+import { hasGrammar, isNegation, opensDenial, opensPredicate } from '../text/prose';
 
 /** The tokens between two full stops, headings or turns from prose to names. */
 export interface Sentence {
