@@ -17,6 +17,7 @@ const GUESSES: Coefficients = {
   heldBack: 0.3,
   amongShowpieces: 2,
   commonDose: 1,
+  claimDose: 1,
   modestDose: 0.2,
   token: 0.3,
   helper: 2,

@@ -8,24 +8,26 @@ export const COEFFICIENTS = {
   /** The power by which that spread grows with the width of the usual range. */
   spreadGrowth: 2.1,
   /** The chance that two ingredients at one level stand in the order that they do. */
-  tie: 0.3,
+  tie: 0.25,
   /** The odds that an ingredient at 1% or less stands out of descending order. */
   outOfOrder: 0.01,
   /** The same for an active that is used from 0.1% upwards, and for one that is used lower. */
-  activeOutOfOrder: 0.017,
-  microActiveOutOfOrder: 0.007,
+  activeOutOfOrder: 0.014,
+  microActiveOutOfOrder: 0.0058,
   /** What multiplies those odds where the active would have been held back, and not moved forward. */
   heldBack: 0.21,
   /** What multiplies an active's odds for each extract, oil or the like that stands next to it. */
   amongShowpieces: 2.4,
   /** The odds of one of an active's common doses, against any other in its usual range. */
-  commonDose: 1.7,
+  commonDose: 1.4,
+  /** The odds that a Korean-style formula has just the dose that a claim needs, where an active has one. */
+  claimDose: 1.2,
   /** The odds of a dose somewhat under the usual range, against one within it. */
   modestDose: 0.12,
   /** The odds of a token amount, down to parts per billion, in a Korean-style formula. */
   token: 0.18,
   /** What multiplies both those odds for an active with a second job. */
-  helper: 1.4,
+  helper: 1.2,
   /** The usual level of an active listed fifth, in percent, and the power of the rank by which it falls. */
   fifthPlace: 2,
   fallInKorea: 2.1,

@@ -42,3 +42,13 @@ export const COMMON_DOSES: ReadonlyMap<string, readonly number[]> = new Map(
     caffeine: [0.1, 0.3, 1, 5],
   }),
 );
+
+/**
+ * The least that Korea's rules for functional cosmetics accept for a brightening or a wrinkle claim. These
+ * actives are cheap, and mostly there for the claim, so a Korean formula mostly has just this much.
+ */
+export const KOREAN_CLAIM_DOSES: ReadonlyMap<string, number> = new Map([
+  ['niacinamide', 2],
+  ['arbutin', 2],
+  ['adenosine', 0.04],
+]);

@@ -62,6 +62,19 @@ it('takes adenosine to be at its usual level, wherever it stands', () => {
     expect(doseIn(rest.toSpliced(index, 0, 'Adenosine').join(), 'adenosine').estimatedPercent).toBe(0.04);
 });
 
+it('expects a Korean-style formula to have the niacinamide that a brightening claim needs', () => {
+  const list =
+    'Water, Glycerin, Dipropylene Glycol, Squalane, Propanediol, Betaine, 1,2-Hexanediol, Niacinamide, Carbomer, Tromethamine, Adenosine';
+  expect(doseIn(list, 'niacinamide')).toMatchObject({ estimatedPercent: 2, status: 'working' });
+});
+
+it('makes nothing of the order after the line in a Western list', () => {
+  const rest = ['Water', 'Glycerin', 'Phenoxyethanol', 'Carbomer', 'Biotin', 'Linalool', 'Limonene'];
+  const [early, late] = [3, 7].map((index) => doseIn(rest.toSpliced(index, 0, 'Retinol').join(), 'retinol'));
+  expect([late.estimatedPercent, late.range]).toEqual([early.estimatedPercent, early.range]);
+  expect(late.status).not.toBe('decorative');
+});
+
 it('puts what a Chinese label lists as a trace at 0.1% or less, and the rest at no less', () => {
   const list =
     'Ingredients: Water, Glycerin, Phenoxyethanol, Carbomer, Tocopherol, Retinol. Other trace ingredients: Niacinamide, Linalool';

@@ -27,7 +27,7 @@ function doseWithin(
   const limit = tidyLimit(bounds.high);
   const percent = Math.min(within(bounds.low, median, limit), highestEstimate(profile));
   const low = within(bounds.behind?.percent ?? 0, tenth, percent);
-  const high = within(percent, ninetieth, limit);
+  const high = within(percent, Math.min(ninetieth, profile.use[1]), limit);
   return {
     estimatedPercent: percent,
     range: [low, high],

@@ -1,7 +1,7 @@
 import type { Active } from '../reference/schema';
 import type { Coefficients } from './coefficients';
-import { COMMON_DOSES } from './common-doses';
-import { chancesUnder, exp, log, LOG_LEVELS, mixed, type PerLevel } from './levels';
+import { COMMON_DOSES, KOREAN_CLAIM_DOSES } from './common-doses';
+import { chancesUnder, exp, LEVELS, log, LOG_LEVELS, mixed, type PerLevel } from './levels';
 
 export type Range = readonly [low: number, high: number];
 
@@ -11,13 +11,15 @@ const BLUR = 0.2;
 /** On the log scale: how fast the chance of a modest dose fades below the usual range. */
 const MODEST_FADE = 2;
 /** Parts per million are a Korean habit. Elsewhere they are this much rarer. */
-const TOKENS_ELSEWHERE = 0.1;
+const TOKENS_ELSEWHERE = 0.03;
 /** Any ingredient may turn up at any level: as the carrier of an extract, say, or as the point of the product. */
 const SURPRISE_ODDS = 0.03;
 /** The percentage near which the first marker tends to stand. */
 const AT_THE_LINE = 0.1;
 /** Far down a list, rank stops counting against a dose under this percentage. */
 const LOWEST_CEILING = 0.3;
+
+const exactly = (dose: number): PerLevel => Float64Array.from(LEVELS, (level) => (level === dose ? 1 : 0));
 
 const ANY_LEVEL = chancesUnder(() => 1);
 
@@ -39,7 +41,17 @@ export function activeHabits(active: Active, [low, high]: Range, C: Coefficients
   const onPurpose = mixed([1, usual], [C.commonDose, common]);
   const withTokens = (odds: number) =>
     mixed([1, onPurpose], [helper * C.modestDose, modest], [helper * odds, token]);
-  return { korean: withTokens(C.token), elsewhere: withTokens(C.token * TOKENS_ELSEWHERE) };
+  const claimed = KOREAN_CLAIM_DOSES.get(active.id);
+  // Nobody stops just short of the dose that earns a claim.
+  const forClaim = (dose: number) =>
+    mixed([1, onPurpose], [C.claimDose, exactly(dose)], [helper * C.token, token]).map((chance, level) => {
+      const share = (LEVELS[level] ?? 0) / dose;
+      return share > 0.5 && share < 1 ? 0 : chance;
+    });
+  return {
+    korean: claimed ? forClaim(claimed) : withTokens(C.token),
+    elsewhere: withTokens(C.token * TOKENS_ELSEWHERE),
+  };
 }
 
 function around(centre: number, spread: number): PerLevel {

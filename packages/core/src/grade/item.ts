@@ -35,6 +35,7 @@ function doubtAbout(level: Level, { range }: Dose, thresholds: Thresholds): stri
     turn = level === 'effective' ? `fall short of the ${floor} it needs` : `reach the ${floor} it needs`;
   else if (levelOf(low, thresholds) === 'trace' && levelOf(high, thresholds) === 'low')
     turn = level === 'trace' ? 'be more than a trace, though still too little' : 'be only a trace';
+  else if (levelOf(high, thresholds) === 'irritating') turn = 'be strong enough to irritate';
   else return null;
   return `It could be anywhere from ${formatPercent(low)} to ${formatPercent(high)}, so it may ${turn}. ${INVITATION}`;
 }

@@ -82,12 +82,15 @@ describe('any grade', () => {
         expect(items.map((item) => item.activeId)).toContain(activeId);
     }));
 
-  it('voices doubt when the range spans the effective minimum, and never about a label', () =>
+  it('voices doubt just when the range spans a threshold, and never about a label', () =>
     holds(({ items }) => {
       for (const { range, doubt, thresholds } of items) {
-        if (range === null) expect(doubt).toBeNull();
-        else if (range[0] < thresholds.effectiveMin && range[1] >= thresholds.effectiveMin)
-          expect(doubt).toContain('If the label gives a percentage');
+        const { effectiveMin, irritationMax } = thresholds;
+        const [low, high] = range ?? [];
+        const spans =
+          [effectiveMin / 4, effectiveMin].some((threshold) => low < threshold && threshold <= high) ||
+          high > (irritationMax ?? 100);
+        expect(doubt).toEqual(spans ? expect.stringContaining('If the label gives a percentage') : null);
       }
     }));
 
