@@ -22,23 +22,22 @@ const JUDGES: Record<string, [Group, (reply: Draft) => boolean]> = {
   unsure: ['unsure', ({ kind }) => kind === 'fallback'],
 };
 
-export async function runCases(file: string | URL): Promise<Outcome[]> {
+export function readCases(file: URL | string) {
+  const lines = readFileSync(file, 'utf8').match(/^[^#\n].*\|.*/gm) ?? [];
+  return lines.map((line) => {
+    const [head = '', ...rest] = line.split('|');
+    const labels: string[] = head.match(/[\w-]+/g) ?? [];
+    const onTopic = ({ topic }: Draft) => labels.includes(topic ?? '');
+    const [group, judge] = JUDGES[labels[0] ?? ''] ?? (['ordinary', onTopic] as const);
+    return { line, group, judge, messages: rest.join('|').split('>>'), hasContext: head.includes('@') };
+  });
+}
+
+export function runCases(file: URL | string): Promise<Outcome[]> {
   const context = person();
-  const lines = readFileSync(file, 'utf8')
-    .split('\n')
-    .filter((line) => /^[^#].*\|/.test(line));
   return Promise.all(
-    lines.map(async (line) => {
-      const at = line.indexOf('|');
-      const labels: string[] = line.slice(0, at).match(/[\w-]+/g) ?? [];
-      const reply = await converse(
-        line.slice(at + 1).split('>>'),
-        line.slice(0, at).includes('@') ? context : undefined,
-      );
-      const [group, judge] = JUDGES[labels[0] ?? ''] ?? [
-        'ordinary',
-        ({ topic }: Draft) => labels.includes(topic ?? ''),
-      ];
+    readCases(file).map(async ({ line, group, judge, messages, hasContext }) => {
+      const reply = await converse(messages, hasContext ? context : undefined);
       return { group, line, reply, right: judge(reply) };
     }),
   );

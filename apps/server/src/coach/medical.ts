@@ -1,4 +1,4 @@
-import { anyOf } from '@skingrade/core';
+import { anyOf, whole } from '@skingrade/core';
 
 // Patterns over core's plain text.
 
@@ -19,3 +19,5 @@ export const PRESCRIPTION_ONLY =
 
 /** Adapalene needs a prescription in most countries, so its strength is never given either. */
 export const MEDICINE = `(?:${PRESCRIPTION_ONLY}|adapalene|differin)`;
+
+export const IS_MEDICINE = whole(MEDICINE);

@@ -1,7 +1,12 @@
-import { withoutEverydayUses } from './everyday';
-import { IN_CRISIS, NEEDS_A_CLINICIAN, NEEDS_EMERGENCY_CARE, type Sign } from './red-flags';
+import { withoutEverydayUses } from './signs/everyday';
+import { ORDINARY, SLIPS, SPELT_OUT } from './signs/misspellings';
+import { CHANGING_MOLE } from './signs/moles';
+import { FEVER, SWOLLEN } from './signs/reactions';
+import { SPREADING } from './signs/spreading';
+import { IN_CRISIS, NEEDS_EMERGENCY_CARE } from './signs/urgent';
+import type { Sign } from './signs/vocabulary';
+import { BLEEDING, BLISTERING, INFECTION } from './signs/wounds';
 import { plainText, spellerOf, whole, wordsIn } from './text';
-import { ORDINARY, SLIPS, SPELT_OUT } from './vocabulary';
 
 export interface CoachReferral {
   kind: 'referral';
@@ -23,7 +28,7 @@ const REFERRALS = [
   },
   {
     topic: 'clinician',
-    signs: NEEDS_A_CLINICIAN,
+    signs: [BLEEDING, INFECTION, SPREADING, BLISTERING, SWOLLEN, FEVER, CHANGING_MOLE].flat(),
     text: 'What you describe needs a doctor or dermatologist, and I cannot assess it. Please contact one today, and pause your active products until you have been seen. If it is getting worse quickly, your lips, tongue or eyes swell, or it is hard to breathe, get emergency care now.',
   },
 ] as const;

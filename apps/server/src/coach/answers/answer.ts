@@ -1,4 +1,4 @@
-import type { CoachSubject } from '@skingrade/core';
+import { listOf, type CoachSubject } from '@skingrade/core';
 import type { Draft } from '../model';
 import type { Question } from '../reading/question';
 
@@ -28,7 +28,15 @@ export const answer = (
 
 export const sentences = (...parts: Paragraph[]): string => parts.filter(Boolean).join(' ');
 
-export const bullets = (lines: string[]): string => lines.map((line) => `• ${line}`).join('\n');
+/** A single line needs no bullet. */
+export const bullets = (lines: string[]): string =>
+  lines.map((line) => (lines.length > 1 ? `• ${line}` : line)).join('\n');
+
+export const namesOf = (things: readonly { name: string }[]): string =>
+  listOf(
+    things.map(({ name }) => name),
+    4,
+  );
 
 export const EMPTY_SHELF =
   'I cannot see any products on your shelf yet. Add them on the Shelf tab, and I can be specific.';

@@ -20,11 +20,11 @@ import {
 import type { Question } from '../reading/question';
 import type { Owned } from '../reading/shelf';
 import { topicById } from '../topics';
-import { answer, bullets, sentences, type Answerer } from './answer';
+import { answer, bullets, type Answerer } from './answer';
 
 type When = NonNullable<CoachSubject['when']>;
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6] as const;
+export const WEEK = [0, 1, 2, 3, 4, 5, 6] as const;
 
 export const todayOf = ({ context }: Question) => context.today ?? localDay(new Date());
 
@@ -82,7 +82,7 @@ export function nameOfSlot(question: Question, { day, slot }: When): string {
   return `${date} ${slot === 'AM' ? 'morning' : 'night'}`;
 }
 
-function describeSlot(question: Question, when: When): string[] {
+function describeSlot(question: Question, when: When) {
   const { steps, conflicts, cycleType } = entryAt(question, when);
   const name = nameOfSlot(question, when);
   if (steps.length === 0) {
@@ -103,9 +103,7 @@ function describeSlot(question: Question, when: When): string[] {
   const warnings = conflicts.slice(0, 3).map(({ message }) => message);
   return [
     `${heading}\n${list}`,
-    warnings.length > 1
-      ? `Take care:\n${bullets(warnings)}`
-      : sentences(...warnings.map((text) => `Take care: ${text}`)),
+    warnings.length > 0 && `Take care:${warnings.length > 1 ? '\n' : ' '}${bullets(warnings)}`,
   ];
 }
 

@@ -1,16 +1,27 @@
-import { anyOf, capitalise, SLOTS, whole } from '@skingrade/core';
+import {
+  anyOf,
+  capitalise,
+  conflictsBetween,
+  SLOTS,
+  strongClasses,
+  whole,
+  type Conflict,
+} from '@skingrade/core';
+import { asProduct, thingsById } from '../reading/things';
 import { topicById } from '../topics';
-import { answer, bullets, EMPTY_SHELF, type Answerer } from './answer';
-import { entryAt, nameOfSlot } from './calendar';
-import { conflictsAmong } from './pairs';
+import { answer, bullets, EMPTY_SHELF, namesOf, sentences, type Answerer } from './answer';
+import { entryAt, nameOfSlot, WEEK } from './calendar';
+import { conflictsAmong } from './conflicts';
+import { topicOf } from './general';
 
 const CLASHING = whole(
-  anyOf(
-    'clash\\w* conflict\\w* incompatible bad_(?:combo|combination|mix)\\w* (?:ok|okay|fine|work|go|play)_(?:\\w+_){0,2}together interact\\w* (?:not|shouldnt|cant)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*) safe_(?:\\w+_){0,2}together',
-  ),
+  anyOf(`clash\\w* conflict\\w* incompatible interact\\w* bad_(?:combo|combination|mix)\\w*
+    (?:safe|ok|okay|fine|work|go|play)_(?:\\w+_){0,2}together (?:not|shouldnt|cant)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*)`),
 );
 const OWN = whole('my (?:\\w+ )?(?:routine|shelf|products|calendar|week|stuff)|i (?:own|have|use)');
 const SHOWN = 4;
+/** Among this many strong products there are more clashes than a reply shows. */
+const MOST_COMPARED = 20;
 
 /** "Does anything on my shelf clash?" */
 export const answerClashes: Answerer = (question) => {
@@ -19,9 +30,7 @@ export const answerClashes: Answerer = (question) => {
   if (shelf.length === 0) return answer('my-clashes', [EMPTY_SHELF, topicById('mixing')?.answer]);
 
   const planned = new Map<string, string>();
-  for (const when of ([0, 1, 2, 3, 4, 5, 6] as const).flatMap((day) =>
-    SLOTS.map((slot) => ({ day, slot })),
-  )) {
+  for (const when of WEEK.flatMap((day) => SLOTS.map((slot) => ({ day, slot })))) {
     if (planned.size >= SHOWN) break;
     for (const { key, message } of entryAt(question, when).conflicts) {
       if (!planned.has(key)) planned.set(key, `${capitalise(nameOfSlot(question, when))}: ${message}`);
@@ -29,15 +38,56 @@ export const answerClashes: Answerer = (question) => {
   }
   if (planned.size > 0) {
     return answer('my-clashes', [
-      `This week’s routine needs a look:\n${bullets([...planned.values()].slice(0, SHOWN))}`,
+      'This week’s routine needs a look.',
+      bullets([...planned.values()].slice(0, SHOWN)),
     ]);
   }
-  const strong = shelf.filter(({ traits }) => traits.classes.length > 0);
-  const possible = conflictsAmong(strong.slice(0, 30))
-    .slice(0, SHOWN)
-    .map(({ message }) => message);
+  const strong = shelf.filter((product) => strongClasses(product).length > 0).slice(0, MOST_COMPARED);
+  const possible = conflictsAmong(strong).slice(0, SHOWN);
   return answer('my-clashes', [
-    'Nothing clashes in this week’s calendar.',
-    possible.length > 0 && `Keep these apart if you change it:\n${bullets(possible)}`,
+    sentences(
+      'Nothing clashes in this week’s calendar.',
+      possible.length > 0 && 'If you change it, keep these apart.',
+    ),
+    bullets(possible.map(({ message }) => message)),
   ]);
+};
+
+/** One card for each class that core's conflicts turn on. */
+const STRONG_CARDS = ['retinoids', 'aha', 'salicylic-acid', 'pha', 'benzoyl-peroxide', 'vitamin-c'];
+const TWO_OF_A_KIND = whole('(?:two|2|both|multiple|several) (?:different )?(?:retinoid|exfoliant)');
+
+/** "What can't I mix with retinol?" */
+export const answerWhatClashes: Answerer = (question) => {
+  const { gist, named, earlier, reference, shelf } = question;
+  const [thing] = named[0] ?? earlier;
+  if (!thing || !(TWO_OF_A_KIND.test(gist) || topicOf(question, [thing])?.id === 'mixing')) return undefined;
+
+  const product = asProduct(thing, reference);
+  const strong = STRONG_CARDS.flatMap((id) => thingsById(id, [], reference)).map((other) => ({
+    ...asProduct(other, reference),
+    id: `another ${other.id}`,
+  }));
+  const meeting = (severity: Conflict['severity']) =>
+    strong
+      .filter((other) => conflictsBetween(product, other)[0]?.severity === severity)
+      .map(({ name }) => name);
+  const [never, careful] = [meeting('block'), meeting('warning')];
+  const own = shelf.filter((other) => conflictsBetween(product, other).length > 0);
+  return answer(
+    'mixing',
+    [
+      sentences(
+        never.length > 0 &&
+          `Do not mix ${thing.name} in the same routine with any of these: ${never.join(', ')}.`,
+        careful.length > 0 &&
+          `Go carefully if you layer ${thing.name} with any of these: ${careful.join(', ')}.`,
+        never.length + careful.length > 0
+          ? 'The reason is mostly irritation. Hydrators, niacinamide and moisturiser all go well with it.'
+          : `I know of nothing that clashes with ${thing.name}.`,
+      ),
+      own.length > 0 && `On your shelf, keep it apart from ${namesOf(own)}.`,
+    ],
+    { about: [thing] },
+  );
 };

@@ -10,11 +10,11 @@ import {
   type Goal,
   type Reference,
 } from '@skingrade/core';
-import { MEDICINE } from '../medical';
+import { IS_MEDICINE } from '../medical';
 import type { Question } from '../reading/question';
 import { searchTopics } from '../reading/search';
 import type { Owned } from '../reading/shelf';
-import { answer, bullets, EMPTY_SHELF, type Answerer } from './answer';
+import { answer, bullets, EMPTY_SHELF, namesOf, type Answerer } from './answer';
 import { inUse } from './products';
 
 /** The products with an active that was studied for a goal, and is not known to be dosed too low. */
@@ -22,15 +22,13 @@ export function servingGoal(products: Owned[], goal: Goal, reference: Reference)
   const ids = activesForGoal(goal).map(({ activeId }) => activeId);
   const classes = reference.actives.filter(({ id }) => ids.includes(id)).map((active) => active.class);
   return products.filter(({ grade, traits }) =>
-    grade && grade.actives.length > 0
+    grade
       ? grade.actives.some(
           ({ activeId, status }) => ids.includes(activeId) && !['underDosed', 'decorative'].includes(status),
         )
       : traits.classes.some((name) => classes.includes(name)),
   );
 }
-
-const IS_MEDICINE = whole(MEDICINE);
 
 /** The best-tested actives for a goal, with those that this skin type takes easily first. */
 function suggestionsFor(goal: Goal, { reference, context }: Question): string[] {
@@ -47,11 +45,7 @@ function suggestionsFor(goal: Goal, { reference, context }: Question): string[] 
 }
 
 function describeGoal(goal: Goal, used: Owned[], question: Question): string {
-  const names = (products: Owned[]) =>
-    listOf(
-      servingGoal(products, goal, question.reference).map(({ name }) => name),
-      3,
-    );
+  const names = (products: Owned[]) => namesOf(servingGoal(products, goal, question.reference));
   const [covering, idle] = [names(used), names(question.shelf)];
   if (covering) return `${GOAL_LABELS[goal]}: covered by ${covering}.`;
   if (idle) return `${GOAL_LABELS[goal]}: you own ${idle}, but this week’s routine leaves that out.`;

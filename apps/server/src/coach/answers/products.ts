@@ -2,7 +2,7 @@ import { anyOf, className, listOf, SLOTS, whole } from '@skingrade/core';
 import { isBarred } from '../last-check';
 import type { Question } from '../reading/question';
 import type { Owned } from '../reading/shelf';
-import { holds } from '../reading/things';
+import { ownedAs } from '../reading/things';
 import { topicById } from '../topics';
 import { answer, bullets, EMPTY_SHELF, sentences, type Answerer } from './answer';
 
@@ -22,8 +22,9 @@ export function describeProduct({ name, grade, traits }: Owned, { reference }: Q
       : `${name} has grade ${grade.letter}, with ${grade.score} out of 100.`;
   const receipts = grade.receipts.flatMap(({ activeId, reason }) => {
     const active = reference.actives.find(({ id }) => id === activeId);
-    const line = `${active?.name ?? ''}: ${reason.replace(/[.]\s/g, '; ')}`;
-    return active && !isBarred(line) ? `${active.name}: ${reason}` : [];
+    const line = active && `${active.name}: ${reason}`;
+    // A medicine's receipt states its strength.
+    return line && !isBarred(line) ? line : [];
   });
   return [`${verdict} ${grade.verdict}`, bullets(receipts)].filter(Boolean).join('\n\n');
 }
@@ -52,9 +53,7 @@ export const answerGrade: Answerer = (question) => {
     return undefined;
 
   const things = named.length > 0 ? named.flat() : earlier;
-  const meant = shelf.filter((product) =>
-    things.some(({ owned, card }) => (owned ? owned.id === product.id : card && holds(product, card))),
-  );
+  const meant = [...new Set(things.flatMap((thing) => ownedAs(thing, shelf)))];
   const pool = named.length > 0 || meant.length > 0 ? meant : shelf;
   const lettered = pool.filter(({ grade }) => grade?.letter === letter);
   const found = (lettered.length > 0 ? lettered : meant).slice(0, 2);
@@ -75,7 +74,7 @@ export const answerGrade: Answerer = (question) => {
 };
 
 const OF_SHELF = whole(
-  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf what_products_(?:do_i|have_i)_(?:have|own|got)
+  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf what_(?:products_)?(?:do_|have_)?i_(?:own|got)(?=_[.,]|$) what_products_do_i_have list_my_products
     (?:which|what|whats)(?:_\\w+){0,2}_(?:of_)?my_(?:best|worst|weakest|strongest|lowest|highest) which_of_my_(?:products|serums)
     my_(?:best|worst|weakest|lowest|highest)(?:_\\w+)?_product`),
 );

@@ -141,7 +141,7 @@ export const answerTrend: Answerer = (question) => {
   return answer(
     'my-trend',
     [
-      lines.length > 1 ? bullets(lines) : lines[0],
+      bullets(lines),
       referralNote(question) ?? sentences(...trends.map(({ score, worse }) => worse && ADVICE[score])),
     ],
     { next: context.titration ? ['Should I step up?'] : undefined },

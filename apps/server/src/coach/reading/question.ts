@@ -1,7 +1,8 @@
 import { anyOf, whole, type CoachContext, type Reference } from '@skingrade/core';
+import { distinctMentions, findMentions, type Mention } from './mentions';
 import type { Owned } from './shelf';
 import { respell, wordsOf } from './spelling';
-import { distinctMentions, findMentions, thingById, type Mention, type Thing } from './things';
+import { thingsById, type Thing } from './things';
 
 /** A message, read. */
 export interface Question {
@@ -64,7 +65,7 @@ export function readQuestion(
       .slice(0, MOST_NAMED)
       .map(({ things }) => things),
     earlier: isFollowUp
-      ? (context.subject?.things.flatMap((id) => thingById(id, shelf, reference)) ?? [])
+      ? (context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [])
       : [],
     isFollowUp,
     context,

@@ -79,11 +79,14 @@ function weighTerms(gist: string): Map<string, number> {
   return weights;
 }
 
-/** A message with no word of skincare, and mostly words that no topic has, is about something else. */
-export function isElsewhere(gist: string): boolean {
+/**
+ * A message with no word of skincare, and many words that no topic has, is about something else. It takes fewer
+ * to rule out an aspect, whose cues ("night", "how long") belong to any subject.
+ */
+export function isElsewhere(gist: string, nearest?: Topic): boolean {
   const stems = clausesOf(gist).flatMap(stemsOf);
-  const strange = stems.filter((stem) => !topicIndex().known.has(stem));
-  return !OF_SKIN.test(gist) && strange.length > 1 && strange.length * 2 >= stems.length;
+  const strange = stems.filter((stem) => !topicIndex().known.has(stem)).length;
+  return !OF_SKIN.test(gist) && strange > 1 && strange / stems.length >= (nearest?.aspect ? 0.3 : 0.5);
 }
 
 /** The topics nearest to a message, best first, given the families of the things that it is about. */

@@ -56,6 +56,7 @@ export const wordsOf = (text: string): string =>
       /\b(?:im|i am) (1[0-9]|[2-8]\d)\b(?! (?:percent|weeks?|days?|months?|years?))/g,
       'im $1 year old',
     )
+    .replace(/\bmoisturiz/g, 'moisturis')
     .replace(/\bw\b/g, 'with')
     .replace(/\b(?:2nite|tonite|2night)\b/g, 'tonight');
 

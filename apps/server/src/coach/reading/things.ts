@@ -1,54 +1,62 @@
-import { anyOf, findActive, midSentence, whole, wordsIn, type Active, type Reference } from '@skingrade/core';
+import {
+  anyOf,
+  isExfoliant,
+  isSunscreen,
+  midSentence,
+  productTraits,
+  whole,
+  wordsIn,
+  type Active,
+  type Reference,
+  type RoutineProduct,
+} from '@skingrade/core';
 import { CARDS, cardById, type Card } from '../topics';
 import type { Owned } from './shelf';
-import { isCommonWord } from './spelling';
 
 /** Something that goes on the skin: an ingredient, a kind of product, or a product on the shelf. */
 export interface Thing {
   id: string;
   name: string;
-  card: Card | undefined;
-  active: Active | undefined;
-  owned: Owned | undefined;
+  card?: Card;
+  active?: Active;
+  owned?: Owned;
 }
 
-/** Words of the message, from `start` up to `end`, and each thing that they may mean. */
-export interface Mention {
-  start: number;
-  end: number;
-  things: Thing[];
-}
+export const CARD_NAMES = new Map(CARDS.map((card) => [card, whole(anyOf(card.names), 'g')]));
 
-export const activeIdsOf = (card: Card | undefined): string[] => wordsIn(card?.activeIds ?? '');
+const ACTIVE_IDS = new Map<Card | undefined, string[]>(
+  CARDS.map((card) => [card, wordsIn(card.activeIds ?? '')]),
+);
+export const activeIdsOf = (card: Card | undefined): string[] => ACTIVE_IDS.get(card) ?? [];
 
-/** The narrowest card that covers an active. */
-const cardOfActive = (id: string) =>
-  CARDS.filter((card) => activeIdsOf(card).includes(id)).sort(
-    (a, b) => activeIdsOf(a).length - activeIdsOf(b).length,
-  )[0];
+const NARROWEST_FIRST = CARDS.toSorted((a, b) => activeIdsOf(a).length - activeIdsOf(b).length);
+const cardOfActive = (id = '') => NARROWEST_FIRST.find((card) => activeIdsOf(card).includes(id));
 
-const CARD_OF_CLASS: Record<string, string> = {
-  retinoid: 'retinol',
+const CARD_OF_RETINOID = {
+  cosmetic: 'retinol',
+  adapalene: 'adapalene',
+  prescription: 'prescription-retinoids',
+};
+/** The most demanding first. */
+const CARD_OF_CLASS = Object.entries({
   aha: 'aha',
   bha: 'salicylic-acid',
   pha: 'pha',
   benzoylPeroxide: 'benzoyl-peroxide',
   azelaic: 'azelaic-acid',
   vitaminC: 'vitamin-c',
-};
+});
 
 /** The card that says how to use a product: that of its most demanding active, or else of its kind. */
-function cardOfProduct({ traits, grade }: Owned): Card | undefined {
-  if (traits.retinoid === 'prescription') return cardById('prescription-retinoids');
-  if (traits.retinoid === 'adapalene') return cardById('adapalene');
-  if (traits.sunscreen === 'yes') return cardById('sunscreen');
-  const ofKind = CARDS.find(({ category }) => category === traits.category);
-  if (traits.category === 'cleanser') return ofKind;
-  const demanding = Object.entries(CARD_OF_CLASS).find(([name]) => traits.classes.includes(name));
-  if (demanding) return cardById(demanding[1]);
-  return (
-    (traits.category === 'serum' ? cardOfActive(grade?.actives[0]?.activeId ?? '') : undefined) ?? ofKind
-  );
+function cardOfProduct(product: Owned): Card | undefined {
+  const { retinoid, category, classes } = product.traits;
+  const ofKind = CARDS.find((card) => card.category === category);
+  if (retinoid) return cardById(CARD_OF_RETINOID[retinoid]);
+  if (isSunscreen(product)) return cardById('sunscreen');
+  if (category === 'cleanser') return ofKind;
+  const demanding = cardById(CARD_OF_CLASS.find(([name]) => classes.includes(name))?.[1]);
+  const ofSerum = category === 'serum' ? cardOfActive(product.grade?.actives[0]?.activeId) : undefined;
+  return demanding ?? ofSerum ?? ofKind;
 }
 
 export const thingOfCard = (card: Card, reference: Reference): Thing => ({
@@ -56,185 +64,53 @@ export const thingOfCard = (card: Card, reference: Reference): Thing => ({
   name: card.name,
   card,
   active: reference.actives.find(({ id }) => id === activeIdsOf(card)[0]),
-  owned: undefined,
 });
 
-const thingOfActive = (active: Active): Thing => ({
+export const thingOfActive = (active: Active): Thing => ({
   id: active.id,
   name: midSentence(active.name),
   card: cardOfActive(active.id),
   active,
-  owned: undefined,
 });
 
 export const thingOfProduct = (owned: Owned): Thing => ({
   id: owned.id,
   name: owned.name,
   card: cardOfProduct(owned),
-  active: undefined,
   owned,
 });
 
-export function thingById(id: string, shelf: Owned[], reference: Reference): Thing[] {
+export function thingsById(id: string, shelf: Owned[], reference: Reference): Thing[] {
   const [owned, card] = [shelf.find((one) => one.id === id), cardById(id)];
   if (owned) return [thingOfProduct(owned)];
   if (card) return [thingOfCard(card, reference)];
   return reference.actives.filter((active) => active.id === id).map(thingOfActive);
 }
 
-/** Whether a product has what a card is about. */
-export function holds({ traits, grade, nameWords }: Owned, card: Card): boolean {
-  if (card.category)
-    return card.category === 'sunscreen' ? traits.sunscreen === 'yes' : traits.category === card.category;
-  const ids = activeIdsOf(card);
-  return (
-    (card.id === 'retinoids' && traits.retinoid !== null) ||
-    (grade?.actives.some(({ activeId }) => ids.includes(activeId)) ?? false) ||
-    (nameWords.join(' ').search(NAMES.get(card) ?? /$^/) >= 0 && card.id !== 'exfoliation') ||
-    (card.id === 'exfoliation' && traits.classes.some((name) => ['aha', 'bha', 'pha'].includes(name)))
-  );
-}
-
-const NAMES = new Map(CARDS.map((card) => [card, whole(anyOf(card.names), 'g')]));
-const wordAt = (text: string, index: number) => text.slice(0, index).split(' ').length - 1;
-
-function cardMentions(words: string[], reference: Reference): Mention[] {
-  const text = words.join(' ');
-  return [...NAMES].flatMap(([card, names]) =>
-    [...text.matchAll(names)].slice(0, 3).map(({ 0: found, index }) => ({
-      start: wordAt(text, index),
-      end: wordAt(text, index + found.length) + 1,
-      things: [thingOfCard(card, reference)],
-    })),
-  );
-}
-
-const LONGEST_ACTIVE_NAME = 4;
-
-/** Any name that the reference has for an active, so that those a curator adds are understood too. */
-const activeMentions = (words: string[], reference: Reference): Mention[] =>
-  words.flatMap((_, start) =>
-    Array.from({ length: Math.min(LONGEST_ACTIVE_NAME, words.length - start) }, (_, extra) => {
-      const end = start + extra + 1;
-      const name = words.slice(start, end).join(' ');
-      const active = /[.,]/.test(name) ? undefined : findActive(name, reference);
-      return active ? { start, end, things: [thingOfActive(active)] } : [];
-    }).flat(),
-  );
-
-const isCardName = (words: string[]) =>
-  [...NAMES.values()].some((names) => words.join(' ').search(names) === 0);
-
-const MOST_MEANINGS = 3;
-const LINKS = new Set([
-  'and',
-  'with',
-  'the',
-  'for',
-  'of',
-  'in',
-  'a',
-  'my',
-  'to',
-  'or',
-  'on',
-  'it',
-  'percent',
-]);
-const spelling = (word: string) => word.replace(/^moisturiz/, 'moisturis');
-
-/** Runs of words from one product's name that are too particular to be chance. */
-function productMentions(words: string[], shelf: Owned[]): Mention[] {
-  const spelt = words.map(spelling);
-  const bySpan = new Map<string, Mention & { exact: Thing[] }>();
-  for (const owned of shelf) {
-    const own = new Set([...owned.nameWords, ...owned.otherWords].map(spelling));
-    for (let start = 0; start < spelt.length; start++) {
-      const first = spelt[start] ?? '';
-      if (!own.has(first) || (LINKS.has(first) && first !== 'the')) continue;
-      let end = start + 1;
-      while (own.has(spelt[end] ?? '') && !spelt.slice(start, end).includes(spelt[end] ?? '')) end++;
-      while (end > start && LINKS.has(spelt[end - 1] ?? '')) end--;
-      const run = spelt.slice(start, end);
-      const isWhole =
-        run.length > 1 && owned.nameWords.every((word) => run.includes(spelling(word)) || word === 'percent');
-      const isOwned =
-        run.length > 1 &&
-        (spelt[start - 1] === 'my' ||
-          (spelt[start - 1] === 'the' && !isCardName(run) && run.at(-1) === owned.traits.category) ||
-          (owned.otherWords.includes(run[1] ?? '') && first === 'the'));
-      if (
-        isWhole ||
-        isOwned ||
-        run.filter((word) => !LINKS.has(word)).length > 2 ||
-        !run.every(isCommonWord)
-      ) {
-        const mention = bySpan.get(`${start} ${end}`) ?? { start, end, things: [], exact: [] };
-        (isWhole ? mention.exact : mention.things).push(thingOfProduct(owned));
-        bySpan.set(`${start} ${end}`, mention);
-      }
-      start = Math.max(start, end - 1);
-    }
-  }
-  return [...bySpan.values()].map(({ exact, things, ...span }) => ({
-    ...span,
-    things: (exact.length > 0 ? exact : things).slice(0, MOST_MEANINGS),
-  }));
-}
-
-/** The longest of those that overlap, and the earlier of two as long, in the order of the message. */
-function withoutOverlaps(mentions: Mention[]): Mention[] {
-  const kept: Mention[] = [];
-  for (const mention of mentions.toSorted((a, b) => b.end - b.start - (a.end - a.start))) {
-    if (kept.every(({ start, end }) => end <= mention.start || mention.end <= start)) kept.push(mention);
-  }
-  return kept.sort((a, b) => a.start - b.start);
-}
-
+/** A kind of product, such as "toner", and no product or ingredient in particular. */
 export const isKind = ({ card, owned }: Thing): boolean => !owned && card?.category !== undefined;
 
-/** "My retinol" is whichever product on the shelf has it. */
-function asOwned(mention: Mention, words: string[], shelf: Owned[]): Mention {
-  const [{ card, owned } = {}] = mention.things;
-  if (
-    !card ||
-    owned ||
-    !words
-      .slice(Math.max(0, mention.start - 2), mention.start)
-      .join(' ')
-      .match(/\bmy(?: new| current)?$/)
-  )
-    return mention;
-  const holders = shelf.filter((product) => holds(product, card)).slice(0, MOST_MEANINGS);
-  return holders.length > 0 ? { ...mention, things: holders.map(thingOfProduct) } : mention;
+function holds(product: Owned, card: Card): boolean {
+  const { traits, grade, nameWords } = product;
+  if (card.id === 'sunscreen') return isSunscreen(product);
+  if (card.id === 'exfoliation') return isExfoliant(product);
+  if (card.id === 'retinoids') return traits.retinoid !== null;
+  if (card.category) return traits.category === card.category;
+  const names = CARD_NAMES.get(card);
+  return (
+    (grade?.actives.some(({ activeId }) => activeIdsOf(card).includes(activeId)) ?? false) ||
+    (names !== undefined && nameWords.join(' ').search(names) >= 0)
+  );
 }
 
-/** All that a message names. */
-export const findMentions = (words: string[], shelf: Owned[], reference: Reference): Mention[] =>
-  withoutOverlaps([
-    ...productMentions(words, shelf),
-    ...cardMentions(words, reference),
-    ...activeMentions(words, reference),
-  ]).map((mention) => asOwned(mention, words, shelf));
+/** The products on the shelf that are that thing, or have it in them. */
+export const ownedAs = ({ owned, card }: Thing, shelf: Owned[]): Owned[] =>
+  owned ? [owned] : shelf.filter((product) => card && holds(product, card));
 
-/** One mention for each thing meant: "glycolic acid toner" and "a cleanser with BHA" are one each. */
-export function distinctMentions(mentions: Mention[], words: string[]): Mention[] {
-  const isGeneric = ({ things }: Mention) =>
-    things.some((thing) => isKind(thing) || thing.id === 'exfoliation');
-  const between = (a: Mention, b: Mention) => words.slice(a.end, b.start).join(' ');
-  const isList = mentions.filter(isGeneric).length > 2;
-  const kept = mentions.filter((mention, index) => {
-    const [before, after] = [mentions[index - 1], mentions[index + 1]];
-    if (!isGeneric(mention)) return true;
-    if (before && !isList && /^(?:[\d.]+(?: percent)?|based)?$/.test(between(before, mention))) return false;
-    const isDescribed =
-      after &&
-      !isGeneric(after) &&
-      /^(?:with|containing|that (?:has|contains))$/.test(between(mention, after));
-    return !(isDescribed && words.slice(Math.max(0, mention.start - 2), mention.start).includes('a'));
-  });
-  const idsOf = ({ things }: Mention) => things.map(({ id }) => id).join();
-  return kept.filter(
-    (mention, index) => kept.findIndex((other) => idsOf(other) === idsOf(mention)) === index,
-  );
+/** A thing as the routine's rules take it. An ingredient stands for a serum of that alone. */
+export function asProduct({ id, name, card, active, owned }: Thing, reference: Reference): RoutineProduct {
+  if (owned) return owned;
+  const category = card?.category ?? (id === 'face-oil' ? 'moisturiser' : 'serum');
+  const contents = active && { inciText: active.inciAliases[0], ticks: [active.class] };
+  return { id, name, traits: productTraits({ ...contents, category }, reference) };
 }

@@ -95,7 +95,8 @@ export const APP: Topic[] = [
   {
     id: 'privacy',
     title: 'What happens to my messages and data?',
-    cues: 'privacy private data messages+stored|saved|store|save|read|keep chat+history|saved|stored|delete',
+    cues: `privacy private data messages+stored|saved|store|save|read|keep chat+history|saved|stored|delete
+      chat|conversation|messages+read|see|private|who`,
     asks: `Who can see this conversation? Is my information sold or shared? Do you remember what I tell you?`,
     answer:
       'Each message goes to the server with a summary of your shelf, routine and recent check-in scores. The server answers and keeps neither: it only counts your messages. The conversation stays on your device, and you can clear it at any time.',

@@ -167,6 +167,7 @@ export const CONCERNS: Topic[] = [
     id: 'dry-skin',
     title: 'What should I do for dry skin?',
     cues: 'dry dryness flake parched ashy dry_patches scaly cracked tight+skin|face desert flaky_patches|skin',
+    isSkinType: true,
     asks: `My face is so dry and tight. Routine for very dry, flaking skin. Flakes around my nose and mouth. It
       feels like paper however much cream I use. Peeling, rough, thirsty cheeks.`,
     broad: true,
@@ -192,6 +193,7 @@ export const CONCERNS: Topic[] = [
     title: 'How do I manage oily skin?',
     cues: `oily greasy grease shiny shine sebum oiliness mattify matte oil+control|excess|reduce|less|produce|slick
       oil+face|forehead|midday|noon|afternoon blotting`,
+    isSkinType: true,
     asks: `My face is an oil slick by noon. Routine for oily skin. My forehead and nose get so greasy. Makeup
       slides off. How do I control shine and produce less oil?`,
     broad: true,
@@ -204,6 +206,7 @@ export const CONCERNS: Topic[] = [
     title: 'How do I care for combination skin?',
     cues: `combination_skin combo_skin t_zone tzone oily+dry+cheeks|forehead|nose combination+oily|dry|face|routine
       combo_oily|dry`,
+    isSkinType: true,
     asks: 'Oily forehead and nose but dry cheeks.',
     broad: true,
     answer:
@@ -215,6 +218,7 @@ export const CONCERNS: Topic[] = [
     cues: `sensitive reactive react_everything everything+sting|irritate|react easily_irritated delicate
       react+easily|lot|most fussy gentle+products|routine|ingredients freaks not_tolerate
       every_product+react|irritate|sting`,
+    isSkinType: true,
     asks: `My skin reacts to everything. Gentle routine for delicate skin. My skin freaks out at every new
       product. It cannot tolerate anything. What will not upset easily irritated skin?`,
     broad: true,

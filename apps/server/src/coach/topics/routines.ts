@@ -21,7 +21,8 @@ export const ROUTINES: Topic[] = [
     cues: `too_many how_many_products|steps|serum|actives ten|10|12_step simplify korean|kbeauty k_beauty
       multiple|several_serum products+too_much|overwhelmed|lot fewer_products less_more skinimalism
       steps+need|necessary 4|5|6|7|four|five|six|seven_serum|products|actives|steps
-      routine+overkill|complicated|excessive cut_down|back+products|routine|steps`,
+      routine+overkill|complicated|excessive cut_down|back+products|routine|steps
+      8|9|10|11|12|15|eight|nine|ten|twelve_products|steps`,
     asks: `Is a ten step routine necessary? How many serums can I layer? Is my routine too complicated? Is it
       bad to use five serums? Can I do less?`,
     answer:
@@ -171,9 +172,9 @@ export const ROUTINES: Topic[] = [
   {
     id: 'procedures',
     title: 'Are devices and clinic treatments worth it?',
-    cues: `microneedling dermaroller laser led red_light botox filler facials hydrafacial microdermabrasion gua_sha
+    cues: `microneedling dermaroller laser led red_light filler facials hydrafacial microdermabrasion gua_sha
       roller microcurrent device ipl massage facial+get|salon|spa|worth|professional needling injections
-      tweakments`,
+      tweakments botox+get|after|before|worth`,
     asks: `Do LED masks work? What do I use after a treatment? Should I get a facial? Is microneedling at home
       safe? Do face tools do anything?`,
     answer:

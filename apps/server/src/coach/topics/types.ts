@@ -43,6 +43,8 @@ export interface Topic extends Entry {
   aspect?: Aspect;
   /** People often mention it in passing ("I have dry skin"), so a narrower topic comes first. */
   broad?: true;
+  /** It is about a skin type, for which a card may have a sentence of its own. */
+  isSkinType?: true;
   /** The answer ends with what the shelf holds for this goal. */
   goal?: Goal;
   /** The card that a follow-up is about. */
