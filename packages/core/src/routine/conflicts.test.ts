@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addStep,
@@ -139,4 +140,27 @@ test('a flagged block moves the acid to the nearest free night, and never a pres
     expect(to).toMatchObject({ product: { id: cream.id }, slot: 'PM' });
     expect([weekOf(routine, cream, day(7)), routineFlags(routine, MONDAY)]).toEqual([[1], []]);
   }
+});
+
+test('moving any flagged block to a free slot clears it, and raises no other', () => {
+  const weekdays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
+  const schedule = fc.oneof(
+    fc.nat(13).map((offset) => onceOn(day(offset))),
+    weekdays.map((days) => weeklyFrom(MONDAY, days)),
+  );
+  const edit = fc.subarray(['aha', 'retinoid', 'benzoylPeroxide'], { minLength: 1, maxLength: 1 });
+  let moves = 0;
+  fc.assert(
+    fc.property(schedule, schedule, edit, (nights, creamNights, classes) => {
+      const planned = routineOf([retinol, 'PM', nights], [cream, 'PM', creamNights]);
+      const routine = withProduct(planned, product('Cream', 'moisturiser', classes));
+      const [flag] = routineFlags(routine, MONDAY);
+      const moved = flag && moveToFreeSlot(routine, flag, MONDAY);
+      if (!moved) return;
+      moves++;
+      expect(routineFlags(moved.routine, MONDAY)).toEqual([]);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+  expect(moves).toBeGreaterThan(50);
 });
