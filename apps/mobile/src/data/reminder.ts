@@ -22,6 +22,13 @@ export async function setReminder(reminderTime: string | null): Promise<void> {
   await syncReminder();
 }
 
+/** Asks in the app where the system still allows that, as after an import, and otherwise opens its settings. */
+export async function mendDelivery(trouble: Exclude<Delivery, 'onTime'>): Promise<void> {
+  if (trouble === 'refused') await notifier?.askPermission();
+  if ((await notifier?.delivery()) === trouble) await notifier?.openSettings(trouble);
+  await syncReminder();
+}
+
 /** Whether the phone will show a reminder. Null on the web, and undefined until it is known. */
 export const useDelivery = (): Delivery | null | undefined =>
   useQuery({ queryKey: DELIVERY, queryFn: async () => (await notifier?.delivery()) ?? null }).data;

@@ -21,19 +21,21 @@ const ANDROID_DAYS = 21;
 const upcoming = (time: string, count: number) =>
   reminderTimes(time, new Date(), count, getCalendars()[0].timeZone ?? undefined);
 
+const allowsNotifications = async () =>
+  (await notifee.getNotificationSettings()).authorizationStatus > AuthorizationStatus.DENIED;
+
 const allowsExactAlarms = async () =>
   (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
 
 /** iOS keeps only a daily trigger's hour and minute, so one follows clock changes and travel without end. */
-const iosTriggers = (time: string): TimestampTrigger[] =>
-  upcoming(time, 2)
-    .filter(({ shifted }) => !shifted)
-    .slice(0, 1)
-    .map(({ at }) => ({
-      type: TriggerType.TIMESTAMP,
-      timestamp: at.getTime(),
-      repeatFrequency: RepeatFrequency.DAILY,
-    }));
+async function iosTriggers(time: string): Promise<TimestampTrigger[]> {
+  const next = upcoming(time, 2).find(({ shifted }) => !shifted);
+  // Apple asks for permission to come before scheduling. Coming back from Settings schedules it.
+  if (!next || !(await allowsNotifications())) return [];
+  return [
+    { type: TriggerType.TIMESTAMP, timestamp: next.at.getTime(), repeatFrequency: RepeatFrequency.DAILY },
+  ];
+}
 
 /**
  * Android's daily repeat is 24 hours, which drifts at a clock change, so each day has an alarm of its own.
@@ -112,10 +114,7 @@ export const notifier: Notifier | null = {
   },
 
   async delivery() {
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    if (authorizationStatus <= AuthorizationStatus.DENIED || (await notifee.isChannelBlocked(CHANNEL))) {
-      return 'refused';
-    }
+    if (!(await allowsNotifications()) || (await notifee.isChannelBlocked(CHANNEL))) return 'refused';
     return Platform.OS === 'ios' || (await allowsExactAlarms()) ? 'onTime' : 'approximate';
   },
 

@@ -39,7 +39,18 @@ export {
 export * from './cycle';
 export * from './check-ins';
 export * from './purge';
-export * from './titration-period';
+export {
+  FIRST_LEVEL,
+  LAST_LEVEL,
+  MEAN_LIMITS,
+  MIN_CHECK_INS,
+  offersToStay,
+  PERIOD_DAYS,
+  suggestsPause,
+  suggestsRestart,
+  TITRATION_LEVELS,
+  type TitrationLevel,
+} from './titration-period';
 export * from './titration-progress';
 export * from './titration-words';
 export { releaseNights, titrationObstacles, type Obstacle } from './titration-nights';

@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { profile } from '../../data/profile';
-import { setReminder, useDelivery } from '../../data/reminder';
+import { mendDelivery, setReminder, useDelivery } from '../../data/reminder';
 import { notifier } from '../../platform/reminders';
 import type { Delivery } from '../../platform/reminders.types';
 import { TimeInput } from '../../platform/TimeInput';
@@ -84,19 +84,22 @@ const TROUBLES = {
     tone: 'bad',
     title: 'Notifications are off for SkinGrade',
     text: 'Your time is saved, but nothing will show until you allow them in your phone’s settings.',
+    action: 'Allow notifications',
   },
   approximate: {
     tone: 'muted',
     title: 'It may come a little late',
     text: 'Android holds reminders back to save power. To get it on the minute, allow “Alarms and reminders”.',
+    action: 'Allow exact timing',
   },
 } as const;
 
 function Trouble({ delivery }: { delivery: keyof typeof TROUBLES }) {
-  const open = useMutation({ mutationFn: async () => notifier?.openSettings(delivery) });
+  const { mutate } = useMutation({ mutationFn: mendDelivery });
+  const { action, ...notice } = TROUBLES[delivery];
   return (
-    <Notice {...TROUBLES[delivery]}>
-      <Button kind="quiet" label="Open Settings" onPress={open.mutate} />
+    <Notice {...notice}>
+      <Button kind="quiet" label={action} onPress={() => mutate(delivery)} />
     </Notice>
   );
 }

@@ -37,14 +37,27 @@ test('a refusal is explained with the way to Settings, and clears on coming back
   const { press } = await renderApp({ path: 'reminder' });
   await press('Turn on the reminder');
   expect(await screen.findByText('Notifications are off for SkinGrade')).toBeVisible();
-  await press('Open Settings');
-  if (android) expect(phone.opened).toEqual(['notifications']);
-  else expect(Linking.openSettings).toHaveBeenCalled();
+  await press('Allow notifications');
+  await waitFor(() => expect(android ? phone.opened : Linking.openSettings.mock.calls).toHaveLength(1));
 
   phone.settings = { ...phone.settings, authorizationStatus: AuthorizationStatus.AUTHORIZED };
   returnToApp();
   expect(await screen.findByText(/^Set for/)).toBeVisible();
   expect(scheduledTimes()).toEqual(['21:00']);
+});
+
+test('a time from an import, on a phone that was never asked, needs no trip to Settings', async () => {
+  phone.settings.authorizationStatus = android
+    ? AuthorizationStatus.DENIED
+    : AuthorizationStatus.NOT_DETERMINED;
+  jest.spyOn(phone, 'requestPermission').mockImplementationOnce(async () => {
+    phone.settings.authorizationStatus = AuthorizationStatus.AUTHORIZED;
+    return phone.settings;
+  });
+  const { press } = await renderApp({ path: 'reminder', seed: withReminder });
+  await press('Allow notifications');
+  expect(await screen.findByText(/^Set for/)).toBeVisible();
+  expect([scheduledTimes(), phone.opened]).toEqual([['21:00'], []]);
 });
 
 test('only Android, without exact alarms, says that it may be late', async () => {

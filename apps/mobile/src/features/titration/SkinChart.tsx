@@ -34,7 +34,7 @@ const STATUSES: Record<PurgeStatus, { tone: Tone; icon: Glyph; text: string }> =
   referral: {
     tone: 'bad',
     icon: Stethoscope,
-    text: 'The plan does not step up while this shows. You can pause it until you have had advice.',
+    text: 'This shows for 14 days from that check-in, and nothing steps up meanwhile.',
   },
 };
 
