@@ -143,6 +143,11 @@ describe('skingrade grade', () => {
 });
 
 describe('skingrade grade --jsonl', () => {
+  it('takes a percentage that was exported as text', async () => {
+    const line = { inciText: '', labelPercents: [{ activeId: 'retinol', percent: '0,3' }] };
+    expect(await answers(JSON.stringify(line))).toMatchObject([{ items: [{ estimatedPercent: 0.3 }] }]);
+  });
+
   it('answers every line with a line, bad ones included', async () => {
     const lines = [
       `\ufeff${LINE}\r`,

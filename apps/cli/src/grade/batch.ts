@@ -1,5 +1,11 @@
 import { once } from 'node:events';
-import { bundledReference, gradeInputSchema, gradeProduct } from '@skingrade/core';
+import {
+  bundledReference,
+  gradeInputSchema,
+  gradeProduct,
+  labelPercentSchema,
+  parseDecimal,
+} from '@skingrade/core';
 import * as v from 'valibot';
 import { readLines } from './input';
 import { asJson } from './json';
@@ -9,6 +15,16 @@ const LINE_LIMIT = 200_000;
 /** Few enough that the text stays a small object, which the collector frees at once. */
 const LINES_PER_WRITE = 6;
 
+/** Spreadsheets export numbers as text, with either decimal mark. */
+const percentSchema = v.pipe(
+  v.unknown(),
+  v.transform((value) => {
+    const parsed = typeof value === 'string' ? parseDecimal(value, 100) : null;
+    return parsed?.ok ? parsed.value : value;
+  }),
+  v.number(),
+);
+
 const lineSchema = v.pipe(
   v.string(),
   v.maxLength(LINE_LIMIT, `The line is longer than ${LINE_LIMIT} characters.`),
@@ -17,7 +33,10 @@ const lineSchema = v.pipe(
   v.record(v.string(), v.unknown(), 'The line must be a JSON object.'),
   // Exports write null for a field that they lack.
   v.transform((fields) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null))),
-  gradeInputSchema,
+  v.object({
+    ...gradeInputSchema.entries,
+    labelPercents: v.optional(v.array(v.object({ ...labelPercentSchema.entries, percent: percentSchema }))),
+  }),
 );
 
 function answer(line: string): string {

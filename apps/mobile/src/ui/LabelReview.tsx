@@ -1,5 +1,6 @@
-import type { Ingredient, Label, ReadResult } from '@skingrade/core';
+import { withNameAt, type Ingredient, type Label, type ReadResult } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
 import { Button } from './Button';
 import { counted, dotted } from './format';
 import { Icon } from './Icon';
@@ -9,6 +10,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const MOST_NAMES_SHOWN = 12;
+const MOST_REPAIRS_SHOWN = 5;
 
 interface Reading {
   inciText: string;
@@ -27,6 +29,7 @@ interface Props extends Reading {
 
 /** Shows how a list was read, and lets the user undo repairs and settle what the reader could not. */
 export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) {
+  const [showsAllRepairs, setShowsAllRepairs] = useState(false);
   if (!result.ok) {
     if (result.error.code !== 'severalLists') return null;
     return (
@@ -37,7 +40,7 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
             <Row
               key={index}
               title={title}
-              detail={`${text.slice(0, 70)}…`}
+              detail={text.length > 70 ? `${text.slice(0, 70)}…` : text}
               onPress={() => onChange({ inciText: text })}
             />
           ))}
@@ -52,6 +55,12 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
   const unrecognised = ingredients.filter(
     (ingredient) => ingredient.name === null && !questions.includes(ingredient),
   );
+  const hints = unrecognised
+    .filter(({ text }) => !keepAsTyped.includes(text))
+    .flatMap(({ text, span, suggestions: [name] }) => (name ? { text, span, name } : []));
+  const shownRepairs = showsAllRepairs ? repairs : repairs.slice(0, MOST_REPAIRS_SHOWN);
+  const pick = (span: Ingredient['span'], name: string) =>
+    onChange({ inciText: withNameAt(inciText, span, name) });
   const keep = (text: string) => onChange({ keepAsTyped: [...keepAsTyped, text] });
 
   return (
@@ -63,12 +72,34 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
             {dotted(counted(ingredients.length, 'ingredient'), counted(actives, 'active'))}
           </Text>
         </Inline>
-        {repairs.map(({ from, to, span }) => (
+        {shownRepairs.map(({ from, to, span }) => (
           <Inline key={span.join()} spread>
             <Text variant="small">
               Read “{from}” as <Text variant="label">{to}</Text>
             </Text>
             <Button kind="quiet" label="Undo" spokenLabel={`Undo: keep ${from}`} onPress={() => keep(from)} />
+          </Inline>
+        ))}
+        {shownRepairs.length < repairs.length && (
+          <Inline>
+            <Button
+              kind="quiet"
+              label={`Show all ${repairs.length} repairs`}
+              onPress={() => setShowsAllRepairs(true)}
+            />
+          </Inline>
+        )}
+        {hints.slice(0, MOST_REPAIRS_SHOWN).map(({ text, span, name }) => (
+          <Inline key={span.join()} spread>
+            <Text variant="small">
+              Is “{text}” <Text variant="label">{name}</Text>?
+            </Text>
+            <Button
+              kind="quiet"
+              label="Yes"
+              spokenLabel={`Yes: read ${text} as ${name}`}
+              onPress={() => pick(span, name)}
+            />
           </Inline>
         ))}
         {unrecognised.length > 0 && <UnrecognisedNames names={unrecognised.map(({ text }) => text)} />}
@@ -82,21 +113,16 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
           </Inline>
         )}
       </Card>
-      {questions.map(({ text, suggestions, span: [start, end] }) => (
+      {questions.map(({ text, suggestions, span }) => (
         <Notice
-          key={start}
+          key={span.join()}
           tone="caution"
           title={`What does “${text}” say on the label?`}
-          text="It is close to more than one active, and the grade depends on which."
+          text="It could be more than one ingredient, and the grade depends on which."
         >
           <Inline wrap gap="lg">
             {suggestions.map((name) => (
-              <Button
-                key={name}
-                kind="quiet"
-                label={name}
-                onPress={() => onChange({ inciText: inciText.slice(0, start) + name + inciText.slice(end) })}
-              />
+              <Button key={name} kind="quiet" label={name} onPress={() => pick(span, name)} />
             ))}
             <Button kind="quiet" label="None of these" onPress={() => keep(text)} />
           </Inline>

@@ -66,6 +66,7 @@ describe('a list as people really paste it', () => {
     '\u0410qua, Ni\u0430\u0441inamide, Gly\u0441erin, Phenoxyethanol',
     '정제수(Water), 나이아신아마이드(Niacinamide), 글리세린(Glycerin), 페녹시에탄올(Phenoxyethanol)',
     'Ingredientes: Agua, Niacinamida, Glicerina y Fenoxietanol. Modo de empleo: aplicar sobre la piel.',
+    'Aqua 水, Niacinamide 나이아신아마이드, глицерин Glycerin, Phenoxyethanol/苯氧乙醇',
     'Aqua, Niacinamide, Glycerin and/or Phenoxyethanol',
     'Aqua, Niacinamide, and less than 2% of: Glycerin, Phenoxyethanol',
     'lNGREDlENTS: Aqua, Niacinamide, Glycerin, Phenoxyethanol',

@@ -16,7 +16,7 @@ export interface Ingredient {
   section: 'main' | 'drugFacts' | 'mayContain' | 'trace';
   /** The amount printed beside the name, in percent. */
   percent: number | null;
-  /** Names that an unrecognised one may be a misspelling of. */
+  /** Names that an unrecognised one may be a misspelling of. There are several only where an active is among them. */
   suggestions: readonly string[];
   span: Span;
 }

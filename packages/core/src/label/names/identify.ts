@@ -11,12 +11,17 @@ const QUALIFIERS =
 const COMPOUND =
   /polymer|ferment|filtrate|lysate|peptide|esters?\b|glycerides?\b|conjugate|condensate|complex|reaction|resin\b|amides\b/;
 
+/** The same name after it in another script, as on a bilingual pack. */
+const TRANSLATION = /(?<=\w)[ /]+[\u0400-\u1dff\u3040-\ud7af][^a-z]*$/;
+
 /** The name in the form that family rules take: lower case, single spaces, and no marks at either end. */
 export function plainName(text: string): string {
-  const name = fold(text).replace(/\s\s+/g, ' ').trim();
+  const folded = fold(text).trim();
+  const name = folded.includes('  ') ? folded.replace(/\s\s+/g, ' ') : folded;
   if (/^[a-z][a-z\d -]*[a-z\d]$/.test(name)) return name;
   return name
     .replace(/\*+\d?|^\d{1,3}\) /g, ' ')
+    .replace(TRANSLATION, '')
     .replace(/\s+/g, ' ')
     .replace(/^[^a-z0-9]+|[ '`^+#_~:.)\]-]{1,9}$/g, '')
     .replace(/ ?[/\\] ?/g, '/');

@@ -1,8 +1,9 @@
 import { displayName, hasLetters, keyOf } from '../keys';
 import type { Spelling } from '../lexicon';
-import { findAmounts, type Amount } from '../text/amounts';
-import { blank, bracketPairs, splitBrackets } from '../text/brackets';
+import { findAmounts, withoutAmounts, type Amount } from '../text/amounts';
+import { bracketPairs, splitBrackets } from '../text/brackets';
 import { isCompound, isProse } from '../text/prose';
+import { tidy } from '../text/tidy';
 import type { Span } from '../types';
 import { identify, plainName } from './identify';
 import { closeUp } from './line-breaks';
@@ -40,6 +41,13 @@ function coreOf(text: string): Span {
   return [start, end];
 }
 
+/** The text with another name for the one at this span, which keeps its amount and remarks. */
+export function withNameAt(text: string, [from, to]: Span, name: string): string {
+  const printed = tidy(text.slice(from, to));
+  const [start, end] = coreOf(withoutAmounts(printed, findAmounts(printed)));
+  return text.slice(0, from + start) + name + text.slice(from + end);
+}
+
 function respelt(part: Part, text: string, to: Spelling, { lexicon }: Reading): Part {
   const span = coreOf(text);
   const from = closeUp(text.slice(...span), lexicon);
@@ -63,13 +71,7 @@ export function readName(text: string, reading: Reading): Part {
   const { lexicon } = reading;
   const part = makePart('name', closeUp(text, lexicon), 0, text.length);
   const amounts = findAmounts(text);
-  const printed =
-    amounts.length > 0
-      ? blank(
-          text,
-          amounts.map(({ start, end }) => [start, end]),
-        )
-      : text;
+  const printed = withoutAmounts(text, amounts);
   if (amounts.length > 0) part.percent = doseAmong(amounts, text);
   if (part.percent === 0 && amounts[0]?.start === 0) return { ...part, kind: 'prose', percent: null };
   part.key = keyOf(printed);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { bundledReference } from '../../reference';
 import { readLabel } from '../read';
+import { withNameAt } from './name';
 
 const labelOf = (text, keepAsTyped) => readLabel(text, bundledReference, { keepAsTyped }).label;
 const namesIn = (text, keepAsTyped) => labelOf(text, keepAsTyped).ingredients.map(({ name }) => name);
@@ -72,6 +73,17 @@ describe('spelling', () => {
     expect(among('Retinl')).toMatchObject({ repairs: [] });
     expect(among('Retinl').ingredients[1]).toMatchObject({ name: null, suggestions: ['Retinol', 'Retinal'] });
     expect(among('Vitamin C').ingredients[1].suggestions).toContain('Ascorbic Acid');
+  });
+});
+
+describe('picking a name', () => {
+  it.each([
+    ['Retinl 0.3%', 'Retinal 0.3%'],
+    ['0,3 % Retinl*', '0,3 % Retinal*'],
+    ['Vitamin A（0.3％）', 'Retinal（0.3％）'],
+  ])('keeps the rest of %s', (printed, picked) => {
+    const { span } = among(printed).ingredients[1];
+    expect(withNameAt(`Aqua, ${printed}, Glycerin`, span, 'Retinal')).toBe(`Aqua, ${picked}, Glycerin`);
   });
 });
 

@@ -1,6 +1,6 @@
 import { fold, keyOf, shapeOf } from '../keys';
 import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from '../lexicon';
-import { findAmounts } from '../text/amounts';
+import { findAmounts, withoutAmounts } from '../text/amounts';
 import { blank, bracketPairs } from '../text/brackets';
 import { matchesAt } from '../text/cut';
 import { isProseWord } from '../text/prose';
@@ -34,8 +34,7 @@ const LINK_WORD = new RegExp(`(?:${LINK})(?!\\S)`, 'iy');
 
 /** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
 export function wordsIn(text: string, lexicon: Lexicon): Word[] {
-  const amounts = findAmounts(text).map(({ start, end }) => [start, end] as const);
-  const masked = blank(blank(text, bracketPairs(text), '('), amounts, '%');
+  const masked = withoutAmounts(blank(text, bracketPairs(text), '('), findAmounts(text), '%');
   const words: Word[] = [];
   let linked = false;
   for (const { 0: found, index } of masked.matchAll(WORD)) {

@@ -176,7 +176,8 @@ export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Corr
     (one, index) => near.findIndex((other) => meaning(other) === meaning(one)) === index,
   );
   const repair = distinct.length === 1 ? near.find((spelling) => isSlip(name, spelling, lexicon)) : undefined;
-  return repair
-    ? { repair, suggestions: [] }
-    : { repair: null, suggestions: inFamily ? [] : distinct.slice(0, 3) };
+  if (repair || inFamily) return { repair: repair ?? null, suggestions: [] };
+  // Several suggestions are a question that the user must answer, which only an active is worth.
+  const matters = distinct.some(({ identity }) => identity.activeId !== null);
+  return { repair: null, suggestions: matters || distinct.length === 1 ? distinct.slice(0, 3) : [] };
 }

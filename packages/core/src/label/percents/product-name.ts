@@ -1,8 +1,7 @@
 import type { ActiveClass, Reference } from '../../reference/schema';
 import { keyOf } from '../keys';
 import { lexiconOf, oncePer } from '../lexicon';
-import { findAmounts } from '../text/amounts';
-import { blank } from '../text/brackets';
+import { findAmounts, withoutAmounts } from '../text/amounts';
 
 /** What some words of a product's name stand for: any of a few actives, or a whole class. */
 export type Subject = { activeIds: readonly string[] } | { class: ActiveClass };
@@ -87,11 +86,7 @@ type Item = { mention: Mention } | { percent: number } | { word: string };
 function itemsIn(name: string, reference: Reference): Item[] {
   const { subjects, openings } = subjectsOf(reference);
   const amounts = findAmounts(name);
-  const text = blank(
-    name,
-    amounts.map(({ start, end }) => [start, end]),
-    '\0',
-  );
+  const text = withoutAmounts(name, amounts, '\0');
   const words = (text.match(/\0+|[+&|,;]|[^\s\0+&|,;()[\]/:–—®™*-]+/g) ?? []).map(
     (word) => keyOf(word) || word,
   );

@@ -1,3 +1,5 @@
+import { blank } from './brackets';
+
 /** In `Ceramide 3 100 ppm` the first number ends the name, and groups no thousands. */
 const NOT_IN_NAME = String.raw`(?!(?<=-|(?:ceramide|polysorbate|poloxamer)\s)\d+ )`;
 const NUMBER = String.raw`(?:\d{1,3}(?:\n?[., ]\n?\d{3}){1,3}(?:[.,]\d{1,9})?|\d{1,10}(?:\n?[.,]\n?\d{1,9})?|[.,]\d{1,9})`;
@@ -44,3 +46,13 @@ export function findAmounts(text: string): Amount[] {
     percent: bound ? null : toPercent(number, unit),
   }));
 }
+
+/** The text with its amounts overwritten, so that offsets stay true. */
+export const withoutAmounts = (text: string, amounts: readonly Amount[], filler = ' '): string =>
+  amounts.length === 0
+    ? text
+    : blank(
+        text,
+        amounts.map(({ start, end }) => [start, end]),
+        filler,
+      );

@@ -20,7 +20,7 @@ const SUBSTITUTES: readonly (readonly [RegExp, string])[] = [
   [/[®™©¬"“”„«»\u00a0\u2000-\u200a\u202f\u3000\ufeff]|\ufe0f|&#?\w{2,6};|\p{Cc}\[[\d;]{0,12}m/gu, ' '],
 ];
 
-const UNUSUAL = /[^ !#-%'-;=-[^-{\n]/;
+const UNUSUAL = /[^ !#-%'-;=-{\n\u00c0-\u024f]/;
 
 /** Cyrillic letters that pass for Latin ones, which lists typed on a Russian keyboard mix in. */
 const [CYRILLIC, LATIN] = ['АВЕКМНОРСТХаеорсух', 'ABEKMHOPCTXaeopcyx'];
@@ -71,10 +71,11 @@ function withoutNumbering(text: string): string {
  * offset into the result is an offset into the user's text.
  */
 export function tidy(printed: string): string {
-  let text = UNUSUAL.test(printed) ? plainCharacters(printed) : printed;
+  let text = UNUSUAL.test(printed) || printed.includes('\\n') ? plainCharacters(printed) : printed;
   if (text.includes('://') || text.includes('ww.')) text = overwrite(text, WEB_ADDRESS, '.');
   if (text.includes('..')) text = overwrite(text, LEADER, ' ');
   if (STARTS_COUNTING.test(text.slice(0, COUNTING_STARTS_WITHIN))) text = withoutNumbering(text);
-  const marksSeparate = /[-*~>] /.test(text) && count(text, WEAK_SEPARATOR) > count(text, /[,;\n]/g) + 1;
+  const marks = /[-*~>] /.test(text) ? count(text, WEAK_SEPARATOR) : 0;
+  const marksSeparate = marks > 1 && marks > count(text, /[,;\n]/g) + 1;
   return marksSeparate ? overwrite(text, WEAK_SEPARATOR, ';') : text;
 }
