@@ -19,9 +19,13 @@ export interface OpenServices {
   close: () => Promise<void>;
 }
 
+/** A write for each request would cost a tenth of its time. Pino flushes the rest at exit. */
+const bufferedStderr = () =>
+  destination({ dest: process.stderr.fd, sync: false, minLength: 4096, periodicFlush: 200 });
+
 /** Connects to the database and brings it up to date. */
 export async function openServices(config: Config, outputs: Outputs = {}): Promise<OpenServices> {
-  const { logTo = destination({ dest: process.stderr.fd, sync: false }), print = console.log } = outputs;
+  const { logTo = bufferedStderr(), print = console.log } = outputs;
   const log = pino({ level: config.logLevel }, logTo);
   const { report, flush } = await createReporter(config, log);
   const { db, exclusively, share, close: disconnect } = await connect(config.database, log);

@@ -11,6 +11,7 @@ import {
   type ExchangeRates,
   type NoDupesReason,
 } from '@skingrade/core';
+import { memoize } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { currentReference } from '../curation/current';
 import { selectRows } from '../database/rows';
@@ -84,7 +85,7 @@ function ceilings(perMl: number, from: string, rates: ExchangeRates): Ceiling {
   };
 }
 
-const indexes = new WeakMap<Knex, GroupIndex>();
+const indexFor = memoize((db: Knex) => new GroupIndex(db));
 
 export async function findDupes(
   db: Knex,
@@ -93,9 +94,8 @@ export async function findDupes(
   const unmatchable = whyUnmatchable(query);
   if (unmatchable) return { items: [], reason: unmatchable };
 
-  const index = indexes.get(db) ?? new GroupIndex();
-  indexes.set(db, index);
-  const [{ exchangeRates: rates }] = await Promise.all([currentReference(db), index.catchUp(db)]);
+  const index = indexFor(db);
+  const [{ exchangeRates: rates }] = await Promise.all([currentReference(db), index.catchUp()]);
   const matches = index.matches(query.profile);
 
   const { priceMinor, currency, sizeMl } = query;

@@ -10,13 +10,14 @@ import { importsMigration } from '../imports/migration';
 import { applyDryRun, cancelImport, importJob } from '../imports/queue';
 import { getImport, listImports, listProblems } from '../imports/records';
 import { stageImport } from '../imports/stage';
+import { findByBarcode } from './barcodes';
 import { findDupes } from './dupes';
 import { addProduct, deleteProduct, editProduct, forCurators, getProduct, listProducts } from './editing';
 import { catalogMigration } from './migration';
 import { presented } from './product';
 import { catalogStatus, regradeJob, startRegrade } from './regrade';
 import { seedSamples } from './samples/seed';
-import { findByBarcode, searchProducts } from './search';
+import { searchProducts } from './search';
 
 const BARCODE_REFUSALS = {
   notAProductCode: 'bad_barcode',
@@ -39,7 +40,7 @@ export const catalog: Feature<typeof catalogEndpoints & typeof adminCatalogEndpo
     async lookUpBarcode({ services, params }) {
       const barcode = readBarcode(params.barcode);
       if (!barcode.ok) throw new HttpError(400, BARCODE_REFUSALS[barcode.code], barcode.message);
-      const [product] = await findByBarcode(services.db, barcode);
+      const product = await findByBarcode(services.db, barcode);
       return product ? { found: true, ...presented(product) } : { found: false };
     },
     searchCatalog: async ({ services, query }) => ({

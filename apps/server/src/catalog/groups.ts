@@ -46,11 +46,13 @@ export class GroupIndex {
   private revision = 0;
   private firstLoad: Promise<unknown> | undefined;
 
-  async catchUp(db: Knex): Promise<void> {
+  constructor(private readonly db: Knex) {}
+
+  async catchUp(): Promise<void> {
     // Requests that arrive together at the start share one reading of the whole table.
     if (this.revision === 0)
-      await (this.firstLoad ??= this.load(db).finally(() => (this.firstLoad = undefined)));
-    await this.load(db);
+      await (this.firstLoad ??= this.load().finally(() => (this.firstLoad = undefined)));
+    await this.load();
   }
 
   /** The groups that are similar enough to `profile`, most similar first. */
@@ -80,9 +82,9 @@ export class GroupIndex {
     return found.sort((a, b) => b.similarity - a.similarity);
   }
 
-  private async load(db: Knex): Promise<void> {
+  private async load(): Promise<void> {
     const changed = await selectRows<Group & { revision: number }>(
-      db,
+      this.db,
       `select id, profile, letter, category, currency, price_floor as "priceFloor", revision::float8
       from catalog_groups where revision > ? order by catalog_groups.revision`,
       [this.revision],

@@ -39,9 +39,9 @@ export const ALL_COLUMNS = `${PUBLIC_COLUMNS},
   size, score, profile, ruleset, revision, updated_at as "updatedAt"`;
 
 export const presented = <Row extends PublicRow>(row: Row) => ({
+  sample: row.origin === 'sample',
   ...row,
   barcode: row.barcode && printedBarcode(row.barcode),
-  sample: row.origin === 'sample',
 });
 
 /** Reads a form that has passed its schema. A price without a date keeps `earlier`'s while it is the same. */

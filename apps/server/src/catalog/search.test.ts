@@ -34,6 +34,17 @@ describe('barcode look-up', () => {
       expect((await lookUp(form)).value.barcode).toBe('96385074');
   });
 
+  it('gives each of many callers at once their own product', async () => {
+    const names = {
+      96385074: 'Niacinamide 10% Serum',
+      '04252614': 'Crème Hydratante',
+      4006381333931: undefined,
+    };
+    const codes = Array.from({ length: 20 }, () => Object.keys(names)).flat();
+    const replies = await Promise.all(codes.map(lookUp));
+    expect(replies.map(({ value }) => value.name)).toEqual(codes.map((code) => names[code]));
+  });
+
   it('finds an EAN-8 that also reads as a UPC-E', async () => {
     await importFile(sheet([{ name: 'Own brand', barcode: '0000001234565' }]));
     expect((await lookUp('01234565')).value.name).toBe('Own brand');

@@ -1,6 +1,8 @@
 import { readBarcode } from '@skingrade/core';
+import { compact } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { selectRows } from '../database/rows';
+import { findByBarcode } from './barcodes';
 import { PUBLIC_COLUMNS, type PublicRow } from './product';
 import { queriesFor } from './spellings';
 
@@ -19,17 +21,10 @@ const BEST_MATCHES = `
   )
   select ${PUBLIC_COLUMNS} from best join catalog_products using (id) order by place`;
 
-export async function findByBarcode(db: Knex, code: { gtin: string; alternative: string | null }) {
-  const find = (gtin: string) =>
-    selectRows<PublicRow>(db, `select ${PUBLIC_COLUMNS} from catalog_products where barcode = ?`, [gtin]);
-  const found = await find(code.gtin);
-  return found.length === 0 && code.alternative ? find(code.alternative) : found;
-}
-
 /** Exact matches come first, and among them those with the most whole words and the fewest others. */
 export async function searchProducts(db: Knex, text: string): Promise<PublicRow[]> {
   const barcode = readBarcode(text);
-  if (barcode.ok) return findByBarcode(db, barcode);
+  if (barcode.ok) return compact([await findByBarcode(db, barcode)]);
   const queries = await queriesFor(db, text);
   if (!queries) return [];
 
