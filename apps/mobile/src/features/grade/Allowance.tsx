@@ -3,6 +3,7 @@ import { FREE_GRADES_PER_MONTH } from '@skingrade/core';
 import { usePremium } from '../../data/entitlement';
 import { useGradesLeft } from '../../data/usage';
 import { Button } from '../../ui/Button';
+import { Inline } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Tag } from '../../ui/Tag';
 
@@ -20,7 +21,14 @@ export function Allowance() {
       title="No free grades left this month"
       text={`You get ${FREE_GRADES_PER_MONTH} more on the 1st. Any product can still go on your shelf and be checked for conflicts.`}
     >
-      <Button label="See Premium" onPress={() => navigation.navigate('Paywall', { reason: 'quota' })} />
+      <Inline spread wrap gap="none">
+        <Button kind="quiet" label="Shelve a product" onPress={() => navigation.navigate('NewShelfItem')} />
+        <Button
+          kind="quiet"
+          label="See Premium"
+          onPress={() => navigation.navigate('Paywall', { reason: 'quota' })}
+        />
+      </Inline>
     </Notice>
   );
 }

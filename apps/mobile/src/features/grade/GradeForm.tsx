@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { dequal } from 'dequal';
 import { useEffect, useRef, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { saveDraft, startDraft } from '../../data/draft';
-import { productResolver, type ProductForm } from '../../data/product-form';
+import { emptyForm, productResolver, type ProductForm } from '../../data/product-form';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
 import { DetailFields } from '../../ui/DetailFields';
@@ -21,6 +22,10 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
   const form = useForm({ defaultValues: initial, resolver: productResolver });
   const scroll = useRef<ScrollView>(null);
   const { submit, busy } = useSubmit(form, (field) => field === 'percents' && scroll.current?.scrollToEnd());
+  const filled = useWatch({
+    control: form.control,
+    compute: (values) => !dequal(values, emptyForm(values.currency)),
+  });
   const [clearing, setClearing] = useState(false);
   const clear = useMutation({ mutationFn: () => startDraft({}) });
 
@@ -36,7 +41,13 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
       <Screen
         title="Grade"
         action={
-          <Button kind="quiet" label="Clear" spokenLabel="Clear the form" onPress={() => setClearing(true)} />
+          <Button
+            disabled={!filled}
+            kind="quiet"
+            label="Clear"
+            spokenLabel="Clear the form"
+            onPress={() => setClearing(true)}
+          />
         }
         scrollRef={scroll}
         footer={<Button label="Submit" onPress={submit} busy={busy} />}

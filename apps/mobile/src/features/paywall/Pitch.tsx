@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import { FREE_GRADES_PER_MONTH } from '@skingrade/core';
-import { StyleSheet, View } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/Text';
@@ -17,19 +17,22 @@ interface Props {
 /** Why the user is here, and what Premium gives. */
 export function Pitch({ headline, text, reason }: Props) {
   const colors = useColors();
+  // The dark palette's accent is too bright for a panel of this size.
+  const [ground, ink] =
+    useColorScheme() === 'dark' ? (['accentSoft', 'ink'] as const) : (['accent', 'onAccent'] as const);
   const ordered = [...benefits].sort((a, b) => Number(b.reason === reason) - Number(a.reason === reason));
   return (
-    <Stack gap="lg">
+    <Stack gap="lg" style={[styles.panel, { backgroundColor: colors[ground] }]}>
       <Stack gap="sm">
-        <Heading level={1}>{headline}</Heading>
-        <Text color="muted">{text}</Text>
+        <Heading level={1} color={ink} maxFontSizeMultiplier={1.4}>
+          {headline}
+        </Heading>
+        <Text color={ink}>{text}</Text>
       </Stack>
-      <Stack>
+      <Stack style={[styles.benefits, { backgroundColor: colors.surface }]}>
         {ordered.map(({ icon, title, detail }) => (
           <Inline key={title} gap="md">
-            <View style={[styles.disc, { backgroundColor: colors.accentSoft }]}>
-              <Icon glyph={icon} color="accent" />
-            </View>
+            <Icon glyph={icon} color="accent" size={24} />
             <Stack gap="none" grow>
               <Text variant="strong">{title}</Text>
               <Text variant="small" color="muted">
@@ -44,9 +47,9 @@ export function Pitch({ headline, text, reason }: Props) {
 }
 
 const free = [
-  `${FREE_GRADES_PER_MONTH} grades a month, with the letter and the actives`,
-  'Dupes, your shelf, your routine and check-ins',
-  'Every safety warning, on every product',
+  `${FREE_GRADES_PER_MONTH} summary reports a month`,
+  'Dupes, routine and check-ins',
+  'Every safety warning',
 ];
 
 export function AlwaysFree() {
@@ -65,4 +68,7 @@ export function AlwaysFree() {
   );
 }
 
-const styles = StyleSheet.create({ disc: { padding: space.md, borderRadius: radius.round } });
+const styles = StyleSheet.create({
+  panel: { padding: space.lg, paddingTop: space.xl, borderRadius: radius.lg },
+  benefits: { margin: -space.sm, marginTop: 0, padding: space.md, borderRadius: radius.md },
+});

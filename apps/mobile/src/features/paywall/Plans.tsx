@@ -20,6 +20,9 @@ const perMonth = ({ priceMinor, months }: Offering) => priceMinor / months;
 
 const periodOf = ({ months }: Offering) => ({ 1: 'a month', 12: 'a year' })[months] ?? `${months} months`;
 
+export const priceOf = (offering: Offering): string =>
+  `${formatPrice(offering.priceMinor, offering.currency)} for ${periodOf(offering)}`;
+
 export function Plans({ offerings, selected, onSelect }: Props) {
   const colors = useColors();
   const dearest = Math.max(...offerings.map(perMonth));
@@ -28,7 +31,7 @@ export function Plans({ offerings, selected, onSelect }: Props) {
       {[...offerings]
         .sort((a, b) => perMonth(a) - perMonth(b))
         .map((offering) => {
-          const { productId, title, months, priceMinor, currency } = offering;
+          const { productId, title, months, currency } = offering;
           const on = productId === selected;
           // Rounded down, so that the saving is never overstated.
           const saving = Math.floor(100 * (1 - perMonth(offering) / dearest));
@@ -50,8 +53,8 @@ export function Plans({ offerings, selected, onSelect }: Props) {
                   {saving > 0 && <Tag tone="good" label={`Save ${saving}%`} />}
                 </Inline>
                 <Text variant="small" color="muted">
-                  <Text variant="small">{`${formatPrice(priceMinor, currency)} for ${periodOf(offering)}`}</Text>
-                  {months > 1 && `, or ${formatPrice(Math.ceil(perMonth(offering)), currency)} a month`}
+                  <Text variant="small">{priceOf(offering)}</Text>
+                  {months > 1 && ` · ${formatPrice(Math.ceil(perMonth(offering)), currency)} a month`}
                 </Text>
               </Stack>
             </Touchable>

@@ -9,6 +9,7 @@ import { gradeInputOf, type NewProduct } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
 import { DetailFields } from '../../ui/DetailFields';
+import { Section } from '../../ui/layout';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { PercentFields } from '../../ui/PercentFields';
 import { Screen } from '../../ui/Screen';
@@ -30,7 +31,9 @@ function EditView({ report: { product, grade } }: ReportProps) {
     const result = gradeProduct(gradeInputOf(fields), reference);
     if (result.ok) save.mutate({ ...product, ...fields });
     else
-      form.setError(result.error.field === 'name' ? 'name' : 'percents', { message: result.error.message });
+      form.setError(result.error.field === 'labelPercents' && present.size > 0 ? 'percents' : 'name', {
+        message: result.error.message,
+      });
   }
 
   return (
@@ -41,11 +44,15 @@ function EditView({ report: { product, grade } }: ReportProps) {
         <Text color="muted">
           Corrections are free. If one changes a dose, the report is worked out again.
         </Text>
-        <PercentFields
-          reference={reference}
-          offered={reference.actives.filter(({ id }) => present.has(id))}
-        />
-        <DetailFields />
+        {present.size > 0 && (
+          <PercentFields
+            reference={reference}
+            offered={reference.actives.filter(({ id }) => present.has(id))}
+          />
+        )}
+        <Section title="About the product">
+          <DetailFields />
+        </Section>
       </Screen>
       <LeaveGuard unsaved={form.formState.isDirty && !save.isSuccess} />
     </FormProvider>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePremium } from '../../data/entitlement';
 import { profile } from '../../data/profile';
 import { DISCLAIMER } from '../../ui/disclaimer';
 import { ForYourSkin } from '../../ui/ForYourSkin';
@@ -24,11 +25,12 @@ const cautionTitles = {
 function ReportView({ report, locked }: ReportProps) {
   const navigation = useNavigation();
   const { id: gradeId, grade, product } = report;
+  const sample = usePremium() === false && report.sample;
   const skin = profile.useValue();
   const unrecognised = grade.ingredients.flatMap(({ name, text }) => (name === null ? text : []));
   return (
     <Screen footer={<MainActions report={report} />}>
-      <Hero report={report} locked={locked} />
+      <Hero report={report} locked={locked} sample={sample} />
       <Regrade report={report} locked={locked} />
       {locked ? (
         <LockedActives grade={grade} />
@@ -52,6 +54,12 @@ function ReportView({ report, locked }: ReportProps) {
       {!locked && <Unscored grade={grade} />}
       {!locked && grade.ingredients.length > 0 && <IngredientList grade={grade} />}
       {unrecognised.length > 0 && <UnrecognisedNames names={unrecognised} />}
+      {sample && (
+        <Notice
+          tone="accent"
+          text="This is your full sample report, and it stays open. Later free reports show the letter and the actives’ names."
+        />
+      )}
       <MoreActions report={report} />
       <Text variant="caption" color="muted">
         {product.credit !== null && `${product.credit}\n`}

@@ -48,3 +48,14 @@ it('deletes a product after a question, and gives no quota back', async () => {
     0, 0, 1,
   ]);
 });
+
+it('puts a product on the form to change its list, and keeps its report', async () => {
+  const { press } = await renderApp({ seed: () => seedGrade({ inciText: 'Aqua, Niacinamide' }) });
+  await press(/Test Serum/);
+  await press(/Change the list/);
+  await press('Open it on the form');
+
+  expect(await screen.findByLabelText('Ingredient list')).toHaveDisplayValue('Aqua, Niacinamide');
+  expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Test Serum');
+  expect(await grades.count()).toBe(1);
+});
