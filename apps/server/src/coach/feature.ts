@@ -3,12 +3,12 @@ import { currentReference } from '../curation/current';
 import type { Feature } from '../feature';
 import { migration } from './allowance';
 import { consult } from './consult';
-import { topicIndex } from './reading/search';
 import { ruleModel } from './rule-model';
+import { warmUp } from './warm-up';
 
 export const coach: Feature<typeof coachEndpoints> = {
   migrations: [migration],
-  prepare: () => Promise.resolve(void topicIndex()),
+  prepare: warmUp,
   handlers: {
     askCoach: ({ services: { db }, account, body }) =>
       consult(

@@ -41,9 +41,8 @@ const compiled = new Map<string, RegExp>();
 
 /** Compiled at first use, so that the app does not pay for them as it starts. */
 function has(text: string, pattern: string): boolean {
-  const known = compiled.get(pattern) ?? whole(pattern);
-  compiled.set(pattern, known);
-  return known.test(text);
+  if (!compiled.has(pattern)) compiled.set(pattern, whole(pattern));
+  return compiled.get(pattern)?.test(text) ?? false;
 }
 
 const shows = (text: string, sign: Sign) =>

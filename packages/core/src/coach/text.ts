@@ -6,6 +6,7 @@ export const plainText = (text: string): string =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200d'’‘`]/g, '')
+    .replace(/🩸/gu, ' blood ')
     .replace(/[&+]/g, ' and ')
     .replace(/(?<!\d)\.|\.(?!\d)|[!?\n]/g, ' . ')
     .replace(/(?<!\d),|,(?!\d)|[;:()–—]| - /g, ' , ')
@@ -34,6 +35,8 @@ const sound = (word: string): string =>
     .replace(/ea|ie|ei/g, 'e')
     .replace(/(.)\1+/g, '$1');
 
+const SHORTEST_EDITED = 5;
+
 /**
  * Makes a function that turns a misspelling into the word of `vocabulary` that was meant.
  * A word that `isOrdinary` is left alone, so that "flood" never becomes "blood".
@@ -41,32 +44,34 @@ const sound = (word: string): string =>
 export function spellerOf(vocabulary: readonly string[], isOrdinary: (word: string) => boolean) {
   const known = new Set(vocabulary);
   const bySound = new Map([...known].reverse().map((word) => [sound(word), word]));
-  const byLength = Array.from({ length: 30 }, (_, length) =>
-    [...known].filter((word) => word.length === length),
-  );
+  const long = [...known]
+    .filter((word) => word.length >= SHORTEST_EDITED)
+    .sort((a, b) => a.length - b.length);
 
-  function nearest(typed: string, edits: 1 | 2): string | undefined {
-    const letters = typed.split('');
-    const lengths = byLength.slice(
-      Math.max(typed.length - edits, edits === 1 ? 5 : 8),
-      typed.length + edits + 1,
+  // A short word needs its first letter, and a second slip the first three, or chance would decide.
+  function nearest(typed: string): string | undefined {
+    const [initial, head, start, tail] = [
+      typed.slice(0, 1),
+      typed.slice(0, 2),
+      typed.slice(0, 3),
+      typed.slice(-2),
+    ];
+    const candidates = long.filter(
+      (word) => Math.abs(word.length - typed.length) <= 2 && (word.startsWith(head) || word.endsWith(tail)),
     );
-    // A short word needs its first letter, and a second slip the first three, or chance would decide.
-    const start = (word: string) => typed.slice(0, edits === 2 ? 3 : Number(word.length < 7));
-    for (const words of lengths) {
-      const found = words.find(
-        (word) =>
-          word.startsWith(start(word)) &&
-          letters.filter((letter) => !word.includes(letter)).length <= edits &&
-          distance(typed, word).steps <= edits,
-      );
-      if (found) return found;
-    }
-    return undefined;
+    const letters = typed.split('');
+    const isWithin = (edits: number, word: string) =>
+      Math.abs(word.length - typed.length) <= edits &&
+      letters.filter((letter) => !word.includes(letter)).length <= edits &&
+      distance(typed, word).steps <= edits;
+    return (
+      candidates.find((word) => (word.length >= 7 || word.startsWith(initial)) && isWithin(1, word)) ??
+      candidates.find((word) => word.length >= 8 && word.startsWith(start) && isWithin(2, word))
+    );
   }
 
   return (typed: string): string => {
     if (typed.length < 4 || known.has(typed) || isOrdinary(typed)) return typed;
-    return bySound.get(sound(typed)) ?? nearest(typed, 1) ?? nearest(typed, 2) ?? typed;
+    return bySound.get(sound(typed)) ?? nearest(typed) ?? typed;
   };
 }

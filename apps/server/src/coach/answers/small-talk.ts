@@ -12,7 +12,7 @@ const THANKS =
   only(`ok okay thanks thank_you thx ty cheers great cool perfect nice got_it bye goodbye so_much a_lot
   that_helps that_helped very_helpful`);
 const WHAT_CAN_YOU_DO =
-  /\b(?:what (?:else )?(?:can|do) (?:you|u) (?:do|help|know)|(?:who|what) are you)(?: me)?(?: with)?[ .,]*$/;
+  /\b(?:what (?:else )?(?:can|do) (?:you|u) (?:do|help|know)|(?:who|what) are you|are you an? (?:real )?\w+|how does (?:this|the coach) work)(?: me)?(?: with)?[ .,]*$/;
 
 const STARTERS = ['What do I use tonight?', 'What is a good basic routine?', 'What can you help with?'];
 

@@ -50,7 +50,7 @@ function buildIndex() {
 let built: ReturnType<typeof buildIndex> | undefined;
 
 /** Built once, when the server starts, and not by the commands that merely import it. */
-export const topicIndex = () => (built ??= buildIndex());
+const topicIndex = () => (built ??= buildIndex());
 
 const ASKING = whole(
   anyOf(

@@ -217,7 +217,7 @@ export const ACTIVE_CARDS: Card[] = [
     id: 'azelaic-acid',
     title: 'What is azelaic acid good for?',
     name: 'azelaic acid',
-    names: 'azelaic(?:_acid)?',
+    names: 'azelaic(?:_acid)? az[ae]l[ei]+a?c(?:_acid)?',
     activeIds: 'azelaic-acid',
     use: {
       ...BLEMISH_USE,

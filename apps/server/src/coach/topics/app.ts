@@ -35,7 +35,8 @@ export const APP: Topic[] = [
     title: 'How do you estimate a dose?',
     cues: `estimate accurate accuracy guess reliable how_know+percent|percentage|concentration|dose|much
       not+disclose|say|state|list+percentage|concentration
-      how+know|tell|work_out+how_much|percentage+product|brand|label`,
+      how+know|tell|work_out+how_much|percentage+product|brand|label how_much_active|ingredient
+      how+tell|know+how_much`,
     asks: `The brand does not give a percentage. Can I trust the figure? How do you work out the concentration
       when it is not printed? How sure is that number?`,
     answer:
@@ -105,7 +106,7 @@ export const APP: Topic[] = [
     id: 'coach',
     title: 'What can you help with?',
     cues: `what_ask who_coach bot robot ai chatgpt real_person human how_many_messages|questions message_limit
-      who_made`,
+      who_made how_work+app|coach`,
     asks: 'Who are you and what can I ask?',
     answer: `I am SkinGrade’s coach: a program that answers from written topics and your own shelf, not a person or a doctor. Ask me what to use tonight, whether two products go together, why one got its grade, or about any active. You have ${COACH_LIMITS.messagesPerDay} messages a day.`,
   },

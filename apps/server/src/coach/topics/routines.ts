@@ -142,7 +142,7 @@ export const ROUTINES: Topic[] = [
     title: 'Does diet affect my skin?',
     cues: `diet food eat dairy milk sugar chocolate coffee drink drinking_water supplements vitamins+take gut
       probiotics gluten nutrition alcohol+drink|drinking wine fried|junk|greasy_food caffeine+drink
-      collagen+drink|powder|supplement more_water glasses_water`,
+      collagen+drink|powder|supplement more_water glasses_water collagen+supplement`,
     broad: true,
     asks: `Will drinking more water clear my skin? Does dairy cause spots? Which foods are good or bad for
       skin? Should I cut out sugar? Do supplements help?`,
@@ -153,7 +153,7 @@ export const ROUTINES: Topic[] = [
     id: 'lifestyle',
     title: 'Do sleep and stress affect my skin?',
     cues: `sleep stress stressed anxiety exams smoking smoke vape pillowcase pillow towel touching_face hangover
-      insomnia tired+sleep late_nights sheets phone+dirty|screen+breakout`,
+      insomnia tired+sleep late_nights phone+dirty|screen+breakout bedding`,
     broad: true,
     asks: `I break out when I am stressed. How often should I change my pillowcase? Does lack of sleep show on
       my face? Is a silk pillowcase worth it? Does smoking matter?`,

@@ -46,7 +46,8 @@ export const SHOPPING: Topic[] = [
     id: 'storage',
     title: 'How should I store my products?',
     cues: `store storage fridge refrigerate refrigerator bathroom sunlight+bottle|keep packaging jar airless
-      hot_car where_keep keep+cool|dark|windowsill|sunlight left+sun|car|heat cupboard`,
+      hot_car where_keep keep+cool|dark|windowsill|sunlight left+sun|car|heat cupboard degrade
+      break_down+light|air`,
     asks: `Do I need to keep things cold? Is a jar worse than a pump? Is a steamy bathroom bad for them? I left
       it in the sun. Does light ruin it?`,
     answer:
@@ -58,7 +59,8 @@ export const SHOPPING: Topic[] = [
     cues: `expire expiry expiration shelf_life gone|go_bad gone_off out_date opened opening 12m 6m pao
       throw|toss+away|out old+bottle|product|tube last_year smells_off|weird|funny rancid
       last+bottle|open|unopened use_by best_before jar_symbol|icon drawer usable ago+bought|opened
-      still+good|use+old|year|months|drawer`,
+      still+good|use+old|year|months|drawer opened+last opened|unopened|old+sunscreen bottle+last
+      opened+how_long`,
     asks: `How long does it last once open? Can I use an old sunscreen? I found an old one in a drawer, is it
       usable? What does the little jar symbol mean? It smells different.`,
     answer:

@@ -65,7 +65,7 @@ export const SUN: Topic[] = [
     id: 'spf-in-makeup',
     title: 'Is the SPF in my makeup enough?',
     cues: `makeup|foundation|moisturiser|bb|cc|powder+enough|count|instead|replace|sufficient|already|separate|skip|still
-      foundation|makeup|moisturiser+protect|protection`,
+      foundation|makeup|moisturiser+protect|protection mix+foundation|makeup`,
     asks: 'My foundation has SPF 15. Does a moisturiser with SPF count as sunscreen?',
     answer:
       'Makeup with SPF is rarely enough, since nobody wears it as thickly as it was tested. A moisturiser with SPF 30 or more does count as sunscreen, if you use a full two finger-lengths. SPFs in different layers do not add up.',
@@ -100,8 +100,10 @@ export const SUN: Topic[] = [
   {
     id: 'sun-and-actives',
     title: 'Which actives make skin sensitive to the sun?',
-    cues: `photosensitive photosensitivity sun+sensitive|sensitivity retinoid|exfoliant+sun|summer|beach|sunny|holiday|vacation
-      retinoid|exfoliant+need|wear|skip|without+sunscreen`,
+    cues: `photosensitive photosensitivity sun+sensitive|sensitivity
+      retinoid|exfoliant+sun|summer|beach|sunny|holiday|vacation
+      retinoid|exfoliant+need|wear|skip|without+sunscreen
+      retinoid|exfoliant+important|why|must+sunscreen`,
     asks: 'Can I keep using retinol in summer? Do I need sunscreen after acids?',
     answer:
       'Retinoids and AHAs make skin more sensitive to the sun. You can use them all year, summer included, if you keep them for the night and wear sunscreen each morning, and for a week after your last AHA. For days at the beach, it is simplest to pause them.',

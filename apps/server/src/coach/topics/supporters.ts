@@ -120,7 +120,7 @@ export const SUPPORTER_CARDS: Card[] = [
     id: 'humectants',
     title: 'What does glycerin do?',
     name: 'glycerin',
-    names: 'glycerine? glycerol humectants? polyglutamic(?:_acid)? beta_glucan amino_acids?',
+    names: 'glycerine? glycerol humectants? emollients? polyglutamic(?:_acid)? beta_glucan amino_acids?',
     use: HYDRATOR_USE,
     answer:
       'Glycerin is a humectant: it draws water into the skin’s surface. Emollients then soften the skin, and occlusives slow the water’s escape. Nearly every product has glycerin, so SkinGrade counts it as part of the base and does not grade it.',
@@ -147,7 +147,8 @@ export const SUPPORTER_CARDS: Card[] = [
     id: 'collagen',
     title: 'Do collagen creams work?',
     name: 'collagen',
-    names: '(?<!(?:boosts?|builds?|stimulates?|increases?|more)_)collagen(?!_production)',
+    names:
+      '(?<!(?:boosts?|builds?|stimulates?|increases?|more)_)collagen(?!_(?:production|supplements?|drinks?|powder))',
     use: HYDRATOR_USE,
     answer:
       'Collagen in a cream is too large to reach the skin’s own, so it only moisturises the surface. To look after the collagen that you have, daily sunscreen and a retinoid have far better evidence. For supplements, ask a doctor or pharmacist.',

@@ -67,7 +67,7 @@ export const TECHNIQUE: Topic[] = [
     title: 'Is it normal for a product to sting?',
     cues: `rash sting tingle burn itch itchy irritate irritation side_effects downsides risks reaction harsh
       tight_after making|makes|made+red|dry|peel hurts sore prickle prickly sensation react bad_reaction
-      safe_long_term`,
+      safe_long_term burn|sting+apply|put`,
     asks: `Does tingling mean it is working? My face feels irritated after a new product. It feels hot and
       prickly when I put it on. My face went red and itchy. Should I push through or stop?`,
     aspect: 'care',
@@ -280,7 +280,7 @@ export const TECHNIQUE: Topic[] = [
   {
     id: 'slugging',
     title: 'What is slugging?',
-    cues: 'slug slugging vaseline petrolatum petroleum aquaphor occlusive',
+    cues: 'slug slugging vaseline petrolatum petroleum aquaphor occlusive+night|seal|last',
     asks: 'Can I put Vaseline on my face overnight?',
     answer:
       'Slugging is a thin film of petrolatum, such as Vaseline, as the last step at night, to seal water in. It is very good for dry, tight skin. Keep it for recovery nights, since sealing in a retinoid or an acid makes it harsher.',

@@ -26,6 +26,8 @@ export const SLIPS = new Map([
   ['swoll', 'swollen'],
   ['breth', 'breath'],
   ['throats', 'throat'],
+  ['wezzing', 'wheezing'],
+  ['weezing', 'wheezing'],
   ['tung', 'tongue'],
   ['throte', 'throat'],
 ]);

@@ -41,7 +41,7 @@ const OF_APPLYING = 'use|using|apply|applying|putting';
 export const SPREADING: Sign[] = [
   ['hives|welts'],
   // A verb of spreading
-  [`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}|spread(?:s|ing)? (?:my|the) ${RASH}`],
+  [`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}|spread(?:s|ing)? (?:my |the )?${RASH}`],
   [
     `${anyOf('it its this they theyre thing whatever')}(?: ${anyOf('is are has have keeps? seems? to be been started now still \\w+ly')})* (?:spreading|creeping)`,
   ],
@@ -93,5 +93,5 @@ export const SPREADING: Sign[] = [
     `was${shortGap(3)}(?:size|small|tiny|little)`,
     `now${shortGap(4)}(?:size|big|huge|covers?|whole|half)`,
   ],
-  [BIGGER, 'redder|angrier|hotter|by the (?:hour|minute)|every hour'],
+  [BIGGER, 'red|redder|angrier|hotter|by the (?:hour|minute)|every hour'],
 ];

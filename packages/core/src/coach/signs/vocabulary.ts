@@ -30,11 +30,15 @@ export const RASH =
 export const SORE = anyOf(`${RASH} skin zits? cysts? wounds? cuts? scabs? scratch(?:es)? cracks? moles? graze
   whiteheads? piercing area`);
 
+export const PACK = anyOf('tubes? bottles? pumps? jars? droppers? caps? packaging container');
+
+export const MAKEUP =
+  anyOf(`foundation concealer makeup primer lipsticks? liner eyeliner mascara gloss tint blush
+  colou?r pigment dye ink label`);
+
 export const PRODUCT =
-  anyOf(`creams? serums? lotions? gels? oils? balms? moisturi[sz]ers? sunscreens? spf sunblock
-  toners? cleansers? masks? products? formulas? textures? essence ointment retinol tubes? bottles? pumps? jars?
-  droppers? caps? packaging container foundation concealer makeup primer lipsticks? liner eyeliner mascara gloss
-  tint blush colou?r pigment dye ink label drops? pea amount`);
+  anyOf(`${PACK} ${MAKEUP} creams? serums? lotions? gels? oils? balms? moisturi[sz]ers? sunscreens?
+  spf sunblock toners? cleansers? masks? products? formulas? textures? essence ointment retinol drops? pea amount`);
 
 export const FLUID = anyOf(`fluid liquid stuff gunk goo goop gunge muck discharge crust(?:s|y|ing|ed)? scabs?
   something substance juice slime`);

@@ -1,5 +1,5 @@
 import { anyOf } from '../text';
-import { FLUID, gap, near, PLACE, PRODUCT, shortGap, SORE, without, type Sign } from './vocabulary';
+import { FLUID, gap, MAKEUP, near, PLACE, PRODUCT, shortGap, SORE, without, type Sign } from './vocabulary';
 
 const ON_SKIN = `${SORE}|${PLACE}`;
 const WOUND = anyOf('wounds? sores? cuts? scabs? spot pimple zit cyst lump bump patch lesion rash burn area');
@@ -31,7 +31,7 @@ const OF_A_PACK = `(?:of|from|on|in|round|around) (?:the|my|this) (?:${PRODUCT}|
 
 export const INFECTION: Sign[] = [
   [
-    anyOf(`infect\\w+ pus+y? pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* discharg\\w+ abscess\\w* fester\\w* exud\\w+
+    anyOf(`infect\\w+ pus+(?:y|ing)? pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* discharg\\w+ abscess\\w* fester\\w* exud\\w+
       septic sepsis cellulitis impetigo staph mrsa ulcer\\w* gangren\\w+ necro\\w+ carbuncles? shingles boils
       (?:a|this|big|painful|huge)_boil (?:open|raw|wet)_(?:wounds?|sores?) (?:cyst|lump)_(?:\\w+_)?(?:burst|ruptured)
       (?:bacteria|germs)_(?:\\w+_)?got(?:ten)?_in(?:to)?`),
@@ -53,7 +53,7 @@ export const INFECTION: Sign[] = [
   // How it looks and smells
   [
     `${WOUND}${shortGap(6)}${anyOf('wet moist gooey goopy mushy gunky crusty')}(?! (?:skin|face))`,
-    without('apply|put'),
+    without(`apply|put|${MAKEUP}`),
   ],
   [`${WOUND}${shortGap(4)}(?:gone|going|turned|turning) (?:green|yellow|black|purple)`],
   [near('raw', anyOf('wet sticky moist'), 3)],
@@ -61,7 +61,10 @@ export const INFECTION: Sign[] = [
   [`(?:${WOUND}|gunk|goo)(?: (?!${PRODUCT}|treatment)[^ .]+){0,6}? ${SMELLS}`],
   ['red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going')],
   // How it feels
-  ['(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat'],
+  [
+    '(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat',
+    without(`${PRODUCT} (?:is|was|feels?) (?:hot|warm)`),
+  ],
   [
     anyOf('hot warm heat'),
     anyOf('swollen swelling throb\\w* tender painful puls\\w+ angry hard lump'),

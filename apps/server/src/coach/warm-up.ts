@@ -1,0 +1,19 @@
+import { bundledReference, coachReferral, EMPTY_COACH_CONTEXT } from '@skingrade/core';
+import { lastCheck } from './last-check';
+import { SYSTEM_PROMPT } from './model';
+import { ruleModel } from './rule-model';
+
+const QUESTIONS = ['Can I use retinol with an AHA?', 'Is my red skin dry?', 'What does a serum do?'];
+
+let isWarm = false;
+
+/** Builds the index and compiles the rules' patterns, which would otherwise hold up the first replies. */
+export async function warmUp(): Promise<void> {
+  if (isWarm) return;
+  isWarm = true;
+  const model = ruleModel(() => Promise.resolve(bundledReference));
+  for (const question of QUESTIONS) {
+    coachReferral(question);
+    lastCheck(await model.reply(SYSTEM_PROMPT, EMPTY_COACH_CONTEXT, question));
+  }
+}
