@@ -9,4 +9,6 @@ export interface Feature<T extends EndpointTable = EndpointTable> {
   jobs?: Job[];
   /** Runs at every start, after the migrations and in one process at a time. */
   prepare?: (services: Services) => Promise<void>;
+  /** Runs before a server takes its first request, and never for a command. */
+  warmUp?: (services: Services) => Promise<void>;
 }

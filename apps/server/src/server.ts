@@ -1,8 +1,8 @@
 import type { Config } from './config';
-import { handlers } from './features';
+import { features, handlers } from './features';
 import { createApp } from './http/app';
 import { listen } from './http/listen';
-import { openServices, type Outputs } from './open';
+import { openServices, type OpenServices, type Outputs } from './open';
 import type { Services } from './services';
 
 export interface ServerOptions extends Outputs {
@@ -27,14 +27,19 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   const { url } = http;
 
   const publicUrl = config.publicUrl ?? (config.demo ? url : undefined);
-  const opened = await openServices({ ...config, publicUrl }, options).catch(async (error: unknown) => {
-    await http.stop();
+  let opened: OpenServices | undefined;
+  const stop = () => http.stop().then(opened?.close);
+  try {
+    opened = await openServices({ ...config, publicUrl }, options);
+    for (const feature of features) await feature.warmUp?.(opened.services);
+    await opened.share?.();
+  } catch (error) {
+    await stop();
     throw error;
-  });
+  }
+
   const handle = createApp(opened.services, handlers, distDir).callback();
   http.serve((request, response) => void handle(request, response));
-  await opened.share?.();
   if (workers) opened.startWorkers();
-
-  return { url, services: opened.services, stop: () => http.stop().then(opened.close) };
+  return { url, services: opened.services, stop };
 }

@@ -87,6 +87,8 @@ function ceilings(perMl: number, from: string, rates: ExchangeRates): Ceiling {
 
 const indexFor = memoize((db: Knex) => new GroupIndex(db));
 
+export const loadGroups = (db: Knex): Promise<void> => indexFor(db).catchUp();
+
 export async function findDupes(
   db: Knex,
   query: DupeQuery,

@@ -11,7 +11,7 @@ import { applyDryRun, cancelImport, importJob } from '../imports/queue';
 import { getImport, listImports, listProblems } from '../imports/records';
 import { stageImport } from '../imports/stage';
 import { findByBarcode } from './barcodes';
-import { findDupes } from './dupes';
+import { findDupes, loadGroups } from './dupes';
 import { addProduct, deleteProduct, editProduct, forCurators, getProduct, listProducts } from './editing';
 import { catalogMigration } from './migration';
 import { presented } from './product';
@@ -35,6 +35,8 @@ export const catalog: Feature<typeof catalogEndpoints & typeof adminCatalogEndpo
     await startRegrade(services);
     await services.jobs.send(importJob, {});
   },
+
+  warmUp: ({ db }) => loadGroups(db),
 
   handlers: {
     async lookUpBarcode({ services, params }) {

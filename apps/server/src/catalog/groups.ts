@@ -44,16 +44,8 @@ export class GroupIndex {
   private readonly root: Node = { classNumber: -1, subscore: 0, children: [], groups: [] };
   private readonly classes: string[] = [];
   private revision = 0;
-  private firstLoad: Promise<unknown> | undefined;
 
   constructor(private readonly db: Knex) {}
-
-  async catchUp(): Promise<void> {
-    // Requests that arrive together at the start share one reading of the whole table.
-    if (this.revision === 0)
-      await (this.firstLoad ??= this.load().finally(() => (this.firstLoad = undefined)));
-    await this.load();
-  }
 
   /** The groups that are similar enough to `profile`, most similar first. */
   matches(profile: ActiveProfile): Match[] {
@@ -82,7 +74,7 @@ export class GroupIndex {
     return found.sort((a, b) => b.similarity - a.similarity);
   }
 
-  private async load(): Promise<void> {
+  async catchUp(): Promise<void> {
     const changed = await selectRows<Group & { revision: number }>(
       this.db,
       `select id, profile, letter, category, currency, price_floor as "priceFloor", revision::float8
