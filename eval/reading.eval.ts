@@ -1,5 +1,6 @@
 import { hasRealData } from '@skingrade/core/testing';
 import { printFigures, type Figure } from '../scripts/figures';
+import { kitsSeen } from './reading/kits';
 import {
   activesFound,
   cosingReadings,
@@ -25,7 +26,7 @@ function share(what: string, tally: Tally, least?: number): Figure {
 }
 
 /** A figure over all its parts, and then for each. */
-const breakdown = (what: string, parts: [string, Tally][], least: number): Figure[] => [
+const breakdown = (what: string, parts: [string, Tally][], least?: number): Figure[] => [
   share(what, sum(parts.map(([, tally]) => tally)), least),
   ...parts.map(([part, tally]) => share(`${what}, ${part}`, tally)),
 ];
@@ -54,5 +55,6 @@ if (hasRealData) {
       Object.entries(sameGrade(sources.flatMap(([, lists]) => lists))),
       99,
     ),
+    ...breakdown('Two lists seen to be two', Object.entries(kitsSeen())),
   ]);
 }

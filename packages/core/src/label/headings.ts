@@ -32,7 +32,7 @@ const HEADINGS: readonly (readonly [HeadingKind, string])[] = [
   [
     'other',
     word(
-      String.raw`(?:directions|warnings?|cautions?|precautions|uses|how\s+to\s+use|mode\s+d.emploi|anwendung|modo\s+de?.\s?(?:uso|empleo)|sans|ohne|sin|senza)(?=\s*:)|(?:(?:formulated|made)\s+)?(?:free\s+(?:from|of)|without|(?:does\s+)?not\s+contain)(?=\s*:| *\n|$)`,
+      String.raw`(?:directions|warnings?|cautions?|precautions|uses|how\s+to\s+use|mode\s+d.emploi|anwendung|modo\s+de?.\s?(?:uso|empleo)|sans|ohne|frei\s+von|sin|libre\s+de|senza|excludes?|(?:what.s\s+)?not\s+in(?:\s+it)?)(?=\s*:)|(?:(?:formulated|made)\s+)?(?:free\s+(?:from|of)|without|(?:does\s+)?not\s+contain)(?=\s*:| *\n|$)`,
     ),
   ],
 ];

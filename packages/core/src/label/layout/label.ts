@@ -5,12 +5,17 @@ import type { List } from './kits';
 import { settlePanel } from './panel';
 import type { Block } from './sections';
 
-const isRemark = ({ part, gap }: Token): boolean =>
-  part.isRemark || (gap === 'line' && !part.identity && isRole(part.text));
+const FORMULA_CODE = /^\W*[A-Z]{0,4}[ -]?\d{4}\w*$/;
+
+/** Whether words take no place in the list: a description, a name's role below it, or a code ahead of them all. */
+function isRemark({ part, gap }: Token, index: number): boolean {
+  if (part.isRemark || part.identity) return part.isRemark;
+  return (gap === 'line' && isRole(part.text)) || (index === 0 && FORMULA_CODE.test(part.text));
+}
 
 const withoutRemarks = (block: Block): Block =>
   block.tokens.some(isRemark)
-    ? { ...block, tokens: block.tokens.filter((token) => !isRemark(token)) }
+    ? { ...block, tokens: block.tokens.filter((token, index) => !isRemark(token, index)) }
     : block;
 
 const SHORTEST_ALPHABETICAL = 6;

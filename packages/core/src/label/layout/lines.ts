@@ -38,6 +38,7 @@ const LONGEST_TITLE = 120;
 const UNWRAPPED = 150;
 const SEPARATOR = /[,;](?![^()]*\))(?<!\d,(?=\d))/;
 
+const FOOTNOTE = /^ *\*+[a-z]/i;
 const LONGEST_NAME = 80;
 
 const identityOf = (text: string, lexicon: Lexicon): Identity | null =>
@@ -85,6 +86,7 @@ function withMeantBreaks(text: string, lexicon: Lexicon): string {
       }
       opensParagraph =
         /^ *$|\. *$/.test(line) || line.length >= UNWRAPPED || (opensParagraph && !/[,;:]/.test(line));
+      if (FOOTNOTE.test(next) && /[\w*)] *$/.test(line)) return `${line}.`;
       return line + (line.length >= UNWRAPPED && /\S/.test(next) ? endOfLongLine(line, next, lexicon) : '\n');
     })
     .join('');

@@ -41,7 +41,7 @@ const INNER_STOP = new RegExp(
 /** `Vitamin C.` ends a sentence, where `C.I. 77491` does not. */
 const VITAMIN_STOP = /(?<=vitamine?\s[cf])\./iy;
 const AND = /[([]\s?(?:and|et|und|&)\s?[)\]]/iy;
-const BLANK_LINE = /\n *\n/y;
+const BLANK_LINE = /(?<![a-z]- ?)\n *\n/iy;
 
 export function matchesAt(pattern: RegExp, text: string, at: number): boolean {
   pattern.lastIndex = at;

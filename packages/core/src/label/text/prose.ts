@@ -12,7 +12,7 @@ const GRAMMAR = setOf(`the this that these those an is are was be been has have 
 
 /** Words of product names, directions and small print. */
 const PACKAGING = setOf(`serum cream creme lotion cleanser toner moisturizer moisturiser mask masque shampoo
-  treatment sunscreen sunscreens skin face eyes hair peau haut piel pelle night daily step apply use avoid keep
+  solution toning exfoliating cleansing treatment sunscreen sunscreens skin face eyes hair peau haut piel pelle night daily step apply use avoid keep
   rinse store helps help reduces made tested vegan cruelty www http https distributed manufactured questions
   product products formula ingredients ingredient purpose inactive please using acne ml oz spf ph alternative certified origin`);
 
