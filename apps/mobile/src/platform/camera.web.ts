@@ -5,7 +5,7 @@ const overrides = { locateFile: (file: string) => `/vendor/${file}` };
 export const camera: CameraSupport = {
   // expo-camera scans with the global BarcodeDetector, which otherwise fetches its decoder from a CDN.
   async prepareScanner() {
-    const { BarcodeDetector, prepareZXingModule, purgeZXingModule } = await import('./barcode-decoder');
+    const { BarcodeDetector, prepareZXingModule, purgeZXingModule } = await import('barcode-detector');
     globalThis.BarcodeDetector = BarcodeDetector;
     try {
       await prepareZXingModule({ overrides, fireImmediately: true });

@@ -1,4 +1,5 @@
 import type { Dupe } from '@skingrade/contract';
+import { serve } from './server';
 
 export const newDupe = (fields: Partial<Dupe> = {}): Dupe => ({
   id: 'good',
@@ -24,19 +25,11 @@ export const newDupe = (fields: Partial<Dupe> = {}): Dupe => ({
   ...fields,
 });
 
-/** Answers each search for dupes with what `reply` makes of it, and gives the searches as they come. */
-export function serveDupes(reply: (query: Record<string, unknown>) => Dupe[] | string) {
-  const queries: unknown[] = [];
-  const others = globalThis.fetch;
-  globalThis.fetch = (url, init) => {
-    if (!(url as string).endsWith('/api/dupes')) return others(url, init);
-    const query = JSON.parse(init?.body as string) as Record<string, unknown>;
-    queries.push(query);
-    const found = reply(query);
-    const body = typeof found === 'string' ? { items: [], reason: found } : { items: found, reason: null };
-    return Promise.resolve(
-      new Response(JSON.stringify(body), { headers: { 'content-type': 'application/json' } }),
-    );
-  };
-  return queries;
-}
+/** Answers each search for dupes with the dupes, or the reason for none, that `reply` gives. */
+export const serveDupes = (reply: (query: unknown) => Dupe[] | string) =>
+  serve({
+    dupes: ({ body }) => {
+      const found = reply(body);
+      return typeof found === 'string' ? { items: [], reason: found } : { items: found, reason: null };
+    },
+  });
