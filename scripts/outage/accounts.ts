@@ -24,7 +24,8 @@ export async function checkSharedThrottle(clients: AppClient[]): Promise<void> {
 export function startLoad(clients: AppClient[]) {
   const latest = new Map<string, Session>();
   const counts = { acknowledged: 0, unanswered: 0, refused: 0 };
-  let running = true;
+  const finishing = new AbortController();
+  const running = () => !finishing.signal.aborted;
   let turn = 0;
 
   async function write(call: (api: AppClient) => Promise<Result<Session>>): Promise<Session | undefined> {
@@ -41,11 +42,11 @@ export function startLoad(clients: AppClient[]) {
   }
 
   const writers = Array.from({ length: WRITERS }, async () => {
-    while (running) {
+    while (running()) {
       const body = { email: `${randomUUID()}@example.com`, password };
       let session = await write((api) => api.register({ body }));
       // A refresh that gets no answer is sent again with the same token, as the app does.
-      for (let n = 0; running && session && n < ROTATIONS; n++) {
+      for (let n = 0; running() && session && n < ROTATIONS; n++) {
         const { refreshToken }: Session = session;
         session = (await write((api) => api.refresh({ body: { refreshToken } }))) ?? session;
       }
@@ -59,7 +60,7 @@ export function startLoad(clients: AppClient[]) {
       return until('acknowledged writes', () => counts.acknowledged >= goal);
     },
     async finish() {
-      running = false;
+      finishing.abort();
       await Promise.all(writers);
       return [...latest.values()];
     },

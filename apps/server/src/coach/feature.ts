@@ -8,7 +8,7 @@ import { warmUp } from './warm-up';
 
 export const coach: Feature<typeof coachEndpoints> = {
   migrations: [migration],
-  prepare: warmUp,
+  warmUp,
   handlers: {
     askCoach: ({ services: { db }, account, body }) =>
       consult(

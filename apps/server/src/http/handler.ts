@@ -21,6 +21,6 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
 
 type Answer<E extends Endpoint> = E extends { download: string } ? Download : ReplyOf<E>;
 
-export type Handler<E extends Endpoint> = (call: Call<E>) => Promise<Answer<E>> | Answer<E>;
+type Handler<E extends Endpoint> = (call: Call<E>) => Promise<Answer<E>> | Answer<E>;
 
 export type Handlers<T extends EndpointTable> = { [Name in keyof T]: Handler<T[Name]> };

@@ -36,7 +36,7 @@ export async function embeddedDatabase() {
 }
 
 /** A new, empty database on the Postgres server that `serverUrl` names. */
-export async function realDatabase(serverUrl: string) {
+async function realDatabase(serverUrl: string) {
   async function run(sql: string) {
     const client = new pg.Client(serverUrl);
     await client.connect();
