@@ -1,9 +1,10 @@
-import { bundledReference, gradeProduct, readLabel } from '@skingrade/core';
+import { bundledReference, gradeProduct, readLabel, vocabulary } from '@skingrade/core';
 import { hasRealData } from '@skingrade/core/testing';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { labelLikeText, longestText } from './fuzz';
 import { activesFound, cosingReadings, namesRecognised, realLists, sameGrade, shareOf } from './measures';
+import { RETYPINGS } from './retypings';
 
 describe.runIf(hasRealData)('on real lists', { timeout: 120_000 }, () => {
   const lists = () => Object.values(realLists()).flat();
@@ -26,6 +27,32 @@ describe.runIf(hasRealData)('on real lists', { timeout: 120_000 }, () => {
     const tallies = Object.values(sameGrade(lists().filter((_, index) => index % 5 === 0)));
     const mean = tallies.reduce((sum, tally) => sum + shareOf(tally), 0) / tallies.length;
     expect(mean).toBeGreaterThanOrEqual(0.99);
+  });
+});
+
+describe('on any list of known names', () => {
+  const known = [
+    ...vocabulary().map(({ name }) => name),
+    ...bundledReference.actives.flatMap(({ inciAliases }) => inciAliases),
+  ];
+  const printed = known
+    .filter((name) => name !== 'water')
+    .map((name) => name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase()));
+  const lists = fc
+    .uniqueArray(fc.constantFrom(...printed), { minLength: 5, maxLength: 25 })
+    .map((names) => ['Aqua', ...names]);
+  const decisiveIn = (text) =>
+    readLabel(text, bundledReference).label?.ingredients.flatMap(({ position, activeId, markerId }) =>
+      activeId || markerId ? [[position, activeId, markerId]] : [],
+    );
+
+  it.each(Object.entries(RETYPINGS))('puts the actives and markers in the same places: %s', (_, retype) => {
+    fc.assert(
+      fc.property(lists, (names) => {
+        expect(decisiveIn(retype(names))).toEqual(decisiveIn(names.join(', ')));
+      }),
+      { seed: 1, numRuns: 100 },
+    );
   });
 });
 

@@ -12,7 +12,7 @@ export interface Segment {
 }
 
 /** A word that makes the name after it into another substance: `Hydroxyethyl Urea`, `Methoxy PEG-7 Ascorbic Acid`. */
-const PREFIX = /(?:yl|ium|o|ed|poly|bis|tris|zinc|copper|silver|ferric|ferrous|p[ep]g-\d+|[-/])$|\//;
+const PREFIX = /(?:yl|ylol|ium|o|ed|poly|bis|tris|zinc|copper|silver|ferric|ferrous|p[ep]g-\d+|[-/])$|\//;
 
 /** A word that does so to the name before it: `Kojic Acid Dipalmitate`, `Retinol Free`. */
 const SUFFIX =
@@ -37,7 +37,10 @@ const DERIVATIVES: readonly (readonly [left: RegExp, right: RegExp])[] = [
 ];
 
 function isDerivative(left: Part, right: Part): boolean {
-  const [first, second] = [left.text.toLowerCase(), right.text.toLowerCase()];
+  const [first, second] = [
+    left.text.toLowerCase(),
+    right.text.toLowerCase().replace(/\*+$| [\d.,]+ ?%$/, ''),
+  ];
   return DERIVATIVES.some(([end, start]) => start.test(second) && end.test(first));
 }
 

@@ -1,4 +1,5 @@
 import { findAmounts } from '../text/amounts';
+import type { Gap } from '../text/cut';
 import { standApart, type Segment } from './boundaries';
 import { readName, withoutUndone } from './name';
 import { shiftPart, type Part, type Reading } from './parts';
@@ -8,11 +9,18 @@ import { divide, LINK, wordsIn, type Stretch, type Word } from './run-on';
 const BARE_LIST = { names: 4, share: 0.6 };
 /** Fused peptides and mixed ferments string many known names into one. */
 const CHAIN = /peptide-\d+ \S*peptide|\/.*(?:ferment|filtrate|lysate|polymer)(?: \w+)?$/i;
-const MIXED_FERMENT = /(?:\/[^/]{1,80}){3}ferment(?:\s\w+){0,3}$/i;
+const MIXED_FERMENT = /(?:\/[^/]{1,80}){3}ferment(?:\s[a-z]+){0,3}[^a-z]*$/i;
+/** Some makers space every slash: `Lactic Acid / Glycolic Acid Copolymer`. A list parted by slashes has its water. */
+const SPACED_COMPOUND =
+  /^(?!.*\b(?:aqua|water)\b).* \/ [^/]*(?:polymer|polypeptides?|ferment|filtrate)[^a-z]*$/is;
 const LONGEST_CHAIN = 400;
 const LONGEST_UNKNOWN = 100;
 const LEADING_LINK = new RegExp(String.raw`^\s*(?:(?:${LINK})\s+)?`, 'i');
 const TRAILING_LINK = new RegExp(String.raw`\s(?:${LINK})$`, 'i');
+
+const isOneCompound = (text: string): boolean =>
+  MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN)) ||
+  (text.length < LONGEST_CHAIN && SPACED_COMPOUND.test(text));
 
 function isBare(text: string, stretches: Stretch[], wordCount: number): boolean {
   const known = stretches.filter((stretch) => stretch.known);
@@ -62,9 +70,15 @@ function segmentsOf(text: string, reading: Reading): Segment[] {
   return segments;
 }
 
+function gapBefore({ after }: Word, between: string): Gap {
+  if (after === 'amount') return between.includes('\n') ? 'line' : 'comma';
+  if (after === 'link') return 'comma';
+  return after === 'line' ? 'line' : 'space';
+}
+
 /** Reads text that is no single name as several, or gives null if it cannot safely be divided. */
 export function restoreCommas(text: string, reading: Reading): Part[] | null {
-  if (text.includes('/') && MIXED_FERMENT.test(text.slice(-LONGEST_CHAIN))) return null;
+  if (text.includes('/') && isOneCompound(text)) return null;
   // Undoing a name's spelling leaves the comma beside it, so the text is divided as if nothing were undone.
   const segments = segmentsOf(text, { ...reading, keepAsTyped: [] });
   if (segments.length < 2) return null;
@@ -77,12 +91,7 @@ export function restoreCommas(text: string, reading: Reading): Part[] | null {
     if (!left) continue;
     const between = text.slice(left.end, part.start);
     const isParted = first.after === 'amount' || first.after === 'link';
-    part.gap =
-      first.after === 'line' || (/^\s*\n/.test(between) && first.after === 'amount')
-        ? 'line'
-        : isParted
-          ? 'comma'
-          : 'space';
+    part.gap = gapBefore(first, between);
     if (!left.identity) continue;
     // `Niacinamide - evens tone`
     const describes = between.includes('-') && /^\W*[A-Z]/.test(left.text) && /^[a-z]/.test(part.text);

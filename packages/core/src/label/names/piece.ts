@@ -1,10 +1,10 @@
 import { findHeading } from '../headings';
-import { firstWord, fold, hasLetters, lastWord } from '../keys';
-import { isDecisive, type Lexicon } from '../lexicon';
+import { fold, hasLetters } from '../keys';
 import { findAmounts } from '../text/amounts';
 import { blank, bracketPairs, inside, splitBrackets } from '../text/brackets';
 import { cut, type Gap } from '../text/cut';
 import { isProse } from '../text/prose';
+import { hiddenNames } from './hidden-names';
 import { restoreCommas } from './lost-commas';
 import { readName } from './name';
 import { makePart, shiftPart, type Part, type Reading } from './parts';
@@ -66,7 +66,7 @@ function readBlend(text: string, whole: Part, reading: Reading): Part[] | null {
 
 /** `Retinol/Tocopherol`: known names that are not translations of each other. */
 function readSlashed(text: string, reading: Reading): Part[] | null {
-  if (!text.includes('/') || /polymer|ferment/i.test(text)) return null;
+  if (!text.includes('/') || /polymer|polypeptide|ferment/i.test(text)) return null;
   const names: Part[] = [];
   for (const { 0: name, index } of text.matchAll(/[^/\s][^/]*/g)) {
     const part = readName(name.trim(), reading);
@@ -76,45 +76,12 @@ function readSlashed(text: string, reading: Reading): Part[] | null {
   return names.length > 1 ? names : null;
 }
 
-/** The names of actives and markers run to this many words. */
-const EDGE_WORDS = 4;
-
-/** A family rule or a translation can take in a neighbour that lost its comma: `Aqua/Eau Panthenol`. */
-function mayHideAnother(text: string, { identity, key }: Part, { spellings, decisive }: Lexicon): boolean {
-  if (spellings.has(key)) return false;
-  const outer = fold(splitBrackets(text).outer);
-  const isLong = /(?:extract|oil)\s+\w+\s+\w|^\s*(?:\S+\s+){10}\S/.test(outer);
-  const plain = outer.replace(/[\s*]+/g, ' ').trim();
-  if (!isLong && !decisive.firstWords.has(firstWord(plain)) && !decisive.lastWords.has(lastWord(plain)))
-    return false;
-  const words = outer.match(/[a-z\d]+/g) ?? [];
-  if (spellings.get(words.join(''))?.identity === identity) return false;
-  if (isLong) return true;
-  let [opening, ending] = ['', ''];
-  for (let count = 1; count <= EDGE_WORDS && count < words.length; count++) {
-    opening += words[count - 1] ?? '';
-    ending = (words[words.length - count] ?? '') + ending;
-    for (const edge of [spellings.get(opening)?.identity, spellings.get(ending)?.identity]) {
-      if (edge && edge.name !== identity?.name && isDecisive(edge)) return true;
-    }
-  }
-  return false;
-}
-
 function readNames(text: string, reading: Reading): Part[] {
   const whole = readName(text, reading);
   const blend = readBlend(text, whole, reading);
   if (blend) return blend;
   if (whole.kind === 'amount' || whole.repairs.length > 0) return [whole];
-  if (whole.identity) {
-    const divided = mayHideAnother(text, whole, reading.lexicon) ? restoreCommas(text, reading) : null;
-    if (!divided) return [whole];
-    const known = divided.flatMap(({ identity }) => identity ?? []);
-    const revealsMore = known.some(
-      (identity) => identity.name !== whole.identity?.name && isDecisive(identity),
-    );
-    return revealsMore || (known.length === divided.length && !text.includes('/')) ? divided : [whole];
-  }
+  if (whole.identity) return hiddenNames(text, whole, reading) ?? [whole];
   // What is left of a list's numbering, or a batch code in brackets.
   if (!hasLetters(splitBrackets(text).outer)) return [];
   return readSlashed(text, reading) ?? restoreCommas(text, reading) ?? [whole];

@@ -34,7 +34,7 @@ const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s,;]{1,300}/gi;
 /** The dots that lead from a drug to its strength in a Drug Facts panel. */
 const LEADER = /\.{2,80}(?= ?\d)/g;
 
-const COUNTER = /(?<=^|[\s,;])\d{1,3}(?:[.)](?=\s*[a-z\d])(?!\d)|(?<=(?:^|\n) ?\d+)(?=\s+\w))/gi;
+const COUNTER = /(?<=^|[\s,;])\d{1,3}(?:[.)](?=\s*[^\s.,;)])(?!\d)|(?<=(?:^|\n) ?\d+)(?=\s+\w))/gi;
 const STARTS_COUNTING = /(?:^|[\n:]) *1[.)\s]/;
 
 const COUNTING_STARTS_WITHIN = 200;
