@@ -32,7 +32,7 @@ const GUESSES: Coefficients = {
 /** The factors by which the search tries each number, from coarse to fine. */
 const STEPS = [2, 1.4, 1.2];
 /** How dearly a number pays for leaving its guess. With so few cases, it should need a reason to. */
-const CAUTION = 2;
+const CAUTION = 8;
 /** The finest difference that counts, on the log scale, and the floor under a chance that one case can cost. */
 const CLOSE = 0.3;
 const NEVER_SURE = 0.005;

@@ -1,4 +1,5 @@
-const TWO_STEPS = 'The text holds the peel and its neutraliser. It is refused until one list is picked.';
+const TWO_STEPS =
+  'The text holds the peel and its neutraliser. It is refused until one list is picked, and the peel then gets an A.';
 
 /** Where the engine differs from expectations.ts, by product name: what it gives instead, and why. */
 export const disagreements: Record<string, { letter?: string; classes?: string[]; why: string }> = {

@@ -28,7 +28,7 @@ function placingOf(own: number, index: number, { entries, korean }: Lineup, know
   const [active, there] = [entries[own], entries[index]];
   const previous = index === own ? entries[index - 1] : there;
   const beforeLine = there?.beforeLine ?? false;
-  const rank = Math.max(Math.min(2, index + 1), index + 1 - (there?.bases ?? 0));
+  const rank = Math.max(Math.min(2, index + 1), index + 1 - (there?.headStart ?? 0));
   return {
     ahead: index === own ? ahead : aheadOfLater,
     behind: behindOf(entries, index),

@@ -101,6 +101,13 @@ it('counts the extracts that a formula is built on as its water', () => {
   );
 });
 
+it('leaves more room for an active in a formula with no water', () => {
+  const percentIn = (base) =>
+    doseIn(`${base}, Squalane, Dimethicone, Tetrahexyldecyl Ascorbate, BHT`, 'tetrahexyldecyl-ascorbate')
+      .estimatedPercent;
+  expect(percentIn('Isododecane')).toBeGreaterThan(percentIn('Water'));
+});
+
 it('estimates an active that a curator added, from its range alone', () => {
   const niacinamide = bundledReference.actives.find(({ id }) => id === 'niacinamide');
   const added = {

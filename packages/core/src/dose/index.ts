@@ -1,2 +1,3 @@
+export { DOSE_ACCURACY } from './accuracy';
 export { estimateDoses } from './estimate';
 export { onePercentLine } from './line';

@@ -1,10 +1,10 @@
 import type { Ingredient } from '../label/types';
 import { activesById } from '../reference/by-id';
 import type { Reference } from '../reference/schema';
-import type { Role } from '../vocabulary/types';
 import { declaredLevel, type Range } from './habits';
 import { priorOf, type Knowledge, type Prior, type Profile } from './knowledge';
 import { marksLine } from './line';
+import { isKoreanStyle, isShowpiece, isWaterless } from './signs';
 
 /** One ingredient of the ordered list. An active stands once, at its first form. */
 export interface Entry {
@@ -15,8 +15,11 @@ export interface Entry {
   profile: Profile | null;
   /** How many of its forms are listed. */
   forms: number;
-  /** How many extracts, up to here, are the liquid that the formula is built on. They count as its water. */
-  bases: number;
+  /**
+   * How many places earlier an active counts here. The extracts that a formula is built on count as its
+   * water, and a formula with no water has more room for the rest.
+   */
+  headStart: number;
   /** Its declared dose, where that has been ranked with the rest. */
   declared: number | null;
   showpiece: boolean;
@@ -30,49 +33,15 @@ export interface Lineup {
 }
 
 const UNRECOGNISED: Range = [0.001, 2];
+/** A formula adds up to 100%. With no water, whatever is used up to `FILLER` percent or more takes its place. */
+const FILLER = 3;
+const IN_PLACE_OF_WATER: Range = [4, 30];
 /** In a list that is unsorted after the line, only this many names past the marker show how high the line stands. */
 const PAST_THE_MARKER = 3;
+/** The percentage that parts traces from bulk ingredients. */
 const TRACE = 0.5;
 /** A declared dose ahead of the water is printed apart, as a medicine's is, unless it is at least this. */
 const RIVALS_WATER = 20;
-
-/** What makers like to show early whatever its level, and what suppliers sell as blends of many names. */
-const SHOWPIECES: ReadonlySet<Role> = new Set<Role>([
-  'extract',
-  'ferment',
-  'plant water',
-  'oil',
-  'peptide',
-  'protein',
-  'amino acid',
-  'lipid',
-  'vitamin',
-  'skin conditioner',
-  'antioxidant',
-]);
-
-/** Names that mark a formula as built the Korean way (1) or the Western way (-1). */
-const STYLE: ReadonlyMap<string | null, number> = new Map(
-  Object.entries({
-    '1,2-hexanediol': 1,
-    'dipropylene glycol': 1,
-    tromethamine: 1,
-    adenosine: 1,
-    'polyglyceryl-10 laurate': 1,
-    'hydrogenated lecithin': 1,
-    phenoxyethanol: -1,
-    'sodium benzoate': -1,
-    'potassium sorbate': -1,
-    'sodium hydroxide': -1,
-  }),
-);
-
-/** Korean makers keep to descending order below 1% too, and declare more token amounts. */
-function isKoreanStyle(ingredients: readonly Ingredient[]): boolean {
-  let balance = 0;
-  for (const { name } of ingredients) balance += STYLE.get(name) ?? 0;
-  return balance > 0;
-}
 
 /** The ordered list, with what is known of each ingredient's level before its place is considered. */
 export function lineupOf(
@@ -88,7 +57,8 @@ export function lineupOf(
   const actives: Entry[] = [];
   // An extract that stands ahead of the water and of every bulk ingredient is the base, not a trace.
   let pastBase = false;
-  let bases = 0;
+  const waterless = isWaterless(ingredients, line);
+  let headStart = waterless ? 1 : 0;
 
   for (let index = 0; index < ingredients.length; index++) {
     const ingredient = ingredients[index];
@@ -110,8 +80,9 @@ export function lineupOf(
       (beforeLine ? index > water || water > line || stated >= RIVALS_WATER : stated <= 1);
     const active = activeId === null ? undefined : activesById(reference).get(activeId);
     const profile = active ? knowledge.profileOf(active) : null;
-    const usual = profile?.use ?? substance?.usual ?? UNRECOGNISED;
-    const showpiece = activeId === null && (substance === null || SHOWPIECES.has(substance.role));
+    const fills = waterless && beforeLine && activeId === null && (substance?.usual[1] ?? 0) >= FILLER;
+    const usual = fills ? IN_PLACE_OF_WATER : (profile?.use ?? substance?.usual ?? UNRECOGNISED);
+    const showpiece = isShowpiece(ingredient);
 
     let prior: Prior;
     if (ranked) prior = priorOf(declaredLevel(stated), knowledge.coefficients.outOfOrder);
@@ -119,17 +90,16 @@ export function lineupOf(
     else if (profile) prior = korean ? profile.korean : profile.elsewhere;
     else prior = knowledge.priorWithin(usual);
 
-    if (showpiece && !pastBase) bases++;
+    if (showpiece && !pastBase) headStart++;
+    const placeCounts =
+      profile && stated === null && (korean || beforeLine) && !marksLine(ingredient, reference);
     const entry: Entry = {
       ingredient,
       prior,
       beforeLine,
-      profile:
-        profile && (korean || beforeLine) && stated === null && !marksLine(ingredient, reference)
-          ? profile
-          : null,
+      profile: placeCounts ? profile : null,
       forms: 1,
-      bases,
+      headStart,
       declared: ranked ? stated : null,
       showpiece,
       trace: stated === null && usual[1] <= TRACE && (activeId !== null || (pastBase && index > water)),

@@ -1,7 +1,8 @@
 import { estimateDoses, onePercentLine } from '../dose';
 import type { Ingredient, Label } from '../label';
+import { activesById } from '../reference/by-id';
 import type { Active, Reference } from '../reference/schema';
-import { lookupOf, type Lookup } from './lookup';
+import { groupsOf, type Groups } from './lookup';
 import { pureAmount, type Stated } from './percents';
 import type { Dose } from './schema';
 
@@ -25,7 +26,7 @@ export interface Formula {
   found: Found[];
   /** The stated amount of each pure active, by id. */
   declared: ReadonlyMap<string, number>;
-  groups: Lookup['groups'];
+  groups: Groups;
 }
 
 const unknownDose: Dose = {
@@ -41,7 +42,7 @@ export function describeFormula(
   stated: readonly Stated[],
   reference: Reference,
 ): Formula {
-  const { actives, groups } = lookupOf(reference);
+  const actives = activesById(reference);
   const ingredients = label?.ingredients ?? [];
   const lineIndex = label && onePercentLine(label, reference);
   const marker = lineIndex === null ? undefined : ingredients[lineIndex]?.name;
@@ -95,5 +96,5 @@ export function describeFormula(
     if (activeId !== null) add(actives.get(activeId), index);
   });
   for (const active of amounts.keys()) add(active, null);
-  return { ingredients, lineIndex, found, declared, groups };
+  return { ingredients, lineIndex, found, declared, groups: groupsOf(reference) };
 }

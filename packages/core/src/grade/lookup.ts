@@ -3,25 +3,18 @@ import { oncePer } from '../label/lexicon';
 import { activesById } from '../reference/by-id';
 import type { Active, Reference } from '../reference/schema';
 
-export interface Lookup {
-  actives: ReadonlyMap<string, Active>;
-  /** Each group's names, with all the aliases of any active among them. */
-  groups: ReadonlyMap<string, ReadonlySet<string>>;
-}
+/** Each group's names, with all the aliases of any active among them. */
+export type Groups = ReadonlyMap<string, ReadonlySet<string>>;
 
-export const lookupOf = oncePer((reference: Reference): Lookup => {
-  const { actives, ingredientGroups } = reference;
+export const groupsOf = oncePer(({ actives, ingredientGroups }: Reference): Groups => {
   const spelling = (name: string) => name.trim().toLowerCase();
   const aliases = new Map(
     actives.flatMap(({ inciAliases }) => inciAliases.map((alias) => [spelling(alias), inciAliases] as const)),
   );
   const withAliases = (name: string) => (aliases.get(spelling(name)) ?? [name]).map(spelling);
-  return {
-    actives: activesById(reference),
-    groups: new Map(
-      Object.entries(ingredientGroups).map(([group, names]) => [group, new Set(names.flatMap(withAliases))]),
-    ),
-  };
+  return new Map(
+    Object.entries(ingredientGroups).map(([group, names]) => [group, new Set(names.flatMap(withAliases))]),
+  );
 });
 
 const activesByKey = oncePer(
@@ -35,4 +28,4 @@ const activesByKey = oncePer(
 
 /** The active with this id or, failing that, this name or alias in any case and spacing. */
 export const findActive = (name: string, reference: Reference): Active | undefined =>
-  lookupOf(reference).actives.get(name) ?? activesByKey(reference).get(keyOf(name));
+  activesById(reference).get(name) ?? activesByKey(reference).get(keyOf(name));

@@ -1,6 +1,7 @@
 import { declaredPercents, readLabel, type DeclaredPercent, type Label } from '../label';
+import { activesById } from '../reference/by-id';
 import type { Active, Reference } from '../reference/schema';
-import { findActive, lookupOf } from './lookup';
+import { findActive } from './lookup';
 import type { GradeError, GradeInput, LabelPercent } from './schema';
 import { className, formatPercent } from './words';
 
@@ -28,7 +29,7 @@ const refusal = (code: string, source: Source, message: string): GradeError => (
 });
 
 function classmates({ class: activeClass }: Active, label: Label | null, reference: Reference): string[] {
-  const { actives } = lookupOf(reference);
+  const actives = activesById(reference);
   return (label?.ingredients ?? []).flatMap(({ activeId }) =>
     activeId !== null && actives.get(activeId)?.class === activeClass ? [activeId] : [],
   );
@@ -55,7 +56,7 @@ function fromForm(
 
 /** The first figure for an active wins. A class total keeps what is left once its other members are known. */
 function settle(declared: readonly DeclaredPercent[], reference: Reference): Stated[] {
-  const { actives } = lookupOf(reference);
+  const actives = activesById(reference);
   const taken = new Map<Active, number>();
   const stated: Stated[] = [];
   for (const { activeIds, percent, source } of declared) {
