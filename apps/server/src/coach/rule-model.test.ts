@@ -143,6 +143,8 @@ it('still answers when a product’s name holds a condition or a prescription do
     { id: 'e', name: 'Eczema' },
   ];
   const given = contextOf({ shelf, days: [{ PM: ['t', 'w', 'e'] }] });
+  expect(await says('Can I use Tretinoin 0.05% Cream with an AHA?', given)).toMatch(/^No, .*prescriber/s);
+  expect(await says('How often do I use Tretinoin 0.05% Cream?', given)).toMatch(/^I cannot advise/);
   expect(await says('What do I use tonight?', given)).toContain(
     '1. Foaming Wash\n2. Your product\n3. Tretinoin Cream',
   );

@@ -16,7 +16,7 @@ function problemOf(error: Error): string {
 export function useAsking(lastId: string | undefined) {
   const [text, setText] = useState('');
   const asking = useMutation({
-    mutationFn: ({ message }: { message: string; after: typeof lastId }) => askCoach(message),
+    mutationFn: (sent: { message: string; after: typeof lastId }) => askCoach(sent.message),
     meta: { showsOwnError: true },
     onSuccess: (reply) => AccessibilityInfo.announceForAccessibility(reply.text),
     onError: (_, { message }) => setText((since) => `${message} ${since}`.trim()),

@@ -37,25 +37,26 @@ const IN_GENERAL = whole(
 );
 const WHY = whole('why|how come|explain|what (?:is|was)|whats|what grade|what did|how did');
 
-export const answerGrade: Answerer = (question) => {
-  const { text, named, earlier, shelf, context, isFollowUp } = question;
-  const letter = GOT_LETTER.exec(text)?.[1]?.toUpperCase();
+function asksOfGrade({ text, named, context, isFollowUp }: Question): boolean {
+  if (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)) return false;
+  const isParticular = named.length > 0 || /\b(?:my|this|it)\b/.test(text);
   const carriesOn =
-    isFollowUp &&
-    context.subject?.topic === 'my-grade' &&
-    (named.length > 0
-      ? text.split(' ').length < 10 && /^(?:and|what about|how about)/.test(text)
-      : /^(?:but |and )?why\b/.test(text));
-  const isOwn =
-    named.flat().some(({ owned }) => owned) || /\b(?:my|this|it)\b/.test(text) || named.length > 0;
-  const asks = (letter !== undefined && WHY.test(text)) || (OF_GRADE.test(text) && isOwn && WHY.test(text));
-  if (!(asks || carriesOn) || (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)))
-    return undefined;
+    named.length > 0 ? /^(?:and|what about|how about)(?: [^ ]+){0,7}$/ : /^(?:but |and )?why\b/;
+  return (
+    (WHY.test(text) && (GOT_LETTER.test(text) || (OF_GRADE.test(text) && isParticular))) ||
+    (isFollowUp && context.subject?.topic === 'my-grade' && carriesOn.test(text))
+  );
+}
 
+/** "Why did my serum get a C?" The letter picks the product where no name does. */
+export const answerGrade: Answerer = (question) => {
+  if (!asksOfGrade(question)) return undefined;
+  const { text, named, earlier, shelf } = question;
+  const letter = GOT_LETTER.exec(text)?.[1]?.toUpperCase();
   const things = named.length > 0 ? named.flat() : earlier;
   const meant = [...new Set(things.flatMap((thing) => ownedAs(thing, shelf)))];
   const pool = named.length > 0 || meant.length > 0 ? meant : shelf;
-  const lettered = pool.filter(({ grade }) => grade?.letter === letter);
+  const lettered = pool.filter(({ grade }) => grade && grade.letter === letter);
   const found = (lettered.length > 0 ? lettered : meant).slice(0, 2);
   if (found.length > 0) {
     return answer(
@@ -74,7 +75,8 @@ export const answerGrade: Answerer = (question) => {
 };
 
 const OF_SHELF = whole(
-  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf what_(?:products_)?(?:do_|have_)?i_(?:own|got)(?=_[.,]|$) what_products_do_i_have list_my_products
+  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf list_my_products
+    what_(?:products_)?(?:do_|have_)?i_(?:own|got)(?=_[.,]|$) what_products_do_i_have
     (?:which|what|whats)(?:_\\w+){0,2}_(?:of_)?my_(?:best|worst|weakest|strongest|lowest|highest) which_of_my_(?:products|serums)
     my_(?:best|worst|weakest|lowest|highest)(?:_\\w+)?_product`),
 );
