@@ -225,7 +225,9 @@ function expectSound(routine, shelf, today, reclassed) {
   const pointers = [...stored.matchAll(/"productIds?":(\[[^\]]*\]|"[^"]*")/g)].flatMap(([, ids]) =>
     JSON.parse(ids),
   );
-  expect(pointers.filter((id) => !routine.products.some((one) => one.id === id))).toEqual([]);
+  expect(pointers.filter((id) => !shelf.some((one) => one.id === id))).toEqual([]);
+  const uses = [...routine.assignments, ...routine.ticks];
+  expect(uses.filter(({ productId }) => !routine.products.some(({ id }) => id === productId))).toEqual([]);
 
   expect(new Set(routine.ticks.map((tick) => Object.values(tick).join())).size).toBe(routine.ticks.length);
   const reviews = routine.titration?.steps.map(({ date }) => date) ?? [];
