@@ -27,6 +27,11 @@
       #root {
         display: flex;
       }
+      /* A field that takes the focus brings its label and its error into view with it. */
+      input,
+      textarea {
+        scroll-margin-block: 40px 96px;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#6e2b54, #e9a9ce);
         outline-offset: -2px;
