@@ -84,6 +84,7 @@ export const accounts: Feature<typeof accountEndpoints> = {
         refreshToken: body.refreshToken ?? cookie,
       });
       if (cookie) writeCookie(ctx, services.config, 'refresh', null);
+      if (body.forgetDevice) writeCookie(ctx, services.config, 'device', null);
       return {};
     },
 

@@ -49,6 +49,18 @@ describe('behind one proxy', () => {
     expect((await signIn(newPhone, email)).status).toBe(200);
   });
 
+  it('knows a device after a sign-out, unless it asked to be forgotten', async () => {
+    const { email } = await server.signIn('free');
+    const phone = from('203.0.113.1');
+    await signIn(phone, email);
+    for (let n = 0; n < 100; n++) await countAttempt(server.services.db, ['passwordByEmail', email]);
+
+    await phone('/api/auth/sign-out', {});
+    expect((await signIn(phone, email)).status).toBe(200);
+    await phone('/api/auth/sign-out', { forgetDevice: true });
+    expect((await signIn(phone, email)).status).toBe(429);
+  });
+
   it('limits guesses from a known device, and with a stolen session', async () => {
     const { email, headers } = await server.signIn('free');
     const phone = from('203.0.113.1');

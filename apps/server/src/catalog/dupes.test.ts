@@ -113,8 +113,8 @@ it('prunes no profile that is similar enough', async () => {
   const rows = fc
     .sample(profiles, { seed: 1, numRuns: 2000 })
     .map((profile, id) => ({ id, profile, revision: id + 1 }));
-  const index = new GroupIndex();
-  await index.catchUp({ raw: async () => ({ rows }) });
+  const index = new GroupIndex({ raw: async () => ({ rows }) });
+  await index.catchUp();
 
   const property = fc.property(profiles, (source) => {
     const found = index

@@ -76,7 +76,11 @@ export const accountEndpoints = defineEndpoints({
     path: '/api/auth/sign-out',
     access: 'public',
     summary: 'End the session that the refresh token or the bearer token belongs to',
-    body: heldSessionSchema,
+    body: v.object({
+      ...heldSessionSchema.entries,
+      /** Also removes the cookie that marks this as a device on which someone has signed in. */
+      forgetDevice: v.optional(v.boolean(), false),
+    }),
     reply: doneSchema,
   },
   requestPasswordReset: {
