@@ -1,4 +1,4 @@
-import { button, field, goBack, grade, NIACINAMIDE_SERUM, onboard, openTab, text } from './app';
+import { button, field, goBack, grade, NIACINAMIDE_SERUM, onboard, openTab, submit, text } from './app';
 import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
 
@@ -64,4 +64,11 @@ test("the browser's back, forward and reload follow the screens", async ({ page 
 
   await page.goto('/report/no-such-report');
   await expect(text(page, 'This report is not here')).toBeVisible();
+});
+
+test("a refused price's error is in view on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await onboard(page);
+  await submit(page, NIACINAMIDE_SERUM, { 'Price (USD)': 'abc' });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 0.9 });
 });

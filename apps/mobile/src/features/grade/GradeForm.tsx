@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { dequal } from 'dequal';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { saveDraft, startDraft } from '../../data/draft';
 import { emptyForm, productResolver, type ProductForm } from '../../data/product-form';
 import { useReference } from '../../data/reference';
@@ -21,7 +21,12 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
   const reference = useReference();
   const form = useForm({ defaultValues: initial, resolver: productResolver });
   const scroll = useRef<ScrollView>(null);
-  const { submit, busy } = useSubmit(form, (field) => field === 'percents' && scroll.current?.scrollToEnd());
+  const detailsTop = useRef(0);
+  // Focus alone brings a field into view, but leaves its error under the footer.
+  const { submit, busy } = useSubmit(form, (field) => {
+    if (field === 'percents') scroll.current?.scrollToEnd();
+    else if (field !== 'inciText') scroll.current?.scrollTo({ y: detailsTop.current, animated: false });
+  });
   const filled = useWatch({
     control: form.control,
     compute: (values) => !dequal(values, emptyForm(values.currency)),
@@ -55,12 +60,14 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
         <Allowance />
         <Sources />
         <ListField reference={reference} />
-        <Section
-          title="About the product"
-          hint="Optional. The name can reveal a dose, and a price and size find cheaper dupes."
-        >
-          <DetailFields />
-        </Section>
+        <View onLayout={({ nativeEvent }) => (detailsTop.current = nativeEvent.layout.y)}>
+          <Section
+            title="About the product"
+            hint="Optional. The name can reveal a dose, and a price and size find cheaper dupes."
+          >
+            <DetailFields />
+          </Section>
+        </View>
         <PercentFields reference={reference} offered={reference.actives.filter(({ graded }) => graded)} />
       </Screen>
       {clearing && (

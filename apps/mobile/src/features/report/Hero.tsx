@@ -72,10 +72,10 @@ function Result({ report: { id, grade }, locked }: ReportProps) {
           {locked ? (
             <Text variant="title">Summary report</Text>
           ) : (
-            <Text variant="display">
-              {grade.score}
-              <Text color="muted"> out of 100</Text>
-            </Text>
+            <Inline wrap gap="xs" align="baseline">
+              <Text variant="display">{grade.score}</Text>
+              <Text color="muted">out of 100</Text>
+            </Inline>
           )}
           <Inline gap="none">
             <Text variant="label" color="accent">
