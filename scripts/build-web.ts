@@ -1,15 +1,20 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import { expo } from './shell';
 import { copyVendorFiles } from './vendor';
 
-/** Code that is fetched, and then kept, only when its feature is first used. Metro names it after its first file. */
-const ON_DEMAND = /\/(?:photo-reader|barcode-decoder|sentry)[^/]*\.js$/i;
+/** Libraries whose chunks are fetched, and then kept, only when their feature is first used. */
+const ON_DEMAND = /tesseract|zxing|sentry/i;
 
 async function buildServiceWorker(folder: string, revision: string) {
   const files = await glob(['index.html', 'icon.svg', '_expo/**/*.js', 'assets/**'], { cwd: folder });
-  const kept = files.filter((file) => !ON_DEMAND.test(file));
+  const read = (file: string) => readFileSync(join(folder, file), 'utf8');
+  const page = read('index.html');
+  const kept = files.filter(
+    (file) => !file.endsWith('.js') || page.includes(file) || !ON_DEMAND.test(read(file)),
+  );
   // A name that holds its content's hash needs no revision, and is then taken from the browser's own cache.
   const manifest = kept.map((file) => ({ url: `/${file}`, revision: file.includes('/') ? null : revision }));
   await build({

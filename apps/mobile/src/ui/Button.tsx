@@ -59,7 +59,13 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderRadius: radius.md },
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderRadius: radius.md,
+  },
   filled: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.sm },
   icon: { alignItems: 'center', borderRadius: radius.round },
 });

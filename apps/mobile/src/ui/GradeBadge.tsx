@@ -34,7 +34,7 @@ export function GradeBadge({ letter, size = 48 }: { letter: Letter; size?: numbe
     >
       <Text
         color={tone}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         // The serif's capitals sit high on their line.
         style={{
           fontFamily: fonts.serif,

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
-import { Stack } from './layout';
+import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { useLargeText } from './text-scale';
 import { space } from './theme';
@@ -21,11 +21,17 @@ interface Props {
 
 /** One row of a `List`. */
 export function Row({ title, detail, leading, trailing, children, onPress }: Props) {
-  const stacked = useLargeText() && !!trailing;
+  const stacked = useLargeText();
   const content = (
     <>
-      {leading}
+      {!stacked && leading}
       <Stack gap="xs" grow>
+        {stacked && !!(leading ?? trailing) && (
+          <Inline wrap>
+            {leading}
+            {trailing}
+          </Inline>
+        )}
         <View>
           <Text variant="strong">{title}</Text>
           {!!detail && (
@@ -35,7 +41,6 @@ export function Row({ title, detail, leading, trailing, children, onPress }: Pro
           )}
         </View>
         {children}
-        {stacked && <Stack align="flex-start">{trailing}</Stack>}
       </Stack>
       {(!stacked && trailing) || (onPress && <Icon glyph={ChevronRight} color="muted" />)}
     </>

@@ -8,12 +8,22 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', centered, style, ...rest }: Props) {
+/** As on the platforms' own screens, text that is large already grows less, so that its words still fit a line. */
+const GROWTH: Partial<Record<keyof typeof textStyles, number>> = { display: 1.3, title: 1.6, lead: 1.8 };
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  maxFontSizeMultiplier = GROWTH[variant],
+  centered,
+  style,
+  ...rest
+}: Props) {
   const colors = useColors();
-  const limit = rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier;
   return (
     <NativeText
       {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={scaledText(
         [
           textStyles[variant],
@@ -21,7 +31,7 @@ export function Text({ variant = 'body', color = 'ink', centered, style, ...rest
           centered && { textAlign: 'center' },
           style,
         ],
-        limit,
+        maxFontSizeMultiplier,
       )}
     />
   );
@@ -29,7 +39,5 @@ export function Text({ variant = 'body', color = 'ink', centered, style, ...rest
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }) {
   const variant = ({ 1: 'display', 2: 'title', 3: 'strong' } as const)[level];
-  // As on the platforms' own screens, text that is large already grows less, so that its words still fit a line.
-  const limit = ({ 1: 1.3, 2: 1.6, 3: undefined } as const)[level];
-  return <Text role="heading" aria-level={level} variant={variant} maxFontSizeMultiplier={limit} {...rest} />;
+  return <Text role="heading" aria-level={level} variant={variant} {...rest} />;
 }
