@@ -5,6 +5,8 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { StatusTag } from '../../ui/StatusTag';
 import { Text } from '../../ui/Text';
+import { Accuracy } from './Accuracy';
+import { Example } from './Example';
 
 const meanings: [Status, string][] = [
   [
@@ -30,11 +32,13 @@ export function HowItWorksScreen() {
         </Text>
         <Text>
           Ingredients are listed from most to least, down to 1%. Some, such as the preservative
-          phenoxyethanol, are never used above 1%, so the first of them draws a line through the list. That
-          line, an active’s place, and the usual amounts of its neighbours give our estimate and its likely
-          range.
+          phenoxyethanol, are seldom or never used above 1%, so the first of them draws a line through the
+          list. That line, an active’s place, and the usual amounts of its neighbours give our estimate and
+          its likely range.
         </Text>
+        <Example />
       </Section>
+      <Accuracy />
       <Section title="We hold it against the studies">
         <Card gap="lg">
           {meanings.map(([status, meaning]) => (
