@@ -58,7 +58,10 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
   const hints = unrecognised
     .filter(({ text }) => !keepAsTyped.includes(text))
     .flatMap(({ text, span, suggestions: [name] }) => (name ? { text, span, name } : []));
-  const shownRepairs = showsAllRepairs ? repairs : repairs.slice(0, MOST_REPAIRS_SHOWN);
+  // A new spelling can change the grade, so only restored commas are folded away.
+  const shownRepairs = repairs.filter(
+    ({ kind }, index) => showsAllRepairs || kind === 'spelling' || index < MOST_REPAIRS_SHOWN,
+  );
   const pick = (span: Ingredient['span'], name: string) =>
     onChange({ inciText: withNameAt(inciText, span, name) });
   const keep = (text: string) => onChange({ keepAsTyped: [...keepAsTyped, text] });
@@ -92,7 +95,7 @@ export function LabelReview({ result, inciText, keepAsTyped, onChange }: Props) 
         {hints.slice(0, MOST_REPAIRS_SHOWN).map(({ text, span, name }) => (
           <Inline key={span.join()} spread>
             <Text variant="small">
-              Is “{text}” <Text variant="label">{name}</Text>?
+              Does “{text}” mean <Text variant="label">{name}</Text>?
             </Text>
             <Button
               kind="quiet"
