@@ -40,8 +40,8 @@ function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
 /** Room for the commas and full stops of any prose around a list at the limit, and for the names that it mentions. */
 const ROOM = { pieces: 3, names: 1.2 };
 
-/** Long stretches with no separator are slow to divide. There is room for 250 names in them, and the rest is prose. */
-const RUN_ON = { length: 200, total: 5000 };
+/** Long stretches with no separator are slow to divide. There is room for 200 names in them, and the rest is prose. */
+const RUN_ON = { length: 200, total: 4000 };
 
 /** Everything that the text holds, in order, or null as soon as that is clearly more than `most` ingredients. */
 export function tokenise(printed: string, reading: Reading, most: number): Token[] | null {
