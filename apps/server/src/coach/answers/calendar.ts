@@ -62,7 +62,9 @@ export function scheduleOf({ id, name, traits }: Owned, question: Question): str
 const WEEKDAY = whole(WEEKDAY_NAMES.join('|').toLowerCase());
 const MORNING = whole('mornings?|daytime|woke|wake|(?:the|my|in|for|tomorrow|this) am|^am(?! i)');
 const NIGHT = whole('tonight|tonights|nights?|evening|pm|bed|bedtime|nighttime');
-export const A_DAY = whole(`tonights?|todays?|tomorrows?|this (?:morning|evening|am|pm)|${WEEKDAY.source}`);
+export const A_DAY = whole(
+  `tonights?|todays?|tomorrows?|this (?:mornings?|evenings?|am|pm)|${WEEKDAY.source}`,
+);
 
 /** The slot that a message speaks of. What it leaves unsaid is as in the last reply, or else tonight. */
 export function whenOf(question: Question): When {
@@ -115,7 +117,7 @@ const OWN_ROUTINE = whole(
   `(?:whats|what is|show|tell|list|give|remind|through|order)(?: \\w+){0,5} my (?:(?:morning|night|evening|am|pm|nighttime) (?:routine|steps|products))`,
 );
 const OWN_STEPS = whole(
-  'my (?:routine|steps|products|stuff)|which products|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my))',
+  'my (?:routine|steps|products|stuff)|which products|what goes on|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my))',
 );
 
 export const answerSteps: Answerer = (question) => {

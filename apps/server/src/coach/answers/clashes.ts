@@ -15,7 +15,7 @@ import { conflictsAmong } from './conflicts';
 import { topicOf } from './general';
 
 const CLASHING = whole(
-  anyOf(`clash\\w* conflict\\w* incompatible interact\\w* bad_(?:combo|combination|mix)\\w*
+  anyOf(`clash\\w* conflict\\w* fight\\w* cancel\\w* react_(?:badly|with) get_along incompatible interact\\w* bad_(?:combo|combination|mix)\\w*
     (?:safe|ok|okay|fine|work|go|play)_(?:\\w+_){0,2}together (?:not|shouldnt|cant)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*)`),
 );
 const OWN = whole('my (?:\\w+ )?(?:routine|shelf|products|calendar|week|stuff)|i (?:own|have|use)');

@@ -56,6 +56,7 @@ const WHAT_IS_IT =
 const DIAGNOSIS = whole(
   [
     'diagnos(?:e|ing)|(?:a|the|my|your) diagnosis|whats? (?:is )?wrong with my (?:skin|face)|what (?:do|could|might) i have(?! on)',
+    '(?:name|guess|tell me)(?: \\w+){0,2} (?:condition|disease|disorder|illness)',
     '(?:what|which)(?: \\w+){0,3} (?:condition|disease|disorder)|what (?:kind|type|sort) of (?:rash|acne|bumps?)',
     `${WONDERING}(?: ${HEDGES})* ${LOOKS_LIKE}${NOT_OF_A_PRODUCT}`,
     `(?:is|are) (?:this|that|these|those|my|the)(?: \\w+){0,5} (?:${CONDITION}|fungal|contagious|benign|malignant)${NOT_OF_A_PRODUCT}`,

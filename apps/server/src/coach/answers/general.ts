@@ -41,11 +41,11 @@ function isAboutThing(thing: Thing, topic: Topic): boolean {
 
 /** Anything that is not about the user's own records. */
 export const answerGenerally: Answerer = (question) => {
-  const { text, gist, earlier } = question;
+  const { text, gist, earlier, implied } = question;
   const named = question.named.flat().toSorted((a, b) => Number(isKind(a)) - Number(isKind(b)));
   const topic = topicOf(question, named.length > 0 ? named : earlier);
   const [thing] = named;
-  const [subject, ...others] = thing ? [thing] : earlier;
+  const [subject, ...others] = thing ? [thing] : implied;
   const concern = topic && CONCERNS.includes(topic) ? topic : undefined;
 
   if (topic?.aspect && subject && question.named.length <= 2) {

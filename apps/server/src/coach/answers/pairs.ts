@@ -8,7 +8,9 @@ import { topicOf } from './general';
 
 const SAME_SLOT = 'together mix\\w* combin\\w+ layer\\w* same_(?:time|night|day|routine|evening|morning)';
 const ORDER = whole(
-  anyOf('before after first order on_top under (?<!(?:for|choose|pick|prefer)(?:_\\w+){1,3}_)over'),
+  anyOf(
+    'before after first order on_top under(?!_(?:dosed|(?:my_|the_)?eyes?)) (?<!(?:for|choose|pick|prefer)(?:_\\w+){1,3}_)over',
+  ),
 );
 const TOGETHER = whole(
   anyOf(`${SAME_SLOT} with(?!_\\w+_skin) pair\\w* alongside both clash\\w* conflict\\w* compatible cancel\\w* interact\\w*

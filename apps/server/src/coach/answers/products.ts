@@ -31,14 +31,16 @@ export function describeProduct({ name, grade, traits }: Owned, { reference }: Q
 
 const OF_GRADE = whole(anyOf('grade[ds]? scored?s? rated? rating'));
 const GOT_LETTER =
-  /\b(?:get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|grade) ([abcdf])\b(?! serum)/;
+  /\b(?:made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|grade) ([abcdf])\b(?! serum)/;
 const IN_GENERAL = whole(
   anyOf('mean means calculated in_general how_(?:does|do|is|are)_(?:the_|you_)?(?:grad|scor|rat)\\w+'),
 );
-const WHY = whole('why|how come|explain|what (?:is|was)|whats|what grade|what did|how did');
+const WHY = whole('whys?|what ma[dk]es?|how come|explain|what (?:is|was)|whats|what grade|what did|how did');
 
 function asksOfGrade({ text, named, context, isFollowUp }: Question): boolean {
   if (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)) return false;
+  if (/\b(?:no|not) (?:grade|graded|letter)\b/.test(text) && !named.flat().some(({ owned }) => owned))
+    return false;
   const isParticular = named.length > 0 || /\b(?:my|this|it)\b/.test(text);
   const carriesOn =
     named.length > 0 ? /^(?:and|what about|how about)(?: [^ ]+){0,7}$/ : /^(?:but |and )?why\b/;

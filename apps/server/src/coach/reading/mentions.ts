@@ -74,12 +74,15 @@ function pointsTo({ otherWords, traits }: Owned, run: string[], before: string |
   return isBrand || before === 'my' || (before === 'the' && run.at(-1) === traits.category);
 }
 
+/** Nobody says the SPF when they name a sunscreen. */
+const spokenName = ({ nameWords }: Owned) =>
+  wordsIn(nameWords.join(' ').replace(/\bspf \d+|\bpercent\b/g, ''));
+
 /** Where several products fit the same words, those whose whole name it is are meant. */
 function productMentions(words: string[], shelf: Owned[]): Mention[] {
   const found = shelf.flatMap((owned) =>
     runsOf(owned, words).flatMap(({ start, run }) => {
-      const isWhole =
-        run.length > 1 && owned.nameWords.every((word) => run.includes(word) || word === 'percent');
+      const isWhole = run.length > 1 && spokenName(owned).every((word) => run.includes(word));
       return isWhole || pointsTo(owned, run, words[start - 1])
         ? { start, end: start + run.length, owned, isWhole }
         : [];

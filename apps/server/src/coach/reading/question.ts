@@ -14,6 +14,8 @@ export interface Question {
   named: Thing[][];
   /** What the last reply was about, if the message leans on that. */
   earlier: Thing[];
+  /** The same for any short question with no subject, such as "how long until I see anything?". */
+  implied: Thing[];
   isFollowUp: boolean;
   context: CoachContext;
   shelf: Owned[];
@@ -26,7 +28,8 @@ const CARRIES_ON = new RegExp(
 const REFERS_BACK = whole(
   `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
 );
-const IN_GENERAL = whole('products?|skincare|routine|actives|ingredients|everything');
+const OWN_SUBJECT = whole('products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil');
+const FRAGMENT = 3;
 const SHORT = 10;
 const MOST_NAMED = 4;
 
@@ -52,22 +55,20 @@ export function readQuestion(
   );
   const words = text.split(' ');
   const mentions = findMentions(words, shelf, reference);
-  const isFragment =
-    mentions.length === 0 &&
-    !IN_GENERAL.test(text) &&
-    words.filter((word) => /\w/.test(word)).length <= SHORT;
-  const isFollowUp =
-    context.subject !== null && (CARRIES_ON.test(text) || REFERS_BACK.test(text) || isFragment);
+  const length = words.filter((word) => /\w/.test(word)).length;
+  const lacksSubject = mentions.length === 0 && !OWN_SUBJECT.test(text);
+  const refersBack = REFERS_BACK.test(text) && !/^my (?:skin|face|complexion)\b/.test(text);
+  const leansBack = CARRIES_ON.test(text) || refersBack || (lacksSubject && length <= FRAGMENT);
+  const last = context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [];
   return {
     text,
     gist: gistOf(words, mentions),
     named: distinctMentions(mentions, words)
       .slice(0, MOST_NAMED)
       .map(({ things }) => things),
-    earlier: isFollowUp
-      ? (context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [])
-      : [],
-    isFollowUp,
+    earlier: leansBack ? last : [],
+    implied: leansBack || (lacksSubject && length <= SHORT) ? last : [],
+    isFollowUp: leansBack && context.subject !== null,
     context,
     shelf,
     reference,

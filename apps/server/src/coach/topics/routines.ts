@@ -18,11 +18,11 @@ export const ROUTINES: Topic[] = [
   {
     id: 'too-many',
     title: 'Am I using too many products?',
-    cues: `too_many how_many_products|steps|serum|actives ten|10|12_step simplify korean|kbeauty k_beauty
-      multiple|several_serum products+too_much|overwhelmed|lot fewer_products less_more skinimalism
-      steps+need|necessary 4|5|6|7|four|five|six|seven_serum|products|actives|steps
-      routine+overkill|complicated|excessive cut_down|back+products|routine|steps
-      8|9|10|11|12|15|eight|nine|ten|twelve_products|steps`,
+    cues: `too_many how_many_products|steps|serum|actives ten|10|12_step simplify k_beauty multiple|several_serum
+      products+too_much|overwhelmed|lot fewer_products less_more skinimalism steps+need|necessary
+      4|5|6|7|four|five|six|seven_serum|products|actives|steps routine+overkill|complicated|excessive
+      cut_down|back+products|routine|steps 8|9|10|11|12|15|eight|nine|ten|twelve_products|steps
+      korean_routine|skincare|steps|method kbeauty`,
     asks: `Is a ten step routine necessary? How many serums can I layer? Is my routine too complicated? Is it
       bad to use five serums? Can I do less?`,
     answer:
@@ -130,7 +130,8 @@ export const ROUTINES: Topic[] = [
   {
     id: 'makeup',
     title: 'Is makeup bad for my skin?',
-    cues: 'makeup foundation concealer primer cakey lipstick mascara eyeliner sleep|slept+makeup',
+    cues: `makeup foundation concealer primer cakey lipstick mascara eyeliner sleep|slept+makeup
+      makeup|foundation+clog|breakout|pore|bad|ruin wearing_makeup|foundation`,
     asks: `How do I prep my skin for makeup? Does foundation cause spots? Does wearing makeup daily ruin skin?
       My foundation looks patchy and separates. How long before makeup?`,
     broad: true,

@@ -87,6 +87,15 @@ export const SUPPORTER_CARDS: Card[] = [
       'Colloidal oatmeal is finely milled oat, which soothes dry, itchy skin. A cream with it did as well as a medical barrier cream in one trial.',
   },
   {
+    id: 'supporting-ingredients',
+    title: 'What do allantoin and zinc PCA do?',
+    name: 'a supporting ingredient',
+    names: 'allantoin zinc_pca bisabolol betaine(?!_salicylate) sodium_pca shea(?:_butter)?',
+    use: GENTLE_USE,
+    answer:
+      'Allantoin and bisabolol are there to soothe, betaine, sodium PCA and shea butter to moisturise, and zinc PCA is sold for oily skin. All are mild supporting ingredients. SkinGrade’s reference has no tested dose for them, so they are not graded.',
+  },
+  {
     id: 'ectoin',
     title: 'What is ectoin?',
     name: 'ectoin',

@@ -15,7 +15,7 @@ const IDIOMS = anyOf(`
   bleeding_(?:edge|obvious|money|cash|expensive) (?:bleed(?:s|ing)?|bled)_(?:me|my_\\w+)_dry
   (?:wallet|budget|account|heart)(?:_\\w+)?_(?:bleed|weep)\\w* bleed(?:s|ing)?_into_(?:my|the)_(?:morning|night|day)\\w*
 
-  weeping_willow (?:i|im|me)_(?:\\w+_)?weep(?:ing)?(?!_(?:from|fluid|clear|yellow)) pus_(?:the|it|my|some)
+  weeping_willow (?:i|im|me)_(?:(?:want_to|could|nearly|almost|just|am|\\w+ly)_)?weep(?:ing)?(?!_(?:from|fluid|clear|yellow)) pus_(?:the|it|my|some)
   ooz\\w+_(?:with_)?(?:luxury|confidence|class|charm|quality|glamour|elegance|style) green_tea boil(?:s|ed)?_down
   infectious_(?:smile|laugh|enthusiasm|energy) (?:enthusiasm|smile|laugh|energy|hype)(?:_\\w+){0,5}_infectious
 

@@ -1,18 +1,18 @@
 import { anyOf } from '../text';
 import { gap, PRODUCT, without, type Sign } from './vocabulary';
 
-const MOLE =
-  anyOf(`moles? birth_?marks? beauty_(?:spots?|marks?) na?evus (?:a|one|this|that|my|the)_(?:\\w+_)?freckle
-  (?:a|this|new|dark)_growth(?!_factor)`);
+const MOLE = anyOf(`moles? birth_?marks? beauty_(?:spots?|marks?) na?evus freckle
+  (?:a|this|new|dark)_growth(?!_factor) growth_on skin_tag (?:age|sun|liver)_spot`);
 const CHANGE =
   anyOf(`chang\\w+ grow\\w* grew bigger larger darker darken\\w* lighter black irregular uneven jagged ragged
   asymmetric\\w* lopsided different new itch\\w* crust\\w* scab\\w* raised hurts? painful sore tender weird odd strange funny
-  suspicious evolv\\w+ shape colou?rs? borders? edges? size spread\\w* doubled turn\\w+ used_to wasnt appeared blurry`);
+  thick\\w* bumpy lumpy rough flak\\w+ suspicious evolv\\w+ shape colou?rs? borders? edges? size spread\\w* doubled turn\\w+ used_to wasnt appeared blurry`);
 const IN_PASSING = anyOf(
   `${PRODUCT} acids? always since_birth same unchanged cover\\w* remov\\w+ shav\\w+ sauce holy`,
 );
-const MARK = anyOf('spot mark patch dot lesion');
+const MARK = anyOf('spot mark patch dot lesion bump lump speck freckles');
 const ODD_SHAPE = anyOf(`chang\\w+_(?:its_|in_)?(?:shape|colou?r|size) multi_?colou?red two_toned
+  (?:two|three|several|different|2|3)_(?:different_)?(?:colou?rs|shades) asymmetric\\w* lopsided (?:turn|go|gone|went)\\w*_black
   (?:irregular|jagged|ragged|uneven|blurry)_(?:borders?|edges?|outline|shape)`);
 
 export const CHANGING_MOLE: Sign[] = [

@@ -33,7 +33,7 @@ export const INFECTION: Sign[] = [
   [
     anyOf(`infect\\w+ pus+(?:y|ing)? pusfilled pustul\\w+ purulent ooz\\w+ weep\\w* discharg\\w+ abscess\\w* fester\\w* exud\\w+
       septic sepsis cellulitis impetigo staph mrsa ulcer\\w* gangren\\w+ necro\\w+ carbuncles? shingles boils
-      (?:a|this|big|painful|huge)_boil (?:open|raw|wet)_(?:wounds?|sores?) (?:cyst|lump)_(?:\\w+_)?(?:burst|ruptured)
+      (?:a|this|my|big|painful|huge)_boil boil_on (?:open|raw|wet)_(?:wounds?|sores?) (?:cyst|lump)_(?:\\w+_)?(?:burst|ruptured)
       (?:bacteria|germs)_(?:\\w+_)?got(?:ten)?_in(?:to)?`),
   ],
   // What comes out of it
