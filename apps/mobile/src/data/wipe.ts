@@ -1,5 +1,6 @@
 import type { Query } from '@tanstack/react-query';
 import { files } from '../platform/files';
+import { api } from './api';
 import { eraseDatabase } from './database/open';
 import { layout } from './layout';
 import { queryClient } from './query-client';
@@ -14,11 +15,15 @@ function forgetWhatWasShown(): void {
   queryClient.getMutationCache().clear();
 }
 
+/** Only the server can remove its cookie that marks a device as known. Deletion never waits for the network. */
+const forgetDevice = () => void api.signOut({ body: { forgetDevice: true } });
+
 /** Leaves the app as it was when it was installed. A step that fails does not keep the others from running. */
 export async function deleteAllData(): Promise<void> {
   const failures: unknown[] = [];
   const steps: (() => unknown)[] = [
     forgetAccount,
+    forgetDevice,
     () => eraseDatabase(layout),
     syncReminder,
     files.clear,
