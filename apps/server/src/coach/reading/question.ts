@@ -28,7 +28,9 @@ const CARRIES_ON = new RegExp(
 const REFERS_BACK = whole(
   `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
 );
-const OWN_SUBJECT = whole('products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil');
+const OWN_SUBJECT = whole(
+  'products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil|^what \\w+s',
+);
 const FRAGMENT = 3;
 const SHORT = 10;
 const MOST_NAMED = 4;
