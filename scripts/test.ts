@@ -31,6 +31,7 @@ const stages = {
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types,
   imports: checkImports,
+  unused: () => run('knip', ['--no-progress']),
   unit: () => run('vitest', ['run']),
   components,
   browser,

@@ -27,7 +27,7 @@ export function Empty({ icon: Icon, title, children, action }: EmptyProps) {
   );
 }
 
-export function Loading({ label = 'Loading' }: { label?: string }) {
+function Loading({ label = 'Loading' }: { label?: string }) {
   return (
     <Paper withBorder p="lg" role="status">
       <VisuallyHidden>{label}</VisuallyHidden>

@@ -2,7 +2,7 @@ import { bundledReference, gradeProduct } from '@skingrade/core';
 import { storeGrade } from '../data/grades';
 import { gradeInputOf, type NewProduct } from '../data/products';
 
-export const newProduct = (fields: Partial<NewProduct> = {}): NewProduct => ({
+const newProduct = (fields: Partial<NewProduct> = {}): NewProduct => ({
   source: 'user',
   credit: null,
   name: 'Test Serum',

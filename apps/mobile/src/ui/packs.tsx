@@ -104,7 +104,7 @@ export function Pack({ category, tone, transform, strokeWidth = 1.3 }: PackProps
 type Look = Pick<Traits, 'category' | 'classes'>;
 
 /** A retinoid and an acid take the colours of their nights. */
-export function packTone({ category, classes }: Look): Tone {
+function packTone({ category, classes }: Look): Tone {
   const has = (...names: string[]) => names.some((name) => classes.includes(name));
   if (has('retinoid')) return 'accent';
   if (has('aha', 'bha', 'pha', 'exfoliant', 'benzoylPeroxide')) return 'poor';

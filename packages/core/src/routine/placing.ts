@@ -68,7 +68,7 @@ function nearestWeekdays(routine: Routine, placement: Placement): Placement | un
 }
 
 /** The same days in the other slot, if the product belongs there and nothing blocks it. */
-export function inOtherSlot(routine: Routine, placement: Placement): Placement | null {
+function inOtherSlot(routine: Routine, placement: Placement): Placement | null {
   const moved = { ...placement, slot: otherSlot(placement.slot) };
   return suits(moved.product, moved.slot) && isFree(routine, moved) ? moved : null;
 }
