@@ -22,9 +22,9 @@ import { SYSTEM_PROMPT, type Draft } from '../model';
 import { ruleModel } from '../rule-model';
 
 /** A Monday. */
-export const TODAY = '2027-01-11';
+const TODAY = '2027-01-11';
 
-export function shelved(brand: string, name: string, inciText: string) {
+function shelved(brand: string, name: string, inciText: string) {
   const input = { name, inciText, category: inferCategory({ name }) };
   const result = gradeProduct(input, bundledReference);
   return {
