@@ -4,7 +4,7 @@ import { startsSentence } from '../text/cut';
 import { hasGrammar, isNegation, opensDenial, opensPredicate } from '../text/prose';
 
 /** The tokens between two full stops, headings or turns from prose to names. */
-export interface Sentence {
+interface Sentence {
   heading: Token | null;
   /** The earlier words of a heading that is a product's name: `Retinol 1%` in `Retinol 1% Night Cream:`. */
   title: Token[];

@@ -141,7 +141,7 @@ function isSlip(name: string, { text, identity }: Spelling, lexicon: Lexicon): b
   return changed.join('').length > 9 && mistyped(changed.join(''), originals.join(''));
 }
 
-export interface Correction {
+interface Correction {
   /** The one name that was clearly meant. */
   repair: Spelling | null;
   /** Otherwise, the names that may have been. */

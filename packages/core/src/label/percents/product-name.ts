@@ -6,7 +6,7 @@ import { findAmounts, withoutAmounts } from '../text/amounts';
 /** What some words of a product's name stand for: any of a few actives, or a whole class. */
 export type Subject = { activeIds: readonly string[] } | { class: ActiveClass };
 
-export interface Mention {
+interface Mention {
   subject: Subject;
   percent: number | null;
 }
