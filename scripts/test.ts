@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { ExecaError } from 'execa';
 import { glob } from 'tinyglobby';
 import { ensureBrowser } from './browser';
 import { checkImports } from './check-imports';
@@ -47,8 +48,16 @@ const onRequest = {
 
 const all = new Map<string, () => Promise<unknown>>(Object.entries({ ...stages, ...onRequest }));
 const wanted = process.argv.slice(2);
+const failed: string[] = [];
 for (const name of wanted.length > 0 ? wanted : Object.keys(stages)) {
   const stage = all.get(name);
   if (!stage) throw new Error(`No stage "${name}". There are: ${[...all.keys()].join(', ')}.`);
-  await step(`Checking: ${name}`, stage);
+  await step(`Checking: ${name}`, stage).catch((error: unknown) => {
+    console.error(error instanceof ExecaError ? error.shortMessage : error);
+    failed.push(name);
+  });
+}
+if (failed.length > 0) {
+  console.error(`✗ Failed: ${failed.join(', ')}. Run one again with: npm test -- STAGE`);
+  process.exitCode = 1;
 }

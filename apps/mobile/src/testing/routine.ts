@@ -54,7 +54,7 @@ export async function shelve(
   };
   const repeats = Object.entries(slots).map(([slot, weekdays]) => [slot, { weekdays, useAnyway: false }]);
   await saveShelfEntry({ product, item: { ...newShelfItem(id), ...item } }, Object.fromEntries(repeats));
-  return (await readShelfProducts(MONDAY)).find((one) => one.id === id)!;
+  return (await readShelfProducts(MONDAY)).find((one) => one.id === id);
 }
 
 export const checkIn = (fields = {}) => ({
