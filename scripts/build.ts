@@ -29,6 +29,8 @@ const targets: Record<string, Target> = {
         platform: 'node',
         format: 'esm',
         target: 'node20',
+        // A library's malformed manifest is nothing that a user can act on.
+        logOverride: { 'package.json': 'silent' },
         // What cannot be bundled (native code, wasm, dynamic requires) is a dependency of the root package.
         external: Object.keys(manifest.dependencies),
         banner: {

@@ -34,6 +34,13 @@ export interface Report extends StoredGrade {
   product: Product;
 }
 
+/** Counts a grade against the month's quota, and says whether it is the sample report. */
+async function spend(transaction: Transaction, { letter }: Grade): Promise<boolean> {
+  const spent = spendGrade(await usage.read(), letter, localDay(new Date()));
+  usage.put(transaction, spent.usage);
+  return spent.sample;
+}
+
 /**
  * Stores a product with its grade and uses quota, in one step. Resolves to the grade's id, or to null,
  * with nothing stored, when the month's free grades are used up.
@@ -41,35 +48,47 @@ export interface Report extends StoredGrade {
 export const storeGrade = (fields: NewProduct | Product, grade: Grade): Promise<string | null> =>
   transact(async (transaction) => {
     const date = new Date();
-    const used = await usage.read();
-    if (gradesLeft(used, localDay(date)) === 0 && !isPremium(await entitlement.read(), date)) return null;
+    const left = gradesLeft(await usage.read(), localDay(date));
+    if (left === 0 && !isPremium(await entitlement.read(), date)) return null;
 
-    const spent = spendGrade(used, grade.letter, localDay(date));
+    const sample = await spend(transaction, grade);
     const product = { id: newId(), createdAt: now(), ...fields };
     const id = newId();
     transaction.put(products, product);
-    transaction.put(grades, { id, productId: product.id, createdAt: now(), sample: spent.sample, grade });
-    usage.put(transaction, spent.usage);
+    transaction.put(grades, { id, productId: product.id, createdAt: now(), sample, grade });
     if (!('id' in fields)) clearDraft(transaction);
     return id;
   });
 
-/** Grades a stored product again with the current reference, if it has a grade. This uses no quota. */
-async function putNewGrade(transaction: Transaction, product: Product): Promise<void> {
-  for (const stored of await grades.where(Q.where('productId', product.id))) {
-    const result = gradeProduct(gradeInputOf(product), await readReference());
-    if (!result.ok) throw new Error(result.error.message);
-    transaction.put(grades, { ...stored, grade: result.grade });
-  }
+/** A product's stored grade, if it has one, and the grade that the current reference gives it. */
+async function gradeAgain(product: Product): Promise<[StoredGrade, Grade] | null> {
+  const [stored] = await grades.where(Q.where('productId', product.id));
+  if (!stored) return null;
+  const result = gradeProduct(gradeInputOf(product), await readReference());
+  if (!result.ok) throw new Error(result.error.message);
+  return [stored, result.grade];
 }
 
-export const regrade = (product: Product) => transact((transaction) => putNewGrade(transaction, product));
+export const regrade = (product: Product) =>
+  transact(async (transaction) => {
+    const again = await gradeAgain(product);
+    if (again) transaction.put(grades, { ...again[0], grade: again[1] });
+  });
 
-/** Writes a product's changes. Its grade is worked out again only if they bear on it. */
+/**
+ * Writes a product's changes, and works its grade out again if they bear on it. That is free, unless it gives
+ * a report its first letter: this counts as a grade and may be the sample, but is never refused.
+ */
 export async function putProduct(transaction: Transaction, product: Product): Promise<void> {
   const before = await products.find(product.id);
   transaction.put(products, product);
-  if (before && !dequal(gradeInputOf(before), gradeInputOf(product))) await putNewGrade(transaction, product);
+  const again = before && !dequal(gradeInputOf(before), gradeInputOf(product)) && (await gradeAgain(product));
+  if (!again) return;
+
+  const [stored, grade] = again;
+  const isFirstLetter = stored.grade.letter === 'none' && !stored.sample;
+  const sample = isFirstLetter ? await spend(transaction, grade) : stored.sample;
+  transaction.put(grades, { ...stored, sample, grade });
 }
 
 export const saveProduct = (product: Product) => transact((transaction) => putProduct(transaction, product));

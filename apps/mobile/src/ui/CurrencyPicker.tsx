@@ -1,12 +1,14 @@
-import { CURRENCIES } from '@skingrade/core';
+import { capitalise, CURRENCIES } from '@skingrade/core';
 import { useState } from 'react';
 import { Picker } from './Picker';
 
 // Hermes has no Intl.DisplayNames, so the name is taken from an amount: "2 euros".
 const nameOf = (currency: string) =>
-  (2)
-    .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'name' })
-    .replace(/^[\d.\s]+(.)/, (_, first: string) => first.toUpperCase());
+  capitalise(
+    (2)
+      .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'name' })
+      .replace(/^[\d.\s]+/, ''),
+  );
 
 export function CurrencyPicker(props: { onPick: (currency: string) => void; onClose: () => void }) {
   const [options] = useState(() =>

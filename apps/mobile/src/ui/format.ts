@@ -1,4 +1,4 @@
-import { minorUnits, type Category } from '@skingrade/core';
+import { capitalise, minorUnits, type Category } from '@skingrade/core';
 
 /** An amount in major units. Small amounts, such as a price per ml, keep two significant digits. */
 export function formatMoney(amount: number, currency: string): string {
@@ -22,5 +22,4 @@ export const counted = (count: number, noun: string): string => `${count} ${noun
 export const dotted = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export const categoryLabel = (category: Category): string =>
-  category.charAt(0).toUpperCase() + category.slice(1);
+export const categoryLabel: (category: Category) => string = capitalise;

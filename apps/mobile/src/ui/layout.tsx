@@ -87,6 +87,18 @@ export function Section({ title, hint, action, children }: SectionProps) {
   );
 }
 
+/** Less than a `Section`: a small heading over a few rows. */
+export function Group({ title, children }: Pick<SectionProps, 'title' | 'children'>) {
+  return (
+    <Stack gap="sm">
+      <Heading variant="overline" color="muted">
+        {title}
+      </Heading>
+      {children}
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: 'row' },

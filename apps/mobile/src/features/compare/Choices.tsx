@@ -1,7 +1,6 @@
 import type { Dupe } from '@skingrade/contract';
 import { productTraits, type Letter } from '@skingrade/core';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import type { ReactNode } from 'react';
 import { productOf } from '../../data/catalog';
 import { useRecentReports } from '../../data/grades';
 import { gradeInputOf, productTitle, type NewProduct } from '../../data/products';
@@ -10,14 +9,13 @@ import { useShelf } from '../../data/routine/shelf';
 import { Button } from '../../ui/Button';
 import { dotted } from '../../ui/format';
 import { GradeBadge } from '../../ui/GradeBadge';
-import { List, Stack } from '../../ui/layout';
+import { Group, List } from '../../ui/layout';
 import { ProductArt } from '../../ui/packs';
 import { packText } from '../../ui/price-format';
 import { useOpenTab } from '../../ui/routes';
 import { Row } from '../../ui/Row';
 import { ShelfList } from '../../ui/ShelfList';
 import { EmptyState } from '../../ui/states';
-import { Heading } from '../../ui/Text';
 
 const RECENT = 10;
 
@@ -100,16 +98,5 @@ export function Choices({ dupes, except, onPick }: Props) {
         </Group>
       )}
     </>
-  );
-}
-
-function Group({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Stack gap="sm">
-      <Heading variant="overline" color="muted">
-        {title}
-      </Heading>
-      {children}
-    </Stack>
   );
 }

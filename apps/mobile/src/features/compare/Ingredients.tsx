@@ -1,11 +1,11 @@
+import { capitalise } from '@skingrade/core';
 import { counted } from '../../ui/format';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Pair, type Sides } from './Pair';
 
-const listed = (names: string[]) =>
-  names.map((name) => name.charAt(0).toUpperCase() + name.slice(1)).join(', ') || 'Nothing';
+const listed = (names: string[]) => names.map(capitalise).join(', ') || 'Nothing';
 
 /** What the two lists share, and what each has to itself. */
 export function Ingredients({ sides }: { sides: Sides }) {

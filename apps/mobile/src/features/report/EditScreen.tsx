@@ -43,6 +43,7 @@ function EditView({ report: { product, grade } }: ReportProps) {
       >
         <Text color="muted">
           Corrections are free. If one changes a dose, the report is worked out again.
+          {grade.letter === 'none' && ' If it then gets its first letter, that counts as a grade.'}
         </Text>
         {present.size > 0 && (
           <PercentFields

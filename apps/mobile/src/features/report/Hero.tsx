@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { capitalise } from '@skingrade/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { productTitle } from '../../data/products';
 import { categoryLabel, dotted, formatPrice } from '../../ui/format';
@@ -39,9 +40,7 @@ export function Hero({ report, locked, sample }: ReportProps & { sample: boolean
         {locked ? (
           <LetterScale letter={grade.letter} />
         ) : (
-          <Text variant="lead">
-            {grade.verdict.replace(/^No graded actives: (.)/, (_, first: string) => first.toUpperCase())}
-          </Text>
+          <Text variant="lead">{capitalise(grade.verdict.replace('No graded actives: ', ''))}</Text>
         )}
       </Card>
     </Stack>

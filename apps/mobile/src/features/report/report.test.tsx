@@ -37,6 +37,20 @@ it('grades again for free when a correction brings a percentage', async () => {
   expect((await usage.read()).gradesUsedMonth).toBe(1);
 });
 
+it('counts a correction that brings the first letter as a grade, which can be the sample', async () => {
+  const inciText = 'Aqua, Glycerin, Phenoxyethanol, Lactic Acid';
+  const { press } = await renderApp({ seed: () => seedGrade({ inciText }) });
+  await press(/Test Serum/);
+  expect(await screen.findByText('No graded actives')).toBeOnTheScreen();
+
+  await press(/Edit details/);
+  fireEvent.changeText(await screen.findByLabelText('Product name'), 'Lactic Acid 5% Serum');
+  await press('Save');
+
+  expect(await screen.findByText('5%, by label')).toBeOnTheScreen();
+  expect(await usage.read()).toMatchObject({ gradesUsedMonth: 1, sampleUsed: true });
+});
+
 it('deletes a product after a question, and gives no quota back', async () => {
   const { press } = await renderApp({ seed: () => seedGrade() });
   await press(/Test Serum/);

@@ -22,7 +22,7 @@ import { formatTime } from '../../ui/reminder-text';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { Group, Setting } from './rows';
+import { Setting, Settings } from './rows';
 import { YourData } from './YourData';
 
 export function SettingsScreen() {
@@ -35,7 +35,7 @@ export function SettingsScreen() {
       <You stored={stored} />
       <Membership />
       <YourData />
-      <Group title="About">
+      <Settings title="About">
         <Setting
           icon={BookOpen}
           title="How grading works"
@@ -43,7 +43,7 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('HowItWorks')}
         />
         <Row title="This is not medical advice" detail={DISCLAIMER} />
-      </Group>
+      </Settings>
       <Text variant="caption" color="muted" centered>
         {dotted(`SkinGrade ${Constants.expoConfig?.version ?? ''}`, `reference ${reference.version}`)}
       </Text>
@@ -59,7 +59,7 @@ function You({ stored }: { stored: Profile }) {
   const skin = dotted(skinType && SKIN_TYPE_LABELS[skinType], ...goals.map((goal) => GOAL_LABELS[goal]));
   return (
     <>
-      <Group title="You">
+      <Settings title="You">
         <Setting
           icon={ScanFace}
           title="Skin profile"
@@ -78,7 +78,7 @@ function You({ stored }: { stored: Profile }) {
           detail={`${currencyOf(stored)}, for the prices that you enter`}
           onPress={() => setChoosingCurrency(true)}
         />
-      </Group>
+      </Settings>
       {choosingCurrency && (
         <CurrencyPicker
           onPick={(currency) => update.mutate({ currency })}
@@ -95,7 +95,7 @@ function Membership() {
   const plan = usePlan();
   const { restore, busy } = useRestorePurchases();
   return (
-    <Group title="Account and plan">
+    <Settings title="Account and plan">
       <Setting
         icon={UserRound}
         title="Account"
@@ -109,6 +109,6 @@ function Membership() {
         onPress={() => navigation.navigate('Paywall')}
       />
       <Setting icon={RotateCcw} title="Restore purchases" busy={busy} onPress={restore} />
-    </Group>
+    </Settings>
   );
 }

@@ -15,12 +15,12 @@ import { Notice } from '../../ui/Notice';
 import { useOpenTab } from '../../ui/routes';
 import { Confirm, Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
-import { Group, Setting } from './rows';
+import { Setting, Settings } from './rows';
 
 export function YourData() {
   const exporting = useMutation({ mutationFn: exportData });
   return (
-    <Group title="Your data">
+    <Settings title="Your data">
       <Setting
         icon={Download}
         title="Export your data"
@@ -30,7 +30,7 @@ export function YourData() {
       />
       <Import />
       <DeleteAll />
-    </Group>
+    </Settings>
   );
 }
 

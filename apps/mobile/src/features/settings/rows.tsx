@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../ui/Icon';
-import { List, Stack } from '../../ui/layout';
+import { Group, List } from '../../ui/layout';
 import { Row } from '../../ui/Row';
-import { Heading } from '../../ui/Text';
 import { useLargeText } from '../../ui/text-scale';
 import { radius, space, useColors, type Tone } from '../../ui/theme';
 
-export function Group({ title, children }: { title: string; children: ReactNode }) {
+export function Settings({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Stack gap="sm">
-      <Heading variant="overline" color="muted">
-        {title}
-      </Heading>
+    <Group title={title}>
       <List>{children}</List>
-    </Stack>
+    </Group>
   );
 }
 

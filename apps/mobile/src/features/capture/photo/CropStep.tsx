@@ -7,10 +7,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../platform/ocr.types';
 import { Button } from '../../../ui/Button';
 import { Inline, Stack } from '../../../ui/layout';
+import { ProgressBar } from '../../../ui/ProgressBar';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
-import { GUTTER, radius, space, useColors } from '../../../ui/theme';
+import { GUTTER, space, useColors } from '../../../ui/theme';
 import { OtherWays } from '../OtherWays';
 import { isWhole, turnCrop, WHOLE } from './crop';
 import { CropButtons } from './CropButtons';
@@ -104,7 +105,6 @@ export function CropStep({ photo, onRead, onRetake }: Props) {
 }
 
 function Progress({ share }: { share: number }) {
-  const colors = useColors();
   const percent = Math.round(share * 100);
   return (
     <Stack gap="sm">
@@ -118,9 +118,8 @@ function Progress({ share }: { share: number }) {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={[styles.track, { backgroundColor: colors.line }]}
       >
-        <View style={{ flex: 1, width: `${Math.max(4, percent)}%`, backgroundColor: colors.accent }} />
+        <ProgressBar share={Math.max(0.04, share)} />
       </View>
     </Stack>
   );
@@ -130,5 +129,4 @@ const styles = StyleSheet.create({
   table: { flex: 1, minHeight: 140, padding: space.xl },
   tools: { flexGrow: 0, maxHeight: '55%' },
   toolsContent: { paddingHorizontal: GUTTER, paddingTop: space.md, paddingBottom: space.xs, gap: space.xs },
-  track: { height: 8, borderRadius: radius.round, overflow: 'hidden' },
 });
