@@ -25,5 +25,8 @@ export const profile = defineDocument('profile', profileSchema, () => ({
 export const updateProfile = (fields: Partial<Profile>) =>
   profile.update((current) => ({ ...current, ...fields }));
 
-export const currencyOf = ({ currency }: Profile): string =>
-  currency ?? CURRENCIES.find((code) => code === getLocales()[0].currencyCode) ?? 'USD';
+export function currencyOf({ currency }: Profile): string {
+  if (currency) return currency;
+  const [{ currencyCode }] = getLocales();
+  return CURRENCIES.find((code) => code === currencyCode) ?? 'USD';
+}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { dequal } from 'dequal';
 import { useEffect, useRef, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { View, type ScrollView } from 'react-native';
 import { saveDraft, startDraft } from '../../data/draft';
 import { emptyForm, productResolver, type ProductForm } from '../../data/product-form';
@@ -15,47 +15,27 @@ import { Confirm } from '../../ui/Sheet';
 import { Allowance } from './Allowance';
 import { ListField } from './ListField';
 import { Sources } from './Sources';
-import { useSubmit } from './useSubmit';
+import { SubmitButton } from './SubmitButton';
 
+/** Whatever changes with a key press or a request stands in a part of its own, so that the rest is not drawn again. */
 export function GradeForm({ initial, revision }: { initial: ProductForm; revision: string }) {
   const reference = useReference();
   const form = useForm({ defaultValues: initial, resolver: productResolver });
   const scroll = useRef<ScrollView>(null);
   const detailsTop = useRef(0);
   // Focus alone brings a field into view, but leaves its error under the footer.
-  const { submit, busy } = useSubmit(form, (field) => {
+  const reveal = (field: string) => {
     if (field === 'percents') scroll.current?.scrollToEnd();
     else if (field !== 'inciText') scroll.current?.scrollTo({ y: detailsTop.current, animated: false });
-  });
-  const filled = useWatch({
-    control: form.control,
-    compute: (values) => !dequal(values, emptyForm(values.currency)),
-  });
-  const [clearing, setClearing] = useState(false);
-  const clear = useMutation({ mutationFn: () => startDraft({}) });
-
-  const { mutate: keep } = useMutation({ mutationFn: (values: ProductForm) => saveDraft(values, revision) });
-  const { subscribe } = form;
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
-    [subscribe, keep],
-  );
+  };
 
   return (
     <FormProvider {...form}>
       <Screen
         title="Grade"
-        action={
-          <Button
-            disabled={!filled}
-            kind="quiet"
-            label="Clear"
-            spokenLabel="Clear the form"
-            onPress={() => setClearing(true)}
-          />
-        }
+        action={<ClearButton />}
         scrollRef={scroll}
-        footer={<Button label="Submit" onPress={submit} busy={busy} />}
+        footer={<SubmitButton form={form} reveal={reveal} />}
       >
         <Allowance />
         <Sources />
@@ -70,6 +50,26 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
         </View>
         <PercentFields reference={reference} offered={reference.actives.filter(({ graded }) => graded)} />
       </Screen>
+      <DraftKeeper revision={revision} />
+    </FormProvider>
+  );
+}
+
+function ClearButton() {
+  const filled = useWatch<ProductForm, boolean>({
+    compute: (values) => !dequal(values, emptyForm(values.currency)),
+  });
+  const [clearing, setClearing] = useState(false);
+  const clear = useMutation({ mutationFn: () => startDraft({}) });
+  return (
+    <>
+      <Button
+        disabled={!filled}
+        kind="quiet"
+        label="Clear"
+        spokenLabel="Clear the form"
+        onPress={() => setClearing(true)}
+      />
       {clearing && (
         <Confirm
           title="Clear the form?"
@@ -79,6 +79,16 @@ export function GradeForm({ initial, revision }: { initial: ProductForm; revisio
           onClose={() => setClearing(false)}
         />
       )}
-    </FormProvider>
+    </>
   );
+}
+
+function DraftKeeper({ revision }: { revision: string }) {
+  const { subscribe } = useFormContext<ProductForm>();
+  const { mutate: keep } = useMutation({ mutationFn: (values: ProductForm) => saveDraft(values, revision) });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
+    [subscribe, keep],
+  );
+  return null;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { usePremium } from '../../data/entitlement';
 import { profile } from '../../data/profile';
 import { DISCLAIMER } from '../../ui/disclaimer';
@@ -24,10 +25,10 @@ const cautionTitles = {
 
 function ReportView({ report, locked }: ReportProps) {
   const navigation = useNavigation();
-  const { id: gradeId, grade, product } = report;
+  const { id: gradeId, grade } = report;
   const sample = usePremium() === false && report.sample;
-  const skin = profile.useValue();
-  const unrecognised = grade.ingredients.flatMap(({ name, text }) => (name === null ? text : []));
+  // What stands below the first screenful is drawn a frame later.
+  const whole = useDeferredValue(true, false);
   return (
     <Screen footer={<MainActions report={report} />}>
       <Hero report={report} locked={locked} sample={sample} />
@@ -50,6 +51,17 @@ function ReportView({ report, locked }: ReportProps) {
           ))}
         </Stack>
       )}
+      {whole && <Details report={report} locked={locked} sample={sample} />}
+    </Screen>
+  );
+}
+
+function Details({ report, locked, sample }: ReportProps & { sample: boolean }) {
+  const { grade, product } = report;
+  const skin = profile.useValue();
+  const unrecognised = grade.ingredients.flatMap(({ name, text }) => (name === null ? text : []));
+  return (
+    <>
       {skin && <ForYourSkin grade={grade} skin={skin} locked={locked} />}
       {!locked && <Unscored grade={grade} />}
       {!locked && grade.ingredients.length > 0 && <IngredientList grade={grade} />}
@@ -65,7 +77,7 @@ function ReportView({ report, locked }: ReportProps) {
         {product.credit !== null && `${product.credit}\n`}
         {DISCLAIMER}
       </Text>
-    </Screen>
+    </>
   );
 }
 

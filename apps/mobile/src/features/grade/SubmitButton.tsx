@@ -6,13 +6,17 @@ import { storeGrade } from '../../data/grades';
 import { fieldOf, type ProductForm } from '../../data/product-form';
 import { gradeInputOf, type NewProduct } from '../../data/products';
 import { useReference } from '../../data/reference';
+import { Button } from '../../ui/Button';
 import { undecided } from '../../ui/LabelReview';
 
+interface Props {
+  form: UseFormReturn<ProductForm, unknown, NewProduct>;
+  /** Brings a refused field into view. */
+  reveal: (field: string) => void;
+}
+
 /** Grades what is on the form, then opens its report or the Paywall. A refusal lands on its field. */
-export function useSubmit(
-  form: UseFormReturn<ProductForm, unknown, NewProduct>,
-  reveal: (field: string) => void,
-) {
+export function SubmitButton({ form, reveal }: Props) {
   const navigation = useNavigation();
   const reference = useReference();
 
@@ -37,5 +41,5 @@ export function useSubmit(
   const { mutate, isPending } = useMutation({
     mutationFn: () => form.handleSubmit(grade, (errors) => reveal(Object.keys(errors).join()))(),
   });
-  return { submit: mutate, busy: isPending };
+  return <Button label="Submit" onPress={mutate} busy={isPending} />;
 }
