@@ -1,5 +1,6 @@
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { queryClient } from '../data/query-client';
 
 jest.mock(
@@ -12,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 logger.silence();
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
 queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
