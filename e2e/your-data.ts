@@ -9,20 +9,26 @@ export async function openSettings(page: Page) {
   await button(page, 'Settings').click();
 }
 
-/** From Settings, the text of an export. */
-export async function exportFile(page: Page): Promise<string> {
+/** From Settings, the path of a downloaded export. */
+export async function downloadExport(page: Page): Promise<string> {
   const download = page.waitForEvent('download');
   await button(page, /^Export your data/).click();
-  return readFile(await (await download).path(), 'utf8');
+  return (await download).path();
+}
+
+/** From Settings, the text of an export. */
+export const exportFile = async (page: Page): Promise<string> => readFile(await downloadExport(page), 'utf8');
+
+export async function openChooser(page: Page) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Import an export/).click();
+  return chooser;
 }
 
 /** From Settings, picks a file that holds this text. */
 export async function chooseFile(page: Page, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Import an export/).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  const chooser = await openChooser(page);
+  await chooser.setFiles({ name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
 
 /** From Settings, imports an export's text, and ends on Home. */
