@@ -128,6 +128,27 @@ it('estimates an active that a curator added, from its range alone', () => {
   expect(late.status).toMatch(/underDosed|decorative/);
 });
 
+it('is the same wherever a second form stands', () => {
+  const names = [
+    'Water',
+    'Glycerin',
+    'Sodium Hyaluronate',
+    'Carbomer',
+    'Biotin',
+    'Silica',
+    'Squalane',
+    'Betaine',
+  ];
+  const doses = [3, 4, 5, 6, 7, 8].map((at) => {
+    const { estimatedPercent, range } = doseIn(
+      names.toSpliced(at, 0, 'Hyaluronic Acid').join(', '),
+      'hyaluronic-acid',
+    );
+    return [estimatedPercent, ...range].join();
+  });
+  expect(new Set(doses).size).toBe(1);
+});
+
 it('stays within its bounds at the end of the longest list', () => {
   const filler = Array.from(
     { length: 495 },

@@ -55,6 +55,7 @@ export function lineupOf(
   const water = ingredients.findIndex(({ name, position }) => name === 'water' && position !== null);
   const entries: Entry[] = [];
   const actives: Entry[] = [];
+  let pastMarker = 0;
   // An extract that stands ahead of the water and of every bulk ingredient is the base, not a trace.
   let pastBase = false;
   const waterless = isWaterless(ingredients, line);
@@ -70,7 +71,7 @@ export function lineupOf(
       continue;
     }
 
-    if (index > line + PAST_THE_MARKER && !korean) continue;
+    if (index > line && ++pastMarker > PAST_THE_MARKER && !korean) continue;
 
     const beforeLine = index < line;
     const stated = activeId === null ? ingredient.percent : (declared.get(activeId) ?? null);

@@ -12,7 +12,7 @@ import { explainScore } from './score';
 import { verdictFor } from './verdict';
 
 /** Rises whenever a change to reading, estimating or scoring can change a grade. */
-const RULES_VERSION = 2;
+const RULES_VERSION = 3;
 const NAME_LIMIT = 300;
 const NO_CLAIMS: Claims = { activeIds: [], classes: [] };
 

@@ -25,7 +25,8 @@ export function shapeOf(key: string): string {
     : letters;
 }
 
-export const wordsOf = (text: string): string[] => fold(text).match(/[a-z]+/g) ?? [];
+/** A misread letter parts no word: `Ect0in` does not end in `in`. */
+export const wordsOf = (text: string): string[] => fold(text).match(/[a-z]+(?:[\d@!$][a-z]+)*/g) ?? [];
 
 export const firstWord = (name: string): string => /^[^ /]*/.exec(name)?.[0] ?? '';
 

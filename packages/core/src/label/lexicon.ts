@@ -72,8 +72,10 @@ export class Lexicon {
     const referenceNames = [...activeNames, ...markerNames].map(({ name }) => name);
     for (const printed of [...referenceNames, ...Object.values(ingredientGroups).flat()]) {
       const text = printed.trim().toLowerCase();
-      // `Aqua/Water` and `Retinol (Vitamin A)` are their first name over again.
-      const same = /[(/]/.test(text) ? this.find(text.replace(/\(.*\)|\/.*/, '')) : null;
+      // `Aqua/Water` and `Vitamin A (Retinol)` are one of their names over again.
+      const same = /[(/]/.test(text)
+        ? (this.find(text.replace(/\(.*\)|\/.*/, '')) ?? this.find(text.replace(/.*\(/, '')))
+        : null;
       add(text, same?.name ?? text, same?.substance ?? null);
     }
   }

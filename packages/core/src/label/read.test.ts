@@ -90,6 +90,16 @@ describe('a list as people really paste it', () => {
     'Aqua, Niacinamide, Glycerin, Phenoxyethanol.\nPairs well with: Retinol, Caffeine, Urea',
     'Aqua, Niacinamide, Glycerin, Phenoxyethanol.\nYou may also like\nRetinol 1%\nSalicylic Acid 2%',
     'Aqua. Niacinamide. Glycerin. Phenoxyethanol. Keep in a cool place.',
+    'Aqua–Niacinamide–Glycerin–Phenoxyethanol',
+    'Aqua_Niacinamide_Glycerin_Phenoxyethanol',
+    'Aqua I Niacinamide I Glycerin l Phenoxyethanol',
+    'Ａｑｕａ､Ｎｉａｃｉｎａｍｉｄｅ﹐Glycerin；Phenoxyethanol',
+    'Aqua\nNiacina\nmide\nGlycerin\nPhenoxyethanol',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol\n✗ Retinol ❌ Salicylic Acid',
+    'Aqua, Niacinamide, Glycerin, Phenoxyethanol\n0% Retinol, 0% Parabens',
+    'What’s in it Aqua, Niacinamide, Glycerin, Phenoxyethanol',
+    'Made with Water, Niacinamide, Glycerin, Phenoxyethanol',
+    'Contents Aqua, Niacinamide, Glycerin, Phenoxyethanol',
   ])('reads as its clean form: %j', (text) => {
     expect(namesIn(text)).toEqual(CLEAN);
     expect(placesIn(text)).toEqual([1, 2, 3, 4]);
@@ -135,6 +145,16 @@ describe('a list as people really paste it', () => {
 
   it('joins a name that a stray separator cut in two', () => {
     expect(namesIn('Aqua, Caprylic, Capric Triglyceride')).toEqual(['water', 'caprylic/capric triglyceride']);
+  });
+
+  it.each([
+    ['Vitamin A (Retinol)', 'retinol'],
+    ['BG', 'butylene glycol'],
+    ['EDTA-2Na', 'disodium edta'],
+    ['Carboxyvinyl Polymer', 'carbomer'],
+    ['Na Hyaluronate', 'sodium hyaluronate'],
+  ])('knows %s as %s', (printed, name) => {
+    expect(namesIn(`Aqua, ${printed}`)).toEqual(['water', name]);
   });
 
   it('takes a translated name as the 1% marker', () => {

@@ -5,7 +5,7 @@ import { labelOf } from './layout/label';
 import { sectionsOf } from './layout/sections';
 import { tokenise } from './layout/tokens';
 import { lexiconOf } from './lexicon';
-import type { ReadOptions, ReadRefusal, ReadResult } from './types';
+import type { Ingredient, ReadOptions, ReadRefusal, ReadResult } from './types';
 
 export const LIST_LIMITS = { characters: 20_000, ingredients: 500 } as const;
 
@@ -20,15 +20,30 @@ const tooMany = (): ReadResult =>
     `That is more than ${LIST_LIMITS.ingredients} ingredients. Paste one product's list.`,
   );
 
-function whyUnrecognised(text: string): string {
-  if (/^\s*(?:https?:\/\/|www\.)\S+\s*$/i.test(text)) {
-    return 'That is a web address, and no ingredient was recognised in it. Open the page, and paste the ingredient list itself.';
+const WEB_ADDRESS = /^\s*(?:https?:\/\/|www\.|[\w.-]{1,200}\.(?:com|org|net|[a-z]{2})\/)\S+\s*$/i;
+const OTHER_SCRIPT = /[\u0370-\u1dff\u3040-\ud7af]/;
+
+const NOTHING_RECOGNISED = {
+  address:
+    'That is a web address, and no ingredient was recognised in it. Open the page, and paste the ingredient list itself.',
+  script:
+    'No ingredient list was recognised, as SkinGrade reads only the Latin alphabet. Look on the pack for the list in INCI names, which often starts with "Aqua" or "Water".',
+  prose:
+    'No ingredient list was recognised in this text. Look on the pack for the list that often starts with "Aqua" or "Water".',
+};
+
+const isRecognised = ({ name, text }: Ingredient): boolean => name !== null && hasLetters(text);
+
+/** Why these names make no list, if they do not. One in another script keeps a few Latin ones, such as `BHT`. */
+function whyNoList(text: string, ingredients: readonly Ingredient[]): string | null {
+  if (!ingredients.some(isRecognised)) {
+    const inOtherScript = text.split(OTHER_SCRIPT).length > text.split(/[a-z]/i).length;
+    return NOTHING_RECOGNISED[inOtherScript ? 'script' : 'prose'];
   }
-  const otherScript = text.replace(/[^\u0370-\u1dff\u3040-\ud7af]/g, '').length;
-  if (otherScript > text.replace(/[^a-z]/gi, '').length) {
-    return 'No ingredient was recognised, as SkinGrade reads only the Latin alphabet. Look on the pack for the list in INCI names, which often starts with "Aqua" or "Water".';
-  }
-  return 'No ingredient list was recognised in this text. Look on the pack for the list that often starts with "Aqua" or "Water".';
+  if (!OTHER_SCRIPT.test(text)) return null;
+  if (ingredients.some(({ activeId, name }) => activeId !== null || name === 'water')) return null;
+  const unread = ingredients.filter((each) => each.name === null && OTHER_SCRIPT.test(each.text));
+  return unread.length > ingredients.filter(isRecognised).length ? NOTHING_RECOGNISED.script : null;
 }
 
 function severalLists(text: string, lists: List[]): ReadResult {
@@ -58,6 +73,7 @@ export function readLabel(
     );
   }
   if (!/\S/.test(text)) return refuse('empty', 'The ingredient list is empty. Paste or type it first.');
+  if (WEB_ADDRESS.test(text)) return refuse('nothingRecognised', NOTHING_RECOGNISED.address);
 
   const tokens = tokenise(text, { lexicon: lexiconOf(reference), keepAsTyped }, LIST_LIMITS.ingredients);
   if (!tokens) return tooMany();
@@ -67,7 +83,6 @@ export function readLabel(
   if (lists.length > 1) return severalLists(text, lists);
 
   const label = labelOf(lists[0] ?? []);
-  return label.ingredients.some(({ name, text: printed }) => name !== null && hasLetters(printed))
-    ? { ok: true, label }
-    : refuse('nothingRecognised', whyUnrecognised(text));
+  const why = whyNoList(text, label.ingredients);
+  return why === null ? { ok: true, label } : refuse('nothingRecognised', why);
 }

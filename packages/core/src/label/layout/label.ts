@@ -1,3 +1,4 @@
+import { isWater } from '../lexicon';
 import { shiftRepair, type Token } from '../names/parts';
 import { isRole } from '../text/prose';
 import type { Ingredient, Label, Repair } from '../types';
@@ -7,15 +8,17 @@ import type { Block } from './sections';
 
 const FORMULA_CODE = /^\W*[A-Z]{0,4}[ -]?\d{4}\w*$/;
 
-/** Whether words take no place in the list: a description, a name's role below it, or a code ahead of them all. */
-function isRemark({ part, gap }: Token, index: number): boolean {
+/** Whether words take no place in the list: a description, a name's role below it, or what leads up to the first name. */
+function isRemark({ part, gap }: Token, index: number, [, second]: readonly Token[]): boolean {
   if (part.isRemark || part.identity) return part.isRemark;
-  return (gap === 'line' && isRole(part.text)) || (index === 0 && FORMULA_CODE.test(part.text));
+  if (gap === 'line' && isRole(part.text)) return true;
+  if (index > 0) return false;
+  return FORMULA_CODE.test(part.text) || (second?.gap === 'space' && isWater(second.part.identity));
 }
 
 const withoutRemarks = (block: Block): Block =>
   block.tokens.some(isRemark)
-    ? { ...block, tokens: block.tokens.filter((token, index) => !isRemark(token, index)) }
+    ? { ...block, tokens: block.tokens.filter((token, index, all) => !isRemark(token, index, all)) }
     : block;
 
 const SHORTEST_ALPHABETICAL = 6;

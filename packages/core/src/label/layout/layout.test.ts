@@ -85,6 +85,7 @@ describe('refusals', () => {
     [`Peel\nIngredients: ${peel}\n\nNight Cream\nIngredients: ${cream}`, ['Peel', 'Night Cream']],
     [`${peel}. ${cream}.`, ['List 1', 'List 2']],
     [`${peel}\n${cream}`, ['List 1', 'List 2']],
+    [`${peel}\n-----\n${cream}`, ['List 1', 'List 2']],
     [`Glycolic Acid Peel\n${peel}\n\nRetinol Cream\n${cream}`, ['Glycolic Acid Peel', 'Retinol Cream']],
   ])("offers a kit's lists to pick from: %j", (text, titles) => {
     expect(refusalOf(text)).toMatchObject({
@@ -120,6 +121,10 @@ describe('refusals', () => {
     ['12345, 678', /No ingredient list/],
     ['https://example.com/retinol-serum', /web address/],
     ['www.example.com/products/retinol', /web address/],
+    ['https://example.com/serum?with=aqua,retinol', /web address/],
+    ['shop.example.com/products/retinol', /web address/],
+    ['Rinse with Water, then apply Retinol, Niacinamide and Urea.', /No ingredient list/],
+    ['水、ナイアシンアミド、グリセリン、BG、EDTA-2Na', /Latin alphabet/],
     ['정제수, 나이아신아마이드, 글리세린', /Latin alphabet/],
   ])('names the cause for %j', (text, cause) => {
     expect(refusalOf(text)).toMatchObject({

@@ -38,7 +38,7 @@ const LONGEST_TITLE = 120;
 const UNWRAPPED = 150;
 const SEPARATOR = /[,;](?![^()]*\))(?<!\d,(?=\d))/;
 
-const FOOTNOTE = /^ *\*+[a-z]/i;
+const FOOTNOTE = /^ *(?:\*+|0 ?% )[a-z]/i;
 const LONGEST_NAME = 80;
 
 const identityOf = (text: string, lexicon: Lexicon): Identity | null =>

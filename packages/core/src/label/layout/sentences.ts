@@ -118,7 +118,10 @@ export function listedIn({ heading, tokens }: Sentence): Token[] {
     return known > 2 || known >= proseAfter || first.part.percent !== null ? names : [];
   }
   // Prose can mention ingredients, and even list them, but only the real list opens with water or an amount.
-  const opening = names.findIndex(({ part }) => isWater(part.identity) || part.percent !== null);
+  const opening = names.findIndex(
+    ({ part }, index) =>
+      part.percent !== null || (isWater(part.identity) && names[index + 1]?.part.kind !== 'prose'),
+  );
   const fromOpening = opening < 0 ? [] : names.slice(opening);
   const negated =
     (absent || isNegation(lead.at(-1)?.part.text.slice(-60) ?? '')) &&

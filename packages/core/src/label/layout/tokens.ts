@@ -1,3 +1,4 @@
+import { keyOf } from '../keys';
 import { oncePer, type Lexicon } from '../lexicon';
 import { makePart, type Part, type Reading, type Token } from '../names/parts';
 import { readPiece } from '../names/piece';
@@ -30,10 +31,12 @@ const LOCANT = String.raw`(?:\d{1,2}(?:[ab]|alpha|beta)?'?|alpha|beta|gamma|cis|
 const LOCANT_END = new RegExp(`(?:^|[ ,-])${LOCANT}$`, 'i');
 const LOCANT_START = new RegExp(`^${LOCANT}(?:[,-]|$)`, 'i');
 
+const typedKey = ({ key, text, repairs }: Part): string => (repairs.length > 0 ? keyOf(text) : key);
+
 /** Whether a separator cut one name in two: `Caprylic, Capric Triglyceride`, `Methyl 2,4-Dihydroxybenzoate`. */
 function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
   if ((left.identity && right.identity) || left.kind !== 'name' || right.kind !== 'name') return false;
-  if (lexicon.spellings.has(left.key + right.key)) return true;
+  if (lexicon.spellings.has(typedKey(left) + typedKey(right))) return true;
   return !left.identity && !right.identity && LOCANT_END.test(left.text) && LOCANT_START.test(right.text);
 }
 

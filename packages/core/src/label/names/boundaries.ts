@@ -64,7 +64,9 @@ function endsBefore(name: Segment, rest: Segment, isFirst: boolean, bare: boolea
 function beginsAfter(rest: Segment, name: Segment, bare: boolean): boolean {
   const { after } = name.first;
   const { identity, percent } = name.part;
-  if (isGrammar(rest.last.plain)) return false;
+  // `Aqua` is no word of prose and ends no name, where `water` is both.
+  if (isWater(identity) && /^a/i.test(name.part.text)) return true;
+  if (isGrammar(rest.last.plain)) return isWater(identity) && name.part.text.startsWith('Water');
   if (rest.part.kind === 'prose') {
     return after === 'line' || (after !== 'link' && (percent !== null || isWater(identity)));
   }

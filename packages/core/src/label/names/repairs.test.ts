@@ -19,6 +19,18 @@ describe('a misread label', () => {
     ]);
   });
 
+  it('has its bars and hyphens taken for the letters and dots that they were', () => {
+    expect(namesIn('Aqua, Glycerin, Benzoy| Peroxide, Parfum')[2]).toBe('benzoyl peroxide');
+    expect(namesIn('AQUA-GLYCERIN-NIACINAMIDE-ALPHA-ARBUTIN-SODIUM HYALURONATE-PEG-40 STEARATE')).toEqual([
+      'water',
+      'glycerin',
+      'niacinamide',
+      'alpha-arbutin',
+      'sodium hyaluronate',
+      'peg-40 stearate',
+    ]);
+  });
+
   it('can have each repair undone', () => {
     expect(namesIn(text, ['Niacinarnide'])).toEqual(['water', null, 'glycerin', 'phenoxyethanol']);
     expect(namesIn(text, ['Glycerin Phenoxyethano1'])).toEqual(['water', 'niacinamide', null]);
@@ -43,6 +55,13 @@ describe('spelling', () => {
     ['Salicylic Add', 'Salicylic Acid'],
     ['Ascorbic Acicl', 'Ascorbic Acid'],
     ['Glycolic Acids', 'Glycolic Acid'],
+    ['Caffe1ne', 'Caffeine'],
+    ['Ect0in', 'Ectoin'],
+    ['Ph3noxyethanol', 'Phenoxyethanol'],
+    ['Niacinam!de', 'Niacinamide'],
+    ['Phenoxyethenol', 'Phenoxyethanol'],
+    ['Sodum Benzoate', 'Sodium Benzoate'],
+    ['Benzol Peroxide', 'Benzoyl Peroxide'],
     ['1RON OXIDES', 'IRON OXIDES'],
   ])('repairs %s to %s', (from, to) => {
     expect(among(from).repairs).toMatchObject([{ from, to }]);

@@ -32,9 +32,14 @@ const WORD =
 export const LINK = String.raw`and/or|and|et|und|y|(?<!vit\S*\s)e|[&+/\\-]+`;
 const LINK_WORD = new RegExp(`(?:${LINK})(?!\\S)`, 'iy');
 
+/** A camera takes the dots between names for hyphens. In text as short as one name, a hyphen is just that. */
+const MISREAD_BULLET = /(?<=[a-zA-Z]{3})-(?=[A-Z][a-zA-Z]{2})/g;
+const SEVERAL_NAMES_LONG = 70;
+
 /** The words outside brackets. `AcidHelianthus` is two, and `Ethyl-⏎hexyl` is one. */
 export function wordsIn(text: string, lexicon: Lexicon): Word[] {
-  const masked = withoutAmounts(blank(text, bracketPairs(text), '('), findAmounts(text), '%');
+  const outer = withoutAmounts(blank(text, bracketPairs(text), '('), findAmounts(text), '%');
+  const masked = text.length > SEVERAL_NAMES_LONG ? outer.replace(MISREAD_BULLET, '*') : outer;
   const words: Word[] = [];
   let linked = false;
   for (const { 0: found, index } of masked.matchAll(WORD)) {

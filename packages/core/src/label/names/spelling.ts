@@ -108,6 +108,8 @@ const numbersOf = (name: string): string => name.match(/(?<![a-z])\d+|\d+(?![a-z
 
 const CHEMICAL_ENDING = /(?:ic|ine?|ol|al|one|ane|ene|ate|ide|ose|ase)$/;
 
+const RELATIVE_ENDING = /(?:yl|ic|al|one|ene|ate|ite|ide|ose|ase)$/;
+
 /** Whether a camera saw two of a word's letters as one, or one as two. */
 const isMerged = (word: string, original: string): boolean =>
   Object.entries(MERGED).some(([letter, pairs]) =>
@@ -118,7 +120,9 @@ const isMerged = (word: string, original: string): boolean =>
 function isMistyped(word: string, original: string, decisive: boolean, lexicon: Lexicon): boolean {
   if (isMerged(word, original)) return !lexicon.hasWord(word);
   if (decisive && (word === `${original}s` || word === `${original}e`)) return true;
-  if (lexicon.hasWord(word) || skeleton(word) === skeleton(original)) return false;
+  // The relatives of an active or a marker are known, so a word that ends as no chemical does is none of them.
+  const mayBeRelative = !decisive || RELATIVE_ENDING.test(word);
+  if (lexicon.hasWord(word) || (mayBeRelative && skeleton(word) === skeleton(original))) return false;
   if (within(word, original, 1)) {
     const mayBeReal = CHEMICAL_ENDING.test(word) && word.length < 10 && !decisive;
     return !mayBeReal && (original.length > 4 || /^(?:acid|seed|leaf|root|oil|gum)$/.test(original));

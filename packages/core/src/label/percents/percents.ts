@@ -36,10 +36,10 @@ export function declaredPercents(
 ): DeclaredPercent[] {
   if (!label) return [];
   const declared = inList(label);
-  if (!name || !/\d/.test(name)) return declared;
+  if (!name || !/[\d０-９]/.test(name)) return declared;
 
   // A named active's own figure comes before its class's total.
-  const mentions = mentionsIn(name.replace(/％/g, '%'), reference).sort(
+  const mentions = mentionsIn(name, reference).sort(
     (a, b) => Number('class' in a.subject) - Number('class' in b.subject),
   );
   for (const { subject, percent } of mentions) {

@@ -1,4 +1,5 @@
 import type { ActiveClass, Reference } from '../../reference/schema';
+import { setOf } from '../../vocabulary/words';
 import { keyOf } from '../keys';
 import { lexiconOf, oncePer } from '../lexicon';
 import { findAmounts, withoutAmounts } from '../text/amounts';
@@ -12,7 +13,7 @@ interface Mention {
 }
 
 const CLASS_WORDS: Record<ActiveClass, string> = {
-  vitaminC: 'vitamin c, vitamine c, vitamina c, vit c, vita c',
+  vitaminC: 'vitamin c, vitamine c, vitamina c, vit c, vita c, vc',
   retinoid: 'retinoid, retinoids, vitamin a, vitamine a, vitamina a, vit a, pro-retinol',
   aha: 'aha, ahas, alpha hydroxy, alpha hydroxy acid, alpha hydroxy acids',
   bha: 'bha, bhas, beta hydroxy, beta hydroxy acid',
@@ -69,19 +70,27 @@ const subjectsOf = oncePer((reference: Reference) => {
 });
 
 /** Words that may stand between a percentage and its active: `10% Waterless Vitamin C`, `Vitamin C Serum 15%`. */
-const FILLER =
-  /^(?:pure|clean|active|waterless|encapsulated|liposomal|stabili[sz]ed|micronized|natural|vegan|multi|acids?|serum|solution|suspension|emulsion|spheres|booster|complex|cream|gel|lotion|toner|liquid|peel|drops|treatment|ampoule|essence|oil|cleanser|mask|face|facial|eye|body|night|day|daily|exfoliating|brightening|toning|de|di|of)$/;
+const FILLERS =
+  setOf(`pure clean active waterless encapsulated liposomal stabilised stabilized micronized natural
+  vegan multi acid acids high strength usp topical serum solution suspension emulsion spheres booster complex cream
+  creme gel lotion toner liquid peel drops treatment ampoule essence concentrate oil cleanser wash mask moisturizer
+  moisturiser ointment face facial eye body skin night day daily overnight exfoliating brightening toning hydrating
+  firming smoothing refining renewing renewal resurfacing repair intensive advanced anti aging ageing wrinkle pore
+  acne blemish de di of at al au`);
 /** A percentage before one of these is about price, size or origin. */
 const NO_DOSE = /^(?:off|more|extra|less|free|discount|organic)$/;
 /** Ingredients that names give figures for, and that the vocabulary has only within longer names. */
 const HEADLINERS =
-  /^(?:zinc|snail|mucin|cica|centella|heartleaf|propolis|rice|ginseng|mugwort|aloe|ferulic|acid)$/;
+  /^(?:zinc|snail|mucin|cica|centella|collagen|heartleaf|propolis|rice|ginseng|mugwort|aloe|ferulic|acid)$/;
 /** A figure above this that follows any other word is that word's: `Birch 70% Niacinamide Toner`. */
 const HIGHEST_LEADING = 40;
-const DENIED_BEFORE = /^(?:no|non|not|without|zero|sans|ohne|sin|senza|bio|phyto|botanical|plant)$/;
+const DENIED_BEFORE =
+  /\b(?:no|non|not|without|zero|sans|ohne|sin|senza|bio|phyto|botanical|plant|post|than|alternative to)$/;
 const DENIED_AFTER = /^(?:free|frei|alternative|alt|like|substitute|replacement)$/;
 
 type Item = { mention: Mention } | { percent: number } | { word: string };
+
+const wordOf = (item: Item | undefined): string => (item && 'word' in item ? item.word : '');
 
 function itemsIn(name: string, reference: Reference): Item[] {
   const { subjects, openings } = subjectsOf(reference);
@@ -103,12 +112,15 @@ function itemsIn(name: string, reference: Reference): Item[] {
       if (subject && !(last === at && NOT_VITAMIN_A.test(word))) found = { subject, last };
     }
     const percent = word.startsWith('\0') ? amounts.shift()?.percent : null;
-    if (typeof percent === 'number') items.push({ percent });
-    else if (!found) items.push({ word });
+    if (typeof percent === 'number') {
+      // In `Niacinamide Serum, 10%`, the mark parts the figure from nothing.
+      if (/^[,|]$/.test(wordOf(items.at(-1))) && !/^[a-z]/.test(words[at + 1] ?? '')) items.pop();
+      items.push({ percent });
+    } else if (!found) items.push({ word });
     else {
       const before = items.at(-1);
       const denied =
-        DENIED_BEFORE.test(words[at - 1] ?? '') ||
+        DENIED_BEFORE.test(words.slice(Math.max(0, at - 2), at).join(' ')) ||
         DENIED_AFTER.test(words[found.last + 1] ?? '') ||
         (before && 'percent' in before && before.percent === 0);
       items.push(denied ? { word } : { mention: { subject: found.subject, percent: null } });
@@ -118,40 +130,43 @@ function itemsIn(name: string, reference: Reference): Item[] {
   return items;
 }
 
-/** The mention that is next to a percentage on one side, across at most `fillers` words. */
-function neighbour(items: Item[], at: number, step: 1 | -1, fillers: number): Mention | null {
-  for (let distance = 1; distance <= fillers + 1; distance++) {
-    const item = items[at + step * distance];
-    if (item && 'mention' in item) return item.mention.percent === null ? item.mention : null;
-    if (!item || !('word' in item) || !FILLER.test(item.word)) return null;
-  }
-  return null;
+/** The index of the nearest item on one side that is no filler. */
+function pastFillers(items: Item[], at: number, step: 1 | -1): number {
+  let index = at + step;
+  while (FILLERS.has(wordOf(items[index]))) index += step;
+  return index;
 }
+
+/** The item's mention, if it is one that has no figure yet. */
+const unclaimed = (item: Item | undefined): Mention | null =>
+  item && 'mention' in item && item.mention.percent === null ? item.mention : null;
 
 const classOf = ({ subject }: Mention, { actives }: Reference): string | undefined =>
   'class' in subject ? subject.class : actives.find(({ id }) => id === subject.activeIds[0])?.class;
 
 /** The mention that a percentage belongs to. Where that is in doubt, none has it. */
 function ownerOf(items: Item[], at: number, percent: number, reference: Reference): Mention | null {
-  const [before = '', after = ''] = [items[at - 1], items[at + 1]].map((item) =>
-    item && 'word' in item ? item.word : undefined,
-  );
-  if (NO_DOSE.test(after)) return null;
-  const adjacent = neighbour(items, at, -1, 0);
-  if (adjacent) {
-    // `AHA/BHA 10%` and `Vitamin C Lactic 15%` may give a total, or either one's share.
-    const other = neighbour(items, at - 1, -1, 0);
-    return other && classOf(other, reference) !== classOf(adjacent, reference) ? null : adjacent;
-  }
-  const isTaken =
-    /\w/.test(before) &&
-    (percent > HIGHEST_LEADING || HEADLINERS.test(before) || lexiconOf(reference).spellings.has(before));
-  return (isTaken ? null : neighbour(items, at, 1, 2)) ?? neighbour(items, at, -1, 3);
+  const before = wordOf(items[at - 1]);
+  if (before === 'save' || NO_DOSE.test(wordOf(items[at + 1]))) return null;
+  const isIngredient = (word: string): boolean =>
+    HEADLINERS.test(word) || lexiconOf(reference).spellings.has(word);
+  const [back, next] = [pastFillers(items, at, -1), items[pastFillers(items, at, 1)]];
+
+  // `AHA/BHA 10%` and `Vitamin C Lactic 15%` may give a total, or either one's share.
+  const [earlier, other] = [unclaimed(items[back]), unclaimed(items[back - 1])];
+  const behind =
+    earlier && other && classOf(other, reference) !== classOf(earlier, reference) ? null : earlier;
+  if (earlier && back === at - 1) return behind;
+
+  // In `1% Zinc 10% Niacinamide`, the zinc has its figure already.
+  const hasItsOwn = at === 2 && 'percent' in (items[0] ?? {});
+  const isTaken = /\w/.test(before) && !hasItsOwn && (percent > HIGHEST_LEADING || isIngredient(before));
+  return (isTaken ? null : unclaimed(next)) ?? (isIngredient(wordOf(next)) ? null : behind);
 }
 
 /** The actives and classes that a product's name speaks of, each with the percentage printed beside it. */
 export function mentionsIn(name: string, reference: Reference): Mention[] {
-  const items = itemsIn(name, reference);
+  const items = itemsIn(name.normalize('NFKC'), reference);
   items.forEach((item, at) => {
     if (!('percent' in item) || item.percent === 0) return;
     const owner = ownerOf(items, at, item.percent, reference);

@@ -2,7 +2,7 @@ import { blank } from './brackets';
 
 /** In `Ceramide 3 100 ppm` the first number ends the name, and groups no thousands. */
 const NOT_IN_NAME = String.raw`(?!(?<=-|(?:ceramide|polysorbate|poloxamer)\s)\d+ )`;
-const NUMBER = String.raw`(?:\d{1,3}(?:\n?[., ]\n?\d{3}){1,3}(?:[.,]\d{1,9})?|\d{1,10}(?:\n?[.,]\n?\d{1,9})?|[.,]\d{1,9})`;
+const NUMBER = String.raw`(?:\d{1,3}(?:\n?[.,'’ ]\n?\d{3}){1,3}(?:[.,]\d{1,9})?|\d{1,10}(?:\n?[.,]\n?\d{1,9})?|[.,]\d{1,9})`;
 const BOUND = String.raw`(?:[<>≤≥]=?|less\s+than|up\s+to|under|max\.?|min\.?|(?<![\w-])\d{1,2}(?:[.,]\d{1,3})?\s?%?\s?(?:-|to))\s{0,2}`;
 const UNIT = String.raw`((?:wt\.?\s?)?%|(?:per\s?cent|pct|ppm|ppb|[iu]\.?[iu]\.?(?:/g)?|mg(?:/(?:g|ml))?|g\s?(?:/|per|pour|pro|por)\s?100\s?g)(?![a-z]))`;
 const BY_WEIGHT = String.raw`(?:\s{0,2}\(?[wvpm]/[wvpm]\)?(?![a-z])){0,2}`;
@@ -29,7 +29,7 @@ function toPercent(printed: string, unit: string): number | null {
   if (divisor === null) return null;
   const digits = printed.replace(/\n/g, '');
   // No percentage reaches a thousand, so only ppm and ppb group their digits.
-  const grouped = divisor > 10 ? /^([1-9]\d{0,2}(?:[., ]\d{3})+)(?:[.,](\d+))?$/.exec(digits) : null;
+  const grouped = divisor > 10 ? /^([1-9]\d{0,2}(?:[.,'’ ]\d{3})+)(?:[.,](\d+))?$/.exec(digits) : null;
   const number = grouped?.[1]
     ? `${grouped[1].replace(/\D/g, '')}.${grouped[2] ?? '0'}`
     : digits.replace(/^.* /, '').replace(',', '.');

@@ -1,6 +1,5 @@
+import { setOf } from '../../vocabulary/words';
 import { wordsOf } from '../keys';
-
-const setOf = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
 
 /** Words that hold a sentence together, in the languages that share a pack. No INCI name has them. */
 const GRAMMAR = setOf(`the this that these those an is are was be been has have it its you your our we my

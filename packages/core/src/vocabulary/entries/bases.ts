@@ -14,8 +14,9 @@ export const BASES: readonly Group[] = [
     rosa damascena flower water = rose water; camellia sinensis leaf water; centella asiatica leaf water;
     cocos nucifera water = coconut water; oryza sativa bran water = rice water; betula platyphylla japonica juice`],
 
-  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = vegetable glycerin = glyzerin`],
-  ['humectant', 1.5, 8, `butylene glycol = 1,3-butylene glycol = 1,3-butanediol = butilenglicol; dipropylene glycol;
+  ['humectant', 2, 10, `glycerin = glycerine = glycerol = glicerina = vegetable glycerin = glyzerin
+    = concentrated glycerin`],
+  ['humectant', 1.5, 8, `butylene glycol = 1,3-butylene glycol = 1,3-butanediol = butilenglicol = bg; dipropylene glycol = dpg;
     methylpropanediol`],
   ['humectant', 1, 8, `propanediol = 1,3-propanediol; propylene glycol = propilenglicol = 1,2-propanediol`],
   ['humectant', 0.8, 4, `pentylene glycol = 1,2-pentanediol; glycereth-26; 2,3-butanediol; isopentyldiol;

@@ -8,7 +8,8 @@ export const CONDITIONERS: readonly Group[] = [
   ['skin conditioner', 0.5, 4, `potassium azeloyl diglycinate; hydroquinone; resorcinol; hydrogen peroxide;
     urea peroxide = carbamide peroxide; azelamidopropyl dimethyl amine; sodium sulfacetamide; thioglycolic acid`],
   ['skin conditioner', 0.05, 0.3, `allantoin = alantoína = allantoïne`],
-  ['skin conditioner', 0.02, 0.4, `bisabolol = alpha-bisabolol = levomenol; dipotassium glycyrrhizate; glycyrrhetinic acid;
+  ['skin conditioner', 0.02, 0.4, `bisabolol = alpha-bisabolol = levomenol; dipotassium glycyrrhizate = dipotassium glycyrrhizinate
+    = glycyrrhizic acid 2k; glycyrrhetinic acid;
     ammonium glycyrrhizate; tripotassium glycyrrhizate; stearyl glycyrrhetinate; glycyrrhizic acid; azelamide mea;
     disodium azelate; glucosamine hcl; glucosamine sulfate; disodium acetyl glucosamine phosphate; creatine; carnitine;
     carnitine hcl; acetyl carnitine hcl; palmitoyl carnitine; 10-hydroxydecanoic acid; sebacic acid; 1,10-decanediol;

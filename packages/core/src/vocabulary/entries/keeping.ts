@@ -24,7 +24,8 @@ export const KEEPING: readonly Group[] = [
     myrtrimonium bromide; didecyldimonium chloride; hypochlorous acid; sodium hypochlorite; lactoperoxidase; glucose oxidase`],
   ['preservative', 0.0001, 0.01, `methylisothiazolinone; methylchloroisothiazolinone; iodopropynyl butylcarbamate`],
 
-  ['chelator', 0.02, 0.1, `disodium edta = edetate disodium = edta disódico; tetrasodium edta; trisodium edta; edta;
+  ['chelator', 0.02, 0.1, `disodium edta = edetate disodium = edta disódico = disodium edetate = edta-2na;
+    tetrasodium edta = edta-4na; trisodium edta = edta-3na; edta = edetate = edetic acid;
     dipotassium edta; calcium disodium edta; hedta; trisodium hedta; trisodium nta; sodium phytate; pentasodium pentetate;
     trisodium ethylenediamine disuccinate; tetrasodium glutamate diacetate; etidronic acid; tetrasodium etidronate;
     trisodium dicarboxymethyl alaninate; tetrasodium iminodisuccinate; sodium metaphosphate; sodium hexametaphosphate`],

@@ -3,7 +3,8 @@ import type { Group } from '../types';
 // prettier-ignore
 export const TEXTURE: readonly Group[] = [
   ['thickener', 0.03, 0.3, `xanthan gum = goma xantana = gomme xanthane; dehydroxanthan gum; sclerotium gum`],
-  ['thickener', 0.12, 0.45, `carbomer = carbomer 940 = carbomer 980 = carbomère = carbomero = carbopol; sodium carbomer;
+  ['thickener', 0.12, 0.45, `carbomer = carbomer 940 = carbomer 980 = carbomère = carbomero = carbopol
+    = carboxyvinyl polymer = carbomer homopolymer = carbomer homopolymer type c; sodium carbomer;
     acrylates/c10-30 alkyl acrylate crosspolymer; acrylates/vinyl isodecanoate crosspolymer`],
   ['thickener', 0.01, 0.2, `gellan gum; welan gum; cyamopsis tetragonoloba gum = guar gum; hydroxypropyl guar; agar; algin;
     sodium alginate; potassium alginate; calcium alginate; hydrolyzed algin; carrageenan; sodium carrageenan; pectin;

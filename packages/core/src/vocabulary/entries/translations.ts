@@ -10,7 +10,8 @@ export const TRANSLATED_ACTIVES: readonly Group[] = [
   ['vitamin', 0.01, 0.55, `retinyl palmitate = palmitate de rétinyle = palmitato de retinilo = retinile palmitato`],
   ['vitamin', 0.01, 20, `ascorbic acid = acide ascorbique = ascorbinsäure = ácido ascórbico`],
   ['humectant', 0.01, 2, `hyaluronic acid = acide hyaluronique = hyaluronsäure = ácido hialurónico = acido ialuronico;
-    sodium hyaluronate = hyaluronate de sodium = natriumhyaluronat = hialuronato de sodio = ialuronato di sodio`],
+    sodium hyaluronate = hyaluronate de sodium = natriumhyaluronat = hialuronato de sodio = ialuronato di sodio
+    = na hyaluronate = hyaluronic acid na = hyaluronate sodium`],
   ['lipid', 0.001, 1, `ceramide np = ceramide = ceramides = ceramida = ceramidas`],
   ['humectant', 0.1, 10, `urea = urée = harnstoff`],
   ['skin conditioner', 0.1, 10, `glycolic acid = acide glycolique = glykolsäure = glycolsäure = ácido glicólico;

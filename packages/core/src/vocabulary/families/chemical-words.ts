@@ -1,7 +1,8 @@
 // The grammar of one word of an INCI name. Only RADICALS is a large pattern, as those are slow to compile on a phone.
 
-const listOf = (words: string): string[] => words.trim().split(/\s+/);
-const anyOf = (words: string): string => `(?:${listOf(words).join('|')})`;
+import { setOf } from '../words';
+
+const anyOf = (words: string): string => `(?:${[...setOf(words)].join('|')})`;
 
 const COUNTS = 'mono di tri tetra penta hexa hepta octa nona deca sesqui poly bis tris';
 const FATTY = `capro capryl capr undecylen laur myrist palmit palm stear cetear cet ole linole linolen ricinole
@@ -24,11 +25,10 @@ const LONGEST_WORD = 48;
 const areRadicals = (text: string): boolean =>
   text === '' || (text.length <= LONGEST_WORD && RADICALS.test(text));
 
-const ACID_STEMS = new Set(
-  listOf(`${FATTY} hexano heptano octano nonano pentano decano undecano eicosadio acet adip sebac succin mal male
+const ACID_STEMS =
+  setOf(`${FATTY} hexano heptano octano nonano pentano decano undecano eicosadio acet adip sebac succin mal male
   fumar citr lact lactyl glucon carbon carboxyl phosph sulf sulfon sulfosuccin sulfoacet silic silyl glutam glycin
-  alanin aspart sarcosin taur isethion propion amphoacet amphodiacet acryl methacryl`),
-);
+  alanin aspart sarcosin taur isethion propion amphoacet amphodiacet acryl methacryl`);
 
 /** Whether a word is groups, an acid's stem and this ending: `triisostear` and `ate`. */
 function isOfAcid(word: string, ending: RegExp): boolean {
@@ -41,7 +41,7 @@ function isOfAcid(word: string, ending: RegExp): boolean {
 
 export const isEster = (word: string): boolean => isOfAcid(word, /ate$/);
 
-const SERIES = new Set(listOf('peg ppg pg polyglyceryl polyglycerin myreth pareth sorbeth gluceth choleth'));
+const SERIES = setOf('peg ppg pg polyglyceryl polyglycerin myreth pareth sorbeth gluceth choleth');
 
 /** `peg`, or an alcohol's name with `eth` for its `yl`: `laureth`, `oleth`. */
 const isEthoxylated = (base: string): boolean =>
@@ -67,10 +67,9 @@ export function isQualifier(printed: string): boolean {
   );
 }
 
-const PLAIN_COMPONENTS = new Set(
-  listOf(`acid ether glucose castor oil vp va ma pvp pvm hdi hpdi idi ipdi smdi styrene isoprene butadiene olive almond
-  palm kernel coco shea butter jojoba avocado soy glycerides`),
-);
+const PLAIN_COMPONENTS =
+  setOf(`acid ether glucose castor oil vp va ma pvp pvm hdi hpdi idi ipdi smdi styrene isoprene butadiene olive almond
+  palm kernel coco shea butter jojoba avocado soy glycerides`);
 const SILICONE = /(?:methicone|methiconol|siloxy|siloxyethyl|silsesquioxane)$/;
 
 /** A word that may stand before the end of a compound name, such as one acid of a mixed ester. */

@@ -1,8 +1,8 @@
-const wordsOf = (text: string): ReadonlySet<string> => new Set(text.split(/\s+/));
+import { setOf } from '../words';
 
 /** Genera whose oil is an essential oil, unless it is pressed from the seed. */
 export const AROMATIC_GENERA =
-  wordsOf(`abies amyris aniba anthemis artemisia boswellia cananga cedrus chamaecyparis
+  setOf(`abies amyris aniba anthemis artemisia boswellia cananga cedrus chamaecyparis
   chamomilla cinnamomum cistus citrus commiphora coriandrum cupressus cymbopogon elettaria eucalyptus eugenia ferula
   foeniculum helichrysum illicium jasminum juniperus laurus lavandula leptospermum lippia litsea matricaria melaleuca
   melissa mentha myristica myrtus ocimum origanum pelargonium picea pimenta pinus piper pogostemon rosmarinus salvia
@@ -10,7 +10,7 @@ export const AROMATIC_GENERA =
 
 /** Plants, algae and fungi that cosmetics often use. Rarer ones are known by the look of their Latin. */
 export const GENERA =
-  wordsOf(`acacia acer achillea acmella actinidia adansonia aesculus aframomum agastache agave
+  setOf(`acacia acer achillea acmella actinidia adansonia aesculus aframomum agastache agave
   alaria albizia alchemilla aleurites allium aloe alpinia althaea amaranthus amorphophallus anacardium ananas angelica
   anigozanthos apium arachis arctium arctostaphylos argania arnica ascophyllum aspalathus asparagopsis astragalus
   astrocaryum avena azadirachta bambusa bertholletia beta betula bidens bixa boerhavia borago brassica buddleja
@@ -34,13 +34,13 @@ export const GENERA =
   vitex vitis withania yucca zanthoxylum zea ziziphus zizyphus artemia balanites daphne kalanchoe litchi myroxylon nicotiana
   phragmites schinus secale sisymbrium spondias tricholoma uncaria`);
 
-export const MICROBES = wordsOf(`alteromonas aspergillus aureobasidium bacillus bifida candida galactomyces
+export const MICROBES = setOf(`alteromonas aspergillus aureobasidium bacillus bifida candida galactomyces
   kluyveromyces lactobacillus lactococcus leuconostoc micrococcus monascus pichia pseudoalteromonas pseudozyma
   rhizopus saccharomyces schizosaccharomyces sphingomonas streptococcus thermus vibrio vitreoscilla xylinum yeast`);
 
 /** The words of English names for what is extracted, pressed or fermented. */
 export const COMMON_WORDS =
-  wordsOf(`acai acerola algae almond amber apple apricot argan avocado bamboo banana baobab
+  setOf(`acai acerola algae almond amber apple apricot argan avocado bamboo banana baobab
   barley basil beet bergamot berry bilberry birch bitter black blackberry blueberry borage broccoli buckthorn cactus
   cane carrot castor caviar cedarwood chamomile cherry chia cinnamon clove cocoa coconut coffee collagen copper corn
   cottonseed cranberry cucumber egg elastin evening fig flax frankincense ginger ginseng grape grapefruit grapevine
@@ -52,7 +52,7 @@ export const COMMON_WORDS =
   tangerine tea thyme tomato tree turmeric vegetable walnut watermelon wheat whip white willow witch yogurt zinc`);
 
 export const PLANT_PARTS =
-  wordsOf(`adventitious bark bean bran branch bud bulb callus cell cone culture fiber flower
+  setOf(`adventitious bark bean bran branch bud bulb callus cell cone culture fiber flower
   fruit fruiting body germ gum heartwood herb hull husk juice kernel leaf leafcake lees meal meristem mycelium needle
   nut peel pericarp petal phytoplacenta pod pollen pulp resin rhizome rind root sap sclerotium seed seedcake shell
   shoot skin sporocarp sprout stalk stem stigma straw thallus trunk twig vine whole plant wood xylem`);
