@@ -60,7 +60,7 @@ function GoalRow({ match: { goal, actives }, locked }: { match: GoalMatch; locke
         />
       }
       title={GOAL_LABELS[goal]}
-      detail={lines.join('\n') || 'We know of no study of its graded actives for this.'}
+      detail={lines.join('\n') || 'None of the studies that we cite tested its actives for this.'}
     />
   );
 }
