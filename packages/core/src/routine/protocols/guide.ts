@@ -19,6 +19,9 @@ export function protocolNight(protocol: Protocol, day: number): CycleType {
     : 'recovery';
 }
 
+/** Daily steps that no protocol's story turns on, so that the notes hold without them. */
+const BACKGROUND = ['cleanser', 'humectant', 'niacinamide', 'moisturiser', 'sunscreen'];
+
 export interface ProtocolGuide {
   run: ProtocolRun;
   protocol: Protocol;
@@ -40,7 +43,7 @@ export function protocolGuide(routine: Routine, date: Day): ProtocolGuide | null
 
   const isPlanned = ({ slot, activeClass }: ProtocolStep) =>
     protocol.needs.some((need) => need.activeClass === activeClass && need.optional) ||
-    ['cleanser', 'moisturiser', 'sunscreen'].includes(activeClass) ||
+    BACKGROUND.includes(activeClass) ||
     productsOn(routine, date, slot).some(({ id }) => classesOf(run, id).includes(activeClass));
   const followed =
     routineEntry(routine, date, 'PM').cycleType === protocolNight(protocol, day) &&

@@ -21,7 +21,6 @@ export interface ProtocolStart {
 
 /** A sunscreen is never set aside. Nor are titration's nights, which have their pause, or a prescription. */
 const canSetAside = (routine: Routine, product: RoutineProduct) =>
-  strongClasses(product).length > 0 &&
   !isSunscreen(product) &&
   product.traits.retinoid !== 'prescription' &&
   product.id !== routine.titration?.productId;
@@ -38,15 +37,20 @@ export function startProtocol(
   const endsAt = addDays(today, protocol.days - 1);
   const days = dailyFrom(today, endsAt);
   const own = within(routine.assignments, days).filter(({ source }) => source === USER_SOURCE);
-  const ownActives = routine.products.filter(
+  const movable = routine.products.filter(
     (product) => canSetAside(routine, product) && own.some(({ productId }) => productId === product.id),
   );
+  const ownActives = movable.filter((product) => strongClasses(product).length > 0);
+  const matched = matches.flatMap(({ product, ...match }) => (product ? [{ ...match, product }] : []));
+  // A product that fills a step keeps the protocol's days, or "rinse with water alone" would stand over a cleanser.
+  const givingWay = movable.filter(
+    (one) => ownActives.includes(one) || matched.some(({ product }) => product.id === one.id),
+  );
   const inTheWay = ({ source, productId }: Assignment) =>
-    makeRoom && source === USER_SOURCE && ownActives.some(({ id }) => id === productId);
+    makeRoom && source === USER_SOURCE && givingWay.some(({ id }) => id === productId);
 
   let next = unassign(routine, days, inTheWay);
   const skipped: Clash<Block>[] = [];
-  const matched = matches.flatMap(({ product, ...match }) => (product ? [{ ...match, product }] : []));
   // The retinoid goes in first, so that a product that clashes with it is the one to give way.
   const toWrite = matched
     .filter(({ titrated }) => !titrated)

@@ -103,6 +103,14 @@ test('a day’s note gives way to the phase’s aim when the calendar holds anot
   expect(displaced.advice).toBe(displaced.phase.aim);
 });
 
+test('the flagship keeps its daily notes on a shelf with no hydrating serum', () => {
+  const flagship = PROTOCOLS.find(({ id }) => id === 'glass-skin');
+  const shelf = SHELF.filter(({ traits }) => !traits.classes.includes('humectant'));
+  const { routine, missing } = start(flagship, routineOf(), shelf);
+  expect(missing).toMatchObject([{ activeClass: 'humectant' }]);
+  expect(protocolGuide(routine, MONDAY).advice).toMatch(/^Take a photo/);
+});
+
 test('a step has the protocol’s instruction only within the run', () => {
   const { routine } = start(cycling);
   const step = { productId: 'Retinol Serum', slot: 'PM' };
