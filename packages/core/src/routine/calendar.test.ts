@@ -3,6 +3,7 @@ import {
   dailyFrom,
   forgetProduct,
   onceOn,
+  postponeStep,
   removeStep,
   repeatDays,
   routineEntry,
@@ -21,6 +22,7 @@ import {
   routineOf,
   sunscreen,
   toner,
+  tretinoin,
   vitaminC,
   weekOf,
 } from './testing/fixtures';
@@ -92,4 +94,15 @@ test('a deleted product leaves no trace', () => {
   let routine = added(startTitration(routineOf(), retinol, MONDAY), toner, 'PM', dailyFrom(MONDAY), 'always');
   routine = setTick(routine, { productId: retinol.id, slot: 'PM', date: MONDAY }, true);
   expect(JSON.stringify(forgetProduct(routine, retinol.id))).not.toContain('retinol');
+});
+
+test('a daily step, a prescription and a step already taken cannot be put off', () => {
+  const mondays = weeklyFrom(MONDAY, [0]);
+  const postpone = (routine, product) =>
+    postponeStep(routine, { product, slot: 'PM', schedule: onceOn(MONDAY) }, MONDAY);
+  const weekly = routineOf([cream, 'PM', mondays]);
+  expect(weekOf(postpone(weekly, cream).routine, cream, MONDAY)).toEqual([1]);
+  expect(postpone(setTick(weekly, creamTick(MONDAY), true), cream)).toBeNull();
+  expect(postpone(routineOf([cream, 'PM']), cream)).toBeNull();
+  expect(postpone(routineOf([tretinoin, 'PM', mondays]), tretinoin)).toBeNull();
 });

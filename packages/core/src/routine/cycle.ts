@@ -1,8 +1,9 @@
-import { addDays, type Day } from '../days';
+import { addDays, daysFrom, type Day } from '../days';
 import type { SkinType } from '../skin';
 import { repeatDays, TITRATION_SOURCE, unassign, USER_SOURCE, nextUse } from './calendar';
 import { carries, isExfoliant, isSunscreen } from './classes';
 import { mergeClashes, type Block, type Clash } from './conflicts';
+import { routineEntry, type CycleType } from './entries';
 import { placeAround } from './placing';
 import { activeRun } from './protocols/runs';
 import { ALL_WEEKDAYS, bestWeekdays, countShared, dailyFrom, unevenness, weeklyFrom } from './schedule';
@@ -69,10 +70,25 @@ export function startingWeekdays(routine: Routine, product: RoutineProduct, toda
 
 const without = (weekdays: readonly number[]) => ALL_WEEKDAYS.filter((day) => !weekdays.includes(day));
 
-/** Acid nights leave two for recovery where they can. Robust skin has them just before a retinoid night. */
+/** Acid nights leave two for recovery where they can, and otherwise keep one. */
+function roomForAcids(retinoidNights: number): number {
+  const free = 7 - retinoidNights;
+  return Math.max(free - 2, Math.min(free, 1));
+}
+
+/** Whether titration has grown until the coming week holds more acid nights than planning would leave it. */
+export function acidsCrowdTitration(routine: Routine, today: Day): boolean {
+  const plan = routine.titration;
+  if (!plan || plan.state === 'paused' || activeRun(routine)) return false;
+  const nights = daysFrom(today, 7).map((date) => routineEntry(routine, date, 'PM').cycleType);
+  const count = (type: CycleType) => nights.filter((night) => night === type).length;
+  // A night that an acid takes from the retinoid is an obstacle, which has its own advice.
+  return plan.skipped.length === 0 && count('exfoliation') > roomForAcids(plan.nightsPerWeek);
+}
+
+/** Robust skin has its acid nights just before a retinoid night. */
 function chooseAcidNights(retinoidNights: number[], skinType: SkinType, delicate: boolean): number[] {
-  const free = 7 - retinoidNights.length;
-  const count = Math.min(ACID_NIGHTS[skinType], Math.max(free - 2, Math.min(free, 1)));
+  const count = Math.min(ACID_NIGHTS[skinType], roomForAcids(retinoidNights.length));
   const eves = retinoidNights.map((night) => (night + 6) % 7);
   const morrows = retinoidNights.map((night) => (night + 1) % 7);
   return bestWeekdays(count, (nights) => [

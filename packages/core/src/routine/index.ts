@@ -1,7 +1,15 @@
 export * from './schema';
 export * from './traits';
 export { carries, CONFLICT_CLASSES, isExfoliant, isSunscreen, strongClasses } from './classes';
-export { ALL_WEEKDAYS, dailyFrom, describeWeekdays, onceOn, standingWeekdays, weeklyFrom } from './schedule';
+export {
+  ALL_WEEKDAYS,
+  coversDay,
+  dailyFrom,
+  describeWeekdays,
+  onceOn,
+  standingWeekdays,
+  weeklyFrom,
+} from './schedule';
 export {
   forgetProduct,
   inOrderOfApplication,
@@ -32,6 +40,7 @@ export {
   checkStep,
   moveAside,
   moveToFreeSlot,
+  postponeStep,
   setRepeatDays,
   type Added,
   type StepCheck,
@@ -41,6 +50,7 @@ export * from './check-ins';
 export * from './purge';
 export {
   FIRST_LEVEL,
+  judgePeriod,
   LAST_LEVEL,
   MEAN_LIMITS,
   MIN_CHECK_INS,

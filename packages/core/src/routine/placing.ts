@@ -1,6 +1,7 @@
 import { addDays, type Day } from '../days';
 import {
   assign,
+  isTicked,
   removeStep,
   repeatDays,
   routineProduct,
@@ -40,9 +41,15 @@ const suits = (product: RoutineProduct, slot: Slot) =>
 
 const isFree = (routine: Routine, placement: Placement) => allBlocksOf(routine, placement).length === 0;
 
-function nearestDay(routine: Routine, placement: Placement, today: Day): Placement | undefined {
+function nearestDay(
+  routine: Routine,
+  placement: Placement,
+  today: Day,
+  offsets = NEAREST_FIRST,
+): Placement | undefined {
   const uses = usesOf(routine, placement.product.id, placement.slot);
-  return NEAREST_FIRST.map((offset) => addDays(placement.schedule.from, offset))
+  return offsets
+    .map((offset) => addDays(placement.schedule.from, offset))
     .filter((day) => day >= today && !uses.some((use) => coversDay(use, day)))
     .map((day) => ({ ...placement, schedule: onceOn(day) }))
     .find((candidate) => isFree(routine, candidate));
@@ -78,6 +85,19 @@ function nearestFreeSlot(routine: Routine, placement: Placement, today: Day): Pl
   const once = placement.schedule.from === placement.schedule.until;
   const sameSlot = once ? nearestDay(routine, placement, today) : nearestWeekdays(routine, placement);
   return sameSlot ?? inOtherSlot(routine, placement);
+}
+
+/** Puts one day's step off to the first of the next two days that lacks it and is free. Null if neither is. */
+export function postponeStep(
+  routine: Routine,
+  step: Placement,
+  today: Day,
+): { routine: Routine; to: Placement } | null {
+  const { product, slot, schedule } = step;
+  const taken = isTicked(routine, { productId: product.id, slot, date: schedule.from });
+  if (taken || product.traits.retinoid === 'prescription') return null;
+  const to = nearestDay(routine, step, today, [1, 2]);
+  return to ? { routine: assign(removeStep(routine, step, today), to, USER_SOURCE), to } : null;
 }
 
 /** What adding a step would meet. */

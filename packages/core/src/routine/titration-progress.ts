@@ -17,12 +17,22 @@ export interface LadderRung {
   date: Day | null;
 }
 
-export function titrationLadder(plan: TitrationPlan): LadderRung[] {
+/** The first review that can still step up, were every check-in from here on a calm one. */
+export function earliestStepUp(plan: TitrationPlan, checkIns: readonly SkinScores[], today: Day): Day {
+  const calm = periodDays(plan)
+    .filter((date) => date >= today && !checkIns.some((checkIn) => checkIn.date === date))
+    .map((date) => ({ date, irritation: 0, breakouts: 0, dryness: 0 }));
+  const { outcome } = judgePeriod(plan, [...checkIns, ...calm]);
+  const periodsLost = { up: 0, complete: 0, hold: 1, down: 2 }[outcome];
+  return addDays(plan.nextStepAt, periodsLost * PERIOD_DAYS);
+}
+
+export function titrationLadder(plan: TitrationPlan, firstStepUp = plan.nextStepAt): LadderRung[] {
   const ahead = TITRATION_LEVELS.filter((nights) => nights > plan.nightsPerWeek);
   return TITRATION_LEVELS.map((nights) => {
     if (nights > plan.ceiling) return { nights, standing: 'capped', date: null };
     if (nights > plan.nightsPerWeek) {
-      const earliest = addDays(plan.nextStepAt, ahead.indexOf(nights) * PERIOD_DAYS);
+      const earliest = addDays(firstStepUp, ahead.indexOf(nights) * PERIOD_DAYS);
       return { nights, standing: 'ahead', date: plan.state === 'active' ? earliest : null };
     }
     const reached = plan.steps.filter((step) => step.nightsAfter === nights && step.nightsBefore !== nights);

@@ -16,6 +16,9 @@ import {
   startTitration,
   stayAtLevel,
   titrationLadder,
+  earliestStepUp,
+  acidsCrowdTitration,
+  planCycle,
   titrationObstacles,
   weeklyFrom,
   withProduct,
@@ -201,6 +204,27 @@ test('the ladder dates the levels behind, and those ahead up to the ceiling', ()
     ['ahead', day(28)],
     ['capped', null],
   ]);
+});
+
+test.each([
+  ['nothing stands in the way', [], 0, 14],
+  ['calm days can still bring the average down', [4, 4, 4], 3, 14],
+  ['too few days are left to check in', [], 8, 28],
+  ['a referral outlasts the review', [0, 5], 2, 28],
+  ['a referral ends the day before the review', [5], 1, 14],
+  ['the average cannot come down in time', times(10, 3), 10, 28],
+])('the earliest step up, when %s', (_, irritations, offset, expected) => {
+  expect(earliestStepUp(started().titration, scores(MONDAY, irritations), day(offset))).toBe(day(expected));
+});
+
+test('acids that leave no night to recover are noticed, and planning again thins them', () => {
+  const planned = started(planCycle(routineOf(), [retinol, toner], 'normal', MONDAY).routine);
+  expect(acidsCrowdTitration(after(times(14, 0), 14, planned), day(14))).toBe(false);
+  const crowded = after(times(28, 0), 28, planned);
+  expect(acidsCrowdTitration(crowded, day(28))).toBe(true);
+  const { routine } = planCycle(crowded, [retinol, toner], 'normal', day(28));
+  expect(acidsCrowdTitration(routine, day(28))).toBe(false);
+  expect(weekOf(routine, retinol, day(28))).toHaveLength(5);
 });
 
 test.each([
