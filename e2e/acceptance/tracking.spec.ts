@@ -22,7 +22,8 @@ test('Check 8: 14 check-ins at irritation 1 step a plan up to 3 nights, with a n
   await button(page, /^Retinoid titration/).click();
   await expect(heading(page, '3 nights a week')).toBeVisible();
   await expect(fact(page, 'Next step-up')).toContainText('Monday, Feb 1');
-  await expect(text(page, 'Reviewed today. Irritation averaged 1 over 14 check-ins')).toBeVisible();
+  await expect(text(page, 'Stepped up today')).toBeVisible();
+  await expect(text(page, 'Irritation averaged 1 over 14 check-ins').first()).toBeVisible();
 });
 
 test('Check 9: after a missed day, a streak of 5 starts again at 1', async ({ page }) => {

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   addDays,
+  canMoveToOtherSlot,
   conflictKey,
+  moveAside,
+  titrationObstacles,
   type Clash,
   type Conflict,
-  type Obstacle,
+  type Day,
+  type Routine,
   type RoutineEntry,
   type StepCheck,
 } from '@skingrade/core';
@@ -94,26 +98,30 @@ export const SkippedNotices = ({ skipped }: { skipped: Clash[] }) =>
   ));
 
 interface ObstacleProps {
-  obstacle: Obstacle;
-  canMove: boolean;
-  onMove: (to: 'otherSlot' | 'off') => void;
+  routine: Routine;
+  today: Day;
+  onChange: (change: (routine: Routine, today: Day) => Routine) => void;
 }
 
 /** Says which nights titration skipped, and offers to move what is in their way. */
-export function ObstacleNotice({ obstacle, canMove, onMove }: ObstacleProps) {
-  const { name } = obstacle.inTheWay;
-  return (
-    <Notice
-      tone="caution"
-      title="Titration is skipping some nights"
-      text={`${obstacle.message}\n${describeClash(obstacle)}`}
-    >
-      <Stack gap="none">
-        {canMove && (
-          <Button kind="quiet" label={`Move ${name} to the morning`} onPress={() => onMove('otherSlot')} />
-        )}
-        <Button kind="quiet" label={`Take ${name} off those nights`} onPress={() => onMove('off')} />
-      </Stack>
-    </Notice>
-  );
-}
+export const ObstacleNotices = ({ routine, today, onChange }: ObstacleProps) =>
+  titrationObstacles(routine, today).map((obstacle) => {
+    const { id: productId, name } = obstacle.inTheWay;
+    const move = (to: 'otherSlot' | 'off') => () =>
+      onChange((stored, date) => moveAside(stored, obstacle, { productId, to }, date));
+    return (
+      <Notice
+        key={conflictKey(obstacle)}
+        tone="caution"
+        title="Titration is skipping some nights"
+        text={`${obstacle.message}\n${describeClash(obstacle)}`}
+      >
+        <Stack gap="none">
+          {canMoveToOtherSlot(routine, obstacle, productId) && (
+            <Button kind="quiet" label={`Move ${name} to the morning`} onPress={move('otherSlot')} />
+          )}
+          <Button kind="quiet" label={`Take ${name} off those nights`} onPress={move('off')} />
+        </Stack>
+      </Notice>
+    );
+  });

@@ -1,5 +1,8 @@
 import {
   addDays,
+  coversDay,
+  daysBetween,
+  daysFrom,
   REFERRAL_LOOKBACK_DAYS,
   routineProduct,
   type CheckIn,
@@ -9,12 +12,12 @@ import {
   type TitrationPlan,
 } from '@skingrade/core';
 import { useToday } from '../clock';
-import { useStored } from '../database';
+import { Q, useStored } from '../database';
 import { products } from '../products';
 import { downloadedReference } from '../reference';
 import { readCheckIns } from './check-ins';
 import { readRoutine } from './store';
-import { routineTables, titrationPlans } from './tables';
+import { assignments, routineTables, titrationPlans } from './tables';
 
 /** The chart goes back as far as the quickest whole plan. History has the rest. */
 const CHART_DAYS = 56;
@@ -23,9 +26,10 @@ export interface PlanView {
   today: Day;
   plan: TitrationPlan;
   product: RoutineProduct;
-  /** With the past nights of the present period. */
   routine: Routine;
   chartFrom: Day;
+  /** The retinoid's nights, from the chart's or the period's first day to the next review. */
+  nights: Day[];
   /** In order of date: those of the chart, of the period, and that a referral can rest on. */
   checkIns: CheckIn[];
 }
@@ -33,15 +37,26 @@ export interface PlanView {
 async function readPlan(today: Day): Promise<PlanView | null> {
   const [stored] = await titrationPlans.where();
   if (!stored) return null;
-  const { routine } = await readRoutine(today, { from: stored.periodStart, until: stored.nextStepAt });
+  const { routine } = await readRoutine(today);
   const plan = routine.titration;
   const product = routineProduct(routine, stored.productId);
   if (!plan || !product) return null;
   const periodStart = plan.state === 'complete' ? today : plan.periodStart;
   const recent = addDays(today, 1 - CHART_DAYS);
   const chartFrom = plan.startedAt > recent ? plan.startedAt : recent;
-  const first = addDays(periodStart < chartFrom ? periodStart : chartFrom, -REFERRAL_LOOKBACK_DAYS);
-  return { today, plan, product, routine, chartFrom, checkIns: await readCheckIns(first, today) };
+  const first = periodStart < chartFrom ? periodStart : chartFrom;
+
+  // What is stored holds until the first review that has not been saved. From there, the judged routine does.
+  const judgedFrom = stored.state === 'active' && stored.nextStepAt < today ? stored.nextStepAt : today;
+  const earlier = await assignments.where(Q.where('productId', product.id), Q.where('lastDay', Q.gte(first)));
+  const last = plan.nextStepAt > today ? plan.nextStepAt : today;
+  const nights = daysFrom(first, daysBetween(first, last) + 1).filter((date) =>
+    (date < judgedFrom ? earlier : routine.assignments).some(
+      (one) => one.productId === product.id && one.slot === 'PM' && coversDay(one, date),
+    ),
+  );
+  const checkIns = await readCheckIns(addDays(first, -REFERRAL_LOOKBACK_DAYS), today);
+  return { today, plan, product, routine, chartFrom, nights, checkIns };
 }
 
 /** The titration plan, judged up to today. Null when there is none. */

@@ -1,11 +1,9 @@
 import {
-  canMoveToOtherSlot,
   conflictKey,
   moveAside,
   moveToFreeSlot,
   overrideBlock,
   routineFlags,
-  titrationObstacles,
   type Block,
   type Clash,
 } from '@skingrade/core';
@@ -13,7 +11,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { changeRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
-import { ConflictNotice, ObstacleNotice } from '../../ui/conflicts';
+import { ConflictNotice, ObstacleNotices } from '../../ui/conflicts';
 import { List } from '../../ui/layout';
 import { describeClash, describePlacement, formatWeekday } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
@@ -29,18 +27,7 @@ export function Attention({ view }: { view: RoutineView }) {
       {routineFlags(routine, today).map((flag) => (
         <Flag key={flag.slot + conflictKey(flag)} flag={flag} view={view} />
       ))}
-      {titrationObstacles(routine, today).map((obstacle) => (
-        <ObstacleNotice
-          key={conflictKey(obstacle)}
-          obstacle={obstacle}
-          canMove={canMoveToOtherSlot(routine, obstacle, obstacle.inTheWay.id)}
-          onMove={(to) =>
-            mutate((stored, date) =>
-              moveAside(stored, obstacle, { productId: obstacle.inTheWay.id, to }, date),
-            )
-          }
-        />
-      ))}
+      <ObstacleNotices routine={routine} today={today} onChange={mutate} />
     </>
   );
 }

@@ -139,7 +139,7 @@ function Form({ view }: { view: RoutineView }) {
           control={control}
           name="note"
           label="Note"
-          placeholder="Anything new: sleep, weather, a product"
+          placeholder="Sleep, weather, a new product"
           hint={`Optional · ${note.length} of ${NOTE_LIMIT} characters`}
           multiline
           style={styles.note}

@@ -17,7 +17,7 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { PastCheckIns } from './PastCheckIns';
 import { startMarks } from './start-marks';
-import { StartsLegend } from './StartsLegend';
+import { StartPins, StartsLegend } from './Starts';
 
 const RANGES = [
   { value: 14, label: '14 days' },
@@ -73,7 +73,9 @@ export function HistoryScreen() {
           <IconButton label="Later" icon={ChevronRight} disabled={pagesBack === 0} onPress={() => turn(-1)} />
         </Inline>
         <Card>
-          <ScoreChart range={range} checkIns={checkIns} scores={SCORE_NAMES} marks={marks} />
+          <ScoreChart range={range} checkIns={checkIns} scores={SCORE_NAMES} marks={marks}>
+            {(xOf) => marks.length > 0 && <StartPins marks={marks} xOf={xOf} />}
+          </ScoreChart>
           {marks.length > 0 && <StartsLegend marks={marks} />}
         </Card>
       </Stack>

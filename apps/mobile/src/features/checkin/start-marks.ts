@@ -1,9 +1,12 @@
-import { daysBetween } from '@skingrade/core';
+import { daysBetween, type Day } from '@skingrade/core';
 import type { ProductStart } from '../../data/routine/check-ins';
 import { dayCount, type DayRange } from '../../ui/chart/points';
-import type { ChartMark } from '../../ui/chart/ScoreChart';
 
-export type StartMark = ChartMark & { starts: ProductStart[] };
+export interface StartMark {
+  pin: string;
+  dates: Day[];
+  starts: ProductStart[];
+}
 
 /** The most pins that fit side by side on the narrowest phone. */
 const PIN_PLACES = 10;

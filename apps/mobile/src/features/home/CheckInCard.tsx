@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { currentStreak } from '@skingrade/core';
+import { currentStreak, type CheckIn } from '@skingrade/core';
+import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { StyleSheet } from 'react-native';
+import { saveCheckIn } from '../../data/routine/check-ins';
 import type { RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/choices';
 import { Icon } from '../../ui/Icon';
-import { Card, Inline, Stack } from '../../ui/layout';
+import { Card, Divider, Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLargeText } from '../../ui/text-scale';
 import { space } from '../../ui/theme';
@@ -15,7 +18,10 @@ import { Touchable } from '../../ui/Touchable';
 export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }) {
   const navigation = useNavigation();
   const streak = currentStreak(checkIns, today);
-  const checkedIn = checkIns.some(({ date }) => date === today);
+  const checkedIn = checkIns.find(({ date }) => date === today);
+  const markDone = useMutation({
+    mutationFn: (saved: CheckIn) => saveCheckIn({ ...saved, routineDone: true }, saved.date),
+  });
   const Layout = useLargeText() ? Stack : Inline;
   const open = () => navigation.navigate('CheckIn');
   return (
@@ -38,6 +44,17 @@ export function CheckInCard({ view: { checkIns, today } }: { view: RoutineView }
           <Button label="Check in" onPress={open} />
         )}
       </Layout>
+      {checkedIn && !checkedIn.routineDone && (
+        <Stack gap="sm">
+          <Divider />
+          <Checkbox
+            label="I did my routine"
+            detail="Today counts toward your streak once you have."
+            checked={markDone.isPending}
+            onChange={() => markDone.mutate(checkedIn)}
+          />
+        </Stack>
+      )}
     </Card>
   );
 }

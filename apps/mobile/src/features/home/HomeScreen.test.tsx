@@ -1,10 +1,10 @@
-import { ALL_WEEKDAYS, bundledReference } from '@skingrade/core';
+import { ALL_WEEKDAYS, bundledReference, startTitration } from '@skingrade/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { connection } from '../../data/database/connection';
 import { downloadedReference } from '../../data/reference';
 import { saveCheckIn } from '../../data/routine/check-ins';
-import { readRoutine } from '../../data/routine/store';
+import { changeRoutine, readRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
 import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
 
@@ -90,4 +90,32 @@ test.each([[[3]], [[]]])('a jar that is nearly due is named, used on the nights 
     seed: () => shelve('Barrier cream', { PM, item: { openedAt: '2026-07-14', monthsAfterOpening: 6 } }),
   });
   expect(await screen.findByText('Use within 10 days')).toBeVisible();
+});
+
+test('a check-in made before the routine can be completed from Home, and keeps its scores', async () => {
+  const { press } = await renderApp({
+    seed: () => saveCheckIn(checkIn({ routineDone: false, dryness: 3, note: 'Windy' })),
+  });
+  await press(/I did my routine/, 'checkbox');
+  expect(await screen.findByText('1-day streak')).toBeVisible();
+  expect((await readRoutine(MONDAY)).checkIns).toMatchObject([
+    { routineDone: true, dryness: 3, note: 'Windy' },
+  ]);
+});
+
+test('a step up is news on Home, with the offer to stay', async () => {
+  const { press } = await renderApp({
+    seed: async () => {
+      const retinol = await shelve('Retinol serum');
+      await changeRoutine((routine, today) => startTitration(routine, retinol, today));
+      for (const [offset, irritation] of [4, 0, 0, 0, 0, 0, 0].entries()) {
+        setToday(day(offset));
+        await saveCheckIn(checkIn({ irritation }));
+      }
+      setToday(day(14));
+    },
+  });
+  expect(await screen.findByText('Stepped up to 3 nights a week')).toBeVisible();
+  await press('Stay at 2 nights');
+  expect(await screen.findByText('Held at 2 nights a week')).toBeVisible();
 });

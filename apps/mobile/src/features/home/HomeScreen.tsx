@@ -11,7 +11,8 @@ import { RunCard } from '../../ui/RunCard';
 import { Screen } from '../../ui/Screen';
 import { Alerts } from './Alerts';
 import { CheckInCard } from './CheckInCard';
-import { JustFinished, Progress } from './Progress';
+import { News } from './News';
+import { Progress } from './Progress';
 import { RecentGrades } from './RecentGrades';
 import { StartRoutine } from './StartRoutine';
 import { Steps } from './Steps';
@@ -30,7 +31,6 @@ export function HomeScreen() {
       action={<IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />}
     >
       {view && <ReferralNotice referral={referralOf(view)} />}
-      <JustFinished />
       {view && (view.inUse.length > 0 ? <Today view={view} /> : <FirstDay view={view} />)}
     </Screen>
   );
@@ -39,8 +39,9 @@ export function HomeScreen() {
 function FirstDay({ view }: { view: RoutineView }) {
   return (
     <>
+      <News view={view} />
       <Alerts view={view} />
-      <RecentGrades />
+      <RecentGrades illustrated />
       <StartRoutine />
       <CheckInCard view={view} />
     </>
@@ -56,6 +57,7 @@ function Today({ view }: { view: RoutineView }) {
   return (
     <>
       <Stack>
+        <News view={view} />
         <Tonight view={view} />
         <Alerts view={view} />
         <CheckInCard view={view} />

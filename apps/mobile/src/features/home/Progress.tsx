@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { activeRun, canTitrate, daysBetween, describeTitrationStep, findProtocol } from '@skingrade/core';
+import { activeRun, canTitrate, describeOutlook, PERIOD_DAYS, periodProgress } from '@skingrade/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useToday } from '../../data/clock';
-import { useRuns } from '../../data/routine/protocols';
+import { StyleSheet } from 'react-native';
 import type { RoutineView } from '../../data/routine/store';
 import { Icon } from '../../ui/Icon';
-import { List } from '../../ui/layout';
+import { List, Stack } from '../../ui/layout';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { describeTitration } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
-
-const NEWS_DAYS = 3;
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 
 /** Where titration stands, or an invitation to it, and the way to the protocols. */
-export function Progress({ view: { routine, today } }: { view: RoutineView }) {
+export function Progress({ view: { routine, checkIns, today } }: { view: RoutineView }) {
   const navigation = useNavigation();
   const plan = routine.titration;
   const running = activeRun(routine) !== undefined;
   const retinoid = running ? undefined : routine.products.find(canTitrate);
   if (running && !plan) return null;
 
-  const step = plan?.state === 'paused' ? undefined : plan?.steps.at(-1);
-  const news = step && daysBetween(step.date, today) < NEWS_DAYS && describeTitrationStep(step);
+  const period = plan?.state === 'active' && periodProgress(plan, checkIns, today);
   const standing = plan
     ? describeTitration(plan)
     : retinoid && `Build up ${retinoid.name} as your skin allows`;
@@ -32,9 +30,16 @@ export function Progress({ view: { routine, today } }: { view: RoutineView }) {
         <Row
           leading={<Icon glyph={TrendingUp} color="accent" />}
           title="Retinoid titration"
-          detail={news ? `${news.title}. ${news.reason}` : standing}
+          detail={standing}
           onPress={() => navigation.navigate('Titration')}
-        />
+        >
+          {period && (
+            <Stack gap="sm" style={styles.period}>
+              <ProgressBar share={period.days.filter(({ date }) => date <= today).length / PERIOD_DAYS} />
+              <Text variant="small">{describeOutlook(period)}</Text>
+            </Stack>
+          )}
+        </Row>
       )}
       {!running && <ProtocolsRow />}
     </List>
@@ -53,21 +58,4 @@ export function ProtocolsRow() {
   );
 }
 
-export function JustFinished() {
-  const navigation = useNavigation();
-  const today = useToday();
-  const [run] = useRuns(1) ?? [];
-  const protocol =
-    run?.state === 'finished' && daysBetween(run.endsAt, today) <= NEWS_DAYS && findProtocol(run.protocolId);
-  if (!protocol) return null;
-  return (
-    <List>
-      <Row
-        leading={<Icon glyph={PartyPopper} color="accent" />}
-        title={`You finished ${protocol.title}`}
-        detail="See how it went, and choose what comes next"
-        onPress={() => navigation.navigate('Protocol', { protocolId: protocol.id })}
-      />
-    </List>
-  );
-}
+const styles = StyleSheet.create({ period: { paddingTop: space.xs } });

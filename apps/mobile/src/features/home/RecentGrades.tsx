@@ -10,7 +10,8 @@ import { Heading, Text } from '../../ui/Text';
 
 const SHOWN = 4;
 
-export function RecentGrades() {
+/** With no grade yet it invites one, under a picture where Home has little else to show. */
+export function RecentGrades({ illustrated }: { illustrated?: boolean }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const reports = useRecentReports(SHOWN + 1);
@@ -19,14 +20,18 @@ export function RecentGrades() {
   if (reports.length === 0) {
     return (
       <Card gap="lg">
-        <Illustration scene="dose" height={160} />
+        {illustrated && <Illustration scene="dose" height={160} />}
         <Stack gap="xs">
           <Heading centered>Is your serum dosed to work?</Heading>
           <Text color="muted" centered>
             Scan, photograph or paste its list.
           </Text>
         </Stack>
-        <Button label="Grade your first product" onPress={() => openTab('Grade')} />
+        <Button
+          kind={illustrated ? 'primary' : 'secondary'}
+          label="Grade your first product"
+          onPress={() => openTab('Grade')}
+        />
       </Card>
     );
   }

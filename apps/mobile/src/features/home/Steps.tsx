@@ -7,12 +7,11 @@ import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { AddSunscreen, ConflictNotice } from '../../ui/conflicts';
 import { SlotHeader } from '../../ui/cycle';
-import { Inline, List, Stack } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
+import { List, Stack } from '../../ui/layout';
 import { describeTraits, SLOT_LABELS } from '../../ui/routine-format';
 import { Tag } from '../../ui/Tag';
-import { useLargeText } from '../../ui/text-scale';
 import { space } from '../../ui/theme';
+import { WithArt } from '../../ui/WithArt';
 
 interface Change {
   productIds: string[];
@@ -48,7 +47,6 @@ function useTicks({ date, slot, steps }: RoutineEntry) {
 export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routine }) {
   const { date, slot, conflicts } = entry;
   const { steps, tick } = useTicks(entry);
-  const roomy = !useLargeText();
   const guide = protocolGuide(routine, date);
   const left = steps.filter(({ done }) => !done).map(({ product }) => product.id);
   return (
@@ -68,19 +66,14 @@ export function Steps({ entry, routine }: { entry: RoutineEntry; routine: Routin
         </SlotHeader>
         <Stack gap="sm" style={styles.steps}>
           {steps.map(({ product: { id, name, traits }, done }) => (
-            <Inline key={id} gap="md">
-              <Stack grow>
-                <Checkbox
-                  label={name}
-                  detail={
-                    (guide && stepInstruction(guide, { productId: id, slot })) ?? describeTraits(traits)
-                  }
-                  checked={done}
-                  onChange={(on) => tick([id], on)}
-                />
-              </Stack>
-              {roomy && <ProductArt traits={traits} size={44} />}
-            </Inline>
+            <WithArt key={id} traits={traits}>
+              <Checkbox
+                label={name}
+                detail={(guide && stepInstruction(guide, { productId: id, slot })) ?? describeTraits(traits)}
+                checked={done}
+                onChange={(on) => tick([id], on)}
+              />
+            </WithArt>
           ))}
         </Stack>
       </List>

@@ -1,9 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import {
-  canMoveToOtherSlot,
-  conflictKey,
-  describeTitrationStep,
+  acidsCrowdTitration,
   FIRST_LEVEL,
-  moveAside,
   offersToStay,
   pauseTitration,
   skinReferral,
@@ -11,38 +9,46 @@ import {
   stayAtLevel,
   suggestsPause,
   suggestsRestart,
-  titrationObstacles,
 } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import { changeRoutine } from '../../data/routine/store';
 import type { PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
-import { ObstacleNotice } from '../../ui/conflicts';
+import { ObstacleNotices } from '../../ui/conflicts';
+import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ReferralNotice } from '../../ui/ReferralNotice';
+import { OfferToStay } from '../../ui/retinoid';
+
+export function Referral({ plan, checkIns, today }: PlanView) {
+  const { mutate } = useMutation({ mutationFn: changeRoutine });
+  return (
+    <ReferralNotice referral={skinReferral(checkIns, plan, today)}>
+      {plan.state === 'active' && (
+        <Button kind="quiet" label="Pause until I have had advice" onPress={() => mutate(pauseTitration)} />
+      )}
+    </ReferralNotice>
+  );
+}
 
 /** What asks for a decision, the most pressing first. */
-export function Advice({ plan, product, routine, checkIns, today }: PlanView) {
+export function Advice({ plan, product, routine, today }: PlanView) {
+  const navigation = useNavigation();
   const { mutate } = useMutation({ mutationFn: changeRoutine });
   const last = plan.steps.at(-1);
   return (
     <>
-      <ReferralNotice referral={skinReferral(checkIns, plan, today)} />
       {last && offersToStay(plan) && (
+        <Card>
+          <OfferToStay step={last} onStay={() => mutate(stayAtLevel)} />
+        </Card>
+      )}
+      {suggestsPause(plan) && (
         <Notice
           tone="caution"
-          title="Not ready for more?"
-          text={`The plan stepped up on your average, but one day’s irritation reached ${last.peakIrritation}. You can keep your earlier nights until the next review.`}
+          title="Time for a break?"
+          text="A pause clears the retinoid’s nights, and keeps your place."
         >
-          <Button
-            kind="quiet"
-            label={`Stay at ${last.nightsBefore} nights`}
-            onPress={() => mutate(stayAtLevel)}
-          />
-        </Notice>
-      )}
-      {last && suggestsPause(plan) && (
-        <Notice tone="caution" title="Time for a break?" text={describeTitrationStep(last).reason}>
           <Button kind="quiet" label="Take a break" onPress={() => mutate(pauseTitration)} />
         </Notice>
       )}
@@ -59,17 +65,16 @@ export function Advice({ plan, product, routine, checkIns, today }: PlanView) {
           />
         </Notice>
       )}
-      {titrationObstacles(routine, today).map((obstacle) => {
-        const productId = obstacle.inTheWay.id;
-        return (
-          <ObstacleNotice
-            key={conflictKey(obstacle)}
-            obstacle={obstacle}
-            canMove={canMoveToOtherSlot(routine, obstacle, productId)}
-            onMove={(to) => mutate((stored, date) => moveAside(stored, obstacle, { productId, to }, date))}
-          />
-        );
-      })}
+      <ObstacleNotices routine={routine} today={today} onChange={mutate} />
+      {acidsCrowdTitration(routine, today) && (
+        <Notice
+          tone="caution"
+          title="Little room to recover"
+          text="The retinoid and your acids now fill most of the week. A new plan gives the acids fewer nights."
+        >
+          <Button kind="quiet" label="Rebalance my week" onPress={() => navigation.navigate('PlanCycle')} />
+        </Notice>
+      )}
     </>
   );
 }

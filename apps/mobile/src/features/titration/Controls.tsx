@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import {
+  MIN_CHECK_INS,
   pauseTitration,
   releaseNights,
   setTitrationCeiling,
@@ -6,17 +8,24 @@ import {
   type TitrationLevel,
 } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
+import { profile } from '../../data/profile';
 import { changeRoutine } from '../../data/routine/store';
 import type { PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
-import { Section, Stack } from '../../ui/layout';
+import { Icon } from '../../ui/Icon';
+import { List, Section, Stack } from '../../ui/layout';
+import { formatTime } from '../../ui/reminder-text';
+import { Row } from '../../ui/Row';
 import { Confirm, Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Ceiling } from './Ceiling';
 
 export function Controls({ plan, product }: PlanView) {
+  const navigation = useNavigation();
+  const reminderTime = profile.useValue()?.reminderTime;
   const { mutate, isPending } = useMutation({ mutationFn: changeRoutine });
   const [stopping, setStopping] = useState(false);
   const [lowering, setLowering] = useState<TitrationLevel | null>(null);
@@ -31,6 +40,14 @@ export function Controls({ plan, product }: PlanView) {
         value={plan.ceiling}
         onChange={(ceiling) => (ceiling < plan.nightsPerWeek ? setLowering : setCeiling)(ceiling)}
       />
+      <List>
+        <Row
+          leading={<Icon glyph={Bell} color="accent" />}
+          title="Daily reminder"
+          detail={reminderTime ? formatTime(reminderTime) : `A step up takes ${MIN_CHECK_INS} check-ins`}
+          onPress={() => navigation.navigate('Reminder')}
+        />
+      </List>
       {plan.state === 'active' && (
         <Button kind="secondary" icon={Pause} label="Pause plan" onPress={() => mutate(pauseTitration)} />
       )}

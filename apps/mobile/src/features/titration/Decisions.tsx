@@ -1,32 +1,17 @@
-import {
-  describeTitrationStep,
-  FIRST_LEVEL,
-  localDate,
-  type TitrationPlan,
-  type TitrationStep,
-} from '@skingrade/core';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Check from 'lucide-react-native/icons/check';
-import Equal from 'lucide-react-native/icons/equal';
+import { describeTitrationStep, FIRST_LEVEL, localDate, type TitrationPlan } from '@skingrade/core';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { formatDate } from '../../ui/format';
-import { Icon, type Glyph } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
+import { VERDICTS } from '../../ui/retinoid';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors, type Tone } from '../../ui/theme';
+import { radius, space, useColors } from '../../ui/theme';
 
-const LOOKS: Record<TitrationStep['outcome'] | 'start', { tone: Tone; icon: Glyph }> = {
-  start: { tone: 'accent', icon: Flag },
-  up: { tone: 'good', icon: ArrowUp },
-  hold: { tone: 'caution', icon: Equal },
-  down: { tone: 'bad', icon: ArrowDown },
-  complete: { tone: 'good', icon: Check },
-};
+const LOOKS = { ...VERDICTS, start: { tone: 'accent', icon: Flag } } as const;
 const FIRST_ROWS = 5;
 
 /** Every verdict with its reason, newest first. */
@@ -41,7 +26,7 @@ export function Decisions({ plan }: { plan: TitrationPlan }) {
   };
   const rows = [start, ...plan.steps.map((step) => ({ ...step, ...describeTitrationStep(step) }))].reverse();
   return (
-    <Section title="Why the plan is here">
+    <Section title="The story so far">
       <List>
         {(all ? rows : rows.slice(0, FIRST_ROWS)).map(({ date, outcome, title, reason }) => {
           const { tone, icon } = LOOKS[outcome];

@@ -20,14 +20,14 @@ interface Look {
 const LOOKS: Record<LadderRung['standing'], Look> = {
   passed: { bars: 'accent', faint: true, ink: 'muted', icon: Check, word: 'From' },
   current: { bars: 'accent', ink: 'accent', word: 'Now' },
-  ahead: { bars: 'line', ink: 'ink', word: 'Earliest' },
-  capped: { bars: 'line', faint: true, ink: 'muted', icon: Lock, word: 'Capped' },
+  ahead: { bars: 'surface', ink: 'ink', word: 'Earliest' },
+  capped: { bars: 'surface', faint: true, ink: 'muted', icon: Lock, word: 'Capped' },
 };
 
 const BAR = 11;
 const BAR_GAP = 3;
 
-/** The four levels as stairs, with a bar for each night. */
+/** The four levels as stairs, with a bar for each night. It stands on the accent's soft ground. */
 export function Ladder({ rungs, today }: { rungs: readonly LadderRung[]; today: Day }) {
   const colors = useColors();
   const dayOf = (date: Day) => (date < addDays(today, -180) ? formatDate(localDate(date)) : formatDay(date));

@@ -1,4 +1,4 @@
-import { describeOutlook, formatMeanScore, PERIOD_DAYS, periodProgress, productsOn } from '@skingrade/core';
+import { describeOutlook, formatMeanScore, PERIOD_DAYS, periodProgress } from '@skingrade/core';
 import type { PlanView } from '../../data/routine/titration';
 import { Card, Divider, Inline, Section, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -6,7 +6,7 @@ import { MeanGauge } from './MeanGauge';
 import { PeriodDays } from './PeriodDays';
 
 /** How the 14 days that decide the next step are going. */
-export function Period({ plan, today, routine, checkIns }: PlanView) {
+export function Period({ plan, today, nights, checkIns }: PlanView) {
   const progress = periodProgress(plan, checkIns, today);
   const { checkIns: count, meanIrritation: mean } = progress.forecast;
   const reached = progress.days.filter(({ date }) => date <= today).length;
@@ -26,11 +26,7 @@ export function Period({ plan, today, routine, checkIns }: PlanView) {
             ? 'Paused days do not count. The period carries on when you resume.'
             : describeOutlook(progress)}
         </Text>
-        <PeriodDays
-          days={progress.days}
-          today={today}
-          isRetinoidNight={(date) => productsOn(routine, date, 'PM').some(({ id }) => id === plan.productId)}
-        />
+        {progress.days.length > 0 && <PeriodDays days={progress.days} today={today} nights={nights} />}
         <Divider />
         <Inline wrap align="flex-start" gap="md">
           <Figure value={String(count)} label="Check-ins so far" />

@@ -1,6 +1,6 @@
 import { MEAN_LIMITS, PERIOD_DAYS, weekdayName, type Day, type PeriodProgress } from '@skingrade/core';
-import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet, View } from 'react-native';
+import { CYCLE_LOOKS } from '../../ui/cycle';
 import { dotted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
@@ -14,11 +14,11 @@ const toneOfIrritation = (irritation: number): Tone =>
 interface Props {
   days: PeriodProgress['days'];
   today: Day;
-  isRetinoidNight: (date: Day) => boolean;
+  nights: readonly Day[];
 }
 
 /** The period as two weeks, with each day's irritation. Days after a pause have no date yet, and stay blank. */
-export function PeriodDays({ days, today, isRetinoidNight }: Props) {
+export function PeriodDays({ days, today, nights }: Props) {
   const places = Array.from({ length: PERIOD_DAYS }, (_, place) => days[place]);
   return (
     <Stack gap="sm">
@@ -26,19 +26,29 @@ export function PeriodDays({ days, today, isRetinoidNight }: Props) {
         <Inline key={row} gap="xs" align="flex-start">
           {week.map((day, place) =>
             day ? (
-              <DayCell key={place} {...day} today={today} retinoid={isRetinoidNight(day.date)} />
+              <DayCell key={place} {...day} today={today} retinoid={nights.includes(day.date)} />
             ) : (
               <View key={place} style={styles.day} />
             ),
           )}
         </Inline>
       ))}
-      <Text variant="caption" color="muted" aria-hidden>
-        The number is that day’s irritation, and a moon marks a retinoid night.
-      </Text>
+      <Inline aria-hidden wrap spread gap="xs">
+        <Text variant="caption" color="muted">
+          Each day’s irritation, 0 to 5
+        </Text>
+        <Inline gap="xs">
+          <NightMark />
+          <Text variant="caption" color="muted">
+            Retinoid night
+          </Text>
+        </Inline>
+      </Inline>
     </Stack>
   );
 }
+
+const NightMark = () => <Icon glyph={CYCLE_LOOKS.retinoid.icon} color="accent" size={13} />;
 
 function DayCell(props: PeriodProgress['days'][number] & { today: Day; retinoid: boolean }) {
   const { date, irritation, today, retinoid } = props;
@@ -67,7 +77,7 @@ function DayCell(props: PeriodProgress['days'][number] & { today: Day; retinoid:
         <Text variant="strong" color={tone} maxFontSizeMultiplier={1.2}>
           {open ? ' ' : (irritation ?? '–')}
         </Text>
-        <View style={styles.moon}>{retinoid && <Icon glyph={Moon} color="accent" size={12} />}</View>
+        <View style={styles.mark}>{retinoid && <NightMark />}</View>
       </View>
     </View>
   );
@@ -82,5 +92,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.sm,
   },
-  moon: { height: 13 },
+  mark: { height: 14 },
 });

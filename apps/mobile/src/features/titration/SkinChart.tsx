@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   addDays,
   daysBetween,
+  FIRST_LEVEL,
   PURGE_LABELS,
   purgeStatus,
   purgeWindow,
@@ -13,12 +14,13 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
 import { dayCount } from '../../ui/chart/points';
-import { Pin, ScoreChart } from '../../ui/chart/ScoreChart';
+import { ScoreChart } from '../../ui/chart/ScoreChart';
 import type { Glyph } from '../../ui/Icon';
 import { Card, Divider, Inline, Section, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
+import { NightsLane } from './NightsLane';
 
 const STATUSES: Record<PurgeStatus, { tone: Tone; icon: Glyph; text: string }> = {
   inWindow: {
@@ -38,16 +40,18 @@ const STATUSES: Record<PurgeStatus, { tone: Tone; icon: Glyph; text: string }> =
   },
 };
 
-export function SkinChart({ plan, today, chartFrom, checkIns }: PlanView) {
+export function SkinChart({ plan, today, chartFrom, nights, checkIns }: PlanView) {
   const navigation = useNavigation();
   const window = purgeWindow(plan);
   const status = purgeStatus(checkIns, plan, today);
   const { text, ...look } = STATUSES[status];
-  const marks = plan.steps
+  const changes = plan.steps
     .filter(({ date, nightsBefore, nightsAfter }) => date >= chartFrom && nightsAfter !== nightsBefore)
-    .map(({ date, nightsAfter }) => ({ dates: [date], pin: String(nightsAfter) }));
+    .map(({ date, nightsAfter }) => ({ date, nights: nightsAfter }));
+  const levels =
+    chartFrom === plan.startedAt ? [{ date: chartFrom, nights: FIRST_LEVEL }, ...changes] : changes;
   // A week past the window shows where its shading ends.
-  const until = [today, addDays(window.until, 7)].sort()[1] ?? today;
+  const until = [today, plan.nextStepAt, addDays(window.until, 7)].sort().pop() ?? today;
   return (
     <Section
       title="Your skin"
@@ -59,16 +63,17 @@ export function SkinChart({ plan, today, chartFrom, checkIns }: PlanView) {
           checkIns={checkIns.filter(({ date }) => date >= chartFrom)}
           scores={['irritation', 'breakouts']}
           shaded={{ ...window, label: 'purge window' }}
-          marks={marks}
-        />
-        {marks[0] && (
-          <Inline aria-hidden>
-            <Pin label={marks[0].pin} />
-            <Text variant="small" color="muted">
-              The nights a week from that day
-            </Text>
-          </Inline>
-        )}
+          marks={changes.map(({ date }) => ({ dates: [date] }))}
+        >
+          {(xOf) => (
+            <NightsLane
+              nights={nights.filter((date) => date >= chartFrom)}
+              levels={levels}
+              today={today}
+              xOf={xOf}
+            />
+          )}
+        </ScoreChart>
         <Divider />
         <Stack gap="sm">
           <Inline spread wrap>

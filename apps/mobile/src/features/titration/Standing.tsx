@@ -1,78 +1,110 @@
 import {
+  capitalise,
   daysBetween,
   describeTitrationStep,
+  describeWeekdays,
+  earliestStepUp,
+  judgePeriod,
   LAST_LEVEL,
   nextUse,
   repeatDays,
   titrationLadder,
-  type TitrationPlan,
+  type Day,
 } from '@skingrade/core';
-import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import { StyleSheet } from 'react-native';
 import type { PlanView } from '../../data/routine/titration';
 import { counted } from '../../ui/format';
-import { Card, Divider, Inline, Stack } from '../../ui/layout';
-import { describeRepeat, formatDay, formatWeekday } from '../../ui/routine-format';
-import { Tag } from '../../ui/Tag';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Card, Inline, Stack } from '../../ui/layout';
+import { VERDICTS } from '../../ui/retinoid';
+import { formatDay, formatWeekday } from '../../ui/routine-format';
 import { Heading, Text } from '../../ui/Text';
 import { useLargeText } from '../../ui/text-scale';
+import { space, useColors, type Tone } from '../../ui/theme';
 import { Ladder } from './Ladder';
 
-function nextStepLabel({ nightsPerWeek, ceiling }: TitrationPlan): string {
-  if (nightsPerWeek === LAST_LEVEL) return 'Final review';
-  return nightsPerWeek < ceiling ? 'Next step-up' : 'Next review';
+/** A review is called a step-up only while the check-ins leave it heading for one. */
+function reviewLabel({ plan, checkIns }: PlanView, firstStepUp: Day): string {
+  if (plan.nightsPerWeek === LAST_LEVEL) return 'Final review';
+  const { cause } = judgePeriod(plan, checkIns);
+  const heading = firstStepUp === plan.nextStepAt && (cause === 'calm' || cause === 'fewCheckIns');
+  return heading ? 'Next step-up' : 'Next review';
 }
 
 /** Where the plan stands: its level, the ladder, and the next dates that matter. */
-export function Standing({ routine, plan, product, today }: PlanView) {
+export function Standing(view: PlanView) {
+  const { routine, plan, product, checkIns, today } = view;
+  const colors = useColors();
   const weekdays = repeatDays(routine, plan.productId, 'PM');
   const nextNight = nextUse(routine, plan.productId, today);
-  const pausedOn = plan.pauses.at(-1)?.from ?? today;
-  const last = plan.steps.at(-1);
-  const why = last?.nightsAfter === plan.nightsPerWeek && plan.state !== 'paused' && last;
+  const firstStepUp = earliestStepUp(plan, checkIns, today);
   return (
-    <Card gap="lg">
-      <Stack gap="xs">
-        <Text variant="overline" color="muted">
-          {product.name}
-        </Text>
-        <Heading level={2} variant="display">
-          {plan.nightsPerWeek} nights a week
-        </Heading>
-        {plan.state === 'paused' && <Tag icon={Pause} label={`Paused since ${formatDay(pausedOn)}`} />}
-        {plan.state === 'complete' && <Tag tone="good" icon={Check} label="Complete" />}
-        {why && (
-          <Text variant="small" color="muted">
-            Reviewed {why.date === today ? 'today' : formatDay(why.date)}. {describeTitrationStep(why).reason}
+    <Card gap="none" style={styles.card}>
+      <Stack gap="lg" style={[styles.part, { backgroundColor: colors.accentSoft }]}>
+        <Stack gap="xs">
+          <Text variant="overline" color="accent">
+            {product.name}
           </Text>
-        )}
+          <Heading level={2} variant="display">
+            {plan.nightsPerWeek} nights a week
+          </Heading>
+          <Why {...view} />
+        </Stack>
+        <Ladder today={today} rungs={titrationLadder(plan, firstStepUp)} />
       </Stack>
-      <Ladder today={today} rungs={titrationLadder(plan)} />
       {plan.state !== 'paused' && (
-        <>
-          <Divider />
-          <Inline wrap align="flex-start" gap="md">
+        <Inline wrap align="flex-start" gap="md" style={styles.part}>
+          <Fact
+            label="Next night"
+            value={nextNight === today ? 'Tonight' : nextNight ? formatWeekday(nextNight) : 'None free'}
+            detail={weekdays.length > 0 ? capitalise(describeWeekdays(weekdays)) : 'No weekly nights'}
+          />
+          {plan.state === 'active' && (
             <Fact
-              label="Next night"
-              value={nextNight === today ? 'Tonight' : nextNight ? formatWeekday(nextNight) : 'None free'}
-              detail={
-                weekdays.length > 0 ? describeRepeat('PM', weekdays).replace(/^e/, 'E') : 'No weekly nights'
-              }
+              label={reviewLabel(view, firstStepUp)}
+              value={formatWeekday(plan.nextStepAt)}
+              detail={`In ${counted(daysBetween(today, plan.nextStepAt), 'day')}`}
             />
-            {plan.state === 'active' && (
-              <Fact
-                label={nextStepLabel(plan)}
-                value={formatWeekday(plan.nextStepAt)}
-                detail={`In ${counted(daysBetween(today, plan.nextStepAt), 'day')}`}
-              />
-            )}
-          </Inline>
-        </>
+          )}
+        </Inline>
       )}
     </Card>
   );
 }
+
+/** The pause, or the verdict that set the present level. */
+function Why({ plan, today }: PlanView) {
+  const last = plan.steps.at(-1);
+  if (plan.state === 'paused') {
+    return (
+      <Status
+        icon={Pause}
+        tone="muted"
+        text={`Paused since ${formatDay(plan.pauses.at(-1)?.from ?? today)}`}
+      />
+    );
+  }
+  if (last?.nightsAfter !== plan.nightsPerWeek) return null;
+  const { word, ...look } = VERDICTS[last.outcome];
+  return (
+    <>
+      <Status {...look} text={`${word} ${last.date === today ? 'today' : `on ${formatDay(last.date)}`}`} />
+      <Text variant="small" color="muted">
+        {describeTitrationStep(last).reason}
+      </Text>
+    </>
+  );
+}
+
+const Status = ({ icon, tone, text }: { icon: Glyph; tone: Tone; text: string }) => (
+  <Inline gap="xs">
+    <Icon glyph={icon} color={tone} size={18} />
+    <Text variant="strong" color={tone}>
+      {text}
+    </Text>
+  </Inline>
+);
 
 function Fact({ label, value, detail }: Record<'label' | 'value' | 'detail', string>) {
   const alone = useLargeText();
@@ -96,6 +128,8 @@ function Fact({ label, value, detail }: Record<'label' | 'value' | 'detail', str
 }
 
 const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  part: { padding: space.lg },
   fact: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   alone: { flexBasis: '100%' },
 });

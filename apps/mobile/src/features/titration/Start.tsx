@@ -29,8 +29,10 @@ import { Chips } from '../../ui/choices';
 import { Card, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ReferralNotice } from '../../ui/ReferralNotice';
+import { PregnancyCaution } from '../../ui/retinoid';
 import { describeRepeat, formatWeekday } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
+import { Loading } from '../../ui/states';
 import { Heading, Text } from '../../ui/Text';
 import { Ceiling } from './Ceiling';
 import { Ladder } from './Ladder';
@@ -61,7 +63,7 @@ export function Start() {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [ceiling, setCeiling] = useState<TitrationLevel>(LAST_LEVEL);
   const start = useMutation({ mutationFn: changeRoutine });
-  if (!view || !shelf) return <Screen />;
+  if (!view || !shelf) return <Loading label="Looking over your shelf" />;
 
   const { routine, checkIns, today } = view;
   const retinoids = shelf.filter(({ traits }) => traits.retinoid);
@@ -110,17 +112,11 @@ export function Start() {
           text="Add a product with retinol, retinal or adapalene. Its name is enough, and it needs no grade."
         />
       )}
-      {product && (
-        <Notice
-          tone="caution"
-          text="If you are pregnant, trying to be or breastfeeding, ask your doctor or midwife before using a retinoid."
-        />
-      )}
       {chosen && !product ? (
         <Notice tone="accent" icon={Stethoscope} title="Follow your prescriber" text={FOLLOW_PRESCRIBER} />
       ) : (
-        <Card>
-          <Text variant="overline" color="muted">
+        <Card tone="accent">
+          <Text variant="overline" color="accent">
             Nights a week
           </Text>
           <Ladder today={today} rungs={preview?.titration ? titrationLadder(preview.titration) : UNSTARTED} />
@@ -129,6 +125,7 @@ export function Start() {
           )}
         </Card>
       )}
+      {product && <PregnancyCaution />}
       {product && <Ceiling value={ceiling} onChange={setCeiling} />}
       <Text variant="small" color="muted">
         This schedule is a convention for limiting irritation. It is not medical advice.

@@ -5,8 +5,9 @@ import Play from 'lucide-react-native/icons/play';
 import { changeRoutine } from '../../data/routine/store';
 import { usePlan, type PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Advice } from './Advice';
+import { Advice, Referral } from './Advice';
 import { Controls } from './Controls';
 import { Decisions } from './Decisions';
 import { Period } from './Period';
@@ -34,8 +35,11 @@ function Plan(view: PlanView) {
     );
   return (
     <Screen footer={footer}>
-      <Advice {...view} />
-      <Standing {...view} />
+      <Stack>
+        <Referral {...view} />
+        <Standing {...view} />
+        <Advice {...view} />
+      </Stack>
       {plan.state !== 'complete' && <Period {...view} />}
       <SkinChart {...view} />
       <Decisions plan={plan} />

@@ -67,7 +67,8 @@ test('a step up after a sore day can be declined', async () => {
   await level(3);
   await press('Stay at 2 nights');
   await level(2);
-  expect(screen.getByText('You chose to stay at this level.')).toBeVisible();
+  expect(screen.getByText('Held today')).toBeVisible();
+  expect(screen.getAllByText('You chose to stay at this level.')).toHaveLength(2);
   expect(await nightsOn(14)).toEqual([0, 3]);
 });
 
@@ -96,10 +97,30 @@ test('irritation 5 shows the referral, and holds the plan', async () => {
   expect(screen.getByText('Held at 2 nights a week')).toBeVisible();
 });
 
+test('under a referral no step up is promised, and a pause is one tap away', async () => {
+  const { press } = await openAfter([0, 0, 5], 2);
+  expect(await screen.findByLabelText(/^Next review: Monday, (Jan 18|18 Jan)/)).toBeVisible();
+  expect(screen.getByLabelText(/^3 nights a week · Earliest · (Feb 1|1 Feb)$/)).toBeVisible();
+  await press('Pause until I have had advice');
+  expect(await screen.findByText(/^Paused since/)).toBeVisible();
+  expect(await nightsOn(2)).toEqual([]);
+});
+
+test('the chart has the nights of a step up that was judged in an absence, and none of a pause', async () => {
+  const { press } = await openAfter(times(7, 0), 20);
+  expect(await screen.findByLabelText('7 retinoid nights up to today.')).toBeVisible();
+  await press('Pause plan');
+  await screen.findByText(/^Paused since/);
+  setToday(day(48));
+  returnToApp();
+  await screen.findByText('It has been a while');
+  expect(screen.getByLabelText('7 retinoid nights up to today.')).toBeVisible();
+});
+
 test('after six weeks away the window is over, and each period says why it held', async () => {
   await openAfter([], 42);
   expect(await screen.findByText('Purge window over')).toBeVisible();
-  expect(screen.getAllByText('The period had 0 check-ins. It takes 7 to move on.')).toHaveLength(3);
+  expect(screen.getAllByText('The period had 0 check-ins. It takes 7 to move on.')).toHaveLength(4);
 });
 
 test('a ceiling under the present level asks first', async () => {

@@ -1,24 +1,17 @@
 import { addDays, daysBetween, formatMeanScore, meanScore, type Day, type SkinScores } from '@skingrade/core';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../format';
 import { Inline, Stack } from '../layout';
 import { formatDay } from '../routine-format';
 import { SCORES, type ScoreName } from '../scores';
 import { Text } from '../Text';
-import { radius, useColors } from '../theme';
+import { useColors } from '../theme';
 import { Lane, SCALE_WIDTH } from './Lane';
 import { dayCount, daysPerPoint, pointsOf, type DayRange } from './points';
 
-const PIN = 22;
 /** Keeps the first and last dots whole. */
 const EDGE = 3;
-
-export interface ChartMark {
-  /** The pin and a rule stand on the first day, and each of the others has a notch. */
-  dates: Day[];
-  pin: string;
-}
 
 interface Props {
   range: DayRange;
@@ -26,7 +19,10 @@ interface Props {
   checkIns: readonly SkinScores[];
   scores: readonly ScoreName[];
   shaded?: DayRange & { label: string };
-  marks: readonly ChartMark[];
+  /** Groups of marked days. The first of each has a rule through every lane, and the others a notch. */
+  marks?: readonly { dates: Day[] }[];
+  /** Draws what stands over the lanes, given where each day lies. */
+  children?: (xOf: (date: Day) => number) => ReactNode;
 }
 
 function describeScore(checkIns: readonly SkinScores[], score: ScoreName): string {
@@ -41,7 +37,7 @@ function describeScore(checkIns: readonly SkinScores[], score: ScoreName): strin
 }
 
 /** A lane for each score over the same days, so that equal scores never hide each other and colour is not needed. */
-export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
+export function ScoreChart({ range, checkIns, scores, shaded, marks = [], children }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const days = dayCount(range);
@@ -61,15 +57,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
   return (
     <Stack gap="sm">
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {marks.length > 0 && (
-          <View aria-hidden style={styles.pins}>
-            {marks.map(({ dates: [first = range.from], pin }) => (
-              <View key={first} style={[styles.pinPlace, { left: xOfDate(first) - PIN / 2 }]}>
-                <Pin label={pin} />
-              </View>
-            ))}
-          </View>
-        )}
+        {children?.(xOfDate)}
       </View>
       {scores.map((score) => {
         const mean = meanScore(checkIns, score);
@@ -118,28 +106,7 @@ export function ScoreChart({ range, checkIns, scores, shaded, marks }: Props) {
   );
 }
 
-/** Stands over a marked day, and beside what that mark means. */
-export function Pin({ label }: { label: string }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.pin, { backgroundColor: colors.ink }]}>
-      <Text variant="caption" color="ground" maxFontSizeMultiplier={1}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   plot: { marginLeft: SCALE_WIDTH },
-  pins: { height: PIN },
-  pinPlace: { position: 'absolute' },
-  pin: {
-    width: PIN,
-    height: PIN,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  swatch: { width: PIN, height: 14, borderWidth: 1, borderRadius: 3 },
+  swatch: { width: 22, height: 14, borderWidth: 1, borderRadius: 3 },
 });

@@ -1,10 +1,27 @@
+import type { Day } from '@skingrade/core';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Pin } from '../../ui/chart/ScoreChart';
 import { Divider, Inline } from '../../ui/layout';
 import { formatDay } from '../../ui/routine-format';
 import { Heading, Text } from '../../ui/Text';
+import { radius, useColors } from '../../ui/theme';
 import type { StartMark } from './start-marks';
+
+const PIN = 22;
+
+export const StartPins = ({ marks, xOf }: { marks: readonly StartMark[]; xOf: (date: Day) => number }) => (
+  <View aria-hidden style={styles.pins}>
+    {marks.map(
+      ({ dates: [first], pin }) =>
+        first && (
+          <View key={first} style={[styles.place, { left: xOf(first) - PIN / 2 }]}>
+            <Pin label={pin} />
+          </View>
+        ),
+    )}
+  </View>
+);
 
 /** Past this many days with a start, each pin lists only its first day until the rest are asked for. */
 const LONG_LIST = 12;
@@ -36,3 +53,25 @@ export function StartsLegend({ marks }: { marks: readonly StartMark[] }) {
     </>
   );
 }
+
+function Pin({ label }: { label: string }) {
+  return (
+    <View style={[styles.pin, { backgroundColor: useColors().ink }]}>
+      <Text variant="caption" color="ground" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pins: { height: PIN },
+  place: { position: 'absolute' },
+  pin: {
+    width: PIN,
+    height: PIN,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
