@@ -49,8 +49,10 @@ export const shelveNeeds = (needs: readonly ProtocolNeed[]): Promise<void> =>
     }
   });
 
+const RUNS_KEPT_IN_VIEW = 10;
+
 /** The latest runs, newest first. */
-export function useRuns(count: number): ProtocolRun[] | undefined {
+export function useRuns(count = RUNS_KEPT_IN_VIEW): ProtocolRun[] | undefined {
   const today = useToday();
   return useStored(['runs', count], [protocolRuns], () =>
     protocolRuns.where(Q.sortBy('endsAt', Q.desc), Q.take(count)),

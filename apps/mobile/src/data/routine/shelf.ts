@@ -11,6 +11,7 @@ import {
   type Day,
   type Slot,
 } from '@skingrade/core';
+import { useEffect } from 'react';
 import { useToday } from '../clock';
 import { newId, Q, transact, useStored } from '../database';
 import { grades, putProduct } from '../grades';
@@ -81,13 +82,36 @@ const newestFirst = (a: ShelfEntry, b: ShelfEntry) => (a.item.addedAt < b.item.a
 export const useShelf = (): ShelfEntry[] | undefined =>
   useStored(['shelf'], [shelfItems, products], async () => (await readShelf()).sort(newestFirst));
 
+/** The longest that working out traits holds the screen still. */
+const SLICE_MS = 12;
+const READ_AHEAD_AFTER_MS = 300;
+
 /** The whole shelf with its traits: newest first, and whatever is past its use-by date last. */
 export async function readShelfProducts(today: Day): Promise<ShelfProduct[]> {
   const reference = await readReference();
   const past = ({ item }: ShelfEntry) => Number(jarUseBy(item, today)?.status === 'past');
-  return (await readShelf())
-    .sort((a, b) => past(a) - past(b) || newestFirst(a, b))
-    .map((entry) => shelfProductOf(entry, reference));
+  const entries = (await readShelf()).sort((a, b) => past(a) - past(b) || newestFirst(a, b));
+  const shelf: ShelfProduct[] = [];
+  let pauseAt = performance.now() + SLICE_MS;
+  for (const entry of entries) {
+    if (performance.now() > pauseAt) {
+      await new Promise((resolve) => setTimeout(resolve));
+      pauseAt = performance.now() + SLICE_MS;
+    }
+    shelf.push(shelfProductOf(entry, reference));
+  }
+  return shelf;
+}
+
+/** For a screen that leads to planning, which grades every list on the shelf the first time. */
+export function useReadShelfAhead(): void {
+  const today = useToday();
+  useEffect(() => {
+    // A failure is reported by the screen that needs the shelf.
+    const read = () => void readShelfProducts(today).catch(() => undefined);
+    const timer = setTimeout(read, READ_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [today]);
 }
 
 export function useShelfProducts(): ShelfProduct[] | undefined {

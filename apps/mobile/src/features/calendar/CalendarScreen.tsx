@@ -16,6 +16,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useToday } from '../../data/clock';
+import { useReadShelfAhead } from '../../data/routine/shelf';
 import { useRoutine } from '../../data/routine/store';
 import { Button, IconButton } from '../../ui/Button';
 import { CycleLegend } from '../../ui/cycle';
@@ -36,6 +37,7 @@ const NARROW_WIDTH = 360;
 export function CalendarScreen() {
   const navigation = useNavigation();
   const today = useToday();
+  useReadShelfAhead();
   const largeText = useLargeText();
   const narrow = useWindowDimensions().width < NARROW_WIDTH;
   /** Null follows today, past midnight too. */
@@ -76,7 +78,7 @@ export function CalendarScreen() {
       <Card gap="sm" style={[styles.week, narrow && styles.wide]}>
         <Inline spread>
           <IconButton label="Previous week" icon={ChevronLeft} onPress={() => pick(addDays(wanted, -7))} />
-          <Text variant="strong" aria-live="polite">
+          <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={1.5}>
             {formatDay(monday)} – {formatDay(addDays(monday, 6))}
           </Text>
           <IconButton label="Next week" icon={ChevronRight} onPress={() => pick(addDays(wanted, 7))} />

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { inOrderOfApplication, repeatDays, SLOTS, type CyclePlan } from '@skingrade/core';
+import { capitalise, inOrderOfApplication, repeatDays, SLOTS, type CyclePlan } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { searchTextOf, type ShelfProduct } from '../../data/routine/shelf-products';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
+import { dotted } from '../../ui/format';
 import { Card, Section } from '../../ui/layout';
 import { ProductArt } from '../../ui/packs';
 import { describeRepeat, describeTraits } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { ShelfList } from '../../ui/ShelfList';
+import { WithArt } from '../../ui/WithArt';
 
 interface Props {
   shelf: ShelfProduct[];
@@ -31,8 +33,10 @@ export function PlanProducts({ shelf, listed, chosen, plan, onTick }: Props) {
       const weekdays = repeatDays(plan.routine, id, slot);
       return weekdays.length > 0 ? describeRepeat(slot, weekdays) : [];
     });
-    if (places.length > 0) return `Used ${places.join(' and ')}`;
-    if (plan.fixedIds.includes(id)) return 'Stays as it is';
+    const days = capitalise(places.join(', and '));
+    const setter = id === plan.routine.titration?.productId ? 'titration' : 'your prescriber';
+    if (plan.fixedIds.includes(id)) return dotted(days, `Set by ${setter}`);
+    if (days) return days;
     return `Left out. ${plan.leftOut.find(({ product }) => product.id === id)?.reason ?? ''}`;
   }
 
@@ -42,14 +46,15 @@ export function PlanProducts({ shelf, listed, chosen, plan, onTick }: Props) {
         {inOrderOfApplication(listed).map((product) => {
           const fixed = plan.fixedIds.includes(product.id);
           return (
-            <Checkbox
-              key={product.id}
-              label={product.name}
-              detail={placeOf(product)}
-              checked={fixed || chosen.includes(product)}
-              disabled={fixed}
-              onChange={(on) => onTick(product.id, on)}
-            />
+            <WithArt key={product.id} traits={product.traits}>
+              <Checkbox
+                label={product.name}
+                detail={placeOf(product)}
+                checked={fixed || chosen.includes(product)}
+                disabled={fixed}
+                onChange={(on) => onTick(product.id, on)}
+              />
+            </WithArt>
           );
         })}
       </Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { planCycle, SKIN_TYPE_LABELS, suggestForCycle, type SkinType } from '@skingrade/core';
+import { canTitrate, planCycle, SKIN_TYPE_LABELS, suggestForCycle, type SkinType } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -14,6 +14,7 @@ import { SkippedNotices } from '../../ui/conflicts';
 import { NightStrip } from '../../ui/cycle';
 import { Card, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { PregnancyCaution } from '../../ui/retinoid';
 import { useOpenTab } from '../../ui/routes';
 import { formatDay } from '../../ui/routine-format';
 import { Screen } from '../../ui/Screen';
@@ -109,7 +110,7 @@ function Plan({
         )}
       </Section>
       <Chips
-        label="Your skin, which sets how often acids come round"
+        label="Your skin type, which sets the acid nights"
         options={optionsOf(SKIN_TYPE_LABELS)}
         selected={skinType}
         onPress={setSkinType.mutate}
@@ -121,6 +122,7 @@ function Plan({
         plan={plan}
         onTick={(id, on) => setTicks({ ...ticks, [id]: on })}
       />
+      {chosen.some(canTitrate) && <PregnancyCaution />}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import { Checkbox, optionsOf } from '../../ui/choices';
 import { StepConflicts } from '../../ui/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
 import { ProductArt } from '../../ui/packs';
-import { describePlacement, describeTraits, formatWeekday } from '../../ui/routine-format';
+import { describePlacement, describeTraits } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
@@ -110,7 +110,7 @@ export function StepForm({ title, product, date, slot, view, onBack }: Props) {
               label="Always allow this pair"
               detail={
                 meetsOnce
-                  ? `Otherwise “Use anyway” covers only ${formatWeekday(blocks[0]?.firstDate ?? date)}.`
+                  ? 'Otherwise “Use anyway” covers that one day.'
                   : 'They meet more than once, so “Use anyway” allows them for good.'
               }
               checked={always || !meetsOnce}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   dailyFrom,
   onceOn,
+  postponeStep,
   removeStep,
   repeatDays,
   setTick,
@@ -14,9 +15,10 @@ import {
   type Schedule,
 } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
+import { useToday } from '../../data/clock';
 import { changeRoutine } from '../../data/routine/store';
 import { List } from '../../ui/layout';
-import { formatDay, formatWeekday, SLOT_LABELS } from '../../ui/routine-format';
+import { describePlacement, formatDay, formatWeekday, SLOT_LABELS } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -29,7 +31,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Takes a step out of one slot, one weekday or every day. */
+/** Puts a step off, or takes it out of one slot, one weekday or every day. */
 export function StepSheet({ product, entry: { date, slot }, routine, onClose }: Props) {
   const navigation = useNavigation();
   const remove = useMutation({
@@ -44,6 +46,15 @@ export function StepSheet({ product, entry: { date, slot }, routine, onClose }: 
     onSuccess: () => {
       onClose();
       showToast(`${product.name} removed`);
+    },
+  });
+  const step = { product, slot, schedule: onceOn(date) };
+  const later = postponeStep(routine, step, useToday())?.to;
+  const postpone = useMutation({
+    mutationFn: () => changeRoutine((stored, today) => postponeStep(stored, step, today)?.routine ?? stored),
+    onSuccess: () => {
+      onClose();
+      showToast(`${product.name} moved`);
     },
   });
   const time = SLOT_LABELS[slot].toLowerCase();
@@ -67,6 +78,13 @@ export function StepSheet({ product, entry: { date, slot }, routine, onClose }: 
         </Text>
       )}
       <List>
+        {later && (
+          <Row
+            title={`Move to ${describePlacement(later)}`}
+            detail="Just this once"
+            onPress={postpone.mutate}
+          />
+        )}
         {choices.map(({ title, detail, schedule }) => (
           <Row key={title} title={title} detail={detail} onPress={() => remove.mutate(schedule)} />
         ))}

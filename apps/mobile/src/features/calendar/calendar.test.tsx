@@ -96,10 +96,26 @@ test('a step leaves one night or a whole weekday, and a past day cannot be chang
   expect(screen.queryByRole('button', { name: 'Add to the evening' })).toBeNull();
 });
 
+test('a retinoid night is put off past an acid night, just this once', async () => {
+  const { press } = await renderApp({
+    path: 'routine',
+    seed: async () => {
+      await shelve('Retinol serum', { PM: [0] });
+      await shelve('Glycolic Acid Toner', { PM: [1] });
+    },
+  });
+  await press(/Retinol serum/);
+  await press(/Move to Wednesday evening/);
+  await screen.findByRole('radio', { name: /Wednesday.*Retinoid night/ });
+  expect(screen.getByRole('radio', { name: /Monday.*nothing in the evening/ })).toBeVisible();
+  expect(repeatDays(await stored(), 'retinol', 'PM')).toEqual([0]);
+});
+
 test('"Plan my cycle" follows the skin type', async () => {
   const { press } = await renderApp({ path: 'routine/plan', seed: retinolOnMondays });
   await press('Oily', 'radio');
   await screen.findByRole('radio', { name: 'Oily', checked: true });
+  expect(screen.getByText(/If you are pregnant/)).toBeVisible();
   await press('Use this plan');
   await screen.findByText('Your week is planned');
   const routine = await stored();

@@ -17,13 +17,11 @@ import { Touchable } from '../../ui/Touchable';
 import { Cover } from './Cover';
 import { Facts } from './Facts';
 
-const PAST_RUNS_SHOWN = 10;
-
 export function LibraryScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const view = useRoutine();
-  const past = useRuns(PAST_RUNS_SHOWN)?.filter(({ state }) => state !== 'active') ?? [];
+  const past = useRuns()?.filter(({ state }) => state !== 'active') ?? [];
   const goals = profile.useValue()?.goals;
   if (!view || !goals) return null;
 

@@ -3,6 +3,7 @@ import { daysFollowed, findProtocol, runDay, type Protocol, type ProtocolRun } f
 import { StyleSheet } from 'react-native';
 import { usePremium } from '../../data/entitlement';
 import { useRuns } from '../../data/routine/protocols';
+import { useReadShelfAhead } from '../../data/routine/shelf';
 import { useRoutine } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Card, List, Section, Stack } from '../../ui/layout';
@@ -20,9 +21,10 @@ import { RunProgress } from './RunProgress';
 import { withProtocol } from './withProtocol';
 
 export const ProtocolScreen = withProtocol(function Detail({ protocol }) {
-  const runs = useRuns(1);
-  const [latest] = runs ?? [];
-  const run = latest?.protocolId === protocol.id && latest.state !== 'abandoned' ? latest : undefined;
+  useReadShelfAhead();
+  const runs = useRuns();
+  const own = runs?.find(({ protocolId }) => protocolId === protocol.id);
+  const run = own?.state === 'abandoned' ? undefined : own;
   const view = useRoutine(run && { from: run.startedAt, until: run.endsAt });
   if (!runs || !view) return null;
   const progress = run && {
@@ -31,7 +33,7 @@ export const ProtocolScreen = withProtocol(function Detail({ protocol }) {
   };
 
   return (
-    <Screen footer={<Action protocol={protocol} latest={latest} />}>
+    <Screen footer={<Action protocol={protocol} latest={runs[0]} />}>
       <Card style={styles.cover}>
         <Cover protocol={protocol} height={run ? 120 : 190} />
       </Card>

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { abandonRun, type Protocol, type ProtocolRun } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useHistory } from '../../data/routine/check-ins';
 import { changeRoutine } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
+import { ScoreChart } from '../../ui/chart/ScoreChart';
 import { counted } from '../../ui/format';
 import { Card, Inline, List, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { describeRun, formatDay } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
+import { SCORE_NAMES } from '../../ui/scores';
 import { Confirm } from '../../ui/Sheet';
 import { Heading, Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
@@ -38,6 +41,7 @@ export function RunProgress({ protocol, run, day, followed }: Props) {
           {active && ` It ends on ${formatDay(run.endsAt)}.`}
         </Text>
       </Card>
+      {!active && <Outcome run={run} />}
       {!active && <WaysOn run={run} />}
     </Stack>
   );
@@ -67,15 +71,22 @@ function Abandon({ protocol, run }: Pick<Props, 'protocol' | 'run'>) {
   );
 }
 
+/** The check-ins of the run's own days. */
+function Outcome({ run }: Pick<Props, 'run'>) {
+  const history = useHistory(run.startedAt, run.endsAt);
+  if (!history || history.checkIns.length === 0) return null;
+  return (
+    <Card gap="sm">
+      <Heading>How your skin did</Heading>
+      <ScoreChart range={history.range} checkIns={history.checkIns} scores={SCORE_NAMES} />
+    </Card>
+  );
+}
+
 function WaysOn({ run }: Pick<Props, 'run'>) {
   const navigation = useNavigation();
   return (
     <List>
-      <Row
-        title="See how your skin did"
-        detail="Your check-ins over these days"
-        onPress={() => navigation.navigate('History')}
-      />
       <Row
         title="Plan my cycle"
         detail="Carry on with a week that repeats"

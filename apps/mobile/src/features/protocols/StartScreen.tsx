@@ -122,7 +122,7 @@ function Preview({
         </Text>
       </Stack>
       <ReferralNotice referral={referralOf(view)} />
-      <Section title="Your products" hint="Matched from your shelf. Choose one to swap it.">
+      <Section title="Your products" hint="From your shelf, on the protocol’s days. Choose one to swap it.">
         {missing.length > 0 && (
           <Notice
             tone="caution"
@@ -132,7 +132,7 @@ function Preview({
             {unshelved.length > 0 && (
               <Button
                 kind="secondary"
-                label="I own these: add to my shelf"
+                label={`I own ${unshelved.length > 1 ? 'these' : 'this'}: add to my shelf`}
                 busy={shelve.isPending}
                 onPress={() => shelve.mutate(unshelved)}
               />

@@ -1,11 +1,12 @@
-import { ALL_WEEKDAYS, findProtocol, productsOn } from '@skingrade/core';
+import { abandonRun, ALL_WEEKDAYS, findProtocol, productsOn } from '@skingrade/core';
 import { screen } from '@testing-library/react-native';
+import { saveCheckIn } from '../../data/routine/check-ins';
 import { beginProtocol } from '../../data/routine/protocols';
 import { readRoutine } from '../../data/routine/store';
 import { renderApp } from '../../testing/app';
 import { openFreshDatabase } from '../../testing/database';
 import { seedPremium } from '../../testing/premium';
-import { day, MONDAY, setToday, shelve } from '../../testing/routine';
+import { checkIn, day, MONDAY, setToday, shelve } from '../../testing/routine';
 
 beforeEach(() => setToday(MONDAY));
 
@@ -91,6 +92,31 @@ test('a run finishes by itself, and Home says so', async () => {
   });
   await press(/You finished Classic Skin Cycling/);
   expect(await screen.findByText(/^Finished/)).toBeVisible();
+});
+
+test('a finished run shows its own check-ins, even once another has begun', async () => {
+  await renderApp({
+    path: 'protocols/skin-cycling',
+    seed: async () => {
+      await cycling();
+      await saveCheckIn(checkIn({ irritation: 3 }));
+      setToday(day(40));
+      await saveCheckIn(checkIn({ irritation: 0 }));
+      await beginProtocol(findProtocol('barrier-reset'), {}, true);
+    },
+  });
+  expect(await screen.findByLabelText(/^Irritation over 1 check-in: average 3/)).toBeVisible();
+});
+
+test('a cleanser in daily use keeps to the protocol’s evenings, and gets its mornings back', async () => {
+  await openFreshDatabase();
+  await shelve('Gentle cleanser', { AM: ALL_WEEKDAYS, PM: ALL_WEEKDAYS });
+  await beginProtocol(findProtocol('barrier-reset'), {}, true);
+  const { routine } = await readRoutine(MONDAY);
+  const mornings = (from) => [0, 13, 14].map((offset) => productsOn(from, day(offset), 'AM').length);
+  expect(mornings(routine)).toEqual([0, 0, 1]);
+  expect(mornings(abandonRun(routine, routine.runs[0].id, day(5)))).toEqual([0, 1, 1]);
+  expect(await eveningOf(MONDAY)).toEqual(['Gentle cleanser']);
 });
 
 test('a link to no protocol leads to the library', async () => {

@@ -111,7 +111,7 @@ function ListField({ inciText, keepAsTyped }: Pick<ShelfForm, 'inciText' | 'keep
         control={control}
         name="inciText"
         label="Ingredient list"
-        hint="Read here for its actives. It uses no grade."
+        hint="Its actives are found for free, without a grade."
         multiline
         autoCorrect={false}
         autoCapitalize="none"

@@ -5,6 +5,7 @@ import { dequal } from 'dequal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { productTitle } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { deleteProduct, saveShelfEntry } from '../../data/routine/shelf';
 import { shelfProductOf, type ShelfEntry } from '../../data/routine/shelf-products';
@@ -18,6 +19,7 @@ import { LeaveGuard } from '../../ui/LeaveGuard';
 import { useOpenTab } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { Confirm } from '../../ui/Sheet';
+import { Heading } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { ActivesFields } from './ActivesFields';
 import { productOf, shelfFormOf, shelfResolver, type ShelfForm } from './form';
@@ -67,6 +69,13 @@ export function ProductEditor({ entry, graded, view, isNew }: Props) {
     if (save.isSuccess) navigation.goBack();
   }, [save.isSuccess, navigation]);
 
+  // A new product's days depend on what it is. For one on the shelf, they are what is most often changed.
+  const use = (
+    <>
+      <SlotFields edited={edited} view={view} />
+      <OpenedFields today={view.today} />
+    </>
+  );
   return (
     <FormProvider {...form}>
       <Screen
@@ -78,8 +87,11 @@ export function ProductEditor({ entry, graded, view, isNew }: Props) {
           />
         }
       >
+        {!isNew && <Heading level={1}>{productTitle(entry.product)}</Heading>}
         {!isNew && <ReportLink product={entry.product} />}
+        {!isNew && use}
         <Stack gap="lg">
+          {!isNew && <Heading>Details</Heading>}
           <FormField
             control={form.control}
             name="name"
@@ -104,8 +116,7 @@ export function ProductEditor({ entry, graded, view, isNew }: Props) {
           />
         </Stack>
         <ActivesFields edited={edited} graded={graded} />
-        <SlotFields edited={edited} view={view} />
-        <OpenedFields today={view.today} />
+        {isNew && use}
         {!isNew && <Button kind="danger" icon={Trash} label="Delete" onPress={() => setConfirming(true)} />}
       </Screen>
       {confirming && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { gradeProduct, readLabel } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
+import { usePremium } from '../../data/entitlement';
 import { storeGrade } from '../../data/grades';
 import { gradeInputOf, type Product } from '../../data/products';
 import { useReference } from '../../data/reference';
@@ -14,6 +15,7 @@ import { Row } from '../../ui/Row';
 export function ReportLink({ product }: { product: Product }) {
   const navigation = useNavigation();
   const reference = useReference();
+  const premium = usePremium();
   const stored = useShelfGrade(product.id);
   const grade = useMutation({
     mutationFn: () => {
@@ -41,7 +43,9 @@ export function ReportLink({ product }: { product: Product }) {
       ) : (
         <Row
           title="Grade it"
-          detail="On the free plan, this uses one of the month’s grades"
+          detail={
+            premium ? 'See whether its actives are dosed to work' : 'Uses one of the month’s free grades'
+          }
           onPress={() => grade.isPending || grade.mutate()}
         />
       )}

@@ -26,7 +26,7 @@ export function ShelfRow({ entry, view: { routine, today } }: { entry: ShelfEntr
   const useBy = jarUseBy(item, today);
   return (
     <Row
-      leading={<ProductArt traits={traits} size={52} />}
+      leading={<ProductArt traits={traits} size={44} />}
       title={name}
       detail={dotted(product.brand, describeTraits(traits))}
       trailing={grade && grade.letter !== 'none' ? <GradeBadge letter={grade.letter} size={36} /> : undefined}

@@ -4,16 +4,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { useShelf } from '../../data/routine/shelf';
+import { useReadShelfAhead, useShelf } from '../../data/routine/shelf';
 import { searchTextOf } from '../../data/routine/shelf-products';
 import { useRoutine } from '../../data/routine/store';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { counted } from '../../ui/format';
 import { Card, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { matchesWords, SEARCH_FROM } from '../../ui/ShelfList';
 import { Heading, Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/text-scale';
 import { GUTTER, space } from '../../ui/theme';
 import { EmptyShelf } from './EmptyShelf';
 import { ShelfRow } from './ShelfRow';
@@ -24,6 +25,8 @@ export function ShelfScreen() {
   const navigation = useNavigation();
   const shelf = useShelf();
   const view = useRoutine();
+  useReadShelfAhead();
+  const largeText = useLargeText();
   const [search, setSearch] = useState('');
   const add = () => navigation.navigate('NewShelfItem');
 
@@ -50,12 +53,26 @@ export function ShelfScreen() {
       data: found.filter(({ item }) => !used.some(({ id }) => id === item.id)),
     },
   ].filter(({ data }) => data.length > 0);
+  const planButton = shelf.length >= PLAN_FROM && (
+    <Button
+      kind={used.length === 0 ? 'primary' : 'quiet'}
+      icon={WandSparkles}
+      label="Plan my cycle"
+      onPress={() => navigation.navigate('PlanCycle')}
+    />
+  );
 
   return (
     <Screen
       title="Shelf"
       overline={counted(shelf.length, 'product')}
-      action={<Button kind="secondary" icon={Plus} label="Add" spokenLabel="Add a product" onPress={add} />}
+      action={
+        largeText ? (
+          <IconButton icon={Plus} label="Add a product" onPress={add} />
+        ) : (
+          <Button kind="secondary" icon={Plus} label="Add" spokenLabel="Add a product" onPress={add} />
+        )
+      }
       scroll={false}
     >
       <SectionList
@@ -66,23 +83,15 @@ export function ShelfScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          searchable ? (
-            <Field label="Search your shelf" value={search} onChangeText={setSearch} autoCorrect={false} />
-          ) : null
+          <Stack>
+            {used.length === 0 && planButton}
+            {searchable && (
+              <Field label="Search your shelf" value={search} onChangeText={setSearch} autoCorrect={false} />
+            )}
+          </Stack>
         }
         ListEmptyComponent={<Text color="muted">Nothing matches. Try fewer letters.</Text>}
-        ListFooterComponent={
-          shelf.length >= PLAN_FROM && search === '' ? (
-            <Stack style={styles.footer}>
-              <Button
-                kind={used.length === 0 ? 'primary' : 'quiet'}
-                icon={WandSparkles}
-                label="Plan my cycle"
-                onPress={() => navigation.navigate('PlanCycle')}
-              />
-            </Stack>
-          ) : null
-        }
+        ListFooterComponent={<Stack style={styles.footer}>{used.length > 0 && planButton}</Stack>}
         renderSectionHeader={({ section }) => (
           <Heading variant="overline" color="muted" style={styles.heading}>
             {section.title}

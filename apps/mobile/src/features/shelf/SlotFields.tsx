@@ -18,6 +18,7 @@ import { Checkbox } from '../../ui/choices';
 import { StepConflicts } from '../../ui/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { PregnancyCaution } from '../../ui/retinoid';
 import { describePlacement, SLOT_LABELS } from '../../ui/routine-format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -51,6 +52,14 @@ export function SlotFields({ edited, view }: Props) {
       {SLOTS.map((slot) => (
         <SlotField key={slot} slot={slot} edited={edited} view={view} />
       ))}
+      {canTitrate(edited) && (
+        <>
+          <Text variant="small" color="muted">
+            A retinoid is best started slowly, at night. Titration adds nights as your skin allows.
+          </Text>
+          <PregnancyCaution />
+        </>
+      )}
     </Section>
   );
 }
@@ -86,12 +95,6 @@ function SlotField({ slot, edited, view: { routine, today } }: Props & { slot: S
           weekdays={weekdays}
           onChange={(days) => set(slot, days)}
         />
-      )}
-      {weekdays.length > 0 && canTitrate(edited) && (
-        <Text variant="small" color="muted">
-          A retinoid is best started slowly, at night. Titration, on the Routine tab, adds nights as your skin
-          allows.
-        </Text>
       )}
       <StepConflicts check={check(weekdays)} accepted={useAnyway}>
         {blocks.length > 0 && !useAnyway && (
