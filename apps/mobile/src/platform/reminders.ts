@@ -17,6 +17,8 @@ import type { Notifier, SaveCalendarEvent } from './reminders.types';
 const CHANNEL = 'check-in';
 /** Notifee documents a limit of 50 on Android, and one device is reported to stop at 26. */
 const ANDROID_DAYS = 21;
+/** Each day's reminder has an id of its own, so one that stayed would pile up with the next. */
+const SHOWN_MS = 20 * 3_600_000;
 
 const upcoming = (time: string, count: number) =>
   reminderTimes(time, new Date(), count, getCalendars()[0].timeZone ?? undefined);
@@ -69,7 +71,7 @@ async function replaceTriggers(time: string | null): Promise<void> {
         ...REMINDER_TEXT,
         id: idOf(trigger),
         data: { time: time ?? '' },
-        android: { channelId: CHANNEL, pressAction: { id: 'default' } },
+        android: { channelId: CHANNEL, pressAction: { id: 'default' }, timeoutAfter: SHOWN_MS },
         ios: { sound: 'default' },
       },
       trigger,
