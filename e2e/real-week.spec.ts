@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { button, goBack, onboard, openTab, text } from './app';
 import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
-import { calendarDay, MONDAY, shelve, slotCard } from './routine';
+import { calendarDay, MONDAY, setChecked, shelve, slotCard } from './routine';
 import { checkIn, checkInDaily, goToDay, heading } from './tracking';
 
 const SHELF = [
@@ -52,7 +52,7 @@ test('a free user plans a real week, and titrates its retinol from 2 nights to 7
   // The first evening is lived in full: its steps are ticked, and the check-in follows.
   await goBack(page);
   await openTab(page, 'Home');
-  for (const step of await slotCard(page, 'Evening').getByRole('checkbox').all()) await step.check();
+  for (const step of await slotCard(page, 'Evening').getByRole('checkbox').all()) await setChecked(step);
   await checkIn(page, { Irritation: 2, Breakouts: 1, note: 'First night' });
   await expect(text(page, '1-day streak')).toBeVisible();
   await openTitration(page);
@@ -63,6 +63,7 @@ test('a free user plans a real week, and titrates its retinol from 2 nights to 7
     await goToDay(page, (period + 1) * 14);
     await expect(heading(page, `${nights} nights a week`)).toBeVisible();
 
+    await expect(text(page, 'Little room to recover')).toHaveCount(nights === 5 ? 1 : 0);
     if (nights === 7) {
       await expect(text(page, 'Titration is skipping some nights')).toBeVisible();
       await expectAccessible(page);

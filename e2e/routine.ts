@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { button, field, openTab } from './app';
 import { expect } from './fixtures';
 
@@ -8,6 +8,12 @@ export const MONDAY = new Date(2027, 0, 4, 12);
 type Slot = 'Morning' | 'Evening';
 
 export const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name });
+
+/** Playwright's own `check` wants the new state at once, and the app shows it a frame later. */
+export async function setChecked(box: Locator, checked = true) {
+  if ((await box.isChecked()) !== checked) await box.click();
+  await expect(box).toBeChecked({ checked });
+}
 
 /** The steps of one slot, on Home or under the calendar's selected day. */
 export const slotCard = (page: Page, slot: Slot) => page.getByRole('group', { name: slot, exact: true });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { button, field, goBack, onboard, text } from './app';
 import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
-import { checkbox, MONDAY, shelve } from './routine';
+import { checkbox, MONDAY, shelve, setChecked } from './routine';
 import { checkIn, checkInDaily, slider } from './tracking';
 
 test('a check-in can be made with the keyboard alone', async ({ page }) => {
@@ -78,7 +78,7 @@ test.describe('in New York', () => {
     await page.clock.fastForward('46:00');
     await expect(text(page, 'Sunday, Jan 31 can no longer be changed')).toBeVisible();
     await expect(slider(page, 'Irritation')).toHaveValue('0');
-    await checkbox(page, 'I did my routine').check();
+    await setChecked(checkbox(page, 'I did my routine'));
     await button(page, 'Save').click();
     await button(page, /2-day streak/).click();
     await expect(page.getByRole('img', { name: /^Irritation over 2 check-ins/ })).toHaveAccessibleName(

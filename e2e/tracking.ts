@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, field } from './app';
 import { expect } from './fixtures';
-import { checkbox, MONDAY } from './routine';
+import { checkbox, MONDAY, setChecked } from './routine';
 
 const DAY_MS = 86_400_000;
 
@@ -22,7 +22,7 @@ export const heading = (page: Page, name: string) => page.getByRole('heading', {
 export async function checkIn(page: Page, { note = '', done = true, ...scores } = {}) {
   await button(page, /^Check in/).click();
   for (const [name, score] of Object.entries(scores)) await slider(page, name).fill(String(score));
-  await checkbox(page, 'I did my routine').setChecked(done);
+  await setChecked(checkbox(page, 'I did my routine'), done);
   if (note) await field(page, 'Note').fill(note);
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
