@@ -1,12 +1,11 @@
 import { button, goBack, grade, NIACINAMIDE_SERUM, onboard, openTab, text } from './app';
 import { expect, test } from './fixtures';
+import { checkIn } from './tracking';
 
 test.beforeEach(({ page }) => onboard(page));
 
 test('a check-in starts the streak, and survives a reload', async ({ page }) => {
-  await button(page, 'Check in').click();
-  await page.getByRole('checkbox', { name: 'I did my routine' }).click();
-  await button(page, 'Save').click();
+  await checkIn(page);
   await expect(text(page, '1-day streak')).toBeVisible();
   await page.reload();
   await expect(text(page, '1-day streak')).toBeVisible();

@@ -30,6 +30,7 @@ export async function shelve(page: Page, name: string, ...slots: Slot[]) {
   for (const slot of slots) await checkbox(page, slot).click();
   await button(page, 'Add to shelf').click();
   await expect(field(page, 'Product name')).toBeHidden();
+  await expect(page).toHaveURL(/shelf$/);
 }
 
 /** From any tab, picks a shelf product for a slot of this week, and stays on the form that checks it. */
@@ -52,4 +53,5 @@ export async function addStep(
   await page.getByRole('radio', { name: repeat }).click();
   await button(page, 'Add to routine').click();
   await expect(slotCard(page, slot)).toContainText(name);
+  await expect(page).toHaveURL(/routine$/);
 }

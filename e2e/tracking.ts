@@ -26,6 +26,8 @@ export async function checkIn(page: Page, { note = '', done = true, ...scores } 
   if (note) await field(page, 'Note').fill(note);
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
+  // The address follows a moment after the screen, and a reload before then would open the form again.
+  await expect(page).not.toHaveURL(/check-in/);
 }
 
 /** Checks in on `count` days in a row, from day `first`. */

@@ -21,6 +21,7 @@ test('Check 7: an acid on a retinoid night is blocked, and "Use anyway" is recor
   await button(page, 'Use anyway').click();
   await expect(slotCard(page, 'Evening')).toContainText('You chose to use these anyway');
 
+  await expect(page).toHaveURL(/routine$/);
   await page.reload();
   await expect(slotCard(page, 'Evening').getByRole('button', { name: 'Glycolic Acid Toner' })).toBeVisible();
   await expect(slotCard(page, 'Evening')).toContainText('You chose to use these anyway');
@@ -47,6 +48,7 @@ test('Check 11: a deleted product leaves the shelf and the routine', async ({ pa
   await button(page, 'Delete product').click();
   await expect(text(page, '1 product')).toBeVisible();
 
+  await expect(page).toHaveURL(/shelf$/);
   await page.reload();
   for (const tab of ['Shelf', 'Home', 'Routine']) {
     await openTab(page, tab);

@@ -1,4 +1,5 @@
 import { addDays, daysFrom, weekday, WEEKDAY_NAMES, type Day } from '../days';
+import { listOf } from '../grade/words';
 import type { Schedule } from './schema';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -98,10 +99,7 @@ export function describeWeekdays(weekdays: readonly number[]): string {
   if (weekdays.length === 7) return 'every day';
   const names = WEEKDAY_NAMES.filter((_, day) => weekdays.includes(day));
   if (names.length === 1) return `${names.join()}s`;
-  return names
-    .map((name) => name.slice(0, 3))
-    .join(', ')
-    .replace(/, (\w+)$/, ' and $1');
+  return listOf(names.map((name) => name.slice(0, 3)));
 }
 
 const gaps = (weekdays: readonly number[]) =>

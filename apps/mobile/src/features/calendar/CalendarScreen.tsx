@@ -58,7 +58,6 @@ export function CalendarScreen() {
   const pick = (date: Day) => setPicked(date === today ? null : date);
   const empty = routine.assignments.length === 0 && monday === startOfWeek(today);
   const protocols = { icon: BookOpen, label: 'Protocols', onPress: () => navigation.navigate('Protocols') };
-  const plan = () => navigation.navigate('PlanCycle');
 
   return (
     <Screen
@@ -71,7 +70,11 @@ export function CalendarScreen() {
           <Text>
             Retinoid, exfoliation and recovery nights, with nothing that clashes. Or add steps yourself below.
           </Text>
-          <Button icon={WandSparkles} label="Plan my cycle" onPress={plan} />
+          <Button
+            icon={WandSparkles}
+            label="Plan my cycle"
+            onPress={() => navigation.navigate('PlanCycle')}
+          />
         </Card>
       )}
       <Attention view={view} />
@@ -103,7 +106,7 @@ export function CalendarScreen() {
           />
         )}
       </Section>
-      <Programmes routine={routine} onPlan={empty ? undefined : plan} />
+      <Programmes routine={routine} offersPlan={!empty} />
     </Screen>
   );
 }

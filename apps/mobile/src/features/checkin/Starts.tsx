@@ -2,7 +2,7 @@ import type { Day } from '@skingrade/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Divider, Inline } from '../../ui/layout';
+import { Divider, Inline, Stack } from '../../ui/layout';
 import { formatDay } from '../../ui/routine-format';
 import { Heading, Text } from '../../ui/Text';
 import { radius, useColors } from '../../ui/theme';
@@ -37,15 +37,19 @@ export function StartsLegend({ marks }: { marks: readonly StartMark[] }) {
       </Heading>
       {marks.map(({ pin, dates, starts }) => {
         const listed = whole ? dates : dates.slice(0, 1);
-        const lines = listed.map((day) => {
-          const names = starts.filter(({ date }) => date === day).map(({ name }) => name);
-          return `${formatDay(day)}: ${names.join(', ')}`;
-        });
         const more = starts.filter(({ date }) => !listed.includes(date)).length;
         return (
           <Inline key={pin} align="flex-start">
             <Pin label={pin} />
-            <Text variant="small">{lines.join('\n') + (more > 0 ? `, then ${more} more` : '')}</Text>
+            <Stack gap="xs" grow>
+              {listed.map((day) => (
+                <Text key={day} variant="small" color="muted">
+                  <Text variant="label">{formatDay(day)}: </Text>
+                  {starts.flatMap(({ date, name }) => (date === day ? name : [])).join(', ')}
+                  {more > 0 && `, then ${more} more`}
+                </Text>
+              ))}
+            </Stack>
           </Inline>
         );
       })}

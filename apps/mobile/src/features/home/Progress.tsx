@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { activeRun, canTitrate, describeOutlook, PERIOD_DAYS, periodProgress } from '@skingrade/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { StyleSheet } from 'react-native';
 import type { RoutineView } from '../../data/routine/store';
 import { Icon } from '../../ui/Icon';
 import { List, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { describeTitration } from '../../ui/routine-format';
+import { TitrationRow } from '../../ui/routine-rows';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
 /** Where titration stands, or an invitation to it, and the way to the protocols. */
 export function Progress({ view: { routine, checkIns, today } }: { view: RoutineView }) {
-  const navigation = useNavigation();
   const plan = routine.titration;
   const running = activeRun(routine) !== undefined;
   const retinoid = running ? undefined : routine.products.find(canTitrate);
@@ -27,19 +26,14 @@ export function Progress({ view: { routine, checkIns, today } }: { view: Routine
   return (
     <List>
       {standing !== undefined && (
-        <Row
-          leading={<Icon glyph={TrendingUp} color="accent" />}
-          title="Retinoid titration"
-          detail={standing}
-          onPress={() => navigation.navigate('Titration')}
-        >
+        <TitrationRow detail={standing}>
           {period && (
             <Stack gap="sm" style={styles.period}>
               <ProgressBar share={period.days.filter(({ date }) => date <= today).length / PERIOD_DAYS} />
               <Text variant="small">{describeOutlook(period)}</Text>
             </Stack>
           )}
-        </Row>
+        </TitrationRow>
       )}
       {!running && <ProtocolsRow />}
     </List>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useShelfSize } from '../../data/routine/shelf';
 import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
+import { PlanCycleRow } from '../../ui/routine-rows';
 import { Row } from '../../ui/Row';
 import { ProtocolsRow } from './Progress';
 
@@ -20,12 +20,7 @@ export function StartRoutine() {
           detail={size > 0 ? `${counted(size, 'product')} on your shelf` : 'A name is enough'}
           onPress={() => navigation.navigate('NewShelfItem')}
         />
-        <Row
-          leading={<Icon glyph={WandSparkles} color="accent" />}
-          title="Plan my cycle"
-          detail="A week without clashes, from your shelf"
-          onPress={() => navigation.navigate('PlanCycle')}
-        />
+        <PlanCycleRow />
         <ProtocolsRow />
       </List>
     </Section>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { abandonRun, type Protocol, type ProtocolRun } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -10,7 +9,7 @@ import { counted } from '../../ui/format';
 import { Card, Inline, List, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { describeRun, formatDay } from '../../ui/routine-format';
-import { Row } from '../../ui/Row';
+import { PlanCycleRow, TitrationRow } from '../../ui/routine-rows';
 import { SCORE_NAMES } from '../../ui/scores';
 import { Confirm } from '../../ui/Sheet';
 import { Heading, Text } from '../../ui/Text';
@@ -83,22 +82,9 @@ function Outcome({ run }: Pick<Props, 'run'>) {
   );
 }
 
-function WaysOn({ run }: Pick<Props, 'run'>) {
-  const navigation = useNavigation();
-  return (
-    <List>
-      <Row
-        title="Plan my cycle"
-        detail="Carry on with a week that repeats"
-        onPress={() => navigation.navigate('PlanCycle')}
-      />
-      {run.matches.some(({ activeClass }) => activeClass === 'retinoid') && (
-        <Row
-          title="Retinoid titration"
-          detail="Add nights as your skin allows"
-          onPress={() => navigation.navigate('Titration')}
-        />
-      )}
-    </List>
-  );
-}
+const WaysOn = ({ run }: Pick<Props, 'run'>) => (
+  <List>
+    <PlanCycleRow />
+    {run.matches.some(({ activeClass }) => activeClass === 'retinoid') && <TitrationRow />}
+  </List>
+);
