@@ -129,3 +129,9 @@ test('a strong product starts on a few free nights, and a mild one on all', () =
   expect([toner, peel, acidWash, cream].map((one) => starts(one).length)).toEqual([2, 1, 7, 7]);
   expect([...starts(toner), ...starts(peel)].filter((night) => night === 0 || night === 3)).toEqual([]);
 });
+
+test('a retinol serum is suggested before a newer retinol eye cream', () => {
+  const eyeCream = product('Eye', 'eye', ['retinoid']);
+  expect(suggestForCycle(routineOf(), [eyeCream, retinol], MONDAY)).toEqual([retinol]);
+  expect(suggestForCycle(routineOf(), [eyeCream], MONDAY)).toEqual([eyeCream]);
+});

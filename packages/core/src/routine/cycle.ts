@@ -50,7 +50,9 @@ export function suggestForCycle<T extends RoutineProduct>(
   today: Day,
 ): T[] {
   const chosen = shelf.filter(({ id }) => id === routine.titration?.productId || nextUse(routine, id, today));
-  for (const product of shelf) {
+  // A retinol eye cream or wash is the week's retinoid only where the shelf has none to leave on the face.
+  const minor = ({ traits }: T) => Number(traits.category === 'eye' || traits.category === 'cleanser');
+  for (const product of [...shelf].sort((a, b) => minor(a) - minor(b))) {
     const role = roleOf(product);
     const places = role === 'serum' ? 2 : 1;
     if (!chosen.includes(product) && chosen.filter((other) => roleOf(other) === role).length < places) {

@@ -10,6 +10,7 @@ import {
   repeatDays,
   skinReferral,
   startTitration,
+  suggestForCycle,
   TITRATION_LEVELS,
   titrationLadder,
   titrationObstacles,
@@ -67,7 +68,8 @@ export function Start() {
 
   const { routine, checkIns, today } = view;
   const retinoids = shelf.filter(({ traits }) => traits.retinoid);
-  const chosen = retinoids.find(({ id }) => id === chosenId) ?? retinoids.find(canTitrate) ?? retinoids[0];
+  const [suggested] = suggestForCycle(routine, retinoids.filter(canTitrate), today);
+  const chosen = retinoids.find(({ id }) => id === chosenId) ?? suggested ?? retinoids[0];
   const product = chosen && canTitrate(chosen) ? chosen : null;
   const preview = product && startTitration(routine, product, today, ceiling);
 

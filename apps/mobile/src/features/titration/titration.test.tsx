@@ -52,6 +52,15 @@ test('a prescription retinoid gets no plan, and another one starts under its cei
   expect(await nightsOn(0)).toEqual([0, 3]);
 });
 
+test('the retinoid in use is put forward, before a newer one', async () => {
+  await open(async () => {
+    await shelve('Retinol serum', { PM: [0] });
+    setToday(day(1));
+    await shelve('Retinal cream');
+  });
+  expect(await screen.findByRole('radio', { name: 'Retinol serum', checked: true })).toBeVisible();
+});
+
 test('a period under way shows its check-ins, its average and where it is heading', async () => {
   await openAfter([1, 2, 2, 1, 1, 2, 3], 8);
   expect(await screen.findByText('On course to step up to 3 nights.')).toBeVisible();
