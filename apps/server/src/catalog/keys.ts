@@ -1,12 +1,17 @@
 import type { Facts } from './product';
 
+/** Most names have nothing to lose but their case, and normalising is slow. */
+const PLAIN = /^[ -&(-_a-~]*$/;
+
 /** Text without its letter case, accents and apostrophes. Names are ordered and matched by this. */
-export const folded = (text: string): string =>
-  text
-    .toLowerCase()
+export function folded(text: string): string {
+  const lower = text.toLowerCase();
+  if (PLAIN.test(lower)) return lower;
+  return lower
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’‘`´®™]/g, '')
     .normalize();
+}
 
 /** Products that share this are one product, unless each has a barcode of its own. */
 export const matchKey = ({ brand, name, size, sizeMl }: Facts): string =>

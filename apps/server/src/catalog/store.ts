@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { pricePerMl } from '@skingrade/core';
 import type { Knex } from 'knex';
 import { selectRows } from '../database/rows';
@@ -37,7 +37,7 @@ function groupOf(product: Product): Group | null {
     category: product.category,
     currency: priceFloor === null ? null : product.currency,
   };
-  const id = createHash('sha256').update(JSON.stringify(shared)).digest('hex').slice(0, 32);
+  const id = hash('sha256', JSON.stringify(shared)).slice(0, 32);
   return { id, ...shared, priceFloor };
 }
 

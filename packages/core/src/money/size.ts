@@ -54,13 +54,15 @@ export function parseSize(text: string): ParsedSize {
     .replace('⁄', '/')
     .replace(/[x×*](?= ?\.?\d)/g, ' × ')
     .replace(/\s+/g, ' ');
-  const measures = [...size.matchAll(MEASURE)].flatMap(([, number = '', ...spellings]) =>
-    UNITS.flatMap((unit, index) => (spellings[index] ? [{ number, ...unit }] : [])),
-  );
+  const measures: { number: string; ml: number; rank: number }[] = [];
+  const rest = size.replace(MEASURE, (_, number: string, ...spellings: unknown[]) => {
+    const unit = UNITS[spellings.findIndex(Boolean)];
+    if (unit) measures.push({ number, ml: unit.ml, rank: unit.rank });
+    return '§';
+  });
   const [best, next] = measures.sort((a, b) => a.rank - b.rank);
   if (!best) return unmeasured(`"${typed}" gives no volume or weight. Write it like 30 ml, 1 fl oz or 50 g.`);
 
-  const rest = size.replace(MEASURE, '§');
   const pack = /(?:^|\s)(\d+) × §|§[.)]? × (\d+)(?![\d.,])/.exec(rest);
   const rival = next?.rank === best.rank && (next.number !== best.number || next.ml !== best.ml);
   // Any other number may count pieces, each of that size or all together.
