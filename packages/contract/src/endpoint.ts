@@ -22,6 +22,8 @@ export type Endpoint = Guarded & {
   maxBytes?: number;
   /** The reply carries an ETag, and a matching `If-None-Match` gets 304. */
   etag?: true;
+  /** Anyone may call it and it works the database hard, so one network's calls take turns. */
+  costly?: true;
   /** How long the client waits, where that is not its default. */
   timeoutMs?: number;
 } & (

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { createClient, defineEndpoints, integerParam, unwrap } from '@skingrade/contract';
 import Koa from 'koa';
 import { pino } from 'pino';
 import * as v from 'valibot';
 import { afterAll, expect, it } from 'vitest';
+import { readConfig } from '../config';
 import { serveApi } from './api';
 import { logAndCatch } from './errors';
 
@@ -17,18 +19,26 @@ const table = defineEndpoints({
     reply,
   }),
   current: get('/api/things/current', { etag: true, reply }),
+  slow: get('/api/slow', { costly: true, reply }),
   file: get('/api/file', { download: 'text/csv' }),
   count: get('/api/file', { method: 'PUT', upload: true, maxBytes: 2 ** 20, reply }),
 });
 
 let current = { value: 1 };
-const services = { log: pino({ level: 'silent' }), report: () => undefined };
+let running = 0;
+const services = { config: readConfig({}, {}), log: pino({ level: 'silent' }), report: () => undefined };
 const http = new Koa()
   .use(logAndCatch(services))
   .use(
     serveApi(services, table, {
       echo: ({ params, query }) => ({ value: [params.name, query.page], passwordHash: 'secret' }),
       current: () => current,
+      async slow() {
+        const value = ++running;
+        await setTimeout(5);
+        running--;
+        return { value };
+      },
       file: () => ({ fileName: 'crème.csv', content: Readable.from(['a,b\n', '1,2\n']) }),
       async count({ upload }) {
         let value = 0;
@@ -42,6 +52,11 @@ await once(http, 'listening');
 afterAll(() => http.close());
 const baseUrl = `http://127.0.0.1:${http.address().port}`;
 const api = createClient(table, { baseUrl, credentials: () => ({}) });
+
+it("lets one network's costly calls take turns", async () => {
+  const replies = await Promise.all(Array.from({ length: 8 }, () => unwrap(api.slow())));
+  expect(replies).toEqual(Array(8).fill({ value: 1 }));
+});
 
 it('carries any text in a path, and numbers in a query', async () => {
   const name = 'a/b?c#d%20 é';

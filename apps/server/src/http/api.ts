@@ -7,6 +7,7 @@ import { HttpError, notFound } from './errors';
 import type { Handlers } from './handler';
 import { inputReader } from './input';
 import { replyWriter } from './reply';
+import { turnsByNetwork } from './turns';
 
 type AnyHandler = (call: object) => Promise<object> | object;
 
@@ -19,6 +20,7 @@ export function serveApi<T extends EndpointTable>(
   handlers: Handlers<T>,
 ): Middleware {
   const router = new Router<{ endpoint: string }>();
+  const inTurn = turnsByNetwork(services.config);
   // `/products/export` must be tried before `/products/:id`.
   for (const [name, endpoint] of Object.entries(table).sort(
     ([, a], [, b]) => paramCount(a) - paramCount(b),
@@ -29,7 +31,8 @@ export function serveApi<T extends EndpointTable>(
       ctx.state.endpoint = name;
       ctx.set('Cache-Control', 'no-store');
       const caller = await guard(services.db, ctx);
-      write(ctx, await handle({ services, ctx, ...caller, ...(await read(ctx, ctx.params)) }));
+      const call = { services, ctx, ...caller, ...(await read(ctx, ctx.params)) };
+      write(ctx, endpoint.costly ? await inTurn(ctx, () => handle(call)) : await handle(call));
     });
   }
 

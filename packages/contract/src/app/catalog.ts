@@ -95,6 +95,7 @@ export const catalogEndpoints = defineEndpoints({
     path: '/api/products',
     access: 'public',
     summary: 'Up to 20 products by name and brand, best first. Words may be unfinished or misspelt',
+    costly: true,
     query: v.object({ q: searchTextSchema }),
     reply: v.object({ items: v.array(catalogProductSchema) }),
   },
@@ -103,6 +104,7 @@ export const catalogEndpoints = defineEndpoints({
     path: '/api/dupes',
     access: 'public',
     summary: 'Up to 10 similar products of no lower grade that cost less per ml, or the reason for none',
+    costly: true,
     body: dupeQuerySchema,
     reply: v.object({
       items: v.array(dupeSchema),
