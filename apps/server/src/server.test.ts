@@ -53,6 +53,20 @@ it('refuses a database from a newer version, and changes nothing in it', async (
   expect(await db.schema.hasTable('curator_invitations').finally(close)).toBe(false);
 });
 
+it.runIf(process.env.TEST_DATABASE_URL)('says why a database will not do', async () => {
+  const database = await newDatabase();
+  const { db, close } = await connect(database, console);
+  onTestFinished(close);
+  const name = `${new URL(database.url).pathname.slice(1)}_other`;
+  await db.raw(`create role ${name} login`);
+  await db.raw(`create database ${name} encoding 'SQL_ASCII' locale 'C' template template0`);
+  onTestFinished(() => db.raw(`drop database ${name}`).then(() => db.raw(`drop role ${name}`)));
+  const open = (parts) =>
+    connect({ ...database, url: Object.assign(new URL(database.url), parts).href }, console);
+  await expect(open({ pathname: name })).rejects.toThrow('not in UTF-8');
+  await expect(open({ username: name })).rejects.toThrow('Make that user its owner');
+});
+
 it('runs sent and hourly jobs by itself, but none whose transaction was rolled back', async () => {
   const server = await startTestServer({ demo: true, workers: true });
   onTestFinished(server.stop);

@@ -68,7 +68,7 @@ it.each([
     ['serve', '--port', '0'],
     { DATABASE_URL: `postgres:///skingrade?host=${tmpdir()}/none` },
     1,
-    'Cannot reach',
+    'Cannot use the database',
   ],
   [['curator', 'add', 'nobody'], {}, 1, 'Enter an email address'],
 ])('explains why %j cannot run', async (args, env, exitCode, message) => {

@@ -3,6 +3,7 @@ import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseLocation, EmbeddedLocation } from '../config';
 import { shareAddress, sharedAddress } from './folder-lock';
+import { selectRows } from './rows';
 
 export interface Database {
   db: Knex;
@@ -44,18 +45,28 @@ async function connectEmbedded({ dataDir, guest }: EmbeddedLocation, log: Logger
   };
 }
 
+async function problemWith(db: Knex): Promise<string | undefined> {
+  try {
+    const [facts] = await selectRows<{ encoding: string; mayCreate: boolean }>(
+      db,
+      `select getdatabaseencoding() as encoding, has_database_privilege(current_database(), 'create') as "mayCreate"`,
+    );
+    if (facts?.encoding !== 'UTF8') return "it is not in UTF-8. Create it with encoding 'UTF8'.";
+    return facts.mayCreate ? undefined : 'its user may not create tables there. Make that user its owner.';
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    return message || String(code);
+  }
+}
+
 export async function connect(location: DatabaseLocation, log: Logger): Promise<Database> {
   if ('dataDir' in location) return connectEmbedded(location, log);
 
   const db = createPool(location.url, location.poolSize, 7_000, log);
-  try {
-    await db.raw('select 1');
-  } catch (error) {
+  const problem = await problemWith(db);
+  if (problem) {
     await db.destroy();
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`Cannot reach the database that DATABASE_URL names: ${message || String(code)}`, {
-      cause: error,
-    });
+    throw new Error(`Cannot use the database that DATABASE_URL names: ${problem}`);
   }
   return {
     db,
