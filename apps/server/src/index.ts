@@ -3,5 +3,5 @@ export { inviteCurator, inviteFirstCurator, listCurators, removeCurator } from '
 export { withServices } from './open';
 export { startServer } from './server';
 export type { Services } from './services';
-export { allProblems } from './imports/records';
+export { allProblems, commonCauses } from './imports/records';
 export { runImport, type ImportProgress } from './imports/run';

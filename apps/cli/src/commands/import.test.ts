@@ -9,7 +9,7 @@ import { execa } from 'execa';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 const LIST = '"Aqua, Niacinamide, Phenoxyethanol"';
-const FILE = `name,price,size,colour,ingredients\nSerum,9.50,30 ml,red,${LIST}\nNo list,5,30 ml,red,\n`;
+const FILE = `name,price,size,colour,ingredients\nSerum,9.50,30 ml,red,${LIST}\nNo list,5,30 ml,red,\nNor here,,,,\n`;
 let folder, origin;
 
 beforeAll(async () => {
@@ -38,8 +38,10 @@ describe('skingrade import', { timeout: 180_000 }, () => {
     expect(first.exitCode, first.stderr).toBe(0);
     expect(first.stdout.split('\n')).toEqual([
       'Rejected row 3 (No list): A product needs an ingredient list.',
+      'Rejected row 4 (Nor here): A product needs an ingredient list.',
+      'Rejected 2 times: A product needs an ingredient list.',
       'Ignored columns: colour.',
-      '2 rows: 1 added, 0 updated, 0 unchanged, 1 rejected.',
+      '3 rows: 1 added, 0 updated, 0 unchanged, 2 rejected.',
     ]);
 
     await writeFile(join(folder, 'a.csv'), FILE);
@@ -50,6 +52,7 @@ describe('skingrade import', { timeout: 180_000 }, () => {
   it.each([
     [() => [`${origin}/gone?key=secret`], 1, /answered 404 for \/gone\.$/],
     [() => [`${origin}/cut`], 1, /broke off/],
+    [() => ['http://'], 1, /URL is not valid/],
     [() => [join(folder, 'missing.csv')], 1, /There is no file/],
     [() => [folder, '--price-date', 'March'], 2, /year-month-day/],
   ])('says why it cannot start (%#)', async (args, exitCode, message) => {

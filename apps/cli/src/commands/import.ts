@@ -36,6 +36,7 @@ async function openSource(source: string): Promise<{ fileName: string; bytes: As
     return { fileName: basename(source), bytes: file.createReadStream() };
   }
 
+  if (!URL.canParse(source)) throw new Error('That URL is not valid.');
   // The query may hold a key, so messages and the import's record leave it out.
   const { host, pathname } = new URL(source);
   const response = await fetch(source, { headers: { 'User-Agent': 'SkinGrade' } }).catch((cause: unknown) => {
@@ -85,7 +86,7 @@ function summary({
 }
 
 async function importFile(source: string, { dataDir, dryRun = false, ...given }: Options, command: Command) {
-  const [{ safeParse }, { importDefaultsSchema }, { allProblems, runImport, withServices }] =
+  const [{ safeParse }, { importDefaultsSchema }, { allProblems, commonCauses, runImport, withServices }] =
     await Promise.all([import('valibot'), import('@skingrade/contract/admin'), import('@skingrade/server')]);
   const defaults = safeParse(importDefaultsSchema, given);
   if (!defaults.success) command.error(`error: ${defaults.issues[0].message}`);
@@ -104,6 +105,9 @@ async function importFile(source: string, { dataDir, dryRun = false, ...given }:
           ),
         );
       }
+    }
+    for (const { cause, count: rows } of await commonCauses(services.db, result.id, 'rejected')) {
+      console.log(printable(`Rejected ${count(rows)} times: ${cause}`));
     }
     for (const line of summary(result)) console.log(printable(line));
     if (result.state !== 'done') throw new Error(result.error ?? 'A curator cancelled the import.');

@@ -87,6 +87,17 @@ it('lists each rejected row with its cause, and takes the rest', async () => {
   ]);
 });
 
+it('counts the causes that rows share, and lists the rows of one', async () => {
+  const kit = `Step 1: ${NIACINAMIDE}\n\nStep 2: ${NIACINAMIDE}, Retinol`;
+  const { id } = await importFile(
+    sheet([{ name: 'Kit', ingredients: kit }, ...serums(3, { ingredients: '' })]),
+  );
+  const cause = 'A product needs an ingredient list.';
+  const problems = (query) => unwrap(curator.api.listImportProblems({ params: { id }, query }));
+  expect(await problems({ cause })).toMatchObject({ total: 3, causes: [{ cause, count: 3 }] });
+  expect((await problems({})).items[0].cause).toContain('Give each a row of its own.');
+});
+
 it('changes nothing in a dry run, which can then be applied once', async () => {
   const counts = { state: 'done', added: 1, rejected: 1, rejections: [{ row: 3 }] };
   const dry = await importFile(sheet([{}, { name: '' }]), { mode: 'dryRun' });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CatalogImport } from '@skingrade/contract/admin';
-import type { Reference } from '@skingrade/core';
+import type { GradeError, Reference } from '@skingrade/core';
 import type { Knex } from 'knex';
 import { matchKey } from '../catalog/keys';
 import { changedFacts, type Facts, type Product, type StoredProduct } from '../catalog/product';
@@ -80,6 +80,12 @@ function merged({ facts, unstated }: ProductRow, stored: Facts): Facts {
   };
 }
 
+/** The app's own words for these speak to a shopper with the pack in hand. */
+const FILE_WORDS: Partial<Record<GradeError['code'], string>> = {
+  nothingRecognised: 'No ingredient list was recognised. It needs INCI names in the Latin alphabet.',
+  severalLists: 'It holds the lists of several products. Give each a row of its own.',
+};
+
 export function outcomeOf(
   row: GradedRow,
   stored: StoredProduct | undefined,
@@ -103,7 +109,7 @@ export function outcomeOf(
   const gradedAlike =
     facts.category === row.facts.category && facts.labelPercents.length === row.facts.labelPercents.length;
   const rated = gradedAlike ? row.rated : rate(facts, reference);
-  if (!rated.ok) return { kind: 'rejected', cause: rated.error.message };
+  if (!rated.ok) return { kind: 'rejected', cause: FILE_WORDS[rated.error.code] ?? rated.error.message };
 
   const origin = stored?.origin === 'sample' ? 'sample' : format;
   return {

@@ -69,7 +69,12 @@ export async function queueImport(
   if (queued === 0) throw new HttpError(409, 'conflict', INTERRUPTED);
   const { dryRun, fileName, total } = await getImport(trx, id);
   if (!dryRun)
-    await recordAudit(trx, { actor, action: 'Imported file', subject: fileName, detail: `${total} rows.` });
+    await recordAudit(trx, {
+      actor,
+      action: 'Imported file',
+      subject: fileName,
+      detail: `Rows: ${total.toLocaleString('en')}`,
+    });
   await jobs.send(importJob, {}, { trx });
 }
 

@@ -1,6 +1,7 @@
 import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
 import type { Knex } from 'knex';
 import { readPage } from '../curation/paging';
+import { selectRows } from '../database/rows';
 import { notFound } from '../http/errors';
 
 type Row = Omit<CatalogImport, 'startedAt'> & { startedAt: Date };
@@ -31,14 +32,24 @@ const selectProblems = (db: Knex, id: number, kind: ImportProblem['kind']) =>
     .where({ import_id: id, kind })
     .orderBy('row');
 
+/** Up to six causes that several rows share, commonest first. */
+export const commonCauses = (db: Knex, id: number, kind: ImportProblem['kind']) =>
+  selectRows<{ cause: string; count: number }>(
+    db,
+    `select cause, count(*)::int from import_problems where import_id = ? and kind = ?
+    group by cause having count(*) > 1 order by count desc, cause limit 6`,
+    [id, kind],
+  );
+
 export async function listProblems(
   db: Knex,
   id: number,
-  query: { kind: ImportProblem['kind']; page: number },
+  { kind, cause, page }: Pick<ImportProblem, 'kind' | 'cause'> & { page: number },
 ) {
   await getImport(db, id);
-  const { rows, total } = await readPage<ImportProblem>(selectProblems(db, id, query.kind), query.page);
-  return { items: rows, total };
+  const query = selectProblems(db, id, kind).where(cause ? { cause } : {});
+  const { rows, total } = await readPage<ImportProblem>(query, page);
+  return { items: rows, total, causes: await commonCauses(db, id, kind) };
 }
 
 /** Every problem of one kind, a page at a time. */

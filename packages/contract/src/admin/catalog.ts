@@ -163,8 +163,17 @@ export const adminCatalogEndpoints = defineEndpoints({
     access: 'curator',
     summary: "An import's rejected rows, or its notes, in the file's order",
     params: importParams,
-    query: v.object({ kind: v.optional(problemKindSchema, 'rejected'), page }),
-    reply: v.object({ items: v.array(importProblemSchema), total: v.number() }),
+    query: v.object({
+      kind: v.optional(problemKindSchema, 'rejected'),
+      cause: v.optional(v.string(), ''),
+      page,
+    }),
+    reply: v.object({
+      items: v.array(importProblemSchema),
+      total: v.number(),
+      /** The causes that most rows of this kind share, whichever one the query names. */
+      causes: v.array(v.object({ cause: v.string(), count: v.number() })),
+    }),
   },
   applyImport: {
     method: 'POST',

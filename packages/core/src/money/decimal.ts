@@ -22,10 +22,11 @@ export function readings(text: string): number[] {
   return spellings.flatMap((spelling) => (spelling ? [Number(spelling.replace(',', '.'))] : []));
 }
 
-export function soleReading(text: string, [value, other]: number[]): Parsed {
+/** A refusal suggests a spelling of each reading, with `places` decimals where only so many are taken. */
+export function soleReading(text: string, [value, other]: number[], places?: number): Parsed {
   if (value === undefined) return refuse(`"${text}" is not a number. Write it like 7.5 or 7,5.`);
   if (other === undefined) return { ok: true, value };
-  const decimal = text.endsWith('0') ? value : `${value}0`;
+  const decimal = places ? value.toFixed(places) : `${value}${text.endsWith('0') ? '' : '0'}`;
   return refuse(`"${text}" could mean ${value} or ${other}. Write ${decimal} or ${other}.`);
 }
 

@@ -44,7 +44,8 @@ export function parsePrice(text: string, currency: string): Parsed {
 
   // Three closing digits are thousands where a currency has no decimals, and decimals where it has three.
   const places = minorUnits(currency);
-  const amount = soleReading(number, places === 0 ? values.slice(-1) : values.slice(0, places === 3 ? 1 : 2));
+  const possible = places === 0 ? values.slice(-1) : values.slice(0, places === 3 ? 1 : 2);
+  const amount = soleReading(number, possible, places);
   if (!amount.ok) return amount;
 
   const minor = settle(amount.value * 10 ** places);

@@ -1,7 +1,7 @@
 import type { ImportDefaults } from '@skingrade/contract/admin';
 import { CATEGORIES, inferCategory, parseDecimal, type LabelPercent } from '@skingrade/core';
 import { possibleDays } from './dates';
-import { UnreadableFile, withLeadingZeros, type Draft, type Layout } from './layout';
+import { barcodeInCell, UnreadableFile, type Draft, type Layout } from './layout';
 
 /** Each column's headings, in lower case without spaces or punctuation. A group captures a currency or unit. */
 const HEADINGS = {
@@ -56,14 +56,14 @@ function readRow(places: Places, cells: string[], defaults: ImportDefaults): Dra
   const value = (column: Column) => (NOTHING.test(cell(column)) ? '' : text(column));
 
   const [name, category, price, size] = [text('name'), text('category'), value('price'), value('size')];
-  const barcode = value('barcode').replace(/^'|^="|"$|\.0$/g, '');
+  const { barcode, problem: barcodeProblem } = barcodeInCell(value('barcode'));
   const days = price && value('price_date') ? possibleDays(value('price_date')) : [defaults.priceDate];
   const labelPercents = readPercents(value('label_percents'));
 
   const fields: Draft['fields'] = {
     name,
     brand: text('brand'),
-    barcode: withLeadingZeros(barcode),
+    barcode,
     inciText: text('ingredients'),
     category: category
       ? (CATEGORIES.find((own) => own === category.toLowerCase()) ??
@@ -81,13 +81,12 @@ function readRow(places: Places, cells: string[], defaults: ImportDefaults): Dra
   const problems = [
     COLUMNS.some((column) => cell(column).includes('\ufffd')) &&
       'It holds characters that are not UTF-8. Save the file as "CSV UTF-8" or as xlsx.',
-    /\dE\+?\d/i.test(barcode) &&
-      `A spreadsheet rounded the barcode to ${barcode}. Format that column as text and enter it again.`,
+    barcodeProblem,
     days.length > 1 &&
       `The price date "${value('price_date')}" could mean ${days.join(' or ')}. Write it in that form.`,
     !labelPercents && 'Write label percentages like niacinamide=10; retinol=0.3.',
   ];
-  return { fields, problem: problems.find((problem) => problem !== false) };
+  return { fields, problem: problems.find((problem) => typeof problem === 'string') };
 }
 
 /** The layout of a curator's sheet, if this row is its header. */

@@ -20,6 +20,13 @@ export interface Layout {
   read: (cells: string[], defaults: ImportDefaults) => Draft;
 }
 
-/** Spreadsheets drop a number's leading zeros, and so do older Open Beauty Facts exports. */
-export const withLeadingZeros = (barcode: string): string =>
-  /^(\d{7}|\d{9,11})$/.test(barcode) ? barcode.padStart(barcode.length === 7 ? 8 : 12, '0') : barcode;
+/** Undoes what a spreadsheet does to a barcode, where that is possible. Older exports also drop leading zeros. */
+export function barcodeInCell(cell: string): Pick<Draft, 'problem'> & { barcode: string } {
+  const barcode = cell.replace(/^'|^="|"$|[.,]00?$/g, '');
+  if (/^\d(?:[.,]\d+)?E\+?\d+$/i.test(barcode)) {
+    const problem = `A spreadsheet rounded the barcode to ${barcode}. Format that column as text and enter it again.`;
+    return { barcode, problem };
+  }
+  const isShort = /^(\d{7}|\d{9,11})$/.test(barcode);
+  return { barcode: isShort ? barcode.padStart(barcode.length === 7 ? 8 : 12, '0') : barcode };
+}

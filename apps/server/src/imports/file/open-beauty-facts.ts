@@ -1,6 +1,6 @@
 import { inferCategory, parseSize, readBarcode } from '@skingrade/core';
 import { unescape } from 'es-toolkit';
-import { withLeadingZeros, type Layout } from './layout';
+import { barcodeInCell, type Layout } from './layout';
 
 /** Contributors' text holds HTML escapes. */
 const tidy = (cell: string) => unescape(cell).trim();
@@ -41,7 +41,7 @@ export function openBeautyFactsLayout(cells: string[]): Layout | null {
       const translated = ({ preferred, byLanguage }: typeof names) =>
         first([...preferred, byLanguage.get(first(language)) ?? -1, ...byLanguage.values()]);
 
-      const barcode = withLeadingZeros(first(code));
+      const { barcode, problem } = barcodeInCell(first(code));
       const reading = readBarcode(barcode);
       // A scan can still find and grade a product that nobody has named.
       const name = translated(names) || (reading.ok ? `Product ${barcode}` : '');
@@ -58,6 +58,7 @@ export function openBeautyFactsLayout(cells: string[]): Layout | null {
           source: 'Open Beauty Facts',
           licence: 'ODbL 1.0',
         },
+        problem,
         notes: reading.ok ? [] : [`Taken without its code. ${reading.message}`],
       };
     },

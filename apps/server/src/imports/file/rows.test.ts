@@ -97,7 +97,7 @@ describe("a curator's sheet", () => {
   });
 
   it.each([
-    [csv({ price: '1.299' }), 'could mean 1.299 or 1299'],
+    [csv({ price: '1.299' }), 'could mean 1.299 or 1299. Write 1.30 or 1299.'],
     [csv({ currency: '' }), 'needs a currency'],
     [csv({ price_date: '03/04/2026' }), 'could mean 2026-04-03 or 2026-03-04'],
     [csv({ price_date: 'spring' }), 'year-month-day'],
@@ -166,6 +166,14 @@ describe('Open Beauty Facts', () => {
         sizeMl: null,
         notes: [expect.stringContaining('without its code')],
       },
+    ]);
+  });
+
+  it('restores a code that a spreadsheet made a number, and rejects one that it rounded', async () => {
+    const rows = ['42100005264.0', '4,21E+10'].map((code) => `${code};Serum;${LIST}`);
+    expect(await read(['code;product_name;ingredients_text', ...rows].join('\n'))).toMatchObject([
+      { barcode: FACTS.barcode },
+      { cause: expect.stringContaining('spreadsheet rounded') },
     ]);
   });
 
