@@ -69,7 +69,7 @@ test('typing outlasts a stray click, a lost connection and an ended session', as
   await expectAccessible(admin);
   await admin.context().setOffline(false);
   await button(admin, 'Try again').click();
-  await expect(admin.getByRole('row', { name: /Edited active Retinol stabilityNotes/ })).toBeVisible();
+  await expect(admin.getByRole('row', { name: /Edited active Retinol Stability notes/ })).toBeVisible();
 });
 
 test('a plan is granted and revoked, and the log says so', async ({ admin, request }) => {
@@ -111,6 +111,8 @@ test('every page passes axe, and fits a window 320 wide', async ({ admin }) => {
 
     await admin.setViewportSize({ width: 320, height: 640 });
     await expect.poll(() => admin.evaluate(() => document.documentElement.scrollWidth), path).toBe(320);
+    for (const table of await admin.getByRole('table').all())
+      expect((await table.boundingBox()).width, path).toBeLessThan(290);
   }
   await button(admin, 'Menu').click();
   await expectAccessible(admin);

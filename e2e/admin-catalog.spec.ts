@@ -75,6 +75,8 @@ test('a file is tried, imported and exported again', async ({ admin }) => {
     `Test Brand;=1+1 Serum;12,50;30 ml;${BARCODE};${LIST}`,
     `Test Brand;Second Serum;8;50 ml;;${LIST}`,
     'Test Brand;Gift Card;20;;;Treat someone that you love',
+    'Test Brand;Tote;9;;;',
+    'Test Brand;Comb;3;;;',
   ];
   const upload = async (name, text) => {
     await field(admin, 'File').setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
@@ -91,8 +93,14 @@ test('a file is tried, imported and exported again', async ({ admin }) => {
   await field(admin, 'Currency').selectOption('EUR');
   await upload('spring.csv', rows.join('\r\n'));
   await expect(admin.getByText('The dry run is done')).toBeVisible();
-  await expect(admin.getByRole('definition')).toHaveText(['2', '0', '0', '1']);
+  await expect(admin.getByRole('definition')).toHaveText(['2', '0', '0', '3']);
   await expect(admin.getByRole('row', { name: /^4 .*Gift Card/ })).toBeVisible();
+  await field(admin, '2 rows: A product needs an ingredient list.').check();
+  await expect(admin.getByRole('table', { name: 'Rejected rows' }).getByRole('row')).toHaveText([
+    /Cause/,
+    /Tote/,
+    /Comb/,
+  ]);
   await expectAccessible(admin);
   expect(await lookUp(admin)).not.toMatchObject({ name: '=1+1 Serum' });
 

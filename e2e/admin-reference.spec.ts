@@ -119,6 +119,7 @@ test('actives, markers, groups and rates are added, removed and undone', async (
   await admin.keyboard.type('18,25');
   await button(admin, 'Save to draft').click();
   await expect(admin.getByRole('row', { name: /ZAR.*New/ })).toBeVisible();
+  await expect(heading(admin, 'Exchange rates')).toBeFocused();
 
   await open(admin, 'Publish');
   await button(admin, 'Undo chlorphenesin').click();
@@ -161,6 +162,22 @@ test('two edits of one active are joined, and neither is lost', async ({ admin, 
     stabilityNotes: 'Mine.',
     irritationMax: 2,
   });
+});
+
+test('a study is opened and edited, and stays open when another is removed', async ({ admin }) => {
+  const { studies } = await servedActive(admin, 'retinol');
+  await link(admin, 'Retinol').click();
+  await button(admin, 'Edit study 3').click();
+  await expect(field(admin, 'Title')).toBeFocused();
+  await field(admin, 'Year').fill('2001');
+  await button(admin, 'Edit study 1').click();
+  await button(admin, 'Remove study 1').click();
+  await expect(field(admin, 'Title')).toHaveValue(studies[2].title);
+  await saveAndReturn(admin, 'Actives');
+  await publish(admin);
+  expect((await servedActive(admin, 'retinol')).studies).toEqual(
+    studies.with(2, { ...studies[2], year: 2001 }).slice(1),
+  );
 });
 
 test('an edit is published by keyboard alone', async ({ admin }) => {

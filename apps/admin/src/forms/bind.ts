@@ -1,5 +1,5 @@
 import type { UseFormReturnType } from '@mantine/form';
-import { CHOICES, labelOf } from '../ui/field-changes';
+import { CHOICES, labelOf } from '@skingrade/contract/admin';
 
 const labelAt = (path: string) => labelOf(path.slice(path.lastIndexOf('.') + 1));
 

@@ -1,9 +1,9 @@
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
-import type { Entry } from '@skingrade/contract/admin';
+import { labelOf, type Entry } from '@skingrade/contract/admin';
 import { dequal } from 'dequal';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { FieldChanges, labelOf } from '../ui/field-changes';
+import { FieldChanges } from '../ui/field-changes';
 import { Notice } from '../ui/states';
 import { LeaveGuard } from './leave-guard';
 import type { Conflict, Editor } from './use-editor';

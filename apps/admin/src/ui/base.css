@@ -29,6 +29,11 @@ html {
   outline: 1px solid var(--input-bd);
 }
 
+.mantine-Input-input[readonly] {
+  border-color: var(--line);
+  background: var(--plain-wash);
+}
+
 .mantine-Input-input[data-error] {
   color: var(--mantine-color-text);
 }
@@ -44,11 +49,11 @@ html {
   line-height: 1.35;
 }
 
-.mantine-Checkbox-input:not(:checked) {
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--field-line);
 }
 
-.mantine-Checkbox-icon {
+:is(.mantine-Checkbox-icon, .mantine-Radio-icon) {
   color: var(--on-accent);
 }
 
@@ -168,6 +173,39 @@ html {
   .shell .mantine-AppShell-navbar:not([data-opened]),
   .shell .mantine-AppShell-navbar[data-opened] + main {
     visibility: hidden;
+  }
+}
+
+@media (width < 30em) {
+  .mantine-Table-table {
+    --table-horizontal-spacing: 0.625rem !important;
+  }
+
+  .row-link {
+    overflow-wrap: anywhere;
+  }
+}
+
+@media (width < 62em) {
+  .wrapping-table thead {
+    display: none;
+  }
+
+  .wrapping-table tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0.375rem 0.75rem;
+    padding: 0.75rem 1rem;
+  }
+
+  .wrapping-table td {
+    padding: 0;
+    overflow-wrap: anywhere;
+  }
+
+  .wrapping-table td[data-whole] {
+    flex-basis: 100%;
   }
 }
 

@@ -12,6 +12,8 @@ export interface Column<Row> {
   untitled?: boolean;
   /** Left out of a narrow window, where the row's own page gives it. */
   minor?: boolean;
+  /** Takes a line of its own where the row wraps. */
+  whole?: boolean;
 }
 
 interface DataTableProps<Row> {
@@ -19,9 +21,11 @@ interface DataTableProps<Row> {
   columns: Column<Row>[];
   rows: readonly Row[];
   keyOf: (row: Row) => string | number;
+  /** For rows that have no page of their own: a narrow window wraps their cells, under no headings. */
+  wraps?: boolean;
 }
 
-export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<Row>) {
+export function DataTable<Row>({ label, columns, rows, keyOf, wraps }: DataTableProps<Row>) {
   return (
     // A narrow window scrolls the table sideways, which the keyboard must reach.
     <Paper
@@ -32,11 +36,11 @@ export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<R
       pos="relative"
       style={{ overflowX: 'auto' }}
     >
-      <Table aria-label={label} miw={columns.filter(({ minor }) => !minor).length * 110}>
+      <Table aria-label={label} className={wraps ? 'wrapping-table' : undefined}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ title, align, width, untitled, minor }) => (
-              <Table.Th key={title} ta={align} w={width} visibleFrom={minor ? 'md' : undefined}>
+              <Table.Th key={title} ta={align} w={{ md: width }} visibleFrom={minor ? 'md' : undefined}>
                 {untitled ? <VisuallyHidden>{title}</VisuallyHidden> : title}
               </Table.Th>
             ))}
@@ -45,8 +49,8 @@ export function DataTable<Row>({ label, columns, rows, keyOf }: DataTableProps<R
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={keyOf(row)}>
-              {columns.map(({ title, align, cell, minor }) => (
-                <Table.Td key={title} ta={align} visibleFrom={minor ? 'md' : undefined}>
+              {columns.map(({ title, align, cell, minor, whole }) => (
+                <Table.Td key={title} data-whole={whole} ta={align} visibleFrom={minor ? 'md' : undefined}>
                   {cell(row)}
                 </Table.Td>
               ))}
@@ -85,7 +89,7 @@ export function Pager({ page, pageSize = CURATION_PAGE_SIZE, total, onChange }: 
 
 export function TwoLines({ children, below }: { children: ReactNode; below: ReactNode }) {
   return (
-    <div style={{ overflowWrap: 'anywhere' }}>
+    <div style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
       {children}
       <Text inherit c="dimmed">
         {below}

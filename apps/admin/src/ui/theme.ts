@@ -86,6 +86,7 @@ const variablesOf = (palette: typeof palettes.light) => ({
   '--mantine-color-plum-light': palette['accent-wash'],
   '--mantine-color-plum-light-color': palette.accent,
   '--mantine-color-red-filled': palette.bad,
+  '--mantine-color-red-light': palette['bad-wash'],
   '--mantine-color-red-light-hover': palette['bad-wash'],
   '--mantine-color-red-light-color': palette.bad,
 });

@@ -68,7 +68,7 @@ describe('editing', () => {
     await curator.api.deleteProduct({ params: product, query: { revision } });
     expect((await unwrap(curator.api.listAudit({ query: { q: 'Logged' } }))).items).toMatchObject([
       { action: 'Deleted product' },
-      { action: 'Edited product', detail: 'Changed size.', actor: curator.email },
+      { action: 'Edited product', detail: 'Size: 50 ml', actor: curator.email },
       { action: 'Added product' },
     ]);
   });

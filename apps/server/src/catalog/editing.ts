@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { AdminProduct, ProductForm } from '@skingrade/contract/admin';
+import {
+  describeChanges,
+  productFormSchema,
+  type AdminProduct,
+  type ProductForm,
+} from '@skingrade/contract/admin';
 import { priceText, readBarcode } from '@skingrade/core';
+import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { recordAudit } from '../curation/audit';
 import { currentReference } from '../curation/current';
@@ -88,33 +94,18 @@ export const addProduct = (db: Knex, actor: string, form: ProductForm) =>
     return save(trx, factsOf(form), { id: randomUUID(), origin: 'admin' });
   });
 
-const FIELD_NAMES: Record<keyof Facts, string> = {
-  name: 'name',
-  brand: 'brand',
-  barcode: 'barcode',
-  inciText: 'ingredients',
-  labelPercents: 'label percentages',
-  category: 'category',
-  priceMinor: 'price',
-  currency: 'currency',
-  priceDate: 'price date',
-  size: 'size',
-  sizeMl: 'size',
-  source: 'source',
-  licence: 'licence',
-};
-
 export const editProduct = (db: Knex, actor: string, target: Target, form: ProductForm) =>
   db.transaction(async (trx) => {
     const stored = await lockUnchanged(trx, target);
     const sample = stored.origin === 'sample';
     const facts = factsOf(sample ? { ...form, source: stored.source } : form, stored);
-    const changed = new Set(changedFacts(stored, facts).map((field) => FIELD_NAMES[field]));
-    if (changed.size === 0) return forCurators(stored);
+    if (changedFacts(stored, facts).length === 0) return forCurators(stored);
 
-    const detail = `Changed ${[...changed].join(', ')}.`;
+    const saved = await save(trx, facts, { id: stored.id, origin: sample ? 'sample' : 'admin' });
+    const fields = Object.keys(productFormSchema.entries) as (keyof ProductForm)[];
+    const detail = describeChanges(pick(forCurators(stored), fields), pick(saved, fields));
     await recordAudit(trx, { actor, action: 'Edited product', subject: productTitle(facts), detail });
-    return save(trx, facts, { id: stored.id, origin: sample ? 'sample' : 'admin' });
+    return saved;
   });
 
 export const deleteProduct = (db: Knex, actor: string, target: Target) =>

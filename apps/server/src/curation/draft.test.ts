@@ -30,7 +30,12 @@ it('keeps edits from the app, and says who made each', async () => {
   expect(await unwrap(server.api.getReference())).toEqual(bundledReference);
   const log = await unwrap(ana.api.listAudit({ query: { q: 'retinol' } }));
   expect(log.items).toMatchObject([
-    { actor: ana.email, action: 'Edited active', subject: 'Retinol', detail: 'effectiveMin: 0.075 → 0.2' },
+    {
+      actor: ana.email,
+      action: 'Edited active',
+      subject: 'Retinol',
+      detail: 'Effective minimum (%): 0.075 → 0.2',
+    },
   ]);
 });
 

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   applyChanges,
-  changedFields,
   changesBetween,
+  describeChanges,
   entryOf,
   nameOf,
   problemsCausedBy,
@@ -102,11 +102,7 @@ export function refuseUnseen(draft: Draft, fingerprint: string): void {
 function auditOf(change: Change) {
   const { section, before, after } = change;
   const verb = before ? (after ? 'Edited' : 'Removed') : 'Added';
-  const describe = (field: string) =>
-    [before?.[field], after?.[field]].some((value) => typeof value === 'object' && value !== null)
-      ? field
-      : `${field}: ${JSON.stringify(before?.[field])} → ${JSON.stringify(after?.[field])}`;
-  const detail = before && after ? changedFields(before, after).map(describe).join(', ') : '';
+  const detail = after ? describeChanges(before ?? {}, after) : '';
   return { action: `${verb} ${SECTION_NOUNS[section]}`, subject: nameOf(change), detail };
 }
 

@@ -8,6 +8,7 @@ import { curatorEndpoints } from './curators';
 export * from './catalog';
 export * from './curation';
 export * from './curators';
+export { CHOICES, describeChanges, fieldChanges, labelOf, LABELS } from './wording';
 
 /** The whole API. It has an entry point of its own to keep the admin's part out of the phone's bundle. */
 export const endpoints = {

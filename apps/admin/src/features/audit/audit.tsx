@@ -31,6 +31,7 @@ export function AuditPage() {
             <>
               <DataTable
                 label="Audit log"
+                wraps
                 rows={items}
                 keyOf={({ id }) => id}
                 columns={[
@@ -40,6 +41,7 @@ export function AuditPage() {
                   {
                     title: 'Subject',
                     width: '42%',
+                    whole: true,
                     cell: ({ subject, detail }) => (
                       <TwoLines below={detail}>
                         <b>{subject}</b>

@@ -1,55 +1,16 @@
 import { Button, Paper, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
-import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { CatalogImport } from '@skingrade/contract/admin';
+import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 import { api } from '../../data/api';
 import { useCatalogStatus } from '../../data/catalog';
 import { ConfirmButton } from '../../ui/confirm';
 import { count, countOf, formatMoment } from '../../ui/format';
-import { Card, Page } from '../../ui/page';
+import { Page } from '../../ui/page';
 import { Loaded, Notice } from '../../ui/states';
-import { DataTable, Pager } from '../../ui/table';
+import { Problems } from './problems';
 import { isUnderWay, POLL_MS } from './state';
-
-const PROBLEM_TITLES = {
-  rejected: {
-    title: 'Rejected rows',
-    lead: 'Mend them in the file and import it again. Rows are numbered as in a spreadsheet.',
-  },
-  note: { title: 'Notes', lead: 'These rows are taken, with a remark.' },
-};
-
-function Problems({ run, kind }: { run: CatalogImport; kind: ImportProblem['kind'] }) {
-  const [page, setPage] = useState(1);
-  const problems = useQuery({
-    queryKey: ['import problems', run, kind, page],
-    queryFn: () => unwrap(api.listImportProblems({ params: { id: run.id }, query: { kind, page } })),
-    placeholderData: keepPreviousData,
-  });
-  return (
-    <Card {...PROBLEM_TITLES[kind]}>
-      <Loaded query={problems}>
-        {({ items, total }) => (
-          <>
-            <DataTable
-              label={PROBLEM_TITLES[kind].title}
-              rows={items}
-              keyOf={({ row, cause }) => `${row} ${cause}`}
-              columns={[
-                { title: 'Row', cell: ({ row }) => row, width: 70 },
-                { title: 'Product', cell: ({ product }) => product, width: '38%' },
-                { title: 'Cause', cell: ({ cause }) => cause },
-              ]}
-            />
-            <Pager page={page} total={total} onChange={setPage} />
-          </>
-        )}
-      </Loaded>
-    </Card>
-  );
-}
 
 function Status(run: CatalogImport) {
   const { state, dryRun, total } = run;

@@ -26,10 +26,10 @@ const COLUMNS: Column<CatalogImport>[] = [
     ),
   },
   { title: 'State', cell: (run) => <StateTag {...run} /> },
-  { title: 'Rows', cell: ({ total }) => count(total), align: 'right' },
-  { title: 'New', cell: ({ added }) => count(added), align: 'right' },
-  { title: 'Changed', cell: ({ updated }) => count(updated), align: 'right' },
-  { title: 'Rejected', cell: ({ rejected }) => count(rejected), align: 'right' },
+  { title: 'Rows', cell: ({ total }) => count(total), align: 'right', minor: true },
+  { title: 'Added', cell: ({ added }) => count(added), align: 'right', minor: true },
+  { title: 'Updated', cell: ({ updated }) => count(updated), align: 'right', minor: true },
+  { title: 'Rejected', cell: ({ rejected }) => count(rejected), align: 'right', minor: true },
 ];
 
 export function ImportsPage() {

@@ -71,11 +71,13 @@ export function PlansPage() {
             <>
               <DataTable
                 label="Accounts"
+                wraps
                 rows={items}
                 keyOf={({ id }) => id}
                 columns={[
                   {
                     title: 'Account',
+                    whole: true,
                     cell: ({ email }) => (
                       <Text inherit fw={600}>
                         {email}
@@ -91,6 +93,7 @@ export function PlansPage() {
                   {
                     title: 'Actions',
                     untitled: true,
+                    whole: true,
                     cell: (member) => (
                       <Group gap="xs" justify="flex-end" wrap="nowrap" miw="max-content">
                         <GrantButton {...member} />

@@ -1,11 +1,11 @@
 import { Checkbox, Input, NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { upperFirst } from '@mantine/hooks';
+import { LABELS } from '@skingrade/contract/admin';
 import { CATEGORIES, CURRENCIES, inferCategory, parseSize, type Reference } from '@skingrade/core';
 import { bind, bindCheckbox } from '../../forms/bind';
 import { DecimalField } from '../../forms/fields';
 import { Repeated } from '../../forms/repeated';
-import { LABELS } from '../../ui/field-changes';
 import { Card } from '../../ui/page';
 import type { ProductValues } from './product-values';
 

@@ -82,7 +82,7 @@ function ProductEditor({
         base && (
           <ConfirmButton
             color="red"
-            variant="subtle"
+            variant="light"
             question="Delete this product?"
             consequence={`${base.name} leaves dupes, search and barcode look-up at once. This cannot be undone.`}
             answer="Delete"

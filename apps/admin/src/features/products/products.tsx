@@ -20,8 +20,8 @@ const COLUMNS: Column<AdminProduct>[] = [
   {
     title: 'Product',
     width: '46%',
-    cell: ({ id, name, brand, sample }) => (
-      <TwoLines below={brand}>
+    cell: ({ id, name, brand, barcode, sample }) => (
+      <TwoLines below={[brand || 'No brand', barcode].filter(Boolean).join(' · ')}>
         <Group gap="xs">
           <Anchor component={Link} to={`/products/${id}`} className="row-link" inherit>
             {name}
@@ -46,10 +46,14 @@ const COLUMNS: Column<AdminProduct>[] = [
     align: 'right',
     width: 140,
     cell: ({ price, currency, priceDate }) =>
-      priceDate && (
+      priceDate ? (
         <TwoLines below={formatDay(priceDate)}>
-          {price} {currency}
+          {price}&nbsp;{currency}
         </TwoLines>
+      ) : (
+        <Text inherit c="dimmed" miw="max-content">
+          No price
+        </Text>
       ),
   },
 ];

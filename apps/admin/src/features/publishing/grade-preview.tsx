@@ -64,7 +64,7 @@ function Moves(preview: GradePreview) {
                   </Anchor>
                 ),
               },
-              { title: 'Brand', cell: ({ brand }) => brand },
+              { title: 'Brand', cell: ({ brand }) => brand, minor: true },
               { title: 'Grade', cell: (example) => <Move {...example} />, width: 130 },
             ]}
           />

@@ -30,7 +30,7 @@ function ChangeActions({ entry: { editedBy, editedAt, ...change } }: { entry: Dr
   const name = nameOf(change);
   return (
     <Group gap={4}>
-      <Text size="sm" c="dimmed" mr="xs">
+      <Text size="sm" c="dimmed" mr="xs" w={{ base: '100%', sm: 'auto' }}>
         {editedBy ?? 'A new release'}, {formatMoment(editedAt)}
       </Text>
       {change.after && (
@@ -118,7 +118,7 @@ function Review({ draft }: { draft: OpenDraft }) {
         title={`${countOf(changes.length, 'change')} since ${published.version}`}
         actions={
           <ConfirmButton
-            variant="subtle"
+            variant="light"
             color="red"
             question="Discard the whole draft?"
             consequence={`${countOf(changes.length, 'change')} will be lost, whoever made them.`}

@@ -43,7 +43,7 @@ export function VersionsPage() {
               columns={[
                 {
                   title: 'Version',
-                  width: 190,
+                  width: '25%',
                   cell: ({ number, version }) => (
                     <Group gap="xs">
                       <Anchor component={Link} to={`/versions/${number}`} className="row-link" inherit>
@@ -54,9 +54,14 @@ export function VersionsPage() {
                   ),
                 },
                 { title: 'Note', cell: ({ note }) => note },
-                { title: 'Kind', cell: ({ kind }) => <Tag>{KINDS[kind]}</Tag> },
-                { title: 'By', cell: ({ publishedBy }) => publishedBy ?? 'The server' },
-                { title: 'When', cell: ({ publishedAt }) => formatMoment(publishedAt), width: 180 },
+                { title: 'Kind', cell: ({ kind }) => <Tag>{KINDS[kind]}</Tag>, minor: true },
+                { title: 'By', cell: ({ publishedBy }) => publishedBy ?? 'The server', minor: true },
+                {
+                  title: 'When',
+                  cell: ({ publishedAt }) => formatMoment(publishedAt),
+                  width: 180,
+                  minor: true,
+                },
               ]}
             />
             <Pager page={page} total={total} onChange={turnTo} />

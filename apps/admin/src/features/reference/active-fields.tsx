@@ -1,9 +1,9 @@
 import { Autocomplete, Checkbox, Group, NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
+import { LABELS } from '@skingrade/contract/admin';
 import { estimatedFieldSchema, evidenceTierSchema, TIER_EXPLANATIONS, type Active } from '@skingrade/core';
 import { useRef } from 'react';
 import { bind, bindCheckbox } from '../../forms/bind';
 import { DecimalField, NamesField, OptionalTextField, RangeField } from '../../forms/fields';
-import { LABELS } from '../../ui/field-changes';
 import { Card } from '../../ui/page';
 import type { FieldsProps } from './entry-page';
 import { StabilityFields, StudyFields } from './evidence-fields';
@@ -20,7 +20,7 @@ function IdentityFields({ form, reference, isNew }: FieldsProps<Active>) {
         <TextInput {...bind(form, 'name')} description="As reports show it." />
         <TextInput
           {...bind(form, 'id')}
-          disabled={!isNew}
+          readOnly={!isNew}
           description="Stored grades refer to it, so it never changes."
         />
         <Autocomplete

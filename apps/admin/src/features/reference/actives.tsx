@@ -10,7 +10,7 @@ function EffectiveRange({ graded, effectiveMin, effectiveMax }: Active) {
   if (!graded || effectiveMin === null || effectiveMax === null) return <Tag>Not graded</Tag>;
   return (
     <Group gap="sm" style={{ rowGap: 0 }}>
-      <DoseBar band={[effectiveMin, effectiveMax]} width={120} />
+      <DoseBar band={[effectiveMin, effectiveMax]} width={110} />
       <Text inherit span style={{ whiteSpace: 'nowrap' }}>
         {formatPercent(effectiveMin)} to {formatPercent(effectiveMax)}
       </Text>

@@ -83,7 +83,7 @@ function EntryEditor<S extends Section>(props: EntryPageProps<S> & { reference: 
         removal && (
           <ConfirmButton
             color="red"
-            variant="subtle"
+            variant="light"
             question={`Remove ${nameOf(removal)}?`}
             consequence="It leaves the draft now, and the app once the draft is published. Until then you can undo this."
             answer="Remove"

@@ -1,9 +1,11 @@
 import { Checkbox, Grid, Group, NativeSelect, SimpleGrid, Textarea } from '@mantine/core';
+import { CHOICES, LABELS } from '@skingrade/contract/admin';
 import { stabilityRuleSchema, type Active, type StabilityRule, type Study } from '@skingrade/core';
 import { bind, bindCheckbox, choices } from '../../forms/bind';
 import { DecimalField, OptionalTextField } from '../../forms/fields';
 import { Repeated } from '../../forms/repeated';
 import { Card } from '../../ui/page';
+import { TwoLines } from '../../ui/table';
 import type { FieldsProps } from './entry-page';
 
 const BLANK_RULE: StabilityRule = {
@@ -15,11 +17,26 @@ const BLANK_RULE: StabilityRule = {
   reason: '',
 };
 
+const ruleSummary = ({ rule, groups, reason }: StabilityRule) => (
+  <TwoLines below={reason}>
+    <b>
+      {LABELS.rule} {CHOICES[rule]}: {groups.join(', ')}
+    </b>
+  </TwoLines>
+);
+
 export function StabilityFields({ form, reference }: FieldsProps<Active>) {
   return (
     <Card title="Stability" lead="A list that fails a rule gets the rule’s reason on its receipt.">
       <Textarea {...bind(form, 'stabilityNotes')} autosize minRows={2} />
-      <Repeated form={form} field="stability" noun="rule" items={form.values.stability} blank={BLANK_RULE}>
+      <Repeated
+        form={form}
+        field="stability"
+        noun="rule"
+        items={form.values.stability}
+        blank={BLANK_RULE}
+        summary={ruleSummary}
+      >
         {(path, rule) => (
           <>
             <NativeSelect
@@ -59,10 +76,23 @@ export function StabilityFields({ form, reference }: FieldsProps<Active>) {
 
 const BLANK_STUDY: Study = { title: '', authors: null, year: null, journal: null, url: null, finding: '' };
 
+const studySummary = ({ title, year, finding }: Study) => (
+  <TwoLines below={finding}>
+    <b>{title}</b> {year && `(${year})`}
+  </TwoLines>
+);
+
 export function StudyFields({ form }: FieldsProps<Active>) {
   return (
     <Card title="Studies" lead="The evidence that receipts cite.">
-      <Repeated form={form} field="studies" noun="study" items={form.values.studies} blank={BLANK_STUDY}>
+      <Repeated
+        form={form}
+        field="studies"
+        noun="study"
+        items={form.values.studies}
+        blank={BLANK_STUDY}
+        summary={studySummary}
+      >
         {(path) => (
           <>
             <Textarea {...bind(form, `${path}.title`)} autosize />

@@ -30,6 +30,7 @@ export function GroupsPage() {
           title: 'Used by',
           cell: ({ id }) => countOf(usersOf(reference, id).length, 'active'),
           width: 120,
+          minor: true,
           align: 'right',
         },
       ]}
@@ -43,7 +44,7 @@ function GroupFields({ form, reference, isNew }: FieldsProps<Entries['ingredient
     <Card title="Group" lead={users.length > 0 && `The rules of these actives use it: ${users.join(', ')}.`}>
       <TextInput
         {...bind(form, 'id')}
-        disabled={!isNew}
+        readOnly={!isNew}
         maw="20rem"
         description="One word, such as phAdjuster."
       />

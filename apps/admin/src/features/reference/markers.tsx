@@ -1,8 +1,8 @@
 import { Checkbox, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { CHOICES } from '@skingrade/contract/admin';
 import { formatPercent, markerSchema, type Marker } from '@skingrade/core';
 import { bind, bindCheckbox, choices } from '../../forms/bind';
 import { DecimalField, NamesField } from '../../forms/fields';
-import { CHOICES } from '../../ui/field-changes';
 import { Card } from '../../ui/page';
 import { Tag } from '../../ui/tags';
 import { EntryList } from './entry-list';
@@ -17,14 +17,20 @@ export function MarkersPage() {
       columns={() => [
         {
           title: 'Names on labels',
+          minor: true,
           cell: ({ names }) => (
             <Text inherit lineClamp={2}>
               {names.join(' · ')}
             </Text>
           ),
         },
-        { title: 'Highest use', cell: ({ maxPercent }) => formatPercent(maxPercent), align: 'right' },
-        { title: 'Source', cell: ({ kind }) => CHOICES[kind], width: 175 },
+        {
+          title: 'Highest use',
+          cell: ({ maxPercent }) => formatPercent(maxPercent),
+          align: 'right',
+          minor: true,
+        },
+        { title: 'Source', cell: ({ kind }) => CHOICES[kind], width: 175, minor: true },
         {
           title: '1% line',
           cell: (marker) =>
@@ -39,7 +45,7 @@ function MarkerFields({ form, isNew }: FieldsProps<Marker>) {
   return (
     <Card title="Marker">
       <SimpleGrid cols={{ base: 1, md: 3 }}>
-        <TextInput {...bind(form, 'id')} disabled={!isNew} description="Such as sodium-benzoate." />
+        <TextInput {...bind(form, 'id')} readOnly={!isNew} description="Such as sodium-benzoate." />
         <DecimalField {...bind(form, 'maxPercent')} most={100} description="Write 0.5 or 0,5." />
         <NativeSelect {...bind(form, 'kind')} data={choices(markerSchema.entries.kind)} />
       </SimpleGrid>

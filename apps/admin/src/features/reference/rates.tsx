@@ -2,6 +2,7 @@ import { ActionIcon, Button, Group, NativeSelect, Text, TextInput } from '@manti
 import {
   changedFields,
   entryOf,
+  LABELS,
   problemsCausedBy,
   type Change,
   type Entries,
@@ -15,7 +16,6 @@ import { EditorForm } from '../../forms/editor-form';
 import { errorsOf } from '../../forms/errors';
 import { DecimalField } from '../../forms/fields';
 import { useEditor } from '../../forms/use-editor';
-import { LABELS } from '../../ui/field-changes';
 import { Page } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { DataTable } from '../../ui/table';
@@ -87,11 +87,13 @@ function RatesForm({ draft, onSaved }: { draft: OpenDraft; onSaved: () => void }
     <EditorForm editor={editor} saveLabel="Save to draft">
       <DataTable
         label="Exchange rates"
+        wraps
         rows={Object.keys(form.values).filter((currency) => form.values[currency])}
         keyOf={(currency) => currency}
         columns={[
           {
             title: LABELS.currency,
+            whole: true,
             cell: (currency) => {
               const change = draft.changes.find(
                 ({ section, key }) => section === 'exchangeRates' && key === currency,
@@ -113,7 +115,7 @@ function RatesForm({ draft, onSaved }: { draft: OpenDraft; onSaved: () => void }
             cell: (currency) => (
               <DecimalField
                 {...input(currency, 'perUsd')}
-                miw={100}
+                w={{ base: 96, md: 'auto' }}
                 autoFocus={currency === added}
                 onChange={(perUsd) => {
                   form.setFieldValue(`${currency}.date`, today);
@@ -166,11 +168,12 @@ export function RatesPage() {
   const [saves, setSaves] = useState(0);
   return (
     <Page
+      key={saves}
       title="Exchange rates"
-      lead="Dupes compare prices through these. A search by price leaves out products in a currency that has no rate. A rate that you change is dated today."
+      lead="Dupes compare prices through these, each in units to 1 USD. A search by price leaves out products in a currency that has no rate. A rate that you change is dated today."
     >
       <Loaded query={useDraft()} fresh>
-        {(draft) => <RatesForm key={saves} draft={draft} onSaved={() => setSaves(saves + 1)} />}
+        {(draft) => <RatesForm draft={draft} onSaved={() => setSaves(saves + 1)} />}
       </Loaded>
     </Page>
   );
