@@ -41,6 +41,11 @@ const answers = async (input) =>
   (await grade(input, '--jsonl', '-')).stdout.split('\n').map((line) => JSON.parse(line));
 
 describe('skingrade grade', () => {
+  it('reads a file that Windows saved as UTF-16', async () => {
+    const { items } = await gradeJson(Buffer.from('\ufeffAqua, Niacinamide 5%, Parfum\r\n', 'utf16le'));
+    expect(items).toMatchObject([{ estimatedPercent: 5, basis: 'label' }]);
+  });
+
   it('prints a report that fits 80 columns', async () => {
     const { stdout, exitCode } = await grade(`${SERUM}, Lactic Acid, Zzyzx`, '--studies');
     expect(exitCode).toBe(0);

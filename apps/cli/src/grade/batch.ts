@@ -12,8 +12,6 @@ import { asJson } from './json';
 
 /** Room for the longest list with every character escaped. */
 const LINE_LIMIT = 200_000;
-/** Few enough that the text stays a small object, which the collector frees at once. */
-const LINES_PER_WRITE = 6;
 
 /** Spreadsheets export numbers as text, with either decimal mark. */
 const percentSchema = v.pipe(
@@ -56,9 +54,7 @@ function answer(line: string): string {
 /** Answers each line with a line, and reads no faster than the output is taken. */
 export async function gradeBatch(file: string): Promise<void> {
   for await (const lines of readLines(file, LINE_LIMIT)) {
-    for (let from = 0; from < lines.length; from += LINES_PER_WRITE) {
-      const answers = lines.slice(from, from + LINES_PER_WRITE).map((line) => `${answer(line)}\n`);
-      if (!process.stdout.write(answers.join(''))) await once(process.stdout, 'drain');
-    }
+    const answers = lines.map((line) => `${answer(line)}\n`);
+    if (!process.stdout.write(answers.join(''))) await once(process.stdout, 'drain');
   }
 }
