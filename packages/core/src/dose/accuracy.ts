@@ -11,5 +11,5 @@ export const DOSE_ACCURACY = {
   wrongByLine: 53,
   /** As a multiple of the true dose, or a fraction of it. */
   medianError: 1.5,
-  held: 81,
+  held: 82,
 } as const;

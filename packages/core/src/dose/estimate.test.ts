@@ -128,6 +128,20 @@ it('estimates an active that a curator added, from its range alone', () => {
   expect(late.status).toMatch(/underDosed|decorative/);
 });
 
+it('reaches the top of the usual range for an active that leads the list', () => {
+  const { estimatedPercent, range } = doseIn(
+    'Water, Ascorbic Acid, Propanediol, Glycerin, Phenoxyethanol',
+    'l-ascorbic-acid',
+  );
+  expect(estimatedPercent).toBeLessThanOrEqual(20);
+  expect(range[1]).toBe(23);
+});
+
+it('is not moved by what the product only may contain', () => {
+  const list = 'Water, Glycerin, Niacinamide, 1,2-Hexanediol, Carbomer, Sodium Hyaluronate';
+  expect(doseIn(`${list} [+/- Phenoxyethanol]`, 'niacinamide')).toEqual(doseIn(list, 'niacinamide'));
+});
+
 it('is the same wherever a second form stands', () => {
   const names = [
     'Water',

@@ -7,6 +7,7 @@ import { boundsOf, highestEstimate, type Bounds } from './bounds';
 import { COEFFICIENTS } from './coefficients';
 import * as explain from './explain';
 import { Knowledge, spreadOf, TRACE_HEADING_LIMIT, type Profile, type Spread } from './knowledge';
+import { LEVELS } from './levels';
 import { onePercentLine } from './line';
 import { lineupOf } from './lineup';
 
@@ -27,7 +28,13 @@ function doseWithin(
   const limit = tidyLimit(bounds.high);
   const percent = Math.min(within(bounds.low, median, limit), highestEstimate(profile));
   const low = within(bounds.behind?.percent ?? 0, tenth, percent);
-  const high = within(percent, Math.min(ninetieth, profile.use[1]), limit);
+  // The top of a usual range may lie between two levels, as ascorbic acid's 23% does. The lower one stands for it.
+  const top = profile.use[1];
+  const high = within(
+    percent,
+    LEVELS.some((level) => level > ninetieth && level <= top) ? ninetieth : top,
+    limit,
+  );
   return {
     estimatedPercent: percent,
     range: [low, high],

@@ -1,5 +1,5 @@
-import { oncePer } from '../label/lexicon';
 import type { Ingredient, Label } from '../label/types';
+import { oncePer } from '../once-per';
 import type { Reference } from '../reference/schema';
 
 const lineMarkersOf = oncePer(

@@ -42,6 +42,6 @@ const STYLE: ReadonlyMap<string | null, number> = new Map(
 /** Korean makers keep to descending order below 1% too, and declare more token amounts. */
 export function isKoreanStyle(ingredients: readonly Ingredient[]): boolean {
   let balance = 0;
-  for (const { name } of ingredients) balance += STYLE.get(name) ?? 0;
+  for (const { name, section } of ingredients) if (section !== 'mayContain') balance += STYLE.get(name) ?? 0;
   return balance > 0;
 }
