@@ -24,6 +24,7 @@ export const RETYPINGS: Record<string, (names: string[]) => string> = {
   'a line each': (names) => names.join('\n'),
   'a dashed line each': (names) => names.map((name) => `- ${name}`).join('\r\n'),
   'wrapped at 30 columns': (names) => wrap(names.join(', '), 30),
+  'full stops, wrapped at 40': (names) => wrap(`${names.join('. ')}.`, 40),
   'capitals and bullets, wrapped at 45': (names) =>
     wrap(names.join(' • ').toUpperCase(), 45).replaceAll('\n', '\r\n'),
   numbered: (names) => names.map((name, index) => `${index + 1}. ${name}`).join('\n'),
@@ -31,7 +32,7 @@ export const RETYPINGS: Record<string, (names: string[]) => string> = {
   'a title': (names) => `Retinol Night Cream\n${names.join(', ')}`,
   'highlights above it': (names) =>
     `-Retinol, Urea, and Caffeine: Smooth the look of lines.\n\n${names.join(', ')}.`,
-  'may contain': (names) => `${names.join(', ')} [+/- May Contain: Mica, CI 77491, Parfum]`,
+  'may contain': (names) => `${names.join(', ')} [+/- May Contain: Mica, CI 77491, Phenoxyethanol]`,
   'all of it wrapped with prose': (names) => wrap(`${BEFORE} Ingredients: ${names.join(', ')}. ${AFTER}`, 38),
   'broken mid-word': (names) => chop(names.join(', '), 30, ''),
   'broken with hyphens': (names) => chop(names.join(', '), 30, '-'),

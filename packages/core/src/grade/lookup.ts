@@ -1,5 +1,5 @@
 import { keyOf } from '../label/keys';
-import { oncePer } from '../label/lexicon';
+import { oncePer } from '../once-per';
 import { activesById } from '../reference/by-id';
 import type { Active, Reference } from '../reference/schema';
 

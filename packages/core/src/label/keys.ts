@@ -14,8 +14,10 @@ export function fold(text: string): string {
  * A name's letters and digits alone, so that case, spacing, hyphens and line breaks never decide a match.
  * A slash between digits stays, as `PEG/PPG-1/25` is not `PEG/PPG-12/5`.
  */
-export const keyOf = (text: string): string =>
-  fold(text).replace(/[^a-z0-9/\u00c0-\u1fff\u3040-\ud7af]+|\/(?!\d)|(?<!\d)\//g, '');
+export function keyOf(text: string): string {
+  const key = fold(text).replace(/[^a-z0-9/\u00c0-\u1fff\u3040-\ud7af]+/g, '');
+  return key.includes('/') ? key.replace(/\/(?!\d)|(?<!\d)\//g, '') : key;
+}
 
 /** A key with the characters that a camera confuses made the same. */
 export function shapeOf(key: string): string {

@@ -1,3 +1,4 @@
+import { oncePer } from '../once-per';
 import type { Reference } from '../reference/schema';
 import { familyOf, vocabulary } from '../vocabulary';
 import type { Substance } from '../vocabulary/types';
@@ -23,6 +24,9 @@ export interface Spelling {
 /** Whether a grade can turn on this name. */
 export const isDecisive = ({ activeId, markerId }: Identity): boolean =>
   activeId !== null || markerId !== null;
+
+/** What a name comes to, where the forms and aliases of an active are one. */
+export const meaningOf = ({ activeId, name }: Identity): string => activeId ?? name;
 
 export const isWater = (identity: Identity | null): boolean => identity?.name === 'water';
 
@@ -97,7 +101,8 @@ export class Lexicon {
         const own = shapeOf(spelling.key);
         const other = this.shapes.get(own);
         if (other === undefined) this.shapes.set(own, spelling);
-        else if (other?.identity.name !== spelling.identity.name) this.shapes.set(own, null);
+        else if (other && meaningOf(other.identity) !== meaningOf(spelling.identity))
+          this.shapes.set(own, null);
       }
     }
     return this.shapes.get(shape) ?? null;
@@ -110,14 +115,6 @@ export class Lexicon {
   }
 }
 
-/** Builds a value once for each object that it is asked about. */
-export function oncePer<Key extends object, Value>(build: (key: Key) => Value): (key: Key) => Value {
-  const built = new WeakMap<Key, Value>();
-  return (key) => {
-    let value = built.get(key);
-    if (value === undefined) built.set(key, (value = build(key)));
-    return value;
-  };
-}
+export { oncePer };
 
 export const lexiconOf = oncePer((reference: Reference) => new Lexicon(reference));

@@ -99,6 +99,7 @@ describe('a list as people really paste it', () => {
     'Aqua, Niacinamide, Glycerin, Phenoxyethanol\n0% Retinol, 0% Parabens',
     'What’s in it Aqua, Niacinamide, Glycerin, Phenoxyethanol',
     'Made with Water, Niacinamide, Glycerin, Phenoxyethanol',
+    'Aqua / Water / Eau / Niacinamide / Glycerin / Phenoxyethanol',
     'Contents Aqua, Niacinamide, Glycerin, Phenoxyethanol',
   ])('reads as its clean form: %j', (text) => {
     expect(namesIn(text)).toEqual(CLEAN);

@@ -69,9 +69,12 @@ function restates(list: List, other: List): boolean {
   const sameLength = Math.abs(tokens.length - otherTokens.length) <= tokens.length / 10;
   const isExcerpt = !names.has('water') && !list.some(({ heading }) => heading);
   const unknown = tokens.length - names.size;
+  const inCommon = shared(names, otherNames);
+  if (inCommon === names.size)
+    return names.size === otherNames.size || isExcerpt || (sameLength && unknown > 0);
+  // In a language that the vocabulary has little of, a few names come out as near relatives.
   return (
-    shared(names, otherNames) === names.size &&
-    (names.size === otherNames.size || isExcerpt || (sameLength && unknown > 0))
+    sameLength && unknown > tokens.length / 4 && otherNames.size > names.size && inCommon >= 0.6 * names.size
   );
 }
 

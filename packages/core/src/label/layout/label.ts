@@ -8,11 +8,20 @@ import type { Block } from './sections';
 
 const FORMULA_CODE = /^\W*[A-Z]{0,4}[ -]?\d{4}\w*$/;
 
+/** In `Aqua / Water / Glycerin`, where slashes part the names too, the second says the first again. */
+const translates = ({ part, offset }: Token, previous: Token | undefined): boolean =>
+  previous?.offset === offset &&
+  part.percent === null &&
+  part.identity?.name === previous.part.identity?.name;
+
 /** Whether words take no place in the list: a description, a name's role below it, or what leads up to the first name. */
-function isRemark({ part, gap }: Token, index: number, [, second]: readonly Token[]): boolean {
-  if (part.isRemark || part.identity) return part.isRemark;
+function isRemark(token: Token, index: number, tokens: readonly Token[]): boolean {
+  const { part, gap } = token;
+  if (part.isRemark || part.identity)
+    return part.isRemark || translates(token, index > 0 ? tokens[index - 1] : undefined);
   if (gap === 'line' && isRole(part.text)) return true;
   if (index > 0) return false;
+  const [, second] = tokens;
   return FORMULA_CODE.test(part.text) || (second?.gap === 'space' && isWater(second.part.identity));
 }
 

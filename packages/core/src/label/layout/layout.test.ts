@@ -103,6 +103,12 @@ describe('refusals', () => {
     expect(refusalOf(`${oil}\n\n${balm}`).lists.map(({ text }) => text)).toEqual([oil, balm]);
   });
 
+  it('takes a list in a little-known language, then in INCI names, for one', () => {
+    const text = `Bestandteile: Wasser, Glyzerin, Sheafett, Harnstoff, Auszug aus Kamille, Salz, Fenchelöl, Parfum.
+      Ingredients: Aqua, Glycerin, Shea Butter, Urea, Chamomilla Recutita Extract, Maris Sal, Limonene, Aroma`;
+    expect(readLabel(text, bundledReference).label.ingredients[0].text).toBe('Aqua');
+  });
+
   it('does not take the stop of an abbreviation for the end of a list', () => {
     const text = 'Propanediol, Glycerin, Squalane, Urea, Alcohol Denat. Aqua, Parfum, Retinol';
     expect(placesIn(text)).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);

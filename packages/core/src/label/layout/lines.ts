@@ -27,10 +27,10 @@ function linesSeparate(text: string, lines: readonly Piece[], lexicon: Lexicon):
   lines.forEach(({ start, end, gap }, index) => {
     const next = lines[index + 1]?.gap;
     if (!next || !lexicon.find(text.slice(start, end).replace(/\s(?:[(\d-].*)|:.*/, ''))) return;
-    if (next === 'comma') lead--;
-    else if (next === 'line' && gap !== 'comma') lead++;
+    if (next === 'comma' || next === 'stop') lead--;
+    else if (next === 'line' && gap !== 'comma' && (gap !== 'stop' || index === 0)) lead++;
   });
-  return lead > 0 || lines.every(({ gap }) => gap !== 'comma');
+  return lead > 0 || (lead === 0 && lines.every(({ gap }) => gap !== 'comma'));
 }
 
 const LONGEST_TITLE = 120;

@@ -1,4 +1,3 @@
-import { keyOf } from '../keys';
 import { isSame, type Token } from '../names/parts';
 import type { Block } from './sections';
 
@@ -6,8 +5,7 @@ import type { Block } from './sections';
 const PANEL_DRUGS =
   /^(?:salicylicacid|benzoylperoxide|sul(?:f|ph)ur|adapalene|tretinoin|tazarotene|colloidaloatmeal|resorcinol|hydroquinone|hydrocortisone|zincoxide|titaniumdioxide|avobenzone|homosalate|octinoxate|octisalate|octocr[iy]lene|oxybenzone|ensulizole|ecamsule|meradimate)/;
 
-const isPanelDrug = ({ part }: Token): boolean =>
-  part.percent !== null && PANEL_DRUGS.test(keyOf(part.text.replace(/^[\d.,%\s]+/, '')));
+const isPanelDrug = ({ part }: Token): boolean => part.percent !== null && PANEL_DRUGS.test(part.key);
 
 /** Retailers drop the panel's headings, which leaves its drugs at one end of the list. */
 function splitPanel(block: Block): Block[] {

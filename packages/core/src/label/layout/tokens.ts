@@ -1,5 +1,6 @@
+import { oncePer } from '../../once-per';
 import { keyOf } from '../keys';
-import { oncePer, type Lexicon } from '../lexicon';
+import type { Lexicon } from '../lexicon';
 import { makePart, type Part, type Reading, type Token } from '../names/parts';
 import { readPiece } from '../names/piece';
 import { startsSentence } from '../text/cut';
@@ -17,11 +18,14 @@ function pieceReader(reading: Reading): (text: string) => readonly Part[] {
   return (text) => {
     let parts = remembered.get(text);
     if (parts) return parts;
+    // The common names come first, and making room for rare ones would only fill the heap with garbage.
+    if (remembered.size >= REMEMBERED.names || text.length > REMEMBERED.length)
+      return readPiece(text, reading);
     // A slice of a string keeps the whole of it alive and is slow to compare, so a copy is what is kept.
     const copy = text.split('').join('');
-    parts = readPiece(copy, reading);
-    if (remembered.size >= REMEMBERED.names) remembered.clear();
-    if (text.length <= REMEMBERED.length) remembered.set(copy, parts);
+    // So are the parts: V8 would otherwise learn that every part lives long, and make them all in the old heap.
+    parts = readPiece(copy, reading).map((part) => ({ ...part }));
+    remembered.set(copy, parts);
     return parts;
   };
 }

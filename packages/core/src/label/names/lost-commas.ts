@@ -57,6 +57,7 @@ function segmentsOf(text: string, reading: Reading): Segment[] {
     for (let left = segments.at(-1); left; left = segments.at(-1)) {
       if (standApart(left, current, segments.length === 1, bare)) break;
       segments.pop();
+      if (segments.length === 0 && last === words.at(-1)) return [];
       const { start } = left.part;
       const { end } = current.part;
       // Prose stays prose whatever joins it, as does a run of unknown words, so neither is read again.

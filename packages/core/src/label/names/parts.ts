@@ -1,5 +1,5 @@
 import type { HeadingKind } from '../headings';
-import type { Identity, Lexicon } from '../lexicon';
+import { meaningOf, type Identity, type Lexicon } from '../lexicon';
 import type { Gap } from '../text/cut';
 import type { Repair } from '../types';
 
@@ -63,7 +63,7 @@ export function makePart(kind: Part['kind'], text: string, start: number, end: n
 
 /** Whether two parts name one ingredient, or two forms of one active. */
 export const isSame = ({ identity: a }: Part, { identity: b }: Part): boolean =>
-  a !== null && b !== null && (a.activeId ?? a.name) === (b.activeId ?? b.name);
+  a !== null && b !== null && meaningOf(a) === meaningOf(b);
 
 export const shiftRepair = (repair: Repair, by: number): Repair => ({
   ...repair,

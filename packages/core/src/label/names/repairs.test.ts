@@ -56,6 +56,7 @@ describe('spelling', () => {
     ['Ascorbic Acicl', 'Ascorbic Acid'],
     ['Glycolic Acids', 'Glycolic Acid'],
     ['Caffe1ne', 'Caffeine'],
+    ['3-O-Ethy1 Ascorbic Acid', '3-O-Ethyl Ascorbic Acid'],
     ['Ect0in', 'Ectoin'],
     ['Ph3noxyethanol', 'Phenoxyethanol'],
     ['Niacinam!de', 'Niacinamide'],

@@ -1,5 +1,6 @@
+import { oncePer } from '../../once-per';
 import { fold, keyOf, shapeOf } from '../keys';
-import { familyIdentity, isDecisive, oncePer, type Identity, type Lexicon } from '../lexicon';
+import { familyIdentity, isDecisive, type Identity, type Lexicon } from '../lexicon';
 import { findAmounts, withoutAmounts } from '../text/amounts';
 import { blank, bracketPairs } from '../text/brackets';
 import { matchesAt } from '../text/cut';

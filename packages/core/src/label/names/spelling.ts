@@ -1,5 +1,6 @@
+import { oncePer } from '../../once-per';
 import { keyOf, lastWord, shapeOf, wordsOf } from '../keys';
-import { isDecisive, oncePer, type Lexicon, type Spelling } from '../lexicon';
+import { isDecisive, meaningOf, type Lexicon, type Spelling } from '../lexicon';
 
 /** Shorter names are too close to each other, and to ordinary words, for an edit to be safe. */
 const SHORTEST_EDITED = 6;
@@ -175,9 +176,9 @@ export function correct(name: string, lexicon: Lexicon, inFamily: boolean): Corr
     ({ text }) => numbersOf(text) === numbersOf(name),
   );
   if (near.length === 0) return NO_CORRECTION;
-  const meaning = ({ identity }: Spelling): string => identity.activeId ?? identity.name;
   const distinct = near.filter(
-    (one, index) => near.findIndex((other) => meaning(other) === meaning(one)) === index,
+    (one, index) =>
+      near.findIndex((other) => meaningOf(other.identity) === meaningOf(one.identity)) === index,
   );
   const repair = distinct.length === 1 ? near.find((spelling) => isSlip(name, spelling, lexicon)) : undefined;
   if (repair || inFamily) return { repair: repair ?? null, suggestions: [] };

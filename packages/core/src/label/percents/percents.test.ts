@@ -59,6 +59,10 @@ describe('percentages in the list', () => {
       ceramides: 0.01,
       'acetyl-hexapeptide-8': 0.01,
     });
+    expect(declared('Aqua,Polysorbate 20,2% Caffeine,Red 40,0.3% Retinol')).toEqual({
+      caffeine: 2,
+      retinol: 0.3,
+    });
   });
 
   it.each([

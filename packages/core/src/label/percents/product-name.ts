@@ -1,7 +1,8 @@
+import { oncePer } from '../../once-per';
 import type { ActiveClass, Reference } from '../../reference/schema';
 import { setOf } from '../../vocabulary/words';
 import { keyOf } from '../keys';
-import { lexiconOf, oncePer } from '../lexicon';
+import { lexiconOf } from '../lexicon';
 import { findAmounts, withoutAmounts } from '../text/amounts';
 
 /** What some words of a product's name stand for: any of a few actives, or a whole class. */

@@ -22,7 +22,7 @@ const INNER_COMMA = new RegExp(
     String.raw`(?<=(?:^|[^\w-])\d)(?<!\w \d|-\n\d),(?= ?\n?\d{1,2}'?\s{0,2}[-,a-z])`, // 1,2-Hexanediol
     String.raw`(?<= 1),(?=\n?[2-9][- ])`, // Glycerin 1,2-Hexanediol
     String.raw`(?<=[a-z]-\d),(?=\d-(?:di|[a-z]*(?:diol|dien|dione|diyl|triol)))`, // Nitropropane-1,3-Diol
-    String.raw`(?<=(?:^|[^\w-]|[\d%]-)\d{1,3}\n?|[a-z-]0),(?=\n?\d{1,9}(?:[,.]\d{1,3}){0,2}\s{0,2}(?:%|pp[mb]|iu\b))`, // 20,000 ppm
+    String.raw`(?<=(?:^|[^\w-]|[\d%]-)\d{1,3}\n?|[a-z-]0)(?<!(?:sorbate|oxamer)\s\d+),(?=\n?(?:\d{1,9}|\d{3}(?:[,.]\d{1,3}){1,2})\s{0,2}(?:%|pp[mb]|iu\b))`, // 20,000 ppm
     String.raw`(?<=(?:^|[^\w-])n),(?=n'?-)`, // N,N-Dimethyl
   ].join('|'),
   'iy',
