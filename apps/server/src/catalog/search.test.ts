@@ -76,8 +76,19 @@ describe('search', () => {
     ['크림', ['수분 크림']],
     ['96385074', ['Niacinamide 10% Serum']],
     ['toothpaste', []],
+    ['plainly toothpaste', []],
+    ['clearday salicylic face toner', ['Salicylic Acid Toner']],
+    ['acme clearday toner', ['Salicylic Acid Toner']],
+    ['clearday salicylic face wash', []],
     [`' & !(:* | \\ % ?`, []],
   ])('for %s', async (q, names) => expect(await search(q)).toEqual(names));
+
+  it('finds a name that is spaced or joined otherwise', async () => {
+    const names = ['G.L.O. Oil-Free Gel', 'MultiVitamin + Zinc Mist'];
+    await importFile(sheet(names.map((name) => ({ name }))));
+    for (const q of ['glo gel', 'oilfree']) expect(await search(q)).toEqual([names[0]]);
+    for (const q of ['multi vitamin', 'and zinc 30ml']) expect(await search(q)).toEqual([names[1]]);
+  });
 
   it('completes a start that many words share', async () => {
     const letters = [...'abcdefgh'];

@@ -32,5 +32,6 @@ export async function searchProducts(db: Knex, text: string): Promise<PublicRow[
   const exact = await best(queries.exact);
   if (exact.length === MAX_RESULTS) return exact;
   const others = (await best(queries.tolerant)).filter(({ id }) => !exact.some((hit) => hit.id === id));
-  return [...exact, ...others].slice(0, MAX_RESULTS);
+  const found = [...exact, ...others].slice(0, MAX_RESULTS);
+  return found.length === 0 && queries.partial ? best(queries.partial) : found;
 }
