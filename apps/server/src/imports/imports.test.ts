@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { Readable } from 'node:stream';
 import { unwrap } from '@skingrade/contract';
 import { hasRealData, realDataPath } from '@skingrade/core/testing';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { NIACINAMIDE, sheet, useCatalog } from '../catalog/testing/catalog';
 import { runNextBatch } from './batch';
+import { runImport } from './run';
 import { BATCH_ROWS, stageImport } from './stage';
 
 const { server, curator, upload, finish, importFile, add, list } = useCatalog();
@@ -96,6 +98,22 @@ it('counts the causes that rows share, and lists the rows of one', async () => {
   const problems = (query) => unwrap(curator.api.listImportProblems({ params: { id }, query }));
   expect(await problems({ cause })).toMatchObject({ total: 3, causes: [{ cause, count: 3 }] });
   expect((await problems({})).items[0].cause).toContain('Give each a row of its own.');
+});
+
+it('tells the command that an import which broke off will go on, as it then does', async () => {
+  const { db } = server.services;
+  const request = {
+    bytes: Readable.from([Buffer.from(sheet(serums(3)))]),
+    fileName: 'a.csv',
+    dryRun: false,
+    defaults: {},
+    actor: null,
+  };
+  await db.raw('alter table catalog_words rename to out_of_reach');
+  await expect(runImport(server.services, request, () => undefined)).rejects.toThrow('Nothing is lost');
+  await db.raw('alter table out_of_reach rename to catalog_words');
+  await server.services.jobs.drain();
+  expect(await productCount()).toBe(3);
 });
 
 it('changes nothing in a dry run, which can then be applied once', async () => {

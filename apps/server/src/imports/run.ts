@@ -29,7 +29,13 @@ export async function runImport(
       if (!worked) await sleep(50);
     }
   }
-  await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, work));
+  // A batch that one worker fails at is free again for the others.
+  const results = await Promise.allSettled(Array.from({ length: BATCHES_AT_ONCE }, work));
+  if (results.every((result) => result.status === 'rejected')) {
+    const cause = results[0]?.reason as Error;
+    const advice = 'Nothing is lost: a server, or the next import, takes it up again.';
+    throw new Error(`The import stopped part of the way (${cause.message}). ${advice}`, { cause });
+  }
   await refreshStatistics(db);
   await tidyImports(db);
   return getImport(db, id);
