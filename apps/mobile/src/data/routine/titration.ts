@@ -42,7 +42,7 @@ async function readPlan(today: Day): Promise<PlanView | null> {
   const product = routineProduct(routine, stored.productId);
   if (!plan || !product) return null;
   const periodStart = plan.state === 'complete' ? today : plan.periodStart;
-  const recent = addDays(today, 1 - CHART_DAYS);
+  const recent = addDays(today, -CHART_DAYS);
   const chartFrom = plan.startedAt > recent ? plan.startedAt : recent;
   const first = periodStart < chartFrom ? periodStart : chartFrom;
 

@@ -32,7 +32,7 @@ export function Period({ plan, today, nights, checkIns }: PlanView) {
           <Figure value={String(count)} label="Check-ins so far" />
           <Figure value={mean === null ? '–' : formatMeanScore(mean)} label="Average irritation" />
         </Inline>
-        <MeanGauge mean={mean} />
+        <MeanGauge mean={mean} nights={plan.nightsPerWeek} />
       </Card>
     </Section>
   );

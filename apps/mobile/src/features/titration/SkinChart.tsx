@@ -51,7 +51,8 @@ export function SkinChart({ plan, today, chartFrom, nights, checkIns }: PlanView
   const levels =
     chartFrom === plan.startedAt ? [{ date: chartFrom, nights: FIRST_LEVEL }, ...changes] : changes;
   // A week past the window shows where its shading ends.
-  const until = [today, plan.nextStepAt, addDays(window.until, 7)].sort().pop() ?? today;
+  const review = plan.state === 'complete' ? today : plan.nextStepAt;
+  const until = [today, review, addDays(window.until, 7)].sort().pop() ?? today;
   return (
     <Section
       title="Your skin"

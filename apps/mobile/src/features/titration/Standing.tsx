@@ -1,5 +1,4 @@
 import {
-  capitalise,
   daysBetween,
   describeTitrationStep,
   describeWeekdays,
@@ -58,7 +57,11 @@ export function Standing(view: PlanView) {
           <Fact
             label="Next night"
             value={nextNight === today ? 'Tonight' : nextNight ? formatWeekday(nextNight) : 'None free'}
-            detail={weekdays.length > 0 ? capitalise(describeWeekdays(weekdays)) : 'No weekly nights'}
+            detail={
+              weekdays.length > 0
+                ? describeWeekdays(weekdays).replace('every day', 'Every night')
+                : 'No weekly nights'
+            }
           />
           {plan.state === 'active' && (
             <Fact

@@ -71,6 +71,15 @@ test('a period under way shows its check-ins, its average and where it is headin
   expect(screen.getByLabelText(/^Monday, .* · retinoid night · no check-in$/)).toBeVisible();
 });
 
+test.each([
+  [0, 'Step up: 0 to 2. Hold: to 3. Take a break: over 3.'],
+  [14, 'Step up: 0 to 2. Hold: to 3. Step down: over 3.'],
+  [42, 'Finish: 0 to 3. Step down: over 3.'],
+])('after %i calm days, the gauge names the verdicts of that level', async (days, zones) => {
+  await openAfter(times(days, 0));
+  expect(await screen.findByLabelText(zones)).toBeVisible();
+});
+
 test('a step up after a sore day can be declined', async () => {
   const { press } = await openAfter([4, ...times(7, 0)], 14);
   await level(3);
