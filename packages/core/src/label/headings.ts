@@ -66,6 +66,10 @@ export function findHeading(text: string): Heading | null {
   // In `made with natural ingredients only`, the word is part of a sentence.
   const midSentence = /[a-z*%] +$/i.test(text.slice(Math.max(0, match.index - 4), match.index));
   const bare = kind === 'main' && !/\s|^[A-Z][a-z]/.test(match[0]) && !tail.includes(':');
-  if (bare && midSentence && !/^\s*(?:aqua|water)\b/i.test(text.slice(end + tail.length))) return null;
+  const rest = text.slice(end + tail.length);
+  // In `Secret Ingredient` and `Ingredient X`, it is part of a name.
+  const inName =
+    /^ingredient$/i.test(match[0]) && !/[:\n]|list/i.test(tail) && (midSentence || /^\S{1,6}$/.test(rest));
+  if ((inName || (bare && midSentence)) && !/^\s*(?:aqua|water)\b/i.test(rest)) return null;
   return { kind, start: match.index, end: end + tail.length };
 }

@@ -129,12 +129,23 @@ describe('a list as people really paste it', () => {
     'Grape Skin Extract',
     'Oil of Evening Primrose',
     'Zorkium for Blorp',
+    'Secret Ingredient',
+    'Ingredient X',
     'Citrus Aurantium Dul\ncis Peel Oil',
     'C\nitrus Limon Peel Oil',
     'Copper Palmitoyl Heptapeptide-1\n4',
     `Lactobacillus/${'Zorkia Blorpis Root/'.repeat(25)}Rice Ferment`,
   ])('keeps %j as one name in its place', (name) => {
     expect(placesIn(`Aqua, ${name}, Retinol`)).toEqual([1, 2, 3]);
+  });
+
+  it('keeps a last name that has a word of prose in it', () => {
+    expect(namesIn('Aqua, Glycerin, Retinol, Skin Renewal Complex')).toEqual([
+      'water',
+      'glycerin',
+      'retinol',
+      null,
+    ]);
   });
 
   it('closes up a word whose line break became a space', () => {

@@ -64,7 +64,8 @@ function evidence(token: Token, afterWater: boolean): number {
   const { part, gap } = token;
   if (isAside(token)) {
     if (part.text.length > LONG_PHRASE) return afterWater && gap === 'comma' ? -0.9 : -2;
-    return afterWater && gap === 'comma' ? -0.1 : -0.9;
+    if (!afterWater || gap !== 'comma') return -0.9;
+    return hasGrammar(part.text) ? -0.1 : 0;
   }
   if (!part.identity) return 0;
   if (!part.opensProse || part.percent !== null) return 1;
