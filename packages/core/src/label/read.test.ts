@@ -155,6 +155,10 @@ describe('a list as people really paste it', () => {
     ]);
   });
 
+  it('closes up a rare word that a line broke, in a list of one case', () => {
+    expect(namesIn('AQUA, RHUS SUCCEDANE\nA FRUIT WAX, GLYCERIN')[1]).toBe('rhus succedanea fruit wax');
+  });
+
   it('joins a name that a stray separator cut in two', () => {
     expect(namesIn('Aqua, Caprylic, Capric Triglyceride')).toEqual(['water', 'caprylic/capric triglyceride']);
   });

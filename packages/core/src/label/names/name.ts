@@ -1,5 +1,5 @@
 import { displayName, hasLetters, keyOf } from '../keys';
-import type { Spelling } from '../lexicon';
+import { familyIdentity, type Spelling } from '../lexicon';
 import { findAmounts, withoutAmounts, type Amount } from '../text/amounts';
 import { bracketPairs, splitBrackets } from '../text/brackets';
 import { isCompound, isProse } from '../text/prose';
@@ -16,6 +16,8 @@ const VITAMIN_FORMS = new Map([
   ['c', ['Ascorbic Acid', 'Ascorbyl Glucoside', 'Sodium Ascorbyl Phosphate']],
 ]);
 const VITAMIN = /^vit(?:amin[ae]?)?([ac])$/;
+
+const IN_WORD_BREAK = /(?<=[a-z])\n(?=[a-z])|(?<=[A-Z])\n(?=[A-Z])/;
 
 /** Past this, text is several names or none, or else a ferment of dozens of plants. */
 const LONGEST_NAME = 400;
@@ -88,6 +90,11 @@ export function readName(text: string, reading: Reading): Part {
   const name = plainName(bracketed.outer);
   part.identity = identify(name, bracketed, lexicon);
   if (part.identity?.byFamily === false) return part;
+  if (!part.identity && IN_WORD_BREAK.test(text)) {
+    // Where case gives no clue, a break that was taken for a space may have been in a rare word.
+    const joined = splitBrackets(printed.replace(IN_WORD_BREAK, ''));
+    part.identity = familyIdentity(plainName(joined.outer));
+  }
   if (!part.identity && amounts.length > 0 && !hasLetters(printed)) return { ...part, kind: 'amount' };
   if (!part.identity && isProse(name)) return { ...part, kind: 'prose' };
 
