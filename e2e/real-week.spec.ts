@@ -81,6 +81,6 @@ test('a free user plans a real week, and titrates its retinol from 2 nights to 7
   await expect(text(page, 'Plan complete')).toBeVisible();
   await expect(text(page, 'Purge window over')).toBeVisible();
   await expect(
-    page.getByRole('img', { name: /^Irritation over 28 check-ins/ }).getByTestId('score-line'),
+    page.getByRole('img', { name: /^Irritation over 29 check-ins/ }).getByTestId('score-line'),
   ).toBeVisible();
 });

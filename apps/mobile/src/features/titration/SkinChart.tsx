@@ -68,7 +68,7 @@ export function SkinChart({ plan, today, chartFrom, nights, checkIns }: PlanView
         >
           {(xOf) => (
             <NightsLane
-              nights={nights.filter((date) => date >= chartFrom)}
+              nights={nights.filter((date) => date >= chartFrom && date <= until)}
               levels={levels}
               today={today}
               xOf={xOf}
