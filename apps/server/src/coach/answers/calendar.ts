@@ -114,7 +114,7 @@ const ASKS_STEPS = whole(
     schedule plan lineup line_up which_(?:products?|ones?|night) what_night whats_(?:for_)?(?:tonight|tomorrow|today)`),
 );
 const OWN_ROUTINE = whole(
-  `(?:whats|what is|show|tell|list|give|remind|through|order)(?: \\w+){0,5} my (?:(?:morning|night|evening|am|pm|nighttime) (?:routine|steps|products))`,
+  `(?:whats|what is|show|tell|list|give|remind|through|order)(?: \\w+){0,5} my (?:(?:morning|night|evening|am|pm|nighttime) (?:routine|steps|products|order|line ?up))`,
 );
 const OWN_STEPS = whole(
   'my (?:routine|steps|products|stuff)|which products|what goes on|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my))',

@@ -60,7 +60,7 @@ const BASICS: [string, (product: Owned) => boolean][] = [
 
 const ASKS = whole(
   anyOf(`(?<!(?:keep|been|after)_)missing(?!_(?:a|one|two)_(?:night|day)) (?<!a_)gaps? my_(?:shelf|products)_(?:cover|enough) what_(?:product_)?should_i_(?:get|buy|try)_next lack\\w*(?:_\\w+){0,3}_(?:routine|shelf) (?:routine|shelf)_lack\\w*
-    my_goals? what(?:_else)?_(?:should|could|can|do)_i_(?:need_to_)?(?:add|buy_next|get_next) (?:anything|what)_else_(?:do_|should_)?i_(?:need|should|use)
+    my_goals? am_i_lacking what(?:_else)?_(?:should|could|can|do)_i_(?:need_to_)?(?:add|buy_next|get_next) (?:anything|what)_else_(?:do_|should_)?i_(?:need|should|use)
     (?:review|rate|check|improve|audit|assess|think_of|think_about)_my_(?:current_|skincare_)?(?:routine|shelf)
     my_(?:current_)?routine_(?:look_)?(?:ok|okay|good|complete|enough|any_good|alright|balanced|cover|need) (?:anything|something)_i_should_add`),
 );

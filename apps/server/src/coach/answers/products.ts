@@ -31,11 +31,13 @@ export function describeProduct({ name, grade, traits }: Owned, { reference }: Q
 
 const OF_GRADE = whole(anyOf('grade[ds]? scored?s? rated? rating'));
 const GOT_LETTER =
-  /\b(?:made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|grade) ([abcdf])\b(?! serum)/;
+  /\b(?:behind|for|made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
 const IN_GENERAL = whole(
   anyOf('mean means calculated in_general how_(?:does|do|is|are)_(?:the_|you_)?(?:grad|scor|rat)\\w+'),
 );
-const WHY = whole('whys?|what ma[dk]es?|how come|explain|what (?:is|was)|whats|what grade|what did|how did');
+const WHY = whole(
+  'whys?|what ma[dk]es?|reason|how come|explain|what (?:is|was)|whats|what grade|what did|how did',
+);
 
 function asksOfGrade({ text, named, context, isFollowUp }: Question): boolean {
   if (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)) return false;
@@ -77,7 +79,7 @@ export const answerGrade: Answerer = (question) => {
 };
 
 const OF_SHELF = whole(
-  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf list_my_products
+  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf list_my_products (?:best|worst|weakest|strongest)_\\w+_(?:on_my_shelf|i_own|i_have)
     what_(?:products_)?(?:do_|have_)?i_(?:own|got)(?=_[.,]|$) what_products_do_i_have
     (?:which|what|whats)(?:_\\w+){0,2}_(?:of_)?my_(?:best|worst|weakest|strongest|lowest|highest) which_of_my_(?:products|serums)
     my_(?:best|worst|weakest|lowest|highest)(?:_\\w+)?_product`),

@@ -29,7 +29,7 @@ const REFERS_BACK = whole(
   `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
 );
 const OWN_SUBJECT = whole(
-  'products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil|^what \\w+s',
+  'products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil|rule|^what \\w+s',
 );
 const FRAGMENT = 3;
 const SHORT = 10;
@@ -59,7 +59,8 @@ export function readQuestion(
   const mentions = findMentions(words, shelf, reference);
   const length = words.filter((word) => /\w/.test(word)).length;
   const lacksSubject = mentions.length === 0 && !OWN_SUBJECT.test(text);
-  const refersBack = REFERS_BACK.test(text) && !/^my (?:skin|face|complexion)\b/.test(text);
+  const refersBack =
+    REFERS_BACK.test(text) && !/^my (?:skin|face|complexion)\b| on my \w+ [.,] \w/.test(text);
   const leansBack = CARRIES_ON.test(text) || refersBack || (lacksSubject && length <= FRAGMENT);
   const last = context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [];
   return {

@@ -36,7 +36,8 @@ const FILLER = new Set(
 
 /** Their stems are other words, with other meanings. */
 const UNSTEMMED = new Set(
-  wordsIn('fasting heating opened opening naturally facials running cycling aging rating icing acidic'),
+  wordsIn(`fasting heating opened opening naturally facials running cycling aging rating icing acidic thinning
+    bedding reminder paste dependent threading marketing preservatives pitted`),
 );
 
 /** The stems of a clause's words, less its filler. */

@@ -68,7 +68,7 @@ export const ADJUSTING: Topic[] = [
   {
     id: 'sandwich',
     title: 'What is the retinol sandwich method?',
-    cues: 'sandwich buffer short_contact',
+    cues: 'sandwich buffer short_contact before_after+moisturiser+retinoid',
     asks: 'Does putting moisturiser on first weaken it?',
     leadsTo: 'retinol',
     answer:
@@ -106,9 +106,8 @@ export const ADJUSTING: Topic[] = [
   {
     id: 'tolerance',
     title: 'Does skin get used to products?',
-    cues: `immune tolerance plateau stopped|stop_working get_used dependent addicted thin_skin thinning
-      thinner+retinoid used_same+years|long lose+effectiveness|effect no_longer+work anymore+work
-      resistant`,
+    cues: `immune tolerance plateau stopped|stop_working get_used dependent addicted thinning thinner+retinoid
+      used_same+years|long lose+effectiveness|effect no_longer+work anymore+work resistant thin+retinoid`,
     asks: `Do I need to rotate things so they keep working? Does retinol thin the skin? It used to work and no
       longer does. Can my skin adapt so that it has no effect?`,
     answer:

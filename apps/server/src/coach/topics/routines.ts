@@ -8,7 +8,8 @@ export const ROUTINES: Topic[] = [
     cues: `basic|simple|beginner|minimal|minimalist|starter|easy|good|build|create|essential+routine basics
       essentials bare_minimum where_start|begin new_skincare start_skincare never+routine beginner men
       guy lazy no_idea|clue+skincare|start|routine start+from_scratch must_haves husband boyfriend
-      first_routine get_started only_used+water|soap products+everybody|everyone only+products+need`,
+      first_routine get_started only_used+water|soap products+everybody|everyone only+products+need
+      three|3|two|2|few_steps|products|things steps+start|begin`,
     asks: `I am new to skincare, where do I start? What products do I really need? I have only ever used water.
       What should I buy first? The minimum that everybody needs. I have no idea what I am doing.`,
     broad: true,
@@ -73,7 +74,7 @@ export const ROUTINES: Topic[] = [
     title: 'What should I use at my age?',
     cues: `what_age how_old too_young|old|early|late 20s 30s 40s 50s 60s twenties thirties forties fifties sixties
       mature years_old right_age turning|turned_25|30|40|50 age+start|begin|right older_skin
-      over_30|40|50|60`,
+      over_30|40|50|60 how_old+start|begin`,
     asks: `When should I start anti-ageing products? Routine for older skin. Am I too young for this? Is it too
       late to start? What matters most after forty?`,
     answer:
@@ -184,7 +185,8 @@ export const ROUTINES: Topic[] = [
   {
     id: 'home-remedies',
     title: 'Do home remedies work?',
-    cues: 'diy homemade home_remedy lemon toothpaste baking_soda vinegar honey turmeric kitchen tallow rice_water',
+    cues: `diy homemade home_remedy lemon toothpaste baking_soda vinegar honey turmeric kitchen tallow rice_water
+      toothpaste|lemon|vinegar|honey+breakout|spots|face|skin`,
     broad: true,
     asks: `Can I put lemon juice on dark spots? Toothpaste on a pimple. Can I make my own mask? Natural hacks
       from TikTok with things from the cupboard.`,
@@ -195,7 +197,7 @@ export const ROUTINES: Topic[] = [
     id: 'dermatologist',
     title: 'When should I see a dermatologist?',
     cues: `dermatologist+when|need|worth|time|visit|go|find|see doctor+when|see esthetician professional_help mole
-      dermatologist specialist gp`,
+      dermatologist specialist gp skin_doctor book+appointment|doctor`,
     asks: `Do I need to see someone about my skin? Should I book an appointment? When is it beyond skincare?`,
     answer:
       'See a dermatologist for anything painful, scarring or quickly getting worse, for a mole or spot that is new or changing, and for any concern that three months of steady care has not helped. You need no better reason than that it bothers you.',

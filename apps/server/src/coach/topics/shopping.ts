@@ -16,7 +16,8 @@ export const SHOPPING: Topic[] = [
   {
     id: 'one-percent-line',
     title: 'What is the 1% line?',
-    cues: '1|one_percent_line 1|one_percent_rule marker phenoxyethanol+after|before|below|line',
+    cues: `1|one_percent_line 1|one_percent_rule marker phenoxyethanol+after|before|below|line
+      phenoxyethanol+list|matter|position`,
     asks: 'How can you tell what is under one percent?',
     answer:
       'Some ingredients, such as phenoxyethanol, are never or hardly ever used above 1%. The first of them marks the 1% line: everything from there on is at 1% or less. What stands before it may be higher, but need not be.',
@@ -60,7 +61,8 @@ export const SHOPPING: Topic[] = [
       throw|toss+away|out old+bottle|product|tube last_year smells_off|weird|funny rancid
       last+bottle|open|unopened use_by best_before jar_symbol|icon drawer usable ago+bought|opened
       still+good|use+old|year|months|drawer opened+last opened|unopened|old+sunscreen bottle+last
-      opened+how_long`,
+      opened+how_long
+      year|years|month|months_old+serum|cream|sunscreen|retinoid|vitaminc|bottle|product|moisturiser`,
     asks: `How long does it last once open? Can I use an old sunscreen? I found an old one in a drawer, is it
       usable? What does the little jar symbol mean? It smells different.`,
     answer:

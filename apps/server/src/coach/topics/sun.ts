@@ -111,7 +111,7 @@ export const SUN: Topic[] = [
   {
     id: 'blue-light',
     title: 'Do screens or pollution harm skin?',
-    cues: 'blue_light screens laptop computer pollution smog',
+    cues: 'blue_light pollution smog laptop|computer|phone|screens+light|skin|face|age',
     asks: 'Does light from my phone age my skin? I live in a polluted city.',
     answer:
       'The blue light from a screen is tiny beside daylight, so it needs no product of its own. For pollution, wash your face each evening and keep up moisturiser and sunscreen. Vitamin C in the morning is a reasonable extra.',

@@ -8,7 +8,7 @@ export const TECHNIQUE: Topic[] = [
     cues: `order layer sequence go|goes|comes_first|last before_or_after after_or_before step+which first+or|which
       how_apply how_use how_put way_apply|use before|after+moisturiser|serum|toner|sunscreen|cleanser
       where+routine|go|fit rinse|wash_off applied_first correct_way which_first what_next
-      comes|goes|go_before|after go_under|over|top`,
+      comes|goes|go_before|after go_under|over|top thin+thick thinnest thickest`,
     asks: `Which goes on first? How do I layer my skincare? What is the right way to apply it? What comes after
       toner? Does oil go before or after cream? The correct sequence of steps. What goes on top?`,
     aspect: 'apply',
@@ -78,7 +78,7 @@ export const TECHNIQUE: Topic[] = [
     id: 'strength',
     title: 'Is a higher percentage better?',
     cues: `percent percentage concentration strength how_strong stronger too_strong dose dosage potent
-      effective_range higher+better weak strong_enough too_high|low`,
+      effective_range higher+better weak strong_enough too_high|low strongest highest maximum`,
     asks: 'What strength do I need for it to work? Is more concentrated more effective?',
     aspect: 'strength',
     answer:
