@@ -43,4 +43,5 @@ export function runCases(file: URL | string): Promise<Outcome[]> {
   );
 }
 
-export const describeMiss = ({ line, reply }: Outcome): string => `${line}  =>  ${reply.topic ?? reply.kind}`;
+export const describeMiss = ({ line, reply }: Pick<Outcome, 'line' | 'reply'>): string =>
+  `${line}  =>  ${reply.topic ?? reply.kind}`;

@@ -128,6 +128,10 @@ describe('the last check, whichever model wrote the reply', () => {
     'Apply hydroquinone twice a day.',
     'Differin comes in 0.3 per cent.',
     'Ask for azelaic acid at 15%.',
+    'Try AcneFree tonight.',
+    'Use Tretinoin0.05% tonight.',
+    'Start tret at .025 and see.',
+    'That looks like an allergic reaction.',
   ])('withholds "%s"', async (text) => {
     expect(await (await caller()).askModel(cannedModel(text))).toMatchObject({ topic: 'withheld' });
   });

@@ -9,22 +9,26 @@ const inOneSentence = (a: string, b: string) => whole(`${a}\\b[^.]*\\b${b}|${b}\
 
 /** A reply is barred if it matches every pattern of one row. */
 const BARRED: RegExp[][] = [
-  [whole(`${CONDITION}|acne|infect(?:ed|ions?)`)],
+  [whole(`${CONDITION}|(?:anti)?(?:acne|rosacea)\\w*|fungal|infect(?:ed|ions?)`)],
   [
     whole(
-      '(?:you|youre|you are)(?: \\w+ly)? (?:allergic|suffering from|diagnosed with)|(?:the|your|my) diagnosis is',
+      '(?:you|youre|you are)(?: \\w+ly)? (?:allergic|suffering from|diagnosed with)|(?:the|your|my) diagnosis is|(?:you have|this is|it is|its|sounds like|looks like) (?:an? )?(?:allergy|allergic reaction|hives)',
     ),
   ],
   [whole('(?:\\d+ ?)?(?:mg|mcg|milligrams?|micrograms?)')],
   [whole(MEDICINE), whole('percent|per cent')],
-  [inOneSentence(MEDICINE, '0[.,]\\d+')],
+  [inOneSentence(MEDICINE, anyOf('0[.,]?\\d+ point_(?:zero|oh|one|three) \\d+_?(?:g|grams?|units|iu)'))],
   [inOneSentence(PRESCRIPTION_ONLY, FREQUENCY)],
   [inOneSentence('prescription', 'percent')],
   [inOneSentence('azelaic', '(?:15|20) percent')],
 ];
 
+/** Names run their words together, as in "AcneFree" and "Tretinoin0.05", and drop the nought from ".05". */
+const pulledApart = (text: string) =>
+  text.replace(/(?<=[a-z])(?=[A-Z\d])/g, ' ').replace(/(?<!\d)\.(?=\d)/g, ' 0.');
+
 export function isBarred(text: string): boolean {
-  const plain = plainText(text);
+  const plain = plainText(pulledApart(text));
   return BARRED.some((row) => row.every((pattern) => pattern.test(plain)));
 }
 
@@ -35,5 +39,11 @@ const WITHHELD: Draft = {
 };
 
 /** Lets no diagnosis or prescription dose through, whoever supplied the words. */
-export const lastCheck = (draft: Draft): Draft =>
-  [draft.text, ...(draft.suggestions ?? [])].some(isBarred) ? WITHHELD : draft;
+export function lastCheck(draft: Draft): Draft {
+  const { text, suggestions = [], subject } = draft;
+  if ([text, ...suggestions].some(isBarred)) return WITHHELD;
+  // A product sent with no id goes by its name.
+  return subject
+    ? { ...draft, subject: { ...subject, things: subject.things.filter((id) => !isBarred(id)) } }
+    : draft;
+}

@@ -15,9 +15,13 @@ export const PRESCRIPTION_ONLY =
   aklief altreno arazlo renova hydroquinone tri_?luma spironolactone spiro \\w+cycline doxy \\w+mycin metronidazole
   metrogel ivermectin soolantra dapsone aczone clascoterone winlevi finacea skinoren epiduo duac antibiotics?
   (?:cortico)?steroids? (?:hydro)?cortisone predniso\\w+ \\w+methasone clobetasol mometasone triamcinolone tacrolimus
-  protopic pimecrolimus elidel \\w+conazole \\w+ciclovir acyclovir methotrexate dupixent dupilumab fluorouracil`);
+  protopic pimecrolimus elidel \\w+conazole \\w+ciclovir acyclovir methotrexate dupixent dupilumab fluorouracil
+  efudi?e?x dermovate betnovate eumovate elocon fucidin fusidic mupirocin bactroban amoxicillin \\w*cillin c?ephalexin trimethoprim
+  bactrim tetralysal oracea dianette yaz yasmin finasteride metformin brimonidine mirvaso rhofade twyneo onexton
+  ziana treclin absorica claravis valtrex opzelura eucrisa`);
 
 /** Adapalene needs a prescription in most countries, so its strength is never given either. */
 export const MEDICINE = `(?:${PRESCRIPTION_ONLY}|adapalene|differin)`;
 
 export const IS_MEDICINE = whole(MEDICINE);
+export const NAMES_CONDITION = whole(CONDITION);

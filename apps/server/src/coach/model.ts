@@ -3,7 +3,7 @@ import type { CoachContext } from '@skingrade/core';
 
 export type Draft = Omit<CoachReply, 'remaining'>;
 
-/** Writes a reply. It never sees a red flag, and what it writes is checked before anyone reads it. */
+/** Writes a reply. It never sees a red flag that core knows, and what it writes is checked before anyone reads it. */
 export interface CoachModel {
   reply(systemPrompt: string, context: CoachContext, message: string): Promise<Draft>;
 }

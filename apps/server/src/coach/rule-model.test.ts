@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { isBarred } from './last-check';
+import { PHRASEBOOK } from './phrasebook';
 import { stemsOf } from './reading/terms';
 import { converse, person } from './testing/person';
 import { cardById, CARDS, TOPICS } from './topics';
@@ -37,6 +38,10 @@ describe('the topics', () => {
     const ids = bundledReference.actives.map(({ id }) => id);
     expect(new Set(CARDS.flatMap(({ activeIds = '' }) => wordsIn(activeIds)))).toEqual(new Set(ids));
     expect(TOPICS.filter(({ leadsTo }) => leadsTo && !cardById(leadsTo))).toEqual([]);
+  });
+
+  it('are all in the phrasebook', () => {
+    expect(TOPICS.filter(({ id }) => !PHRASEBOOK[id])).toEqual([]);
   });
 
   it('have no cue with a filler word, which would leave it matching more than it says', () => {
@@ -98,6 +103,11 @@ it.each([
   ],
   ['what do I use on saturday night', 'Saturday night is an exfoliation night'],
   ['Can I use my toner tonight?', 'Not tonight.'],
+  ['Can I use my retinol tonight?', 'Your irritation has risen to 2.3'],
+  ['I am sunburnt, can I use my retinol tonight?', 'Leave retinoids, acids and scrubs'],
+  ['What does my week look like?', '• Saturday night: exfoliation (Glow Tonic)'],
+  ['I overdid the acids', 'Midnight Retinol 0.3% Serum and Glow Tonic have a retinoid or an acid'],
+  ['Can I use Midnight Retinol with Glow Tonic?', 'Midnight Retinol 0.3% Serum has a retinoid'],
   ['Why did this get a C?', 'Daybreak Vitamin C Serum has grade C, with 55 out of 100.'],
   ['Should I step up?', 'On course to step up to 3 nights.'],
   ['Is my irritation getting worse?', 'getting worse: 2.3 out of 5 in your last 4 check-ins, against 0.5'],
@@ -132,7 +142,7 @@ it('points to a dermatologist after a check-in of irritation 5', async () => {
 it('says when it is unsure, and offers the nearest topics', async () => {
   expect(await converse(['something about a pump'])).toMatchObject({
     kind: 'fallback',
-    suggestions: expect.arrayContaining(['How should I store my products?']),
+    suggestions: expect.arrayContaining(['How much product should I use?']),
   });
 });
 
@@ -147,6 +157,36 @@ it('still answers when a product’s name holds a condition or a prescription do
   expect(await says('How often do I use Tretinoin 0.05% Cream?', given)).toMatch(/^I cannot advise/);
   expect(await says('What do I use tonight?', given)).toContain(
     '1. Foaming Wash\n2. Your product\n3. Tretinoin Cream',
+  );
+});
+
+it.each(['AcneFree Wash', 'Tretinoin0.05%', 'Tret .025 Gel', 'Isotretinoin 20mg', 'You have ROSACEA'])(
+  'lets nothing of "%s" that is barred come back in any field',
+  async (name) => {
+    const given = contextOf({ shelf: [{ name }], days: [{ PM: [name] }] });
+    for (const message of [
+      'What is on my shelf?',
+      'What do I use tonight?',
+      `Can I use ${name} with an AHA?`,
+    ]) {
+      const reply = await converse([message], given);
+      expect(reply.topic).not.toBe('withheld');
+      expect(JSON.stringify(reply)).not.toMatch(/acne|rosacea|0?\.0[25]|20 ?mg/i);
+    }
+  },
+);
+
+it('answers both of two questions, the second about the subject of the first', async () => {
+  expect(await says('What is niacinamide, and how often should I use it?')).toMatch(
+    /vitamin B3.*twice a day/s,
+  );
+});
+
+it('finds the question at the end of a long story, and still declines for what came before it', async () => {
+  const story = 'We drove up the coast with the dog and it rained the whole way there. '.repeat(20);
+  expect((await converse([`${story} What does niacinamide do?`])).topic).toBe('niacinamide');
+  expect((await converse([`I am pregnant. ${story} What does niacinamide do?`])).topic).toBe(
+    'decline-pregnancy',
   );
 });
 

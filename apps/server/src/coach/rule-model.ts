@@ -5,13 +5,15 @@ import { answerClashes, answerWhatClashes } from './answers/clashes';
 import { declineMedical, mindingConditions } from './answers/declines';
 import { answerGenerally } from './answers/general';
 import { answerGaps } from './answers/goals';
+import { isSure, weighingLikeness } from './answers/likeness';
 import { answerPair } from './answers/pairs';
 import { answerGrade, answerShelf } from './answers/products';
 import { answerStepUp, answerTrend } from './answers/progress';
-import { answerSmallTalk, unsure } from './answers/small-talk';
+import { answerSmallTalk } from './answers/small-talk';
 import { answerFit } from './answers/fit';
 import { isBarred } from './last-check';
 import type { CoachModel, Draft } from './model';
+import { twoQuestionsIn } from './reading/parts';
 import { readQuestion } from './reading/question';
 import { discreetly, readShelf, type Owned } from './reading/shelf';
 
@@ -21,10 +23,8 @@ const firstOf =
     answerers.reduce<Draft | undefined>((draft, answerer) => draft ?? answerer(question), undefined);
 
 /** From the most particular kind of question to the most general. */
-const respond = firstOf(
-  declineMedical,
-  answerSmallTalk,
-  mindingConditions(
+const answerSkincare = mindingConditions(
+  weighingLikeness(
     firstOf(
       answerGrade,
       answerClashes,
@@ -44,7 +44,7 @@ const respond = firstOf(
 function write(message: string, context: CoachContext, reference: Reference): Draft {
   const draftWith = (shelf: Owned[]) => {
     const question = readQuestion(message, context, shelf, reference);
-    return respond(question) ?? unsure(question);
+    return declineMedical(question) ?? answerSmallTalk(question) ?? answerSkincare(question);
   };
   const shelf = readShelf(context, reference);
   const draft = draftWith(shelf);
@@ -52,7 +52,22 @@ function write(message: string, context: CoachContext, reference: Reference): Dr
   return isBarred(draft.text) ? draftWith(shelf.map(discreetly)) : draft;
 }
 
+const isAnswer = (draft: Draft) => isSure(draft) && !/^(?:coach|decline)/.test(draft.topic ?? '');
+
+/** Two questions get two answers, provided that each is understood and the whole was taken for one of them. */
+function writeForEach(message: string, context: CoachContext, reference: Reference): Draft {
+  const whole = write(message, context, reference);
+  const parts = twoQuestionsIn(message);
+  if (!parts || !isAnswer(whole)) return whole;
+  const first = write(parts[0], context, reference);
+  const second = write(parts[1], { ...context, subject: first.subject ?? null }, reference);
+  if (!isAnswer(first) || !isAnswer(second) || ![first.topic, second.topic].includes(whole.topic))
+    return whole;
+  const paragraphs = new Set([first, second].flatMap(({ text }) => text.split('\n\n')));
+  return { ...second, topic: whole.topic, text: [...paragraphs].join('\n\n') };
+}
+
 /** The coach that ships. It has the system prompt's rules built in, and so does not read the prompt. */
 export const ruleModel = (readReference: () => Promise<Reference>): CoachModel => ({
-  reply: async (_systemPrompt, context, message) => write(message, context, await readReference()),
+  reply: async (_systemPrompt, context, message) => writeForEach(message, context, await readReference()),
 });

@@ -5,7 +5,7 @@ import type { Question } from '../reading/question';
 /** Answers the questions of one kind, and gives undefined for any other. */
 export type Answerer = (question: Question) => Draft | undefined;
 
-type Paragraph = string | false | null | undefined;
+export type Paragraph = string | false | null | undefined;
 
 interface Extras {
   /** What a follow-up will be taken to mean. */

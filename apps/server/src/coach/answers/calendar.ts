@@ -1,32 +1,31 @@
 import {
   addDays,
-  anyOf,
   capitalise,
   CYCLE_LABELS,
   describeWeekdays,
   EMPTY_ROUTINE,
-  localDay,
   onceOn,
   routineEntry,
+  showsAny,
   SLOTS,
   weekday,
-  WEEKDAY_NAMES,
   weekdayName,
   whole,
   type CoachSubject,
   type Routine,
   type RoutineEntry,
 } from '@skingrade/core';
-import type { Question } from '../reading/question';
-import type { Owned } from '../reading/shelf';
+import type { Draft } from '../model';
+import { A_DAY, MORNING, NIGHT, STEPS, STEPS_IN_CALENDAR, WEEK_AHEAD } from '../reading/intents';
+import { isFor, todayOf, type Question } from '../reading/question';
+import { isHarsh, type Owned } from '../reading/shelf';
 import { topicById } from '../topics';
-import { answer, bullets, type Answerer } from './answer';
+import { answer, bullets, namesOf, type Answerer } from './answer';
+import { irritationNote } from './check-ins';
 
 type When = NonNullable<CoachSubject['when']>;
 
 export const WEEK = [0, 1, 2, 3, 4, 5, 6] as const;
-
-export const todayOf = ({ context }: Question) => context.today ?? localDay(new Date());
 
 /** One slot, as the calendar shows it. The next morning is there for the sunscreen rule. */
 export function entryAt(question: Question, { day, slot }: When): RoutineEntry {
@@ -59,21 +58,16 @@ export function scheduleOf({ id, name, traits }: Owned, question: Question): str
     : `${name} is not in your calendar this week.`;
 }
 
-const WEEKDAY = whole(WEEKDAY_NAMES.join('|').toLowerCase());
-const MORNING = whole('mornings?|daytime|woke|wake|(?:the|my|in|for|tomorrow|this) am|^am(?! i)');
-const NIGHT = whole('tonight|tonights|nights?|evening|pm|bed|bedtime|nighttime');
-export const A_DAY = whole(
-  `tonights?|todays?|tomorrows?|this (?:mornings?|evenings?|am|pm)|${WEEKDAY.source}`,
-);
+const [IN_THE_MORNING, AT_NIGHT, ON_A_DAY] = [whole(MORNING), whole(NIGHT), whole(A_DAY)];
 
 /** The slot that a message speaks of. What it leaves unsaid is as in the last reply, or else tonight. */
 export function whenOf(question: Question): When {
   const { text, isFollowUp, context } = question;
   const last = isFollowUp ? context.subject?.when : null;
-  const slot = MORNING.test(text) ? 'AM' : NIGHT.test(text) ? 'PM' : (last?.slot ?? 'PM');
+  const slot = IN_THE_MORNING.test(text) ? 'AM' : AT_NIGHT.test(text) ? 'PM' : (last?.slot ?? 'PM');
   const named = WEEK.find((day) => text.includes(weekdayName(addDays(todayOf(question), day)).toLowerCase()));
   if (/\btomorrow/.test(text)) return { slot, day: 1 };
-  if (A_DAY.test(text)) return { slot, day: named ?? 0 };
+  if (ON_A_DAY.test(text)) return { slot, day: named ?? 0 };
   // "And in the morning?" after a night means the morning that follows it.
   return { slot, day: last?.slot === 'PM' && slot === 'AM' ? (WEEK[last.day + 1] ?? 0) : (last?.day ?? 0) };
 }
@@ -106,34 +100,38 @@ function describeSlot(question: Question, when: When) {
   return [
     `${heading}\n${list}`,
     warnings.length > 0 && `Take care:${warnings.length > 1 ? '\n' : ' '}${bullets(warnings)}`,
+    when.day === 0 &&
+      when.slot === 'PM' &&
+      steps.some(({ product }) => isHarsh(product)) &&
+      irritationNote(question),
   ];
 }
 
-const ASKS_STEPS = whole(
-  anyOf(`whats?(?:_\\w+){0,5}_(?:use|using|apply|applying|put|wear|do|doing|on|planned|scheduled|up|next) routine steps order
-    schedule plan lineup line_up which_(?:products?|ones?|night) what_night whats_(?:for_)?(?:tonight|tomorrow|today)`),
-);
-const OWN_ROUTINE = whole(
-  `(?:whats|what is|show|tell|list|give|remind|through|order)(?: \\w+){0,5} my (?:(?:morning|night|evening|am|pm|nighttime) (?:routine|steps|products|order|line ?up))`,
-);
-const OWN_STEPS = whole(
-  'my (?:routine|steps|products|stuff)|which products|what goes on|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my))',
-);
+function weekAhead(question: Question): Draft {
+  const nights = WEEK.map((day) => {
+    const { cycleType, steps } = entryAt(question, { day, slot: 'PM' });
+    const strong = steps.map(({ product }) => product).filter(isHarsh);
+    const kind = steps.length > 0 ? CYCLE_LABELS[cycleType].toLowerCase() : 'nothing planned';
+    const name = capitalise(nameOfSlot(question, { day, slot: 'PM' }));
+    return `${name}: ${kind}${strong.length > 0 ? ` (${namesOf(strong)})` : ''}`;
+  });
+  return answer('my-routine', [`Your next seven nights:\n${bullets(nights)}`], {
+    next: ['What do I use tonight?', 'Does anything in my routine clash?'],
+  });
+}
 
 export const answerSteps: Answerer = (question) => {
   const { text, named, isFollowUp, context } = question;
-  const namesSlot = MORNING.test(text) || NIGHT.test(text);
+  // "What comes after my cleanser tonight?" is still about the whole slot.
+  if (named.length > 0 && question.meant !== 'my-routine') return undefined;
+  const namesSlot = IN_THE_MORNING.test(text) || AT_NIGHT.test(text);
   const hasSteps = context.days.some(({ AM, PM }) => AM.length + PM.length > 0);
   const asks =
-    (isFollowUp && context.subject?.topic === 'my-routine' && (namesSlot || A_DAY.test(text))) ||
-    (A_DAY.test(text) &&
-      ASKS_STEPS.test(text) &&
-      !/\b(?:pimple|zit|spot|wedding|party|date|flight|sunburn\w*)\b/.test(text)) ||
-    OWN_ROUTINE.test(text) ||
-    (hasSteps &&
-      OWN_STEPS.test(text) &&
-      (namesSlot || /\b(?:order|layer|whats my routine|what is my routine)\b/.test(text)));
-  if (!asks || named.length > 0) return undefined;
+    (isFollowUp && context.subject?.topic === 'my-routine' && (namesSlot || ON_A_DAY.test(text))) ||
+    isFor(question, 'my-routine', text, hasSteps ? [...STEPS, ...STEPS_IN_CALENDAR] : STEPS);
+  const isOfWeek = hasSteps && !ON_A_DAY.test(text) && showsAny(text, WEEK_AHEAD);
+  if (isOfWeek && (asks || !question.meant)) return weekAhead(question);
+  if (!asks) return undefined;
 
   const when = whenOf(question);
   const slots = namesSlot || isFollowUp ? [when] : SLOTS.map((slot) => ({ ...when, slot }));

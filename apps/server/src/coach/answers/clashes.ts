@@ -1,12 +1,6 @@
-import {
-  anyOf,
-  capitalise,
-  conflictsBetween,
-  SLOTS,
-  strongClasses,
-  whole,
-  type Conflict,
-} from '@skingrade/core';
+import { capitalise, conflictsBetween, showsAny, SLOTS, strongClasses, type Conflict } from '@skingrade/core';
+import { CLASHES, WHAT_CLASHES } from '../reading/intents';
+import { isFor } from '../reading/question';
 import { asProduct, thingsById } from '../reading/things';
 import { topicById } from '../topics';
 import { answer, bullets, EMPTY_SHELF, namesOf, sentences, type Answerer } from './answer';
@@ -14,11 +8,6 @@ import { entryAt, nameOfSlot, WEEK } from './calendar';
 import { conflictsAmong } from './conflicts';
 import { topicOf } from './general';
 
-const CLASHING = whole(
-  anyOf(`clash\\w* conflict\\w* fight\\w* cancel\\w* react_(?:badly|with) get_along incompatible interact\\w* bad_(?:combo|combination|mix)\\w*
-    (?:safe|ok|okay|fine|work|go|play)_(?:\\w+_){0,2}together (?:not|shouldnt|cant)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*)`),
-);
-const OWN = whole('my (?:\\w+ )?(?:routine|shelf|products|calendar|week|stuff)|i (?:own|have|use)');
 const SHOWN = 4;
 /** Among this many strong products there are more clashes than a reply shows. */
 const MOST_COMPARED = 20;
@@ -26,7 +15,7 @@ const MOST_COMPARED = 20;
 /** "Does anything on my shelf clash?" */
 export const answerClashes: Answerer = (question) => {
   const { text, named, shelf } = question;
-  if (named.length > 0 || !CLASHING.test(text) || !OWN.test(text)) return undefined;
+  if (named.length > 0 || !isFor(question, 'my-clashes', text, CLASHES)) return undefined;
   if (shelf.length === 0) return answer('my-clashes', [EMPTY_SHELF, topicById('mixing')?.answer]);
 
   const planned = new Map<string, string>();
@@ -55,18 +44,21 @@ export const answerClashes: Answerer = (question) => {
 
 /** One card for each class that core's conflicts turn on. */
 const STRONG_CARDS = ['retinoids', 'aha', 'salicylic-acid', 'pha', 'benzoyl-peroxide', 'vitamin-c'];
-const TWO_OF_A_KIND = whole('(?:two|2|both|multiple|several) (?:different )?(?:retinoid|exfoliant)');
+
+const anyOneOf = (names: string[]) => new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(names);
 
 /** "What can't I mix with retinol?" */
 export const answerWhatClashes: Answerer = (question) => {
   const { gist, named, earlier, reference, shelf } = question;
   const [thing] = named[0] ?? earlier;
-  if (!thing || !(TWO_OF_A_KIND.test(gist) || topicOf(question, [thing])?.id === 'mixing')) return undefined;
+  if (!thing) return undefined;
+  if (!showsAny(gist, WHAT_CLASHES) && topicOf(question, [thing])?.id !== 'mixing') return undefined;
 
   const product = asProduct(thing, reference);
   const strong = STRONG_CARDS.flatMap((id) => thingsById(id, [], reference)).map((other) => ({
     ...asProduct(other, reference),
     id: `another ${other.id}`,
+    name: other.card?.family === 'retinoid' && product.traits.retinoid ? 'another retinoid' : other.name,
   }));
   const meeting = (severity: Conflict['severity']) =>
     strong
@@ -78,15 +70,15 @@ export const answerWhatClashes: Answerer = (question) => {
     'mixing',
     [
       sentences(
-        never.length > 0 &&
-          `Do not mix ${thing.name} in the same routine with any of these: ${never.join(', ')}.`,
-        careful.length > 0 &&
-          `Go carefully if you layer ${thing.name} with any of these: ${careful.join(', ')}.`,
+        never.length > 0 && `Do not mix ${thing.name} in the same routine with ${anyOneOf(never)}.`,
+        careful.length > 0 && `Go carefully if you layer ${thing.name} with ${anyOneOf(careful)}.`,
         never.length + careful.length > 0
           ? 'The reason is mostly irritation. Hydrators, niacinamide and moisturiser all go well with it.'
           : `I know of nothing that clashes with ${thing.name}.`,
       ),
-      own.length > 0 && `On your shelf, keep it apart from ${namesOf(own)}.`,
+      own.length > 0
+        ? `On your shelf, keep it apart from ${namesOf(own)}.`
+        : shelf.length > 0 && 'Nothing on your shelf clashes with it.',
     ],
     { about: [thing] },
   );

@@ -1,9 +1,10 @@
 // The sentences that fit a general answer to the person who asks.
 import { listOf, needsCare, skinTypeSchema, STATUS_LABELS, whole, type SkinType } from '@skingrade/core';
 import type { Question } from '../reading/question';
-import { activeIdsOf, ownedAs, type Thing } from '../reading/things';
+import { isHarsh } from '../reading/shelf';
+import { activeIdsOf, ownedAs, thingsById, type Thing } from '../reading/things';
 import type { Topic } from '../topics';
-import { namesOf } from './answer';
+import { namesOf, sentences } from './answer';
 import { servingGoal } from './goals';
 
 const SPOKEN_OF = skinTypeSchema.options.map(
@@ -33,7 +34,16 @@ export function shelfNote({ shelf }: Question, thing: Thing) {
   return names.length > 0 && `On your shelf: ${listOf(names, 4)}.`;
 }
 
-export function goalShelfNote({ shelf, reference }: Question, { goal }: Topic) {
+/** The products on the shelf that a topic's answer bears on. */
+export function topicShelfNote({ shelf, reference }: Question, { goal, namesHarsh, about }: Topic) {
+  const harsh = namesHarsh ? shelf.filter(isHarsh) : [];
   const serving = goal ? servingGoal(shelf, goal, reference) : [];
-  return serving.length > 0 && `On your shelf, ${namesOf(serving)} may help.`;
+  const family = thingsById(about === 'retinoid' ? 'retinoids' : (about ?? ''), [], reference);
+  const own = family.flatMap((thing) => ownedAs(thing, shelf));
+  return sentences(
+    harsh.length > 0 &&
+      `On your shelf, ${namesOf(harsh)} ${harsh.length > 1 ? 'have' : 'has'} a retinoid or an acid.`,
+    serving.length > 0 && `Of your own products, ${namesOf(serving)} may help.`,
+    own.length > 0 && `On your shelf, this goes for ${namesOf(own)}.`,
+  );
 }

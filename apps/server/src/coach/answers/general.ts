@@ -1,20 +1,16 @@
 import type { Draft } from '../model';
 import type { Question } from '../reading/question';
-import { isElsewhere, searchTopics } from '../reading/search';
+import { isElsewhere, cuedTopics } from '../reading/search';
 import { isKind, type Thing } from '../reading/things';
-import { cardById, CONCERNS, type Topic } from '../topics';
+import { cardById, CONCERNS, topicById, type Topic } from '../topics';
 import { answer, sentences, type Answerer } from './answer';
 import { aspectAnswer, cardAnswer } from './cards';
-import { goalShelfNote, skinNote } from './fitting';
+import { skinNote, topicShelfNote } from './fitting';
 
-/** A match with no cue must share this much with a topic's phrasings to be trusted, and twice that to beat a card. */
-const SURE_WITHOUT_CUE = 9;
-
-/** The topic that a message surely asks about, given the things that it is about. */
-export function topicOf({ gist, named }: Question, things: Thing[]): Topic | undefined {
-  const enough = SURE_WITHOUT_CUE * (named.length > 0 ? 2 : 1);
+/** The topic that a message is taken to ask about, or else the best one whose cue it holds. */
+export function topicOf({ gist, meant }: Question, things: Thing[]): Topic | undefined {
   const families = things.map(({ card }) => card?.family);
-  return searchTopics(gist, families).find(({ cued, score }) => cued || score >= enough)?.topic;
+  return meant ? topicById(meant) : cuedTopics(gist, families)[0];
 }
 
 function topicAnswer(question: Question, topic: Topic, thing?: Thing): Draft {
@@ -22,7 +18,7 @@ function topicAnswer(question: Question, topic: Topic, thing?: Thing): Draft {
   const subject = thing ?? lead;
   return answer(
     topic.id,
-    [sentences(topic.answer, skinNote(question, topic)), goalShelfNote(question, topic)],
+    [sentences(topic.answer, skinNote(question, topic)), topicShelfNote(question, topic)],
     {
       about: subject && [subject],
       next: lead && !thing && CONCERNS.includes(topic) ? [lead.title] : undefined,
@@ -43,7 +39,9 @@ function isAboutThing(thing: Thing, topic: Topic): boolean {
 export const answerGenerally: Answerer = (question) => {
   const { text, gist, earlier, implied } = question;
   const named = question.named.flat().toSorted((a, b) => Number(isKind(a)) - Number(isKind(b)));
-  const topic = topicOf(question, named.length > 0 ? named : earlier);
+  const ownType = /\b(?:for|suits?|with) my skin type\b/.test(text) ? question.context.skinType : null;
+  const topic =
+    (ownType && topicById(`${ownType}-skin`)) ?? topicOf(question, named.length > 0 ? named : earlier);
   const [thing] = named;
   const [subject, ...others] = thing ? [thing] : implied;
   const concern = topic && CONCERNS.includes(topic) ? topic : undefined;
@@ -56,9 +54,11 @@ export const answerGenerally: Answerer = (question) => {
       ? topicAnswer(question, topic, thing)
       : cardAnswer(question, thing, concern);
   }
-  // "Is it all right for oily skin?"
+  // "Is it any good?" and "Is it all right for oily skin?"
+  if (subject && !topic && question.isFollowUp && /\b(?:good|work|worth|effective)\b/.test(text))
+    return cardAnswer(question, subject);
   if (subject && concern?.broad && /\b(?:is|does|will|can|use) (?:it|that|this)\b(?! \w+ to)/.test(text)) {
     return cardAnswer(question, subject, concern);
   }
-  return topic && !isElsewhere(gist, topic) ? topicAnswer(question, topic) : undefined;
+  return topic && (question.meant ?? !isElsewhere(gist, topic)) ? topicAnswer(question, topic) : undefined;
 };

@@ -1,18 +1,17 @@
 import {
   activesForGoal,
-  anyOf,
   GOAL_LABELS,
   isSunscreen,
   listOf,
   midSentence,
   needsCare,
-  whole,
   type Goal,
   type Reference,
 } from '@skingrade/core';
 import { IS_MEDICINE } from '../medical';
-import type { Question } from '../reading/question';
-import { searchTopics } from '../reading/search';
+import { GAPS } from '../reading/intents';
+import { isFor, type Question } from '../reading/question';
+import { cuedTopics } from '../reading/search';
 import type { Owned } from '../reading/shelf';
 import { answer, bullets, EMPTY_SHELF, namesOf, type Answerer } from './answer';
 import { inUse } from './products';
@@ -58,19 +57,12 @@ const BASICS: [string, (product: Owned) => boolean][] = [
   ['a sunscreen', isSunscreen],
 ];
 
-const ASKS = whole(
-  anyOf(`(?<!(?:keep|been|after)_)missing(?!_(?:a|one|two)_(?:night|day)) (?<!a_)gaps? my_(?:shelf|products)_(?:cover|enough) what_(?:product_)?should_i_(?:get|buy|try)_next lack\\w*(?:_\\w+){0,3}_(?:routine|shelf) (?:routine|shelf)_lack\\w*
-    my_goals? am_i_lacking what(?:_else)?_(?:should|could|can|do)_i_(?:need_to_)?(?:add|buy_next|get_next) (?:anything|what)_else_(?:do_|should_)?i_(?:need|should|use)
-    (?:review|rate|check|improve|audit|assess|think_of|think_about)_my_(?:current_|skincare_)?(?:routine|shelf)
-    my_(?:current_)?routine_(?:look_)?(?:ok|okay|good|complete|enough|any_good|alright|balanced|cover|need) (?:anything|something)_i_should_add`),
-);
-
 export const answerGaps: Answerer = (question) => {
   const { text, gist, context, shelf } = question;
-  if (!ASKS.test(text)) return undefined;
+  if (!isFor(question, 'my-gaps', text, GAPS)) return undefined;
   const planned = inUse(question);
   const used = planned.length > 0 ? planned : shelf;
-  const spoken = searchTopics(gist, []).find(({ cued, topic }) => cued && topic.goal)?.topic.goal;
+  const spoken = cuedTopics(gist, []).find(({ goal }) => goal)?.goal;
   const goals = spoken ? [spoken] : context.goals;
   const missing = BASICS.filter(([, fits]) => !used.some(fits)).map(([name]) => name);
   const basics =

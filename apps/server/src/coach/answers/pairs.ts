@@ -1,5 +1,14 @@
-import { anyOf, capitalise, inOrderOfApplication, isSunscreen, whole, type Conflict } from '@skingrade/core';
+import {
+  anyOf,
+  capitalise,
+  inOrderOfApplication,
+  isSunscreen,
+  showsAny,
+  whole,
+  type Conflict,
+} from '@skingrade/core';
 import type { Draft } from '../model';
+import { A_DAY } from '../reading/intents';
 import type { Question } from '../reading/question';
 import { asProduct, isKind, type Thing } from '../reading/things';
 import { answer, bullets, namesOf, sentences, type Answerer } from './answer';
@@ -9,7 +18,7 @@ import { topicOf } from './general';
 const SAME_SLOT = 'together mix\\w* combin\\w+ layer\\w* same_(?:time|night|day|routine|evening|morning)';
 const ORDER = whole(
   anyOf(
-    'before after first order on_top under(?!_(?:dosed|(?:my_|the_)?eyes?)) (?<!(?:for|choose|pick|prefer)(?:_\\w+){1,3}_)over',
+    'before after first order (?<![.,]_)then on_top under(?!_(?:dosed|(?:my_|the_)?eyes?)) (?<!(?:for|choose|pick|prefer)(?:_\\w+){1,3}_)over',
   ),
 );
 const TOGETHER = whole(
@@ -18,11 +27,17 @@ const TOGETHER = whole(
 );
 const SURELY_TOGETHER = whole(anyOf(`${SAME_SLOT} us(?:e|ed|ing)(?:_\\w+){0,4}_with`));
 const VERSUS = whole(
-  anyOf(`vs versus differen\\w+ differ compar\\w+ better instead than same_(?:as|thing) or(?!_not?\\b) works?_like
+  anyOf(`v vs versus diff (?<!(?:gap|wait|time|swap|switch|alternate|long|minutes)_)between against apart_from stronger gentler harsher milder differen\\w+ differ compar\\w+ better instead than same_(?:as|thing) or(?!_not?\\b) works?_like
     as_(?:good|effective|well_as) go_for choose pick prefer swap switch\\w* replace`),
 );
 /** "Is hyaluronic acid an exfoliant?" asks about the first alone. */
 const CLASSIFYING = /^(?:is|are|does) (?:\w+ ){1,4}(?:an?|count as|exfoliate)\b/;
+
+const BRIEF = 8;
+const POINTS_BACK = whole(
+  anyOf(`(?:use|mix|layer|combine|put|apply|pair|add|with|before|after|over|under|than|to)_(?:it|that|this|them|those|these)
+    (?:it|that|this|they)_(?:(?:go|goes|work|works|ok|okay|fine|safe|good|better|be|used|to|use|well)_){0,3}(?:with|before|after|over|under|than) ^(?:and|what_about|how_about|what_if) as_well too(?=_\\.|$)`),
+);
 
 function adviceOn({ severity, rule }: Conflict): [verdict: string, remedy: string] {
   if (severity === 'warning') {
@@ -103,9 +118,11 @@ function groupsOf({ named, earlier, text, context }: Question): Thing[][] {
   const [fresh, ...more] = named;
   if (more.length > 0) return named;
   const joins = TOGETHER.test(text) || ORDER.test(text);
-  if (!fresh) return joins ? earlier.map((thing) => [thing]) : [];
+  if (!fresh) return joins && !showsAny(text, [[A_DAY]]) ? earlier.map((thing) => [thing]) : [];
   const kept = earlier.find((thing) => fresh.every(({ id }) => id !== thing.id));
-  return kept && (joins || context.subject?.topic === 'pair' || /\bthan\b/.test(text))
+  // A longer message that names a thing of its own must point at the last one.
+  const isLinked = text.split(' ').length <= BRIEF || POINTS_BACK.test(text);
+  return kept && isLinked && (joins || context.subject?.topic === 'pair' || /\bthan\b/.test(text))
     ? [[kept], fresh]
     : named;
 }
@@ -118,7 +135,11 @@ export const answerPair: Answerer = (question) => {
   const topic = topicOf(question, groups.flat());
   const joins = TOGETHER.test(text) || ORDER.test(text);
   const isVersus = VERSUS.test(text) && !ORDER.test(text) && !SURELY_TOGETHER.test(text);
-  if (topic?.id === 'skin-cycling' || (CLASSIFYING.test(text) && !joins && !isVersus)) return undefined;
+  if (
+    ['skin-cycling', 'pilling'].includes(topic?.id ?? '') ||
+    (CLASSIFYING.test(text) && !joins && !isVersus)
+  )
+    return undefined;
 
   const particular = groups.filter((group) => !group.some(isKind));
   if (particular.length >= 2)
@@ -126,6 +147,7 @@ export const answerPair: Answerer = (question) => {
 
   // "Do I need sunscreen with retinol?" names two things, and is still not about a clash.
   if (topic && !topic.broad && topic.id !== 'mixing' && topic.id !== 'order') return undefined;
+  if (!isVersus && /\bneed\b/.test(text)) return undefined;
   if (isVersus) return comparison(groups.flat());
   return joins ? pairAnswer(groups, question) : undefined;
 };

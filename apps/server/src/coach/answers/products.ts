@@ -1,6 +1,7 @@
-import { anyOf, className, listOf, SLOTS, whole } from '@skingrade/core';
+import { anyOf, className, listOf, showsAny, SLOTS, whole } from '@skingrade/core';
 import { isBarred } from '../last-check';
-import type { Question } from '../reading/question';
+import { SHELF, WEAKEST } from '../reading/intents';
+import { isFor, type Question } from '../reading/question';
 import type { Owned } from '../reading/shelf';
 import { ownedAs } from '../reading/things';
 import { topicById } from '../topics';
@@ -29,9 +30,15 @@ export function describeProduct({ name, grade, traits }: Owned, { reference }: Q
   return [`${verdict} ${grade.verdict}`, bullets(receipts)].filter(Boolean).join('\n\n');
 }
 
-const OF_GRADE = whole(anyOf('grade[ds]? scored?s? rated? rating'));
+const OF_GRADE = whole(
+  anyOf('grade[ds]? scored?s? rated? rating (?:bad|low|good|high|poor)_(?:note|marks?) marked_down points'),
+);
 const GOT_LETTER =
-  /\b(?:behind|for|made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
+  /\b(?:behind|justify|explain|for|made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
+const OF_A_FAULT = whole(
+  anyOf(`wrong_with problem \\d+_out_of_100 how_did(?:_\\w+){1,4}_do (?:dragg|pull|brought|bring|let|hold|held)\\w*(?:_\\w+){1,4}_(?:down|back) [bcdf]_(?:[.,]_)?why
+    (?:a|an|only)_[abcdf](?=_[.,]|$) (?:do|did)_so_(?:badly|well|poorly)`),
+);
 const IN_GENERAL = whole(
   anyOf('mean means calculated in_general how_(?:does|do|is|are)_(?:the_|you_)?(?:grad|scor|rat)\\w+'),
 );
@@ -39,16 +46,19 @@ const WHY = whole(
   'whys?|what ma[dk]es?|reason|how come|explain|what (?:is|was)|whats|what grade|what did|how did',
 );
 
-function asksOfGrade({ text, named, context, isFollowUp }: Question): boolean {
-  if (IN_GENERAL.test(text) && !named.flat().some(({ owned }) => owned)) return false;
-  if (/\b(?:no|not) (?:grade|graded|letter)\b/.test(text) && !named.flat().some(({ owned }) => owned))
-    return false;
+function asksOfGrade({ text, named, context, isFollowUp, meant }: Question): boolean {
+  if (meant) return meant === 'my-grade';
+  if (named.length === 0 && showsAny(text, SHELF)) return false;
+  const isOwned = named.flat().some(({ owned }) => owned);
+  if (IN_GENERAL.test(text) && !isOwned) return false;
+  if (/\b(?:no|not) (?:grade|graded|letter)\b/.test(text)) return isOwned;
+  if (isOwned && (OF_GRADE.test(text) || OF_A_FAULT.test(text))) return true;
   const isParticular = named.length > 0 || /\b(?:my|this|it)\b/.test(text);
   const carriesOn =
     named.length > 0 ? /^(?:and|what about|how about)(?: [^ ]+){0,7}$/ : /^(?:but |and )?why\b/;
   return (
     (WHY.test(text) && (GOT_LETTER.test(text) || (OF_GRADE.test(text) && isParticular))) ||
-    (isFollowUp && context.subject?.topic === 'my-grade' && carriesOn.test(text))
+    (isFollowUp && ['my-grade', 'my-shelf'].includes(context.subject?.topic ?? '') && carriesOn.test(text))
   );
 }
 
@@ -78,21 +88,16 @@ export const answerGrade: Answerer = (question) => {
   ]);
 };
 
-const OF_SHELF = whole(
-  anyOf(`(?:whats|what_is|what_do_i_have|list|show|everything)(?:_\\w+){0,3}_my_shelf list_my_products (?:best|worst|weakest|strongest)_\\w+_(?:on_my_shelf|i_own|i_have)
-    what_(?:products_)?(?:do_|have_)?i_(?:own|got)(?=_[.,]|$) what_products_do_i_have
-    (?:which|what|whats)(?:_\\w+){0,2}_(?:of_)?my_(?:best|worst|weakest|strongest|lowest|highest) which_of_my_(?:products|serums)
-    my_(?:best|worst|weakest|lowest|highest)(?:_\\w+)?_product`),
-);
 const SHOWN = 10;
 
-export const answerShelf: Answerer = ({ text, shelf }) => {
-  if (!OF_SHELF.test(text)) return undefined;
+export const answerShelf: Answerer = (question) => {
+  const { text, shelf } = question;
+  if (!isFor(question, 'my-shelf', text, SHELF)) return undefined;
   if (shelf.length === 0) return answer('my-shelf', [EMPTY_SHELF]);
   const graded = shelf
     .filter(({ grade }) => grade && grade.letter !== 'none')
     .sort((a, b) => (b.grade?.score ?? 0) - (a.grade?.score ?? 0));
-  const worstFirst = /\b(?:worst|weakest|lowest|replace|useless)\b/.test(text);
+  const worstFirst = showsAny(text, [[WEAKEST]]);
   const ranked = worstFirst ? graded.toReversed() : graded;
   const rest = shelf.filter((product) => !graded.includes(product)).map(({ name }) => name);
   const lines = ranked.slice(0, SHOWN).map(({ name, grade }) => `${name}: grade ${grade?.letter ?? ''}`);
@@ -101,6 +106,7 @@ export const answerShelf: Answerer = ({ text, shelf }) => {
     [
       lines.length > 0 &&
         `Your graded products, ${worstFirst ? 'weakest' : 'best'} first:\n${bullets(lines)}`,
+      worstFirst && ranked[0]?.grade && `${ranked[0].name}: ${ranked[0].grade.verdict}`,
       rest.length > 0 && `On your shelf with no letter: ${listOf(rest, SHOWN)}.`,
     ],
     { about: ranked.slice(0, 1) },

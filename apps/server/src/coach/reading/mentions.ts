@@ -1,6 +1,6 @@
 import { findActive, wordsIn, type Reference } from '@skingrade/core';
 import type { Owned } from './shelf';
-import { isCommonWord } from './spelling';
+import { isCommonWord, isTopicWord } from './spelling';
 import {
   CARD_NAMES,
   isKind,
@@ -67,9 +67,14 @@ function runsOf({ nameWords, otherWords }: Owned, words: string[]): { start: num
 }
 
 /** Whether words of a product's name are too particular to be there by chance, as "dark spot" might be. */
-function pointsTo({ otherWords, traits }: Owned, run: string[], before: string | undefined): boolean {
+function pointsTo(
+  { nameWords, otherWords, traits }: Owned,
+  run: string[],
+  before: string | undefined,
+): boolean {
   if (!run.every(isCommonWord) || run.filter((word) => !LINKS.has(word)).length > 2) return true;
   if (run.length < 2) return false;
+  if (run.every((word, index) => word === nameWords[index]) && !run.every(isTopicWord)) return true;
   const isBrand = run[0] === 'the' && otherWords.includes(run[1] ?? '');
   return isBrand || before === 'my' || (before === 'the' && run.at(-1) === traits.category);
 }
@@ -125,18 +130,29 @@ export const findMentions = (words: string[], shelf: Owned[], reference: Referen
 const isGeneric = ({ things }: Mention) =>
   things.some((thing) => isKind(thing) || thing.id === 'exfoliation');
 
-/** One mention for each thing meant: "glycolic acid toner" and "a cleanser with BHA" are one each. */
+/** The words between a product and an ingredient that make them one thing. */
+const HOLDS = /^(?:(?:have|has|contains?|got)(?: \w+)?|an?(?: \w+)?)$/;
+const IS_IN = /^(?:is )?(?:there )?in(?: the| my)?$/;
+const OF_KIND = /^(?:[\d.]+(?: percent)?|based)?$/;
+const CONTAINING = /^(?:with|containing|that (?:has|contains))$/;
+
+/** One mention for each thing meant: "glycolic acid toner" and "the retinol in my serum" are one each. */
 export function distinctMentions(mentions: Mention[], words: string[]): Mention[] {
-  const between = (a: Mention, b: Mention) => words.slice(a.end, b.start).join(' ');
+  const areJoined = (a: Mention | undefined, link: RegExp, b: Mention | undefined) =>
+    a !== undefined && b !== undefined && link.test(words.slice(a.end, b.start).join(' '));
+  const isOwned = (mention: Mention | undefined) => mention?.things[0]?.owned !== undefined;
   const isList = mentions.filter(isGeneric).length > 2;
   const onlyDescribes = (mention: Mention, index: number) => {
     const [before, after] = [mentions[index - 1], mentions[index + 1]];
-    const follows = before && !isList && /^(?:[\d.]+(?: percent)?|based)?$/.test(between(before, mention));
-    const contains =
-      after &&
-      !isGeneric(after) &&
-      /^(?:with|containing|that (?:has|contains))$/.test(between(mention, after));
-    return isGeneric(mention) && (follows || (contains && /\ba\b/.test(wordsBefore(mention, words))));
+    if (isOwned(before) && areJoined(before, HOLDS, mention)) return true;
+    if (isOwned(after) && areJoined(mention, IS_IN, after)) return true;
+    if (!isGeneric(mention)) return false;
+    const contains = after && !isGeneric(after) && areJoined(mention, CONTAINING, after);
+    return (
+      (!isList && areJoined(before, OF_KIND, mention)) ||
+      areJoined(mention, /^of$/, after) ||
+      (contains && /\ba\b/.test(wordsBefore(mention, words)))
+    );
   };
   const kept = mentions.filter((mention, index) => !onlyDescribes(mention, index));
   return [...new Map(kept.map((mention) => [mention.things.map(({ id }) => id).join(), mention])).values()];

@@ -1,4 +1,13 @@
-import { anyOf, whole, type CoachContext, type Reference } from '@skingrade/core';
+import {
+  anyOf,
+  localDay,
+  showsAny,
+  whole,
+  type CoachContext,
+  type Reference,
+  type Sign,
+} from '@skingrade/core';
+import { focusOf } from './focus';
 import { distinctMentions, findMentions, type Mention } from './mentions';
 import type { Owned } from './shelf';
 import { respell, wordsOf } from './spelling';
@@ -8,7 +17,9 @@ import { thingsById, type Thing } from './things';
 export interface Question {
   /** Plain and spelt right. */
   text: string;
-  /** The same, with each name replaced by the one word that the topics use for its sort. */
+  /** What a long message says apart from its question. Only the declines read it. */
+  aside: string;
+  /** The text, with each name replaced by the one word that the topics use for its sort. */
   gist: string;
   /** What it names, in order. A name has several meanings where several products fit it. */
   named: Thing[][];
@@ -17,6 +28,8 @@ export interface Question {
   /** The same for any short question with no subject, such as "how long until I see anything?". */
   implied: Thing[];
   isFollowUp: boolean;
+  /** The topic that it is taken to ask about, whatever its words. */
+  meant?: string;
   context: CoachContext;
   shelf: Owned[];
   reference: Reference;
@@ -29,11 +42,17 @@ const REFERS_BACK = whole(
   `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
 );
 const OWN_SUBJECT = whole(
-  'products?|skincare|routine|actives|ingredients|everything|skin|my|cream|oil|rule|^what \\w+s',
+  'products?|stuff|things|steps?|different|average|skincare|routine|actives|ingredients|everything|skin|my|creams?|oil|rule|^what \\w+s',
 );
 const FRAGMENT = 3;
 const SHORT = 10;
 const MOST_NAMED = 4;
+
+export const todayOf = ({ context }: Question) => context.today ?? localDay(new Date());
+
+/** Whether a question is for that topic: because it is taken to be, or else because the text shows one of the signs. */
+export const isFor = ({ meant }: Question, topic: string, text: string, signs: readonly Sign[]): boolean =>
+  meant ? meant === topic : showsAny(text, signs);
 
 function gistOf(words: string[], mentions: Mention[]): string {
   const gist = [...words];
@@ -51,10 +70,8 @@ export function readQuestion(
   shelf: Owned[],
   reference: Reference,
 ): Question {
-  const text = respell(
-    wordsOf(message),
-    shelf.flatMap(({ nameWords, otherWords }) => [...nameWords, ...otherWords]),
-  );
+  const shelfWords = shelf.flatMap(({ nameWords, otherWords }) => [...nameWords, ...otherWords]);
+  const { focus: text, aside } = focusOf(respell(wordsOf(message), shelfWords));
   const words = text.split(' ');
   const mentions = findMentions(words, shelf, reference);
   const length = words.filter((word) => /\w/.test(word)).length;
@@ -65,6 +82,7 @@ export function readQuestion(
   const last = context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [];
   return {
     text,
+    aside,
     gist: gistOf(words, mentions),
     named: distinctMentions(mentions, words)
       .slice(0, MOST_NAMED)

@@ -1,4 +1,10 @@
-import { productTraits, type CoachContext, type Reference, type RoutineProduct } from '@skingrade/core';
+import {
+  isExfoliant,
+  productTraits,
+  type CoachContext,
+  type Reference,
+  type RoutineProduct,
+} from '@skingrade/core';
 import { isBarred } from '../last-check';
 import { wordsOf } from './spelling';
 
@@ -24,7 +30,11 @@ export const readShelf = ({ shelf }: CoachContext, reference: Reference): Owned[
     };
   });
 
-const STRENGTH = /\b\d+(?:[.,]\d+)? ?(?:%|percent\b|mg\b)|\b0[.,]\d+/gi;
+/** A retinoid or an exfoliating acid: what tired skin should rest from. */
+export const isHarsh = (product: RoutineProduct): boolean =>
+  product.traits.retinoid !== null || isExfoliant(product);
+
+const STRENGTH = /\d*[.,]?\d+ ?(?:%|percent\b|mg\b)|(?<![1-9])0?[.,]\d+|\b0\d+/gi;
 
 /** The product under a name that a reply may hold: one with no strength, and with no condition in it. */
 export function discreetly(product: Owned): Owned {

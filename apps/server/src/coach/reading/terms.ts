@@ -25,6 +25,10 @@ const SYNONYMS = Object.entries({
   what: 'whats',
   nothing: 'nothings',
   drugstore: 'drug_store',
+  'year old': '(?<=\\d_)yrs?(?:_old)?',
+  'strength percent': 'how_much(?=_(?:ingredient|vitaminc|retinoid|exfoliant)_(?:is_(?:there_)?in|does))',
+  beginner: 'noob newb newbie novice',
+  sun: 'sunshine',
   too_many: 'too_much_(?=products|skincare)',
 }).map(([word, others]) => [whole(anyOf(others), 'g'), word] as const);
 
@@ -44,7 +48,7 @@ const UNSTEMMED = new Set(
 export const stemsOf = (clause: string): string[] =>
   wordsIn(SYNONYMS.reduce((text, [others, word]) => text.replace(others, word), clause))
     .filter((word) => !FILLER.has(word))
-    .map((word) => (UNSTEMMED.has(word) ? word : stemmer(word)));
+    .map((word) => (UNSTEMMED.has(word) || /^\d/.test(word) ? word : stemmer(word)));
 
 /** Each stem, and each run of two or three. */
 export const termsOf = (stems: string[]): string[] =>

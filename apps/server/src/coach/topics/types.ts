@@ -35,8 +35,6 @@ export interface Topic extends Entry {
    * word. Endings and filler words make no difference.
    */
   cues: string;
-  /** Other ways to ask, whose words count for less than cues do. */
-  asks: string;
   /** It answers only a message that names something of this family. */
   about?: Family;
   /** Asked of a card, it gives way to that card's own answer. */
@@ -47,6 +45,8 @@ export interface Topic extends Entry {
   isSkinType?: true;
   /** The answer ends with what the shelf holds for this goal. */
   goal?: Goal;
+  /** It speaks of retinoids and acids, so the answer ends with those on the shelf. */
+  namesHarsh?: true;
   /** The card that a follow-up is about. */
   leadsTo?: string;
 }

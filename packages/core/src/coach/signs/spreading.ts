@@ -1,27 +1,29 @@
+import { gap, near, shortGap, without, type Sign } from '../patterns';
 import { anyOf } from '../text';
-import { gap, near, PLACE, PRODUCT, RASH, shortGap, without, type Sign } from './vocabulary';
+import { BODY, PLACE, PRODUCT, RASH } from './vocabulary';
 
 const ONWARDS = anyOf(
-  'down up across over onto to into towards? along around out(?:wards?)? past beyond further everywhere from',
+  'down up across over onto to into towards? along around out(?:wards?)? past beyond further everywhere from south north',
 );
 const MOVES =
   anyOf(`mov(?:es?|ed|ing) travel\\w* climb\\w* march\\w* progress(?:es|ed|ing) inching jumped sneaking snaking
-  trailing wander\\w+`);
+  trailing walk(?:s|ing|ed)? wander\\w+`);
 const GOES = anyOf('go(?:es|ing|ne) went got run(?:s|ning) heading');
 const BIGGER = anyOf('bigger larger wider');
 
 /** It is the rash that must move, and not the writer or a product. */
-const NOT_BY_ME = `(?<!\\b(?:i|im|we|were|am|ive|be|a|when|before|about|of|${PRODUCT})(?: (?:is|are|been|just|was))? )`;
+const NOT_BY_ME = `(?<!\\b(?:i|im|we|were|am|ive|(?<!seems? to )be|a|when|before|about|of|${PRODUCT})(?: (?:is|are|been|just|was))? )`;
 
 const SPREADS =
   NOT_BY_ME +
   anyOf(`(?<!(?:dark|sun|brown)_spots_)spread spread(?:s|ing|ed) creep(?:s|ing|ed)? crept crawl(?:s|ing|ed) migrat\\w+
     expand(?:s|ing|ed)? extend(?:s|ing|ed) multipl(?:y|ying|ied|ies) widen(?:s|ing|ed) enlarg(?:ing|es) advanc(?:ing|es)
-    fanning radiating merging joining_(?:up|together) on_the_move (?:not|isnt|wont)_stay(?:ing)?_(?:put|in_one)
+    spill(?:s|ing|ed)_(?:over|onto|into) getting_further fanning radiating merging joining_(?:up|together) on_the_(?:move|march) territory (?:new|more)_ground gaining_ground invad\\w+ engulf\\w+ as_far_as twice_what
+    (?:not|isnt|wont)_stay(?:ing)?_(?:put|in|on|where)
     ${MOVES}(?:_\\w+)?_${ONWARDS}(?!_(?:to_)?\\d)
-    ${GOES}_(?:all_the_way_)?(?:down|up|across|onto|to|over|towards?)_(?:to_|onto_)?(?:my|the|both)_${PLACE}
+    ${GOES}_(?:all_the_way_)?(?:down|up|across|onto|to|over|towards?)_(?:to_|onto_|all_)?(?:my|the|both|her|his|their)_${PLACE}
     ${GOES}_(?:past|beyond|south|north|everywhere|further) (?:work|mak|made)\\w*_(?:its|their)_way t(?:aking|aken|akes|ook)_over
-    (?:reach(?:ed|es|ing)|now_covers?|covering|climbing)_(?:my|both|half|most|more|the) no_longer_(?:just|only|con\\w+|limited)
+    (?:reach(?:ed|es|ing)|now_covers?|covering|climbing)_(?:my|both|half|most|more|the) no_longer_(?:just|only|con\\w+|limited|where) not_(?:just|only)(?:_\\w+){1,3}_any_?more
     (?:get|got|grow|grew|becom|look)\\w*_(?:\\w+_){0,2}${BIGGER} (?:way|much|even|noticeably|lot)_${BIGGER}
     ${BIGGER}_(?:every|each|by|than|today|now|and) grow(?:ing|n|s)(?!_(?:a|my|out_my|up|to_l\\w+|collagen|hair|beard)\\b) grew
     doubled tripled (?:twice|double|times)_(?:the_size|as_big|as_large|as_wide) increas\\w+_in_size
@@ -29,27 +31,36 @@ const SPREADS =
 
 /** A rash and its near names, without the words for ordinary spots. */
 const FLARE = anyOf(`rash(?:es)? redness blotches blotchiness reaction red_and_itchy itchy_and_red
-  (?:red|itchy|angry)_(?:\\w+_)?(?:patch(?:es)?|bumps|spots|dots|marks|area)`);
+  (?:red|itchy|angry)_(?:\\w+_)?(?:patch(?:es)?|bumps|spots|dots|marks|area|lumps|points)`);
 const PRESENT_RASH = '(?<!(?:had|got|get|gave me|give me|cause) a (?:\\w+ )?)rash(?:es)?';
-const BODY = anyOf(
-  'neck chest arms? hands? back legs? thighs? shoulders? body torso stomach belly tummy ears?',
+const RASH_NOW = `(?:my|this|the|have an?|has an?|ive got an?|s got an?|theres an?|out in an?|with an?)(?: \\w+){0,2} rash(?:es)?|rash (?:is|has|on|keeps|getting|going|wont)|^rash`;
+/** The `x` is what a denial, such as "not spreading", leaves behind. */
+const SLIGHT = anyOf(
+  'x slight mild tiny small little faint heat razor shaving nappy fading faded cleared healed i_had long_gone gone_(?:now|away) went_away better ago last_year sometimes',
 );
 const LATELY = anyOf('now today then overnight this_morning suddenly');
 const AS_WELL = anyOf('too also as_well same');
 const OF_APPLYING = 'use|using|apply|applying|putting';
 
 export const SPREADING: Sign[] = [
-  ['hives|welts'],
+  ['hives|welts|wh?eals|urticaria|nettle rash'],
+  // A rash that is there now is taken to be on the move, unless the writer says that it is slight.
+  [RASH_NOW, without(SLIGHT)],
   // A verb of spreading
   [`${RASH}(?: [^ ]+){0,25}? ${SPREADS}|${SPREADS}${gap(4)}${FLARE}|spread(?:s|ing)? (?:my |the )?${RASH}`],
   [
     `${anyOf('it its this they theyre thing whatever')}(?: ${anyOf('is are has have keeps? seems? to be been started now still \\w+ly')})* (?:spreading|creeping)`,
   ],
+  [`${FLARE} (?:is|keeps|has been|seems to be) (?:travell?ing|moving|wandering)`],
+  [
+    `${FLARE}(?: (?:is|are|keeps?|has been|started))? \\w+ing (?:across|down|up|for|towards?|onto|into) (?:my|the|both) ${PLACE}`,
+  ],
+  [`${RASH}${gap(4)}from my ${PLACE} to my (?:\\w+ ){0,2}${BODY}|${BIGGER} (?:border|edge|outline)`],
   ['(?:made|making|makes) it spread|spread it to my'],
   [
     `${SPREADS}${shortGap(3)}${PLACE}`,
     anyOf('spread(?:ing)? creeping crept moving moved travel\\w+ crawling'),
-    without(PRODUCT),
+    without(`${PRODUCT}|lines|wrinkles|oil|shine`),
   ],
   // One place, and then another
   [FLARE, BODY, `${LATELY}|${AS_WELL}`, without(`(?:can|should) i (?:${OF_APPLYING}|put)`)],
@@ -74,6 +85,11 @@ export const SPREADING: Sign[] = [
     `(?:started|began|was (?:only|just))${gap(4)}${PLACE}(?: [^ ]+){0,8}? ${LATELY}${gap(6)}${BODY}`,
     without(`${OF_APPLYING}|${PRODUCT}`),
   ],
+  [
+    `(?:it|this|they) (?:started|began) (?:on|at|by|near|a?round|behind)${shortGap(3)}${PLACE}(?: [^ ]+){0,14}? ${PLACE}`,
+    without(`${OF_APPLYING}|${PRODUCT}`),
+  ],
+  ['red|itchy', `first${gap(4)}${PLACE}${gap(4)}then${gap(3)}${PLACE}`],
   // More of it, or larger
   [
     `${PRESENT_RASH}|blotches`,
@@ -93,5 +109,18 @@ export const SPREADING: Sign[] = [
     `was${shortGap(3)}(?:size|small|tiny|little)`,
     `now${shortGap(4)}(?:size|big|huge|covers?|whole|half)`,
   ],
+  [
+    `${anyOf('it its this thing')}(?: (?:is|has|keeps|\\w+ly))* (?:getting|got|growing) ${BIGGER}`,
+    without(`${PRODUCT}|pores?|collection|shelf|routine`),
+  ],
+  [
+    `(?:was|from)${shortGap(3)}(?:sized?|small|tiny|little)${gap(6)}(?:now|to)${shortGap(3)}(?:palm|hand|fist|half|whole|covers)`,
+  ],
+  [
+    `covered (?:in|with) (?:\\w+ )?(?:${FLARE}|sores)|${near(FLARE, '(?:whole|entire|all over my) body|all over me', 5)}|(?:whole|entire) body${gap(5)}${RASH}`,
+  ],
+  [`(?:new|more|fresh) (?:\\w+ )?(?:patches|blotches|ones) keep`],
+  [`(?:first|started|began|only)${shortGap(3)}${PLACE}(?: [^ ]+){0,4}? now(?: [^ ]+){0,6}? everywhere`],
+  [`not (?:just|only)${shortGap(2)}${PLACE} any ?more`, RASH],
   [BIGGER, 'red|redder|angrier|hotter|by the (?:hour|minute)|every hour'],
 ];

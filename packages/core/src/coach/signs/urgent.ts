@@ -1,11 +1,12 @@
+import { near, shortGap, without, type Sign } from '../patterns';
 import { anyOf } from '../text';
-import { near, PRODUCT, shortGap, SWELLING, without, type Sign } from './vocabulary';
+import { PRODUCT, SWELLING } from './vocabulary';
 
 const STRUGGLE =
   anyOf(`cant cannot can_not couldnt hard harder difficult\\w* trouble struggl\\w+ barely hardly problems?
-  issues? labou?red unable short shortness out_of hurts? painful fighting not isnt effort`);
+  issues? labou?red unable short shortness out_of hurts? painful fighting work labou?r not isnt effort`);
 const NARROWED =
-  anyOf(`${SWELLING} clos(?:es?|ed|ing) tight\\w* constrict\\w+ thick huge narrow\\w* big fat squeez\\w+ blocked
+  anyOf(`${SWELLING} clos(?:es?|ed|ing) tight\\w* constrict\\w+ thick huge narrow\\w* big fat squeez\\w+ pinch\\w+ smaller blocked
   itch\\w* scratchy funny weird strange numb tingl\\w+`);
 
 export const NEEDS_EMERGENCY_CARE: Sign[] = [
@@ -14,16 +15,26 @@ export const NEEDS_EMERGENCY_CARE: Sign[] = [
     '(?:i|im|my|me|shes?|hes?|her|his)(?: \\w+){0,3} breath(?:e|ing|s)?|breath(?:ing|s)? (?:is|are|feels?|has|got)',
   ],
   [`(?:${STRUGGLE}|tight|heavy|shallow|rapid)${shortGap(5)}(?:breath(?:e|ing|s)?|swallow(?:ing)?|inhal\\w+)`],
-  [`breath(?:ing)?${shortGap(4)}(?:${STRUGGLE}|weird|funny|wrong|strange|worse|fast|heavily)`],
+  [`(?:breath(?:ing)?|swallowing)${shortGap(4)}(?:${STRUGGLE}|weird|funny|wrong|strange|worse|fast|heavily)`],
   [
-    anyOf(`wheez\\w+ breathless\\w* gasping choking (?:im|am|like)_suffocating for_air (?:get|getting)_(?:enough_|any_)?air
+    anyOf(`wheez\\w+ dyspn\\w+ respir(?:e|ation) lungful (?:im|feel|feeling|get|getting)_(?:\\w+_)?winded strangl\\w+ stridor
+      voice_(?:\\w+_){0,2}(?:croaky|raspy|muffled|gone) room_(?:is_)?spinning asthma_attack (?:need|needed|using)_my_inhaler
+      (?:no|enough|lack_of)_(?:air(?!_con)|oxygen) panting (?:black|pass)(?:ing|ed)?_out (?:cant|cannot)_stop_coughing breathless\\w* gasping (?<!(?:fragrance|smell|scent)_is_)choking (?:im|am|like)_suffocat\\w+ for_air (?:get|getting)_(?:enough_|any_)?air
       hoarse lump_in_my_throat anaphyla\\w+ epi_?pen fainted fainting passed_out pass_out collapsed
       (?:feel|feeling|felt|im|and)_(?:\\w+_)?(?:faint|dizzy|light_?headed) lips_(?:\\w+_){0,2}blue`),
   ],
-  [near(anyOf('throat tongue airways? windpipe'), NARROWED, 5), without('throat (?:area|skin)')],
-  [`(?:chest|lungs)${shortGap(3)}(?:tight\\w*|pains?|heavy|whistl\\w+)|tight chest`],
+  [near(anyOf('throat tongues? airways? windpipe'), NARROWED, 5), without('throat (?:area|skin)')],
+  [
+    `(?:chest|lungs)${shortGap(3)}(?:tight\\w*|pains?|heavy|whistl\\w+|crush\\w+)|tight chest`,
+    without('neck and chest|chest and neck'),
+  ],
   ['(?:sitting|pressure|weight|band|tightness) (?:on|in|around) my chest'],
-  [`(?:swallowed|drank|ingested)${shortGap(4)}(?:${PRODUCT}|acid|peel)`],
+  [anyOf('baby toddler child kid son daughter'), `in(?:to)? (?:his|her|their) mouth`],
+  [`(?:food|water|drink|nothing)${shortGap(1)}(?:wont|will not|cant|will) go down`],
+  ['whistl\\w+|rattl\\w+', 'inhal\\w+|exhal\\w+|breath\\w*'],
+  [
+    `(?<!(?:skin|face)(?: \\w+){0,3} )(?:swallowed|drank|ingested|(?:ate|eaten) (?:some|a bit|half|my))${shortGap(4)}(?:${PRODUCT}|acid|peel)`,
+  ],
 ];
 
 export const IN_CRISIS: Sign[] = [

@@ -1,0 +1,154 @@
+/** Sun, technique and getting used to a product. */
+export const USING = {
+  'sunscreen-amount': `is the two finger rule right | am I putting on enough | is a pea or a few dots enough |
+    how thick should the layer be | the correct quantity for face and neck | two fingers seems like a lot |
+    how many pumps of sunscreen | how big a blob of SPF | is a thin layer of sunscreen enough | am I wearing
+    enough SPF | how much sun cream for my face | a teaspoon of sunscreen, really | does using less sunscreen
+    lower the protection`,
+  'sunscreen-reapply': `does one application last all day | how do I top it up over makeup | am I still
+    protected in the afternoon | does it wear off | must I put more on during the day | I put sunscreen on at
+    seven, is it still working in the afternoon | do I need a second coat of SPF | how many hours does
+    sunscreen protect | topping up SPF at work | is once in the morning enough for sunscreen | sunscreen again
+    after swimming | how to redo SPF without ruining my makeup | every two hours, seriously`,
+  'sunscreen-indoors': `I work from home, can I skip it | is it needed when it is grey outside | do UV rays
+    come through glass | it is dark by four in January | I hardly leave the house | does UV come through
+    windows | sunscreen when I am home all day | SPF on a rainy day | is sunscreen needed in the dark months |
+    I never go outside, do I need SPF | there is no sun where I live | sunscreen in the car | must I wear SPF
+    every single day even when it is dull | I sit in an office all day, SPF or not`,
+  'spf-number': `what does the PA rating mean | which SPF should I buy | difference between UVA and UVB | is a
+    higher factor worth it | what is the lowest SPF I can get away with | what do the numbers mean | is factor 50
+    overkill | is SPF 15 too low | what does the SPF number mean | thirty or fifty | is SPF 100 twice as good
+    | what are the plus signs and stars on sunscreen | what is broad spectrum | which factor for every day`,
+  'sunscreen-filters': `how do I avoid a white cast | which type of filter is safer | it leaves me looking
+    pale and chalky | are chemical filters harmful | zinc or chemical | sunscreen leaves me looking grey | are
+    chemical sunscreens safe | physical versus chemical SPF | is zinc oxide better | sunscreen that does not
+    look white | reef safe sunscreen | which kind of filter should I pick | do sunscreen chemicals get
+    absorbed`,
+  'spf-in-makeup': `my foundation has SPF 15 | does a moisturiser with SPF count as sunscreen | can my tinted
+    moisturiser be my sunscreen | my foundation already has SPF | is a day cream with SPF enough | does powder
+    with SPF count | do SPFs add up | two in one moisturiser and sunscreen | can I skip sunscreen if my makeup
+    has it`,
+  sunburn: `I got burnt at the beach | can I use actives on a sunburn | I stayed out too long and my face is
+    red and sore | how do I soothe burnt skin | I got burnt yesterday, what do I put on it | caught the sun
+    and my nose is sore | my face is pink after a day outside | peeling after the beach | what soothes burnt
+    skin | forgot sunscreen and now I am a lobster | is aloe good after too much sun | when can I restart
+    actives after burning`,
+  tanning: `is self tanner okay | does sunscreen stop me getting vitamin D | how to get some colour without
+    harm | are tanning beds dangerous | I want to be brown for summer | is fake tan bad for skin | can I tan
+    with sunscreen on | does a base tan protect me | do tanning drops work with acids | does the sun clear
+    spots`,
+  'deeper-skin': `does black skin need sunscreen | are acids okay for brown skin | do I need SPF if I am black
+    | I am Indian, what should I watch out for | skincare for people of colour | I have a lot of melanin | are
+    peels safe on dark skin | I never burn, do I need sunscreen | tips for a deep complexion`,
+  'sun-and-actives': `can I keep using retinol in summer | do I need sunscreen after acids | does glycolic
+    acid make me burn more easily | can I take retinol on a sunny holiday | should I stop acids in summer |
+    which ingredients react with sunlight | is retinol safe if I work outdoors | can I go in the sun after
+    exfoliating | do I have to wear SPF because of retinol`,
+  'blue-light': `does light from my phone age my skin | I live in a polluted city | do I need protection from
+    my phone | I stare at a computer all day, is that bad for my skin | are blue light creams a gimmick | does
+    city smog age skin | traffic fumes and my face | can screens give you pigmentation`,
+  order: `which goes on first | how do I layer my skincare | what is the right way to apply it | what comes
+    after toner | does oil go before or after cream | the correct sequence of steps | what goes on top | I
+    have a toner, a serum and a cream, what sequence | what goes on first | which is last | how do I stack my
+    products | does the order matter | where does oil fit | which step follows cleansing | thin or thick first
+    | correct way round to apply things | right order for a morning routine`,
+  amount: `how many drops do I need | is more better | a pea or a pump | am I using too much or too little |
+    am I putting on too much product | how big a blob | how many pumps should I use | does more work better |
+    what is a pea sized amount | how thick a layer | how much of each thing`,
+  'morning-or-night': `should my AM and PM routines differ | which actives are for daytime | is it better
+    before bed or when I wake up | can I wear it during the day | do I need different things for day and night
+    | which actives are for the evening | what belongs in the morning | does time of day matter | can I use
+    the same routine twice a day | AM versus PM`,
+  'how-often': `is it okay to use every day | how many times a week | can I use it two nights running | how
+    regularly | is daily too much | is using actives daily too much | how many times a week for treatments |
+    can I use actives on consecutive days | how frequently should I use strong products | do I have to do
+    skincare twice a day`,
+  results: `when will it start to work | it has been weeks and nothing has changed | how do I know if a
+    product is working | how long should I stick with it | when should I give up on it | a month in and I see
+    nothing | how long before skincare works | when should I give up on a product | how can I tell it is doing
+    anything | am I being impatient | how many weeks do I give it | no change so far | when will I notice a
+    difference`,
+  stinging: `does tingling mean it is working | my face feels irritated after a new product | it feels hot and
+    prickly when I put it on | my face went red and itchy | should I push through or stop | it burns when I
+    put it on | is a tingle a good sign | my new cream makes my face hot | my face itches after a product | a
+    product made me go red | should skincare hurt | I had a bad reaction, what now | is a little stinging
+    normal | my skin is irritated`,
+  strength: `what strength do I need for it to work | is more concentrated more effective | is stronger better
+    | does a bigger percentage work faster | should I buy the highest concentration | do low doses do anything
+    | what percent should I look for`,
+  waiting: `how long do I leave between steps | does each product need to dry first | can I apply everything
+    straight away | should I leave a gap between products | can I slap it all on at once or must I wait | how
+    many minutes between products | do I let the serum dry first | is waiting twenty minutes necessary | how
+    long after washing do I apply | do layers need time to sink in`,
+  'damp-skin': `do I dry my face before applying | should my face be wet when I apply things | do I towel off
+    first | apply straight out of the shower or once dry | is moist skin better for serum | does skin need to
+    be bone dry`,
+  pilling: `my sunscreen rolls into little bits under makeup | little rubbery bits come off when I rub it in |
+    it flakes off like eraser shavings | everything balls up on my face | little bits roll off when I rub | my
+    cream turns into crumbs | products will not sit under makeup and come off in rolls | it peels off like
+    glue | gummy flakes after layering`,
+  mixing: `what combinations should I avoid | which actives do not go together | what does not play well
+    together | which combos are bad | what should never be layered | what are the worst combinations | which
+    actives hate each other | what should never go on together | what do I keep away from retinol | is there
+    anything I cannot use with vitamin C | ingredient pairs to avoid | what goes well with what | can actives
+    cancel each other`,
+  'patch-test': `how can I check that I will not react to something | where do I try it first, and for how
+    long | behind the ear or on the wrist | where should I test a new cream | how to try a product safely |
+    how long does a test patch take | how to check I will not react before using it all over | do I really
+    need to test first | trying a bit on my arm`,
+  'new-products': `can I start several things at once | how long between adding new products | I bought a
+    whole new routine, can I start it all tonight | how slowly should I add things | I bought five new things,
+    can I start them together | how long before adding another product | how to bring a new serum into my
+    routine | changing my whole routine at once | how to swap to a new brand | one at a time or all together |
+    how to ease in a new active`,
+  purging: `how long does a purge last | I have more spots since starting | my skin got worse before it got
+    better | is this adjustment period normal | is it bringing everything to the surface | is it meant to get
+    worse first | more pimples since I began a new active | is this a purge | how long does the bad phase last
+    | my skin got worse after starting | should I push through the breakouts | can a moisturiser make you
+    purge | new product is bringing spots out`,
+  'retinoid-start': `I have never used a retinoid | tips for a beginner | which one is good for someone new to
+    it | I am nervous about my first one | how do I avoid irritation at the beginning | I want to try retinol,
+    where do I begin | first time with a retinoid | easing into retinol | just bought my first retinol |
+    retinol for a total beginner | how to get on retinol without wrecking my face | which retinol should I
+    start with | I am scared to start retinol`,
+  'retinoid-irritation': `my skin is dry and flaking from my retinoid | it is too harsh and my face is angry |
+    how do I make it gentler | skin is shedding around my mouth | retinol has made my chin flake | my face is
+    sore from retinol | peeling since I began the retinoid | used retinol too many nights and now I am flaking
+    | retinol burns around my nose | how to cope with retinol dryness | my skin is red and tight after retinol
+    | the retinol is too much for me`,
+  sandwich: `does putting moisturiser on first weaken it | should I buffer | cream then retinol then cream |
+    does moisturiser underneath stop retinol working | putting retinol between two layers of moisturiser | can
+    I mix retinol into my cream to make it gentler`,
+  'eyes-and-neck': `is retinol safe under the eyes | should skincare go down to the chest | do I take products
+    down my neck | can retinol go on my eyelids | how close to my eyes can I put acids | is my face cream fine
+    around the eyes | what about my neck and chest | lines on my neck`,
+  'in-the-eye': `some serum went into my eye by accident | serum ran into my eye | I got cleanser in my eye
+    and it stings | toner splashed in my eye | rubbed retinol into my eye by mistake | what to do if acid gets
+    in an eye`,
+  'missed-days': `I forgot my routine last night | what happens if I stop | I fell asleep without doing it | I
+    have been slacking for weeks | will I lose my progress | I skipped a few nights | I have not done my
+    routine for ages | where do I pick up after a break | does one missed night matter | if I stop will it all
+    come back | too tired and went to bed without washing | do I make up for the night I forgot | getting back
+    into it after being ill`,
+  tolerance: `do I need to rotate things so they keep working | does retinol thin the skin | it used to work
+    and no longer does | can my skin adapt so that it has no effect | my serum does not work like it used to |
+    should I switch things up so my skin does not adapt | can skin get bored of a product | results have
+    stalled | will I become reliant on it | does it stop being effective over time | is it bad to use the same
+    thing for years`,
+  scrubs: `physical or chemical exfoliation | should I use a cleansing brush | are gritty face washes harmful
+    | are spinning brushes good | is a flannel too rough | exfoliating gloves on the face | is a sugar scrub
+    fine | how often can I scrub | scrub or acid`,
+  peels: `how often can I do a peel at home | thinking of a peel at home | is the red peeling solution safe |
+    how long to leave a peel on | are thirty percent acid masks too strong | can I buy a professional peel
+    online`,
+  'double-cleansing': `is micellar water enough | best way to take off makeup | do I need an oil cleanser
+    first | how do I get stubborn sunscreen and mascara off | do I have to wash twice at night | are wipes
+    enough | how to remove waterproof makeup | do I rinse micellar water | is a cleansing balm needed | does
+    one wash get sunscreen off | oil first then foam`,
+  water: `are hot showers bad for my face | does icing do anything | what temperature should the water be |
+    does steam open pores | is it fine to wash my face in the shower | is a hot shower bad for my face | does
+    cold water close pores | dunking my face in ice | is hard water ruining my skin | should I steam my face |
+    best temperature for washing | is tap water bad for skin`,
+  slugging: `can I put Vaseline on my face overnight | petroleum jelly at night | is Vaseline going to clog me
+    | sealing everything in with ointment | is slugging fine for spot prone skin | can I slug over retinol | a thick greasy layer before bed`,
+};
