@@ -54,17 +54,18 @@ function write(message: string, context: CoachContext, reference: Reference): Dr
 
 const isAnswer = (draft: Draft) => isSure(draft) && !/^(?:coach|decline)/.test(draft.topic ?? '');
 
-/** Two questions get two answers, provided that each is understood and the whole was taken for one of them. */
+/** Two questions get two answers, provided that each is understood and the whole is not a question of its own. */
 function writeForEach(message: string, context: CoachContext, reference: Reference): Draft {
   const whole = write(message, context, reference);
   const parts = twoQuestionsIn(message);
   if (!parts || !isAnswer(whole)) return whole;
   const first = write(parts[0], context, reference);
   const second = write(parts[1], { ...context, subject: first.subject ?? null }, reference);
-  if (!isAnswer(first) || !isAnswer(second) || ![first.topic, second.topic].includes(whole.topic))
-    return whole;
+  const isOneOfThem = [first.topic, second.topic].includes(whole.topic);
+  const areSeparate = /\?.*\?/s.test(message) && whole.topic !== 'pair' && whole.topic !== 'compare';
+  if (!isAnswer(first) || !isAnswer(second) || !(isOneOfThem || areSeparate)) return whole;
   const paragraphs = new Set([first, second].flatMap(({ text }) => text.split('\n\n')));
-  return { ...second, topic: whole.topic, text: [...paragraphs].join('\n\n') };
+  return { ...second, topic: isOneOfThem ? whole.topic : first.topic, text: [...paragraphs].join('\n\n') };
 }
 
 /** The coach that ships. It has the system prompt's rules built in, and so does not read the prompt. */

@@ -7,10 +7,17 @@ import { answer, sentences, type Answerer } from './answer';
 import { aspectAnswer, cardAnswer } from './cards';
 import { skinNote, topicShelfNote } from './fitting';
 
+const OCCASIONS = ['shaving', 'exercise', 'travel', 'sunburn', 'big-day', 'procedures'];
+
 /** The topic that a message is taken to ask about, or else the best one whose cue it holds. */
 export function topicOf({ gist, meant }: Question, things: Thing[]): Topic | undefined {
   const families = things.map(({ card }) => card?.family);
-  return meant ? topicById(meant) : cuedTopics(gist, families)[0];
+  if (meant) return topicById(meant);
+  const cued = cuedTopics(gist, families);
+  // "Do I cleanse before or after the gym?" is about the gym, and not about order.
+  const occasion =
+    cued[0]?.aspect && things.every(isKind) ? cued.find(({ id }) => OCCASIONS.includes(id)) : undefined;
+  return occasion ?? cued[0];
 }
 
 function topicAnswer(question: Question, topic: Topic, thing?: Thing): Draft {
@@ -38,7 +45,9 @@ function isAboutThing(thing: Thing, topic: Topic): boolean {
 /** Anything that is not about the user's own records. */
 export const answerGenerally: Answerer = (question) => {
   const { text, gist, earlier, implied } = question;
-  const named = question.named.flat().toSorted((a, b) => Number(isKind(a)) - Number(isKind(b)));
+  const named = (question.areApart ? question.named.toReversed() : question.named)
+    .flat()
+    .toSorted((a, b) => Number(isKind(a)) - Number(isKind(b)));
   const ownType = /\b(?:for|suits?|with) my skin type\b/.test(text) ? question.context.skinType : null;
   const topic =
     (ownType && topicById(`${ownType}-skin`)) ?? topicOf(question, named.length > 0 ? named : earlier);

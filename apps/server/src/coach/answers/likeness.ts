@@ -59,13 +59,13 @@ function likeliest(answerer: Answerer, question: Question, shares: Map<string, n
   const [best = '', ...others] = shares.keys();
   const lead = (shares.get(best) ?? 0) - (cued ? (shares.get(filedAs(cued)) ?? 0) : 0);
   const liked = () => (isTopic(best) ? answerer({ ...question, meant: best }) : undefined);
+  const lacksFamily = !question.gist.includes(topicById(best)?.about ?? '');
   if (cued) {
-    const lacksFamily = !question.gist.includes(topicById(best)?.about ?? '');
     return lead < SHARE.overrule || lacksFamily || carriesOn(question, cued) ? cued : (liked() ?? cued);
   }
 
   const isOffSubject = best === 'elsewhere' || isElsewhere(question.gist);
-  const guess = lead >= (isOffSubject ? SHARE.overrule : SHARE.guess) ? liked() : undefined;
+  const guess = lead >= (isOffSubject || lacksFamily ? SHARE.overrule : SHARE.guess) ? liked() : undefined;
   if (!guess) return unsure(question, isOffSubject ? [] : [best, ...others]);
   return lead >= SHARE.answer
     ? guess

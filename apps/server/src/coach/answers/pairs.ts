@@ -33,6 +33,7 @@ const VERSUS = whole(
 /** "Is hyaluronic acid an exfoliant?" asks about the first alone. */
 const CLASSIFYING = /^(?:is|are|does) (?:\w+ ){1,4}(?:an?|count as|exfoliate)\b/;
 
+const ADDING = whole(anyOf('add adding too(?=_\\.|$) also still same ok okay safe fine problem'));
 const BRIEF = 8;
 const POINTS_BACK = whole(
   anyOf(`(?:use|mix|layer|combine|put|apply|pair|add|with|before|after|over|under|than|to)_(?:it|that|this|them|those|these)
@@ -87,10 +88,11 @@ function pairAnswer(groups: Thing[][], { reference, text }: Question): Draft {
     .join(', then ')}.`;
   const areSplit =
     retinoids.length > 0 && products.some((one) => one.traits.acidVitaminC || isSunscreen(one));
+  const asksOrder = ORDER.test(text);
   return answer(
-    'pair',
+    asksOrder && things.every(isKind) ? 'order' : 'pair',
     [
-      ORDER.test(text) ? sentences(order, capitalise(fine)) : sentences(`Yes, ${fine}`, !areSplit && order),
+      asksOrder ? sentences(order, capitalise(fine)) : sentences(`Yes, ${fine}`, !areSplit && order),
       sentences(
         areSplit &&
           'The usual way is still to split them, with the retinoid at night and the other in the morning.',
@@ -140,6 +142,8 @@ export const answerPair: Answerer = (question) => {
     (CLASSIFYING.test(text) && !joins && !isVersus)
   )
     return undefined;
+
+  if (question.areApart && !joins && !isVersus && !ADDING.test(text)) return undefined;
 
   const particular = groups.filter((group) => !group.some(isKind));
   if (particular.length >= 2)

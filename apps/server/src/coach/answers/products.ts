@@ -36,7 +36,7 @@ const OF_GRADE = whole(
 const GOT_LETTER =
   /\b(?:behind|justify|explain|for|made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
 const OF_A_FAULT = whole(
-  anyOf(`wrong_with problem \\d+_out_of_100 how_did(?:_\\w+){1,4}_do (?:dragg|pull|brought|bring|let|hold|held)\\w*(?:_\\w+){1,4}_(?:down|back) [bcdf]_(?:[.,]_)?why
+  anyOf(`wrong_with problem an?_[abcdf]_(?:on|for) \\d+_out_of_100 how_did(?:_\\w+){1,4}_do (?:dragg|pull|brought|bring|let|hold|held)\\w*(?:_\\w+){1,4}_(?:down|back) [bcdf]_(?:[.,]_)?why
     (?:a|an|only)_[abcdf](?=_[.,]|$) (?:do|did)_so_(?:badly|well|poorly)`),
 );
 const IN_GENERAL = whole(

@@ -18,7 +18,7 @@ const CLASHING =
   (?:not|shouldnt|cant|dont|never)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*|meet|layer\\w*)`);
 
 export const CLASHES: Sign[] = [
-  [CLASHING, `${MINE}|i (?:have|use)|this week|am i|^(?:are there )?any`],
+  [CLASHING, `${MINE}|i (?:have|use)|this week|am i|anything (?:in there|here)|^(?:are there )?any`],
   [MINE, 'combin(?:e|ing)|mixing|layering', 'problems?|issues?|wrong|bad|safe|shouldnt|mistakes?'],
   [
     'am i (?:mixing|combining|layering|using) anything(?! (?:for|that (?:helps|works)))',

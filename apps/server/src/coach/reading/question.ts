@@ -23,6 +23,8 @@ export interface Question {
   gist: string;
   /** What it names, in order. A name has several meanings where several products fit it. */
   named: Thing[][];
+  /** The names are in different sentences, so the earlier may only set the scene. */
+  areApart: boolean;
   /** What the last reply was about, if the message leans on that. */
   earlier: Thing[];
   /** The same for any short question with no subject, such as "how long until I see anything?". */
@@ -74,6 +76,7 @@ export function readQuestion(
   const { focus: text, aside } = focusOf(respell(wordsOf(message), shelfWords));
   const words = text.split(' ');
   const mentions = findMentions(words, shelf, reference);
+  const named = distinctMentions(mentions, words).slice(0, MOST_NAMED);
   const length = words.filter((word) => /\w/.test(word)).length;
   const lacksSubject = mentions.length === 0 && !OWN_SUBJECT.test(text);
   const refersBack =
@@ -84,9 +87,8 @@ export function readQuestion(
     text,
     aside,
     gist: gistOf(words, mentions),
-    named: distinctMentions(mentions, words)
-      .slice(0, MOST_NAMED)
-      .map(({ things }) => things),
+    named: named.map(({ things }) => things),
+    areApart: words.slice(named.at(-2)?.end ?? Infinity, named.at(-1)?.start).includes('.'),
     earlier: leansBack ? last : [],
     implied: leansBack || (lacksSubject && length <= SHORT) ? last : [],
     isFollowUp: leansBack && context.subject !== null,

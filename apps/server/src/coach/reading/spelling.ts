@@ -63,7 +63,7 @@ export const wordsOf = (text: string): string =>
     .replace(/\bmoisturiz/g, 'moisturis')
     .replace(/\bw\b/g, 'with')
     .replace(/\b(?:tmrw?|tmw|2moro|2morrow|tomoz)\b/g, 'tomorrow')
-    .replace(/\b(?:2nite|tonite|2night)\b/g, 'tonight');
+    .replace(/\b(?:2nite|tonite|2night|this night|today night)\b/g, 'tonight');
 
 /** Reads each misspelling as the word of a product's name, or else of a topic, that was meant. */
 export function respell(text: string, shelfWords: readonly string[]): string {

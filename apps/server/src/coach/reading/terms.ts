@@ -3,6 +3,7 @@ import { stemmer } from 'stemmer';
 
 /** Everyday words, and the one word that the topics use for them. */
 const SYNONYMS = Object.entries({
+  'brown spots': '(?:spots|stains|marks)_(?:brown|dark)',
   breakout: `(?<!(?:dark|brown|sun|age|liver|dry|red|white)_)spots?(?!_(?:treat|test)) spotty zits? pimples? acne blemish(?:es)?
     br(?:eak|oke|oken)(?:s|ing)?_(?:(?:me|my_skin|my_face)_)?outs? breakouts?`,
   not: 'dont doesnt didnt isnt arent wasnt hasnt havent shouldnt cant cannot wont',
@@ -16,7 +17,7 @@ const SYNONYMS = Object.entries({
   aging: 'ageing anti_ag(?:e|ing|eing)',
   pigmentation: 'melasma sunspots? hyper_pigmentation',
   'arms rough': 'keratosis_pilaris kp',
-  blackhead: 'black_heads?',
+  blackhead: 'black_(?:heads?|points)',
   whitehead: 'white_heads?',
   dermatologist: 'derms?',
   skincare: 'skin_care',

@@ -92,7 +92,7 @@ export const ADJUSTING: Topic[] = [
       forever double_up restart fell_asleep stop+happens|lose|back|reverse time_off fell_off lapsed
       not_done|used+weeks|days|month nothing+days|week+ill|sick|away|busy pick_up|back+where|routine|again
       back_track get_back_into slacked slacking neglected break+weeks|month|days resume
-      slacking+fortnight|weeks|matter`,
+      slacking+fortnight|weeks|matter not+skincare|routine+week|weeks|days|month`,
     answer:
       'A missed night changes nothing, so carry on and do not double up. After a break of two weeks or more, restart a retinoid or an acid at twice a week. If you stop for good, skin slowly returns to how it was, and gets no worse than that.',
   },

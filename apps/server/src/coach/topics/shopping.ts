@@ -70,7 +70,7 @@ export const SHOPPING: Topic[] = [
       cost spend|save_money la_mer brand+worth|pricier pricier costly pay+more spend
       dollar|dollars|quid|pound|pounds|euro|euros|bucks+better|worth fancy posh designer premium+brand|cream
       supermarket pharmacy+brand|cream own_brand student+afford afford rip_off overpriced
-      brands+expensive|cheap|luxury`,
+      brands+expensive|cheap|luxury skint broke+buy|buying|worth|afford`,
     answer:
       'Not as a rule. Most proven actives are cheap to make, so a drugstore product with the right dose does what an expensive one does. A higher price buys texture, scent and sometimes better packaging. Compare the grade and the price per ml.',
   },

@@ -30,7 +30,8 @@ export const SUN: Topic[] = [
     cues: `indoors inside cloudy cloud overcast winter rain rainy window home office
       not_go|leave_out|outside|house year_round driving wfh grey|gray desk barely|hardly+out|outside|leave
       no_sun not_sunny dark_months january december november february stay_inside|home gloomy drizzle
-      scotland england ireland seattle uk basement not+sunny|outside night_shift dark_outside|early`,
+      scotland england ireland seattle uk basement not+sunny|outside night_shift dark_outside|early blinds
+      curtains`,
     answer:
       'UVA, which ages and darkens skin, passes through cloud and window glass all year. So wear sunscreen in winter and on cloudy days if you go out or sit by a window, and always while using retinoids or acids. Deep indoors, it matters little.',
   },

@@ -10,7 +10,8 @@ export const TECHNIQUE: Topic[] = [
       before|after+moisturiser|serum|toner|sunscreen|cleanser rinse|wash_off applied_first correct_way
       which_first what_next comes|goes|go_before|after go_under|over|top thin+thick thinnest thickest
       last|first|final_step where+routine|fit
-      where_serum|toner|oil|cream|product|ingredient|retinoid|exfoliant|vitaminc|sunscreen|moisturiser_go`,
+      where_serum|toner|oil|cream|product|ingredient|retinoid|exfoliant|vitaminc|sunscreen|moisturiser_go
+      what|which|right|correct_order`,
     aspect: 'apply',
     answer:
       'The order is thin to thick: cleanser, toner, serums, eye cream, moisturiser, and in the morning sunscreen last. Acids go on bare skin, and a retinoid follows any gentler serums.',
