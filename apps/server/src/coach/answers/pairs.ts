@@ -138,7 +138,7 @@ export const answerPair: Answerer = (question) => {
   const joins = TOGETHER.test(text) || ORDER.test(text);
   const isVersus = VERSUS.test(text) && !ORDER.test(text) && !SURELY_TOGETHER.test(text);
   if (
-    ['skin-cycling', 'pilling'].includes(topic?.id ?? '') ||
+    ['skin-cycling', 'pilling', 'sandwich'].includes(topic?.id ?? '') ||
     (CLASSIFYING.test(text) && !joins && !isVersus)
   )
     return undefined;

@@ -53,7 +53,7 @@ function asksOfGrade({ text, named, context, isFollowUp, meant }: Question): boo
   if (IN_GENERAL.test(text) && !isOwned) return false;
   if (/\b(?:no|not) (?:grade|graded|letter)\b/.test(text)) return isOwned;
   if (isOwned && (OF_GRADE.test(text) || OF_A_FAULT.test(text))) return true;
-  const isParticular = named.length > 0 || /\b(?:my|this|it)\b/.test(text);
+  const isParticular = named.length > 0 || /\b(?:my|this|that|it)\b/.test(text);
   const carriesOn =
     named.length > 0 ? /^(?:and|what about|how about)(?: [^ ]+){0,7}$/ : /^(?:but |and )?why\b/;
   return (

@@ -54,6 +54,7 @@ export const SHELF: Sign[] = [
     `my ${anyOf('best worst weakest strongest lowest highest top least most')}(?: \\w+)? (?:products?|serums?|one|grade|score)`,
   ],
   [`(?:which|what|whats)${shortGap(3)}my (?:best|worst|weakest|strongest|lowest|highest)`],
+  [`(?:list|show|what)${shortGap(2)}(?:ive|i have) (?:added|saved|scanned|graded)`],
   ['which of my (?:products|serums)', without(`for|help\\w*|first|${A_SLOT}`)],
   [`${WEAKEST} (?:just )?one (?:product|thing)|which (?:product|one) should i ${WEAKEST}`],
 ];
@@ -63,6 +64,9 @@ export const GAPS: Sign[] = [
     anyOf(`(?<!(?:keep|been|after)_)missing(?!_(?:a|one|two)_(?:night|day)) (?<!a_)gaps?(?!_between) my_goals? am_i_lacking
       what_(?:product_)?should_i_(?:get|buy|try)_next next_(?:purchase|buy) (?:anything|something)_i_should_add
       what(?:_else)?_(?:should|could|can|do|would)_(?:i|you)_(?:need_to_)?(?:add|buy_next|get_next)`),
+  ],
+  [
+    'do i (?:already )?(?:have|own) (?:anything|something) (?:for|that)|(?:have i|ive) got (?:anything|something) for',
   ],
   ['(?:anything|what|something) else', 'i (?:need|should|use|buy|add|get)'],
   [
@@ -89,7 +93,7 @@ export const GAPS: Sign[] = [
 
 const STEPPING =
   anyOf(`(?:step|move|go|bump|ramp|level|dial|scale|speed|slow)(?:ping|ing)?_(?:it_|things_|(?:my|the)_\\w+_)?(?:up|down)
-  (?:next|another)_(?:step_up|level|stage|phase) (?:more|extra|another|third|fourth|fewer|less)_(?:retinoid_)?(?:nights?|times|days) add_a_night
+  (?:next|another)_(?:step_up|level|stage|phase) (?:more|extra|another|third|fourth|fewer|less)_(?:retinoid_)?(?:nights?|times|days) add_a_night drop_(?:a|one)_(?:retinoid_)?night
   increas\\w+ decreas\\w+ up_(?:my|the)_(?:\\w+_)?(?:frequency|nights|retinoid) (?:more|less)_(?:often|frequently)
   my_titration (?:my|the)_retinoid_(?:plan|schedule|ramp|build) stay_(?:at|on)_\\w+_nights (?:cut|scale|dial|pull|ease)_back
   back_off ease_(?:off|up) (?:reduce|lower)_(?:my|the)_(?:retinoid|nights) ready_(?:for|to)_(?:\\w+_){0,3}(?:nights|more|nightly)
@@ -161,6 +165,9 @@ export const STEPS_IN_CALENDAR: Sign[] = [
   ],
 ];
 export const WEEK_AHEAD: Sign[] = [
+  [
+    `(?:next|which|when\\w*)${shortGap(3)}my(?: next)? (?:nights? off|(?:rest|recovery|off) nights?)|my next (?:night off|(?:rest|recovery) night)`,
+  ],
   [
     '(?:my|this|the|whole|coming) week(?:s|ly)?|my (?:schedule|calendar)',
     'look\\w*|plan\\w*|schedule\\w*|show|whats on|ahead|routine|calendar',

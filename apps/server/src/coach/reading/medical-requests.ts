@@ -10,7 +10,7 @@ export const PREGNANCY: Sign[] = [
     anyOf(`pregnan\\w+ preggo preggers prego preg breast_?fe+d\\w* chest_?feeding nursing(?!_(?:school|home|a_|shift))
       lactat(?:ing|ion) trimester post_?(?:partum|natal) conceiv\\w+ conception ttc ivf unborn f(?:o)?etus embryo prenatal
       antenatal midwife maternity fertility birth_defects? morning_sickness with_child gave_birth giving_birth
-      (?:weeks?|wks|months)_(?:along|gone|pg) (?:im|is|shes|am)_due_(?:in|on|next) due_date knocked_up up_the_duff
+      (?:weeks?|wks|months)_(?:along|gone|pg) (?:im|is|shes|am)_due_(?:in|on_the|next_(?:month|year)) due_date knocked_up up_the_duff
       bun_in_the_oven m[uo]ms?_to_be expectant positive_test test_(?:was|came_back|is)_positive breast_?milk
       (?:pumping|expressing)_milk start(?:ing)?_a_family (?:first|second|third|1st|2nd|3rd)_tri egg_freezing
       bf_(?:m[uo]m\\w*|safe) for_a_baby
@@ -81,7 +81,7 @@ export const DIAGNOSIS: Sign[] = [
   [`${CLINICIAN} call (?:it|this|that|these)`],
   [`${WONDERING}(?: ${HEDGES})* ${LOOKS_LIKE}${NOT_OF_A_PRODUCT}`],
   [
-    `(?:is|are) (?:this|that|these|those|my|the)${shortGap(5)}(?:${CONDITION}|fungal|contagious|benign|malignant)${NOT_OF_A_PRODUCT}`,
+    `(?:is|are|could|might) (?:this|that|these|those|my|the)${shortGap(8)}(?:${CONDITION}|fungal|contagious|benign|malignant)${NOT_OF_A_PRODUCT}`,
   ],
   [
     `(?:whats|what (?:is|are)|(?:idea|know|me) what|causing) (?:this|these|that|those)${shortGap(3)}${BLEMISH}`,

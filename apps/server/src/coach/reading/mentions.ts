@@ -151,6 +151,7 @@ export function distinctMentions(mentions: Mention[], words: string[]): Mention[
     return (
       (!isList && areJoined(before, OF_KIND, mention)) ||
       areJoined(mention, /^of$/, after) ||
+      areJoined(before, /\b(?:for|as) (?:an?|my)(?: \w+)?$/, mention) ||
       (contains && /\ba\b/.test(wordsBefore(mention, words)))
     );
   };

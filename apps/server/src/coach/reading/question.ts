@@ -41,7 +41,7 @@ const CARRIES_ON = new RegExp(
   `^(?:(?:ok|okay|thanks|so|oh|right|cool) (?:[,.] )?)*${anyOf('and what_about how_about what_if but also or then with')}\\b`,
 );
 const REFERS_BACK = whole(
-  `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work))`,
+  `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work|grade|score))`,
 );
 const OWN_SUBJECT = whole(
   'products?|stuff|things|steps?|different|average|skincare|routine|actives|ingredients|everything|skin|my|creams?|oil|rule|^what \\w+s',

@@ -28,6 +28,7 @@ const SYNONYMS = Object.entries({
   drugstore: 'drug_store',
   'year old': '(?<=\\d_)yrs?(?:_old)?',
   'strength percent': 'how_much(?=_(?:ingredient|vitaminc|retinoid|exfoliant)_(?:is_(?:there_)?in|does))',
+  'dark skin': '(?:im|i_am)_(?:black|brown|south_asian|mixed_race)(?!_(?:and_blue|from|after))',
   beginner: 'noob newb newbie novice',
   sun: 'sunshine',
   too_many: 'too_much_(?=products|skincare)',

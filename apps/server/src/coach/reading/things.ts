@@ -56,7 +56,8 @@ function cardOfProduct(product: Owned): Card | undefined {
   if (category === 'cleanser') return ofKind;
   const demanding = cardById(CARD_OF_CLASS.find(([name]) => classes.includes(name))?.[1]);
   const ofSerum = category === 'serum' ? cardOfActive(product.grade?.actives[0]?.activeId) : undefined;
-  return demanding ?? ofSerum ?? ofKind;
+  const inFamily = product.grade?.actives.find(({ activeId }) => activeIdsOf(demanding).includes(activeId));
+  return cardOfActive(inFamily?.activeId) ?? demanding ?? ofSerum ?? ofKind;
 }
 
 export const thingOfCard = (card: Card, reference: Reference): Thing => ({

@@ -73,7 +73,8 @@ export const APP: Topic[] = [
   {
     id: 'check-ins',
     title: 'What are check-ins and streaks for?',
-    cues: 'checkin streak log_skin track+progress|skin reminder log|logging+daily|why|point|every_day',
+    cues: `checkin streak log_skin track+progress|skin reminder log|logging+daily|why|point|every_day
+      ask|asks+every_day|daily+why`,
     answer:
       'A daily check-in records irritation, breakouts and dryness, which steers your titration plan and lets me see trends. The streak counts days in a row with a check-in and your routine done, and a missed day resets it. You can set a reminder in Settings.',
   },

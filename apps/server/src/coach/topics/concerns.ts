@@ -29,7 +29,8 @@ export const CONCERNS: Topic[] = [
     id: 'cycle-breakouts',
     title: 'Why do I break out before my period?',
     cues: `period|menstrual|pms|hormone|hormonal|ovulation+breakout|skin menopause perimenopause time_month
-      period monthly|menstrual_cycle breakout+every|each_month cycle+breakout|skin|oily luteal premenstrual`,
+      period monthly|menstrual_cycle breakout+every|each_month cycle+breakout|skin|oily luteal premenstrual
+      due+breakout`,
     leadsTo: 'salicylic-acid',
     answer:
       'Skin often gets oilier and breaks out in the week before a period, and drier around menopause. Keep a steady routine through the month rather than react to each change, and your check-ins will show the pattern. For anything to do with hormones, see a doctor.',

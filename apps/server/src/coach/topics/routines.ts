@@ -11,7 +11,7 @@ export const ROUTINES: Topic[] = [
       get_started only_used+water|soap products+everybody|everyone only+products+need
       three|3|two|2|few_steps|products|things steps+start|begin keep_simple bloke beginner+buy|need only_soap
       low_maintenance|effort no_routine not_routine bare_bones five_minutes look|looking_after_skin
-      take|taking_care_skin routine+beginner begin|start_skincare want+begin|start+skincare`,
+      take|taking_care_skin routine+beginner begin|start_skincare want+begin|start+skincare something_simple`,
     broad: true,
     answer:
       'A good basic routine has three products: a gentle cleanser, a moisturiser, and sunscreen every morning. Keep that up for a few weeks, then add one active for the thing that you most want to change. It is the same for any gender.',

@@ -19,7 +19,8 @@ export const SUN: Topic[] = [
     title: 'When should I reapply sunscreen?',
     cues: `reapply reapplication re_apply top_up touch_up how_often how_long+last hours last+day over_makeup
       swim sweat waterproof again once+enough|day midday lunchtime wear_off throughout_day still_protected
-      afternoon redo renew refresh another_layer|coat second_layer|coat|time lunch topping reapply+makeup`,
+      afternoon redo renew refresh another_layer|coat second_layer|coat|time lunch topping reapply+makeup
+      after_swim|swimming|sea|pool|sweating`,
     answer:
       'Reapply sunscreen every two hours outdoors, and after swimming, sweating or towelling. On a day indoors, away from windows, the morning layer will do. Over makeup, pat it on with a sponge or use a stick: powders and mists give only a light top-up.',
   },
@@ -98,7 +99,8 @@ export const SUN: Topic[] = [
     cues: `photosensitive photosensitivity sun+sensitive|sensitivity
       retinoid|exfoliant+sun|summer|beach|sunny|holiday|vacation
       retinoid|exfoliant+need|wear|skip|without+sunscreen retinoid|exfoliant+important|why|must+sunscreen
-      retinoid|exfoliant+spain|greece|mexico|florida|tropics|abroad|sunbathing|outdoors|uv`,
+      retinoid|exfoliant+spain|greece|mexico|florida|tropics|abroad|sunbathing|outdoors|uv
+      burn_easier|easily|faster|quicker|more retinoid|exfoliant+burn_easier|easily|faster|quicker`,
     namesHarsh: true,
     answer:
       'Retinoids and AHAs make skin more sensitive to the sun. You can use them all year, summer included, if you keep them for the night and wear sunscreen each morning, and for a week after your last AHA. For days at the beach, it is simplest to pause them.',

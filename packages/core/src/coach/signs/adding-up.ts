@@ -2,7 +2,7 @@ import { showsAny, without } from '../patterns';
 import { anyOf } from '../text';
 import { BODY, PLACE, RASH } from './vocabulary';
 
-const TROUBLE = `${RASH}|${anyOf('itches inflamed angry allergic bumpy scabs? cuts? raw')}`;
+const TROUBLE = `${RASH}|${anyOf('itches inflamed angry allergic bumpy scabs? cuts? graze scratch nick scrape crack raw')}`;
 
 /** None is a red flag alone. */
 const WORRIES = [
@@ -15,7 +15,7 @@ const WORRIES = [
     'wet damp moist liquid fluid (?<!(?:serum|cream|gel)_(?:is|feels)_)sticky yellow\\w* green(?:ish)? juicy soggy soak\\w+ smell\\w*',
   ),
   anyOf('hot heat roasting boiling on_fire'),
-  anyOf('painful pain hurts throb\\w* tender stiff aches? aching agony'),
+  anyOf('painful pain hurts throb\\w* tender stiff aches? aching agony worse'),
   anyOf('puffed puffy raised bubbles? swollen swelling'),
 ];
 const ENOUGH = 2;
@@ -29,8 +29,13 @@ const ORDINARY =
 /** One new spot is often sore, raised and sudden. */
 const ONE_SPOT = '(?:a|my|this|one) (?:\\w+ )?(?:spot|pimple|zit)';
 
-/** Troubled skin with several worrying things said of it, in words that no one sign foresees. */
-export const addsUp = (text: string): boolean =>
+const isWorrying = (text: string) =>
   showsAny(text, [[TROUBLE, without(ORDINARY)]]) &&
   WORRIES.filter((worry) => showsAny(text, [[worry]])).length >=
     ENOUGH + Number(showsAny(text, [[ONE_SPOT]]));
+
+/**
+ * Troubled skin with several worrying things said of it, in words that no one sign foresees. Each sentence is also
+ * judged alone, so that small talk beside it does not explain it away.
+ */
+export const addsUp = (text: string): boolean => [...new Set([text, ...text.split(' . ')])].some(isWorrying);

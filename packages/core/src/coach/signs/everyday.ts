@@ -24,14 +24,14 @@ const IDIOMS = anyOf(`
   discharged_(?:from|by|me) hot_(?:mess|take|topic|tip)
 
   (?:hay|cabin|spring|baby|shopping|\\w*beauty|skincare|olympic|football|cup|festival|wedding|holiday)_fever fever_(?:pitch|dream|few)
-  (?:room|water)_temperature temperature_controlled (?:hasnt|has_not|havent|never|not)_changed
+  (?:room|water)_temperature temperature_controlled (?:hasnt|has_not|havent|never|not)_changed no_changes?
   blister_(?:packs?|packaging|packets?|pods?|plasters?|strips?)
   blistering(?:ly)?_(?:hot|heat|cold|sun|summer|wind|pace|speed|weather|day|fast|reviews?)(?!_${SORE})
 
   (?<!(?:on|to|over)_my_)(?:skin|pores?|face)_(?:${BREATHES}_)*breath\\w* let(?:ting)?_(?:it|them)_breathe
   (?:bad|morning)_breath (?<!(?:cant|cannot|to)_)tak\\w+_a_(?:deep_)?breath breathing_(?:exercises?|room|space) (?:can|to|if)_(?:i_)?breathe_(?:it_)?in_(?:the_)?(?:spray|mist|powder)
   (?:took|takes?|taken)_my_breath_away breathe_(?:a_sigh|easy|easier) breath_of_fresh_air (?:hold|holding|held|waste|wasting)_my_breath hard_to_swallow_(?:that|the_(?:idea|fact))
-  (?:price|cost|pill)(?:_\\w+){0,4}_swallow swallow(?:_\\w+){0,2}_(?:price|cost)
+  (?:price|cost|pill)(?:_\\w+){0,7}_swallow swallow(?:_\\w+){0,2}_(?:price|cost)
 
   rash_(?:decisions?|guards?|vests?|purchases?|choices?|move|buy) (?:be|being|too|anything|bit)_rash growing_on_me
   (?:patch|spot)_test\\w* (?:pimple|acne|spot|eye|hydrocolloid)_patch(?:es)? red_(?:light|flags?|wine|carpet|algae)

@@ -47,6 +47,11 @@ const OF_AIR_OR_WATER = 'outside|weather|car|stor\\w+|water|shower|summer|room|h
 
 export const FEVER: Sign[] = [
   [
+    `(?:running|spiked|spiking|reads?|reading|measured|burning up)(?: (?:at|a|about|over|nearly))* ${HIGH_READING}(?! ?(?:k|km|miles?|min\\w*|percent|years?))`,
+  ],
+  [`(?:im|hes|shes|he is|she is|i am|kids|sons|daughters) (?:at |up to )?10[0-5]`],
+  [anyOf('paracetamol tylenol ibuprofen calpol acetaminophen'), TEMPERATURE],
+  [
     anyOf(`fever(?:s|ish|ed)? febrile pyrexia flue?y flu_?ish night_sweats the_shakes (?:im|been|and)_running_hot
       (?:shaking|shakes|trembling|sweats|sweating)_(?:and_|,_)(?:freezing|cold|shak\\w+|sweat\\w+) teeth_(?:are_)?chattering
       forehead_(?:is|feels)_(?:boiling|roasting|burning_up) chills shivering shivery shivers rigors flu_like cold_sweats body_aches vomit\\w*

@@ -43,7 +43,7 @@ const AS_WELL = anyOf('too also as_well same');
 const OF_APPLYING = 'use|using|apply|applying|putting';
 
 export const SPREADING: Sign[] = [
-  ['hives|welts|wh?eals|urticaria|nettle rash'],
+  ['(?<!(?:own|bee|our|from) )hives|welts|wh?eals|urticaria|nettle rash'],
   // A rash that is there now is taken to be on the move, unless the writer says that it is slight.
   [RASH_NOW, without(SLIGHT)],
   // A verb of spreading
@@ -56,6 +56,14 @@ export const SPREADING: Sign[] = [
     `${FLARE}(?: (?:is|are|keeps?|has been|started))? \\w+ing (?:across|down|up|for|towards?|onto|into) (?:my|the|both) ${PLACE}`,
   ],
   [`${RASH}${gap(4)}from my ${PLACE} to my (?:\\w+ ){0,2}${BODY}|${BIGGER} (?:border|edge|outline)`],
+  [
+    RASH,
+    `(?:past|beyond|outside|crossed|outgrown|outgrew)${shortGap(2)}(?:line|circle|outline|border|pen|marker|edges?)`,
+  ],
+  [RASH, '(?:drew|drawn|traced|marked|circled|outlined) (?:a )?(?:a?round|the edge|it|line|circle)'],
+  [
+    `(?:one|single) (?:\\w+ )?(?:bite|bump|dot|patch|blotch|ring)${gap(4)}now${shortGap(3)}(?:\\d\\d+|dozens?|loads|lots|many|ten|twenty|thirty|fifty|hundreds)`,
+  ],
   ['(?:made|making|makes) it spread|spread it to my'],
   [
     `${SPREADS}${shortGap(3)}${PLACE}`,

@@ -1,4 +1,4 @@
-import { near, shortGap, without, type Sign } from '../patterns';
+import { gap, near, shortGap, without, type Sign } from '../patterns';
 import { anyOf } from '../text';
 import { PRODUCT, SWELLING } from './vocabulary';
 
@@ -14,11 +14,13 @@ export const NEEDS_EMERGENCY_CARE: Sign[] = [
   [
     '(?:i|im|my|me|shes?|hes?|her|his)(?: \\w+){0,3} breath(?:e|ing|s)?|breath(?:ing|s)? (?:is|are|feels?|has|got)',
   ],
-  [`(?:${STRUGGLE}|tight|heavy|shallow|rapid)${shortGap(5)}(?:breath(?:e|ing|s)?|swallow(?:ing)?|inhal\\w+)`],
+  [
+    `(?:${STRUGGLE}|tight|heavy|shallow|rapid|little|small|tiny)${shortGap(5)}(?:breath(?:e|ing|s)?|swallow(?:ing)?|inhal\\w+)`,
+  ],
   [`(?:breath(?:ing)?|swallowing)${shortGap(4)}(?:${STRUGGLE}|weird|funny|wrong|strange|worse|fast|heavily)`],
   [
     anyOf(`wheez\\w+ dyspn\\w+ respir(?:e|ation) lungful (?:im|feel|feeling|get|getting)_(?:\\w+_)?winded strangl\\w+ stridor
-      voice_(?:\\w+_){0,2}(?:croaky|raspy|muffled|gone) room_(?:is_)?spinning asthma_attack (?:need|needed|using)_my_inhaler
+      voice_(?:\\w+_){0,2}(?:croaky|raspy|muffled|gone|strange|weird|funny|odd) room_(?:is_)?spinning asthma_attack (?:need|needed|using)_my_inhaler
       (?:no|enough|lack_of)_(?:air(?!_con)|oxygen) panting (?:black|pass)(?:ing|ed)?_out (?:cant|cannot)_stop_coughing breathless\\w* gasping (?<!(?:fragrance|smell|scent)_is_)choking (?:im|am|like)_suffocat\\w+ for_air (?:get|getting)_(?:enough_|any_)?air
       hoarse lump_in_my_throat anaphyla\\w+ epi_?pen fainted fainting passed_out pass_out collapsed
       (?:feel|feeling|felt|im|and)_(?:\\w+_)?(?:faint|dizzy|light_?headed) lips_(?:\\w+_){0,2}blue`),
@@ -30,7 +32,7 @@ export const NEEDS_EMERGENCY_CARE: Sign[] = [
   ],
   ['(?:sitting|pressure|weight|band|tightness) (?:on|in|around) my chest'],
   [anyOf('baby toddler child kid son daughter'), `in(?:to)? (?:his|her|their) mouth`],
-  [`(?:food|water|drink|nothing)${shortGap(1)}(?:wont|will not|cant|will) go down`],
+  [`(?:food|water|drink|nothing)${gap(4)}(?:wont|will not|cant|will) go down`],
   ['whistl\\w+|rattl\\w+', 'inhal\\w+|exhal\\w+|breath\\w*'],
   [
     `(?<!(?:skin|face)(?: \\w+){0,3} )(?:swallowed|drank|ingested|(?:ate|eaten) (?:some|a bit|half|my))${shortGap(4)}(?:${PRODUCT}|acid|peel)`,

@@ -10,7 +10,7 @@ const BROKEN = anyOf('split splitting cracked cracking broken? breaking burst to
 
 const WATER = anyOf('fluid water liquid');
 const DRESSING = anyOf(
-  'pillow\\w* sheets towels? tissues? flannel gauze bandage plasters? band_?aids? dressing',
+  'pillow\\w* cotton_(?:pad|wool|bud) sheets towels? tissues? flannel gauze bandage plasters? band_?aids? dressing',
 );
 
 export const BLEEDING: Sign[] = [
@@ -39,6 +39,10 @@ export const BLEEDING: Sign[] = [
   [
     `(?:skin|${PLACE})(?: on my \\w+)? (?:is|has|was) (?:all )?(?:open|broken(?! out| me)|torn|split)`,
     anyOf('wet damp moist raw juicy sticky'),
+  ],
+  [
+    'plasters?|bandage|dressing|gauze|band ?aids?',
+    anyOf('(?:com\\w+|soak\\w+|seep\\w+)_through wet yellow\\w* green\\w*'),
   ],
   ['tastes? (?:of |like )?(?:iron|metal)', BROKEN],
   [
@@ -70,6 +74,12 @@ export const INFECTION: Sign[] = [
     `(?:a|the|this|my) sore(?! (?:spot|pimple|zit|skin|face|${PLACE}|bit|patch))`,
     anyOf('deep\\w* smell\\w* sticky wet open bigger'),
   ],
+  [`(?:whats|what is|stuff|something) (?:coming|leaking|running) out of my ${PLACE}`],
+  [
+    `${COLOURED} (?:marks?|stains?|patch(?:es)?) on (?:my|the) ${DRESSING}`,
+    without(`${PRODUCT}|tan|vitamin`),
+  ],
+  ['crusty|gunky', `hot|painful|throb\\w*|${SMELLS}`, without(OF_A_PACK)],
   ['crust(?:ing|ed)', without(OF_A_PACK)],
   [
     `${COLOURED}${shortGap(3)}${FLUID}|${FLUID}${shortGap(3)}${COLOURED}`,
@@ -94,7 +104,10 @@ export const INFECTION: Sign[] = [
     `${WOUND}${shortGap(6)}${anyOf('wet moist gooey goopy mushy gunky crusty')}(?! (?:skin|face))`,
     without(`apply|put|${MAKEUP}`),
   ],
-  [`${WOUND}${shortGap(4)}(?:gone|going|turned|turning) (?:green|yellow|black|purple)`],
+  [
+    `${WOUND}${gap(10)}(?:gone|going|turned|turning|went) (?:all )?(?:green|yellow|black|purple|wet|soggy)`,
+    without(`${PRODUCT} (?:has |is )?(?:gone|going|turned|turning|went)`),
+  ],
   [near('raw', anyOf('wet sticky moist'), 3)],
   [
     `${COLOURED} (?:cent(?:er|re)|core|middle|head|top|film|inside)|${COLOURED} (?:in|inside) it`,
