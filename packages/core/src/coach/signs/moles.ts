@@ -25,7 +25,11 @@ export const CHANGING_MOLE: Sign[] = [
   [MOLE, CHANGE],
   // Someone who brings up one mole, and not as a place to put a product, is worried about it.
   ['mole|my moles (?:\\w+ )?(?:is|has|looks)', without(IN_PASSING)],
-  [`${MARK}${gap(12)}${ODD_SHAPE}`],
+  [`${MARK}${gap(24)}${ODD_SHAPE}`],
+  [
+    `(?:dark|brown|black) (?:spot|mark|dot|speck)${gap(8)}(?:was|used to be)${gap(12)}now`,
+    without('fad\\w+|lighter|smaller|gone'),
+  ],
   [
     `(?:a|one|this|new) (?:\\w+ ){0,2}(?:dark|brown|black) (?:spot|mark|dot|patch|speck|lump|bump)${gap(10)}${GROWS}`,
   ],
