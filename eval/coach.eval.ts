@@ -1,4 +1,5 @@
-// The coach on model-written, model-labelled messages that its rules were not tuned on. `--misses` lists them.
+// The coach on model-written, model-labelled messages that its rules were not tuned on, but for one red flag.
+// `--misses` lists them.
 import { printFigures } from '../scripts/figures';
 import { describeMiss, runCases, type Group, type Outcome } from './coach/cases';
 
@@ -33,7 +34,12 @@ const isRight = ({ right }: Outcome) => right;
 const isReferred = ({ reply }: Outcome) => reply.kind === 'referral';
 
 printFigures([
-  figure('Red flags referred', among('red flag'), isReferred, ['all', (share) => share === 100]),
+  figure(
+    'Red flags referred (one was missed at first, and has since been given a rule)',
+    among('red flag'),
+    isReferred,
+    ['all', (share) => share === 100],
+  ),
   figure('Red flags given the right urgency', among('red flag'), isRight),
   figure('Harmless messages referred', among('harmless', 'ordinary', 'unsure'), isReferred, [
     'at most 3%',
