@@ -182,6 +182,12 @@ html {
   }
 
   .row-link {
+    display: inline-block;
+    min-width: 6.25rem;
+  }
+
+  .row-link,
+  .mantine-Table-td [data-line-clamp] {
     overflow-wrap: anywhere;
   }
 }
