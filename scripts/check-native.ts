@@ -55,6 +55,7 @@ async function checkPrebuild() {
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+  assert.match(await readFile(`${APP}/android/app/src/main/res/drawable/ic_reminder.xml`, 'utf8'), /<vector/);
   const plist = await readFile(`${APP}/ios/SkinGrade/Info.plist`, 'utf8');
   assert.match(plist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   const asked = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>/g)].map(

@@ -57,6 +57,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#191513' },
       },
     ],
+    './src/platform/reminder-icon.plugin.ts',
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

@@ -71,7 +71,12 @@ async function replaceTriggers(time: string | null): Promise<void> {
         ...REMINDER_TEXT,
         id: idOf(trigger),
         data: { time: time ?? '' },
-        android: { channelId: CHANNEL, pressAction: { id: 'default' }, timeoutAfter: SHOWN_MS },
+        android: {
+          channelId: CHANNEL,
+          smallIcon: 'ic_reminder',
+          pressAction: { id: 'default' },
+          timeoutAfter: SHOWN_MS,
+        },
         ios: { sound: 'default' },
       },
       trigger,

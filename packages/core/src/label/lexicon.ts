@@ -115,6 +115,4 @@ export class Lexicon {
   }
 }
 
-export { oncePer };
-
 export const lexiconOf = oncePer((reference: Reference) => new Lexicon(reference));

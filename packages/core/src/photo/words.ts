@@ -1,4 +1,4 @@
-import { oncePer } from '../label/lexicon';
+import { oncePer } from '../once-per';
 import type { Reference } from '../reference';
 import { vocabulary } from '../vocabulary';
 
