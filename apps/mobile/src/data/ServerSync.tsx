@@ -1,11 +1,11 @@
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { checkEntitlement } from './billing';
-import { noteTime } from './entitlement';
+import { checkEntitlement } from './account/billing';
+import { noteTime } from './account/entitlement';
 import { useOnline } from './network';
 import { updateReference, useStoredReference } from './reference';
-import { useAccount } from './session';
+import { useAccount } from './account/session';
 
 /** At start, on coming back to the app or to a network, and every hour in between. */
 const kept = { refetchOnReconnect: true, refetchInterval: 60 * 60_000, gcTime: 0 };

@@ -11,7 +11,7 @@ import { dequal } from 'dequal';
 import * as v from 'valibot';
 import { defineTable, newId, Q, transact, useStored, type Transaction } from './database';
 import { clearDraft } from './draft';
-import { entitlement } from './entitlement';
+import { entitlement } from './account/entitlement';
 import { gradeInputOf, products, type NewProduct, type Product } from './products';
 import { readReference } from './reference';
 import { idSchema, instantSchema, now } from './schemas';

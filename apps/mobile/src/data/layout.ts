@@ -2,13 +2,13 @@ import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { coachTables } from './coach/tables';
 import type { Layout } from './database/open';
 import { draft } from './draft';
-import { entitlement } from './entitlement';
+import { entitlement } from './account/entitlement';
 import { grades } from './grades';
 import { products } from './products';
 import { profile } from './profile';
 import { downloadedReference } from './reference';
 import { routineTables } from './routine/tables';
-import { account } from './session';
+import { account } from './account/session';
 import { usage } from './usage';
 
 export const DATABASE_NAME = 'skingrade';

@@ -5,7 +5,7 @@ import { eraseDatabase } from './database/open';
 import { layout } from './layout';
 import { queryClient } from './query-client';
 import { syncReminder } from './reminder';
-import { forgetAccount } from './session';
+import { forgetAccount } from './account/session';
 
 /** What is in use has been read again from the empty database. The rest holds searches, dupes and typed text. */
 function forgetWhatWasShown(): void {

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { SCORE_WORDS, TOP_SCORE } from '../ui/scores';
+import { SCORE_WORDS, TOP_SCORE } from '../ui/routine/scores';
 import { useColors } from '../ui/theme';
 import type { ScoreSliderProps } from './ScoreSlider.types';
 

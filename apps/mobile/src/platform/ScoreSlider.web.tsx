@@ -1,4 +1,4 @@
-import { SCORE_WORDS, TOP_SCORE } from '../ui/scores';
+import { SCORE_WORDS, TOP_SCORE } from '../ui/routine/scores';
 import { useColors } from '../ui/theme';
 import type { ScoreSliderProps } from './ScoreSlider.types';
 

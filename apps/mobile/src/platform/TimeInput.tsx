@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../ui/Button';
-import { clockAt, formatTime } from '../ui/reminder-text';
+import { clockAt, formatTime } from '../ui/routine/reminder-text';
 import type { TimeInputProps } from './TimeInput.types';
 
 /** On iOS a wheel that stays on the screen, and on Android a dialog that a button opens. */

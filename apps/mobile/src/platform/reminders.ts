@@ -11,7 +11,7 @@ import notifee, {
 import { reminderTimes } from '@skingrade/core';
 import { getCalendars } from 'expo-localization';
 import { Linking, Platform } from 'react-native';
-import { REMINDER_TEXT } from '../ui/reminder-text';
+import { REMINDER_TEXT } from '../ui/routine/reminder-text';
 import type { Notifier, SaveCalendarEvent } from './reminders.types';
 
 const CHANNEL = 'check-in';

@@ -1,5 +1,5 @@
 import { localDay } from '@skingrade/core';
-import { REMINDER_TEXT } from '../ui/reminder-text';
+import { REMINDER_TEXT } from '../ui/routine/reminder-text';
 import { files } from './files';
 import type { Notifier, SaveCalendarEvent } from './reminders.types';
 

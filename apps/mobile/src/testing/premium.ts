@@ -1,6 +1,6 @@
 import { unwrap } from '@skingrade/contract';
-import { localBilling } from '../data/local-billing';
-import { startSession } from '../data/session';
+import { localBilling } from '../data/account/local-billing';
+import { startSession } from '../data/account/session';
 
 export const TEST_ACCOUNT = { id: 'account-1', email: 'someone@example.com' };
 

@@ -1,7 +1,7 @@
 import type { Traits } from '@skingrade/core';
 import type { ReactNode } from 'react';
 import { Inline, Stack } from './layout';
-import { ProductArt } from './packs';
+import { ProductArt } from './product/packs';
 import { useLargeText } from './text-scale';
 
 /** Stands a product's picture beside its checkbox, where the text leaves room. */

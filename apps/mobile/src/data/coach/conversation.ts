@@ -1,7 +1,7 @@
 import { ApiError, unwrap, type CoachReply } from '@skingrade/contract';
 import { coachReferral, localDay } from '@skingrade/core';
 import { api } from '../api';
-import { checkEntitlement } from '../billing';
+import { checkEntitlement } from '../account/billing';
 import { newId, Q, transact, useStored } from '../database';
 import { readSummary } from './summary';
 import { coachMessages, sharesSummary, type CoachMessage } from './tables';

@@ -12,7 +12,7 @@ import {
 } from '@skingrade/core';
 import { useToday } from '../clock';
 import { newId, Q, transact, useStored } from '../database';
-import { entitlement } from '../entitlement';
+import { entitlement } from '../account/entitlement';
 import { products } from '../products';
 import { currencyOf, profile } from '../profile';
 import { blankShelfEntry, readShelfProducts } from './shelf';

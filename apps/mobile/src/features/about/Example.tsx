@@ -1,8 +1,8 @@
 import { gradeProduct } from '@skingrade/core';
 import { useReference } from '../../data/reference';
-import { DoseBar, doseText } from '../../ui/DoseBar';
+import { DoseBar, doseText } from '../../ui/grade/DoseBar';
 import { Card, Divider, Inline } from '../../ui/layout';
-import { StatusTag } from '../../ui/StatusTag';
+import { StatusTag } from '../../ui/grade/StatusTag';
 import { Text } from '../../ui/Text';
 
 const LIST = 'Water, Glycerin, Niacinamide, Propanediol, Squalane, Phenoxyethanol, Xanthan Gum, Tocopherol';

@@ -3,7 +3,7 @@ import { DISCLAIMER } from '../../ui/disclaimer';
 import { Card, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { StatusTag } from '../../ui/StatusTag';
+import { StatusTag } from '../../ui/grade/StatusTag';
 import { Text } from '../../ui/Text';
 import { Accuracy } from './Accuracy';
 import { Example } from './Example';

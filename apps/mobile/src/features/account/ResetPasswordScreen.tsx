@@ -3,7 +3,7 @@ import { newPasswordSchema, unwrap } from '@skingrade/contract';
 import Unlink from 'lucide-react-native/icons/unlink';
 import * as v from 'valibot';
 import { api } from '../../data/api';
-import { startSession } from '../../data/session';
+import { startSession } from '../../data/account/session';
 import { tokenStore } from '../../platform/token-store';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { api } from '../../data/api';
-import { startSession } from '../../data/session';
+import { startSession } from '../../data/account/session';
 import { tokenStore } from '../../platform/token-store';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';

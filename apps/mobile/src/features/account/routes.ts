@@ -1,4 +1,4 @@
-import type { SignInReason } from '../../data/sign-in';
+import type { SignInReason } from '../../data/account/sign-in';
 import type { FeatureRoutes } from '../../ui/routes';
 import { AccountScreen } from './AccountScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';

@@ -1,6 +1,6 @@
 import { accountEndpoints, unwrap } from '@skingrade/contract';
 import { api } from '../../data/api';
-import { forgetAccount } from '../../data/session';
+import { forgetAccount } from '../../data/account/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';

@@ -8,7 +8,7 @@ import { shelfProductOf } from '../../data/routine/shelf-products';
 import { useRoutine, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { useOpenTab, useParams } from '../../ui/routes';
-import { formatWeekday, SLOT_LABELS } from '../../ui/routine-format';
+import { formatWeekday, SLOT_LABELS } from '../../ui/routine/routine-format';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { ProductChoice } from './ProductChoice';

@@ -7,11 +7,11 @@ import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
 import { dotted } from '../../ui/format';
 import { Card, Section } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { describeRepeat, describeTraits } from '../../ui/routine-format';
+import { ProductArt } from '../../ui/product/packs';
+import { describeRepeat, describeTraits } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { ShelfList } from '../../ui/ShelfList';
+import { ShelfList } from '../../ui/product/ShelfList';
 import { WithArt } from '../../ui/WithArt';
 
 interface Props {

@@ -7,11 +7,11 @@ import { searchTextOf, shelfProductOf, type ShelfEntry } from '../../data/routin
 import { Button } from '../../ui/Button';
 import { dotted } from '../../ui/format';
 import { Section } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { describeTraits } from '../../ui/routine-format';
+import { ProductArt } from '../../ui/product/packs';
+import { describeTraits } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { ShelfList } from '../../ui/ShelfList';
+import { ShelfList } from '../../ui/product/ShelfList';
 import { Tag } from '../../ui/Tag';
 
 interface Props {

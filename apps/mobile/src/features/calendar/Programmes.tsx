@@ -3,8 +3,8 @@ import type { Routine } from '@skingrade/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/layout';
-import { describeTitration } from '../../ui/routine-format';
-import { PlanCycleRow, TitrationRow } from '../../ui/routine-rows';
+import { describeTitration } from '../../ui/routine/routine-format';
+import { PlanCycleRow, TitrationRow } from '../../ui/routine/routine-rows';
 import { Row } from '../../ui/Row';
 
 export function Programmes({ routine, offersPlan }: { routine: Routine; offersPlan: boolean }) {

@@ -17,15 +17,15 @@ import { useState } from 'react';
 import { changeRoutine, unlessBlocked, type RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Checkbox, optionsOf } from '../../ui/choices';
-import { StepConflicts } from '../../ui/conflicts';
+import { StepConflicts } from '../../ui/routine/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { describePlacement, describeTraits } from '../../ui/routine-format';
+import { ProductArt } from '../../ui/product/packs';
+import { describePlacement, describeTraits } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { showToast } from '../../ui/toast';
-import { WeekdayPicker } from '../../ui/WeekdayPicker';
+import { WeekdayPicker } from '../../ui/routine/WeekdayPicker';
 
 const REPEATS = { once: 'Just once', weekly: 'Weekly', daily: 'Every day' };
 

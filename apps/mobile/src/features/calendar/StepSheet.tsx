@@ -18,7 +18,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useToday } from '../../data/clock';
 import { changeRoutine } from '../../data/routine/store';
 import { List } from '../../ui/layout';
-import { describePlacement, formatDay, formatWeekday, SLOT_LABELS } from '../../ui/routine-format';
+import { describePlacement, formatDay, formatWeekday, SLOT_LABELS } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';

@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { ScoreChart } from '../../ui/chart/ScoreChart';
 import { counted, formatDate } from '../../ui/format';
 import { Card, Inline, Stack } from '../../ui/layout';
-import { SCORE_NAMES } from '../../ui/scores';
+import { SCORE_NAMES } from '../../ui/routine/scores';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { EmptyState } from '../../ui/states';

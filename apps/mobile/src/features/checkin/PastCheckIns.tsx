@@ -8,9 +8,9 @@ import { Checkbox } from '../../ui/choices';
 import { dotted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
-import { formatWeekday } from '../../ui/routine-format';
+import { formatWeekday } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
-import { SCORE_NAMES, SCORES } from '../../ui/scores';
+import { SCORE_NAMES, SCORES } from '../../ui/routine/scores';
 import { Text } from '../../ui/Text';
 
 const FIRST_ROWS = 7;

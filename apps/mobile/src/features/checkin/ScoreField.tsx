@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ScoreSlider } from '../../platform/ScoreSlider';
 import { Inline } from '../../ui/layout';
-import { SCORE_WORDS, SCORES, type ScoreName } from '../../ui/scores';
+import { SCORE_WORDS, SCORES, type ScoreName } from '../../ui/routine/scores';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Divider, Inline, Stack } from '../../ui/layout';
-import { formatDay } from '../../ui/routine-format';
+import { formatDay } from '../../ui/routine/routine-format';
 import { Heading, Text } from '../../ui/Text';
 import { radius, useColors } from '../../ui/theme';
 import type { StartMark } from './start-marks';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { clearConversation, useMessages } from '../../data/coach/conversation';
 import { useSummary } from '../../data/coach/summary';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { useOnline } from '../../data/network';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldError } from '../../ui/Field';

@@ -5,7 +5,7 @@ import { useToday } from '../../data/clock';
 import type { CoachMessage } from '../../data/coach/tables';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
-import { formatWeekday } from '../../ui/routine-format';
+import { formatWeekday } from '../../ui/routine/routine-format';
 import { Text } from '../../ui/Text';
 import { GUTTER, space } from '../../ui/theme';
 import { Bubble, WaitingBubble } from './Bubble';

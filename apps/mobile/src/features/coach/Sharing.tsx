@@ -4,7 +4,7 @@ import { sharesSummary } from '../../data/coach/tables';
 import { Checkbox } from '../../ui/choices';
 import { counted, dotted } from '../../ui/format';
 import { List } from '../../ui/layout';
-import { formatDay } from '../../ui/routine-format';
+import { formatDay } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../ui/Button';
-import { DoseBar, doseText, spanText } from '../../ui/DoseBar';
+import { DoseBar, doseText, spanText } from '../../ui/grade/DoseBar';
 import { List, Section } from '../../ui/layout';
-import { StatusTag } from '../../ui/StatusTag';
+import { StatusTag } from '../../ui/grade/StatusTag';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Pair, type Sides } from './Pair';

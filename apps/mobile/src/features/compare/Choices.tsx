@@ -8,13 +8,13 @@ import { useReference } from '../../data/reference';
 import { useShelf } from '../../data/routine/shelf';
 import { Button } from '../../ui/Button';
 import { dotted } from '../../ui/format';
-import { GradeBadge } from '../../ui/GradeBadge';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { Group, List } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { packText } from '../../ui/price-format';
+import { ProductArt } from '../../ui/product/packs';
+import { packText } from '../../ui/product/price-format';
 import { useOpenTab } from '../../ui/routes';
 import { Row } from '../../ui/Row';
-import { ShelfList } from '../../ui/ShelfList';
+import { ShelfList } from '../../ui/product/ShelfList';
 import { EmptyState } from '../../ui/states';
 
 const RECENT = 10;

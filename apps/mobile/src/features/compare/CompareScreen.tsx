@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
 import { productOf } from '../../data/catalog';
 import { useDupes, type DupeResults } from '../../data/dupes';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { productTitle } from '../../data/products';
 import { profile } from '../../data/profile';
 import { useReference } from '../../data/reference';

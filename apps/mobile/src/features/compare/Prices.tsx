@@ -3,7 +3,7 @@ import { perMlOf } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { formatMoney } from '../../ui/format';
 import { List } from '../../ui/layout';
-import { packText } from '../../ui/price-format';
+import { packText } from '../../ui/product/price-format';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Pair, type Sides } from './Pair';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FREE_GRADES_PER_MONTH } from '@skingrade/core';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { useGradesLeft } from '../../data/usage';
 import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/layout';

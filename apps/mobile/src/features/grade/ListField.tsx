@@ -9,7 +9,7 @@ import type { ProductForm } from '../../data/product-form';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/Field';
 import { dotted } from '../../ui/format';
-import { LabelReview } from '../../ui/LabelReview';
+import { LabelReview } from '../../ui/product/LabelReview';
 import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { example } from './example';

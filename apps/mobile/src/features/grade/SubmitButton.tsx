@@ -7,7 +7,7 @@ import { fieldOf, type ProductForm } from '../../data/product-form';
 import { gradeInputOf, type NewProduct } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
-import { undecided } from '../../ui/LabelReview';
+import { undecided } from '../../ui/product/LabelReview';
 
 interface Props {
   form: UseFormReturn<ProductForm, unknown, NewProduct>;

@@ -10,7 +10,7 @@ import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
-import { describeUseBy } from '../../ui/routine-format';
+import { describeUseBy } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 
 /** What needs a decision: flagged blocks, nights that titration skips, and jars that are due. One in use is named for as long as it is. */

@@ -7,7 +7,7 @@ import { useRuns } from '../../data/routine/protocols';
 import { changeRoutine, type RoutineView } from '../../data/routine/store';
 import { Icon } from '../../ui/Icon';
 import { List, Stack } from '../../ui/layout';
-import { OfferToStay, VERDICTS } from '../../ui/retinoid';
+import { OfferToStay, VERDICTS } from '../../ui/routine/retinoid';
 import { Row } from '../../ui/Row';
 import { space } from '../../ui/theme';
 

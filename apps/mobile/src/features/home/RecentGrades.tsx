@@ -4,7 +4,7 @@ import { productTitle } from '../../data/products';
 import { Button } from '../../ui/Button';
 import { Illustration } from '../../ui/Illustration';
 import { Card, List, Section, Stack } from '../../ui/layout';
-import { ReportRow } from '../../ui/ReportRow';
+import { ReportRow } from '../../ui/grade/ReportRow';
 import { useOpenTab } from '../../ui/routes';
 import { Heading, Text } from '../../ui/Text';
 

@@ -4,7 +4,7 @@ import { useShelfSize } from '../../data/routine/shelf';
 import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
-import { PlanCycleRow } from '../../ui/routine-rows';
+import { PlanCycleRow } from '../../ui/routine/routine-rows';
 import { Row } from '../../ui/Row';
 import { ProtocolsRow } from './Progress';
 

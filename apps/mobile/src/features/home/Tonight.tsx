@@ -1,7 +1,7 @@
 import { CYCLE_LABELS, routineEntry, type CycleType } from '@skingrade/core';
 import { StyleSheet } from 'react-native';
 import { referralOf, type RoutineView } from '../../data/routine/store';
-import { CYCLE_LOOKS, NightStrip } from '../../ui/cycle';
+import { CYCLE_LOOKS, NightStrip } from '../../ui/routine/cycle';
 import { Card, Stack } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';
 import { Text } from '../../ui/Text';

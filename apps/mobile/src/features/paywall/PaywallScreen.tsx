@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { usePlan, type Plan } from '../../data/plan';
+import { usePlan, type Plan } from '../../data/account/plan';
 import { Button } from '../../ui/Button';
 import { Illustration } from '../../ui/Illustration';
 import { Stack } from '../../ui/layout';

@@ -1,7 +1,7 @@
 import { PLANS } from '@skingrade/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { entitlement } from '../../data/entitlement';
+import { entitlement } from '../../data/account/entitlement';
 import { renderApp } from '../../testing/app';
 import { seedAccount, seedPremium, TEST_ACCOUNT } from '../../testing/premium';
 import { refusal, serve } from '../../testing/server';

@@ -1,9 +1,9 @@
 import type { ProductId } from '@skingrade/contract';
 import { isPremium } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
-import { purchase } from '../../data/billing';
-import { entitlement } from '../../data/entitlement';
-import { useRestorePurchases, useWithAccount } from '../../data/sign-in';
+import { purchase } from '../../data/account/billing';
+import { entitlement } from '../../data/account/entitlement';
+import { useRestorePurchases, useWithAccount } from '../../data/account/sign-in';
 import { showToast } from '../../ui/toast';
 
 async function buyUnlessOwned(plan: ProductId) {

@@ -3,7 +3,7 @@ import type { Category, Protocol } from '@skingrade/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { Pack } from '../../ui/packs';
+import { Pack } from '../../ui/product/packs';
 import { useColors, type Tone } from '../../ui/theme';
 
 const range = (count: number) => Array.from({ length: count }, (_, index) => index);

@@ -9,7 +9,7 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CycleDisc, CycleLegend, CycleTag, SlotHeader, STRIP_TEXT_SCALE } from '../../ui/cycle';
+import { CycleDisc, CycleLegend, CycleTag, SlotHeader, STRIP_TEXT_SCALE } from '../../ui/routine/cycle';
 import { Icon } from '../../ui/Icon';
 import { Inline, List, Section, Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/Text';

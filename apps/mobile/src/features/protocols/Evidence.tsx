@@ -5,7 +5,7 @@ import { counted } from '../../ui/format';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Studies } from '../../ui/Studies';
+import { Studies } from '../../ui/grade/Studies';
 import { Text } from '../../ui/Text';
 
 export function Evidence({ protocol }: { protocol: Protocol }) {

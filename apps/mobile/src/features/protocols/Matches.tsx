@@ -14,11 +14,11 @@ import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { List, Stack } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { describeTraits } from '../../ui/routine-format';
+import { ProductArt } from '../../ui/product/packs';
+import { describeTraits } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { ShelfList } from '../../ui/ShelfList';
+import { ShelfList } from '../../ui/product/ShelfList';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 

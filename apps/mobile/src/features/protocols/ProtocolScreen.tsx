@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysFollowed, findProtocol, runDay, type Protocol, type ProtocolRun } from '@skingrade/core';
 import { StyleSheet } from 'react-native';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { useRuns } from '../../data/routine/protocols';
 import { useReadShelfAhead } from '../../data/routine/shelf';
 import { useRoutine } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Card, List, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { ProductArt } from '../../ui/packs';
+import { ProductArt } from '../../ui/product/packs';
 import { useOpenTab } from '../../ui/routes';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';

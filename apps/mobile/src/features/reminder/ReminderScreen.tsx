@@ -11,7 +11,7 @@ import { TimeInput } from '../../platform/TimeInput';
 import { Button } from '../../ui/Button';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { formatTime } from '../../ui/reminder-text';
+import { formatTime } from '../../ui/routine/reminder-text';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Heading, Text } from '../../ui/Text';

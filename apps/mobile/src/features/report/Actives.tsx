@@ -1,8 +1,8 @@
 import type { Grade } from '@skingrade/core';
-import { DoseBar, doseText, spanText } from '../../ui/DoseBar';
+import { DoseBar, doseText, spanText } from '../../ui/grade/DoseBar';
 import { Inline, List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
-import { StatusTag } from '../../ui/StatusTag';
+import { StatusTag } from '../../ui/grade/StatusTag';
 import { Text } from '../../ui/Text';
 
 export function Actives({ grade: { items }, onOpen }: { grade: Grade; onOpen: (activeId: string) => void }) {

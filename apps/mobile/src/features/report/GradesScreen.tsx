@@ -6,7 +6,7 @@ import { useRecentReports } from '../../data/grades';
 import { productTitle } from '../../data/products';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/layout';
-import { ReportRow } from '../../ui/ReportRow';
+import { ReportRow } from '../../ui/grade/ReportRow';
 import { useOpenTab } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';

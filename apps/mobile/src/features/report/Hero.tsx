@@ -3,7 +3,7 @@ import { capitalise } from '@skingrade/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { productTitle } from '../../data/products';
 import { categoryLabel, dotted, formatPrice } from '../../ui/format';
-import { GradeBadge } from '../../ui/GradeBadge';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { Icon } from '../../ui/Icon';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';

@@ -2,7 +2,7 @@ import type { Grade } from '@skingrade/core';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Inline, Section, Stack } from '../../ui/layout';
-import { statusLooks } from '../../ui/StatusTag';
+import { statusLooks } from '../../ui/grade/StatusTag';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 

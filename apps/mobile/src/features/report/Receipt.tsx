@@ -2,13 +2,13 @@ import { formatPercent, TIER_EXPLANATIONS, type Grade, type GradeItem } from '@s
 import type { ReactNode } from 'react';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
-import { DoseBar, doseText, spanText } from '../../ui/DoseBar';
+import { DoseBar, doseText, spanText } from '../../ui/grade/DoseBar';
 import { Card, Inline, List, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { StatusTag } from '../../ui/StatusTag';
+import { StatusTag } from '../../ui/grade/StatusTag';
 import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { Studies } from '../../ui/Studies';
+import { Studies } from '../../ui/grade/Studies';
 
 const bases = { label: 'Basis: label', position: 'Basis: position in the list', unknown: 'Basis: unknown' };
 

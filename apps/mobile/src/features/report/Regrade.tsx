@@ -7,7 +7,7 @@ import { regrade } from '../../data/grades';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
 import { formatDate } from '../../ui/format';
-import { GradeBadge } from '../../ui/GradeBadge';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { Icon } from '../../ui/Icon';
 import { Inline, List, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';

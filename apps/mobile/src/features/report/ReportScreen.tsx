@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { profile } from '../../data/profile';
 import { DISCLAIMER } from '../../ui/disclaimer';
-import { ForYourSkin } from '../../ui/ForYourSkin';
-import { UnrecognisedNames } from '../../ui/LabelReview';
+import { ForYourSkin } from '../../ui/grade/ForYourSkin';
+import { UnrecognisedNames } from '../../ui/product/LabelReview';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';

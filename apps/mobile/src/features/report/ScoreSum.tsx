@@ -1,5 +1,5 @@
 import { explainScore, GRADE_BANDS, type Grade } from '@skingrade/core';
-import { GradeBadge } from '../../ui/GradeBadge';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import { STATUS_LABELS, type Grade, type GradeItem } from '@skingrade/core';
-import { doseText, spanText } from '../../ui/DoseBar';
+import { doseText, spanText } from '../../ui/grade/DoseBar';
 
 export interface Change {
   title: string;

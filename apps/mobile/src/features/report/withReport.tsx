@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { isLocked, useReport, type Report } from '../../data/grades';
-import { usePremium } from '../../data/entitlement';
-import { MissingReport } from '../../ui/MissingReport';
+import { usePremium } from '../../data/account/entitlement';
+import { MissingReport } from '../../ui/grade/MissingReport';
 import { useParams } from '../../ui/routes';
 
 export interface ReportProps {

@@ -7,7 +7,7 @@ import { rowsOf, type Backup } from '../../data/backup/backup';
 import { chooseExport, exportData, importData } from '../../data/backup/transfer';
 import { grades } from '../../data/grades';
 import { checkIns, shelfItems } from '../../data/routine/tables';
-import { useAccount } from '../../data/session';
+import { useAccount } from '../../data/account/session';
 import { deleteAllData } from '../../data/wipe';
 import { Button } from '../../ui/Button';
 import { counted, formatDate } from '../../ui/format';

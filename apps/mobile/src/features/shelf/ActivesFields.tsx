@@ -9,7 +9,7 @@ import type { ShelfProduct } from '../../data/routine/shelf-products';
 import { Button } from '../../ui/Button';
 import { Chips, toggled } from '../../ui/choices';
 import { FormField } from '../../ui/Field';
-import { LabelReview } from '../../ui/LabelReview';
+import { LabelReview } from '../../ui/product/LabelReview';
 import { Inline, Section, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../../ui/Button';
 import { Card, Stack } from '../../ui/layout';
-import { Pack } from '../../ui/packs';
+import { Pack } from '../../ui/product/packs';
 import { useOpenTab } from '../../ui/routes';
 import { Heading, Text } from '../../ui/Text';
 import { useColors, type Tone } from '../../ui/theme';

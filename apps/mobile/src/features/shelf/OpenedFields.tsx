@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { DateInput } from '../../platform/DateInput';
 import { Checkbox, Chips } from '../../ui/choices';
 import { Section } from '../../ui/layout';
-import { describeUseBy } from '../../ui/routine-format';
+import { describeUseBy } from '../../ui/routine/routine-format';
 import { Tag } from '../../ui/Tag';
 import type { ShelfForm } from './form';
 

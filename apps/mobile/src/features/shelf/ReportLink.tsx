@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { gradeProduct, readLabel } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
-import { usePremium } from '../../data/entitlement';
+import { usePremium } from '../../data/account/entitlement';
 import { storeGrade } from '../../data/grades';
 import { gradeInputOf, type Product } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { useShelfGrade } from '../../data/routine/shelf';
-import { GradeBadge } from '../../ui/GradeBadge';
-import { undecided } from '../../ui/LabelReview';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
+import { undecided } from '../../ui/product/LabelReview';
 import { List } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 

@@ -6,12 +6,12 @@ import { useReference } from '../../data/reference';
 import { useShelfGrade } from '../../data/routine/shelf';
 import { shelfProductOf, type ShelfEntry } from '../../data/routine/shelf-products';
 import type { RoutineView } from '../../data/routine/store';
-import { SLOT_ICONS } from '../../ui/cycle';
+import { SLOT_ICONS } from '../../ui/routine/cycle';
 import { dotted } from '../../ui/format';
-import { GradeBadge } from '../../ui/GradeBadge';
+import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { Inline } from '../../ui/layout';
-import { ProductArt } from '../../ui/packs';
-import { describeTraits, describeUseBy, formatDay } from '../../ui/routine-format';
+import { ProductArt } from '../../ui/product/packs';
+import { describeTraits, describeUseBy, formatDay } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 

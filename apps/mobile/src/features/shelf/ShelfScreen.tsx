@@ -12,7 +12,7 @@ import { Field } from '../../ui/Field';
 import { counted } from '../../ui/format';
 import { Card, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { matchesWords, SEARCH_FROM } from '../../ui/ShelfList';
+import { matchesWords, SEARCH_FROM } from '../../ui/product/ShelfList';
 import { Heading, Text } from '../../ui/Text';
 import { useLargeText } from '../../ui/text-scale';
 import { GUTTER, space } from '../../ui/theme';

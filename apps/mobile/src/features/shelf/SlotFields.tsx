@@ -15,14 +15,14 @@ import type { ShelfProduct } from '../../data/routine/shelf-products';
 import type { RoutineView } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/choices';
-import { StepConflicts } from '../../ui/conflicts';
+import { StepConflicts } from '../../ui/routine/conflicts';
 import { List, Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { PregnancyCaution } from '../../ui/retinoid';
-import { describePlacement, SLOT_LABELS } from '../../ui/routine-format';
+import { PregnancyCaution } from '../../ui/routine/retinoid';
+import { describePlacement, SLOT_LABELS } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { WeekdayPicker } from '../../ui/WeekdayPicker';
+import { WeekdayPicker } from '../../ui/routine/WeekdayPicker';
 import type { ShelfForm } from './form';
 
 interface Props {

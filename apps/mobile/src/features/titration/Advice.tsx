@@ -14,11 +14,11 @@ import { useMutation } from '@tanstack/react-query';
 import { changeRoutine } from '../../data/routine/store';
 import type { PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
-import { ObstacleNotices } from '../../ui/conflicts';
+import { ObstacleNotices } from '../../ui/routine/conflicts';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { ReferralNotice } from '../../ui/ReferralNotice';
-import { OfferToStay } from '../../ui/retinoid';
+import { ReferralNotice } from '../../ui/routine/ReferralNotice';
+import { OfferToStay } from '../../ui/routine/retinoid';
 
 export function Referral({ plan, checkIns, today }: PlanView) {
   const { mutate } = useMutation({ mutationFn: changeRoutine });

@@ -17,7 +17,7 @@ import type { PlanView } from '../../data/routine/titration';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { List, Section, Stack } from '../../ui/layout';
-import { formatTime } from '../../ui/reminder-text';
+import { formatTime } from '../../ui/routine/reminder-text';
 import { Row } from '../../ui/Row';
 import { Confirm, Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';

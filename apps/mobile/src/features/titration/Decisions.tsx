@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { formatDate } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
-import { VERDICTS } from '../../ui/retinoid';
+import { VERDICTS } from '../../ui/routine/retinoid';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';

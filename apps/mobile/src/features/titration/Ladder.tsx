@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { dotted, formatDate } from '../../ui/format';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
-import { formatDay } from '../../ui/routine-format';
+import { formatDay } from '../../ui/routine/routine-format';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors, type ColorName } from '../../ui/theme';
 

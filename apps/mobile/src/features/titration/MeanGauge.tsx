@@ -1,7 +1,7 @@
 import { FIRST_LEVEL, LAST_LEVEL, MEAN_LIMITS } from '@skingrade/core';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from '../../ui/layout';
-import { TOP_SCORE } from '../../ui/scores';
+import { TOP_SCORE } from '../../ui/routine/scores';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 

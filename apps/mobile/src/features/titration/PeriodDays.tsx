@@ -1,10 +1,10 @@
 import { MEAN_LIMITS, PERIOD_DAYS, weekdayName, type Day, type PeriodProgress } from '@skingrade/core';
 import { StyleSheet, View } from 'react-native';
-import { CYCLE_LOOKS } from '../../ui/cycle';
+import { CYCLE_LOOKS } from '../../ui/routine/cycle';
 import { dotted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/layout';
-import { formatWeekday } from '../../ui/routine-format';
+import { formatWeekday } from '../../ui/routine/routine-format';
 import { Text } from '../../ui/Text';
 import { radius, useColors, type Tone } from '../../ui/theme';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { SCORE_WORDS, TOP_SCORE } from '../scores';
+import { SCORE_WORDS, TOP_SCORE } from '../routine/scores';
 import { Text } from '../Text';
 import { space, textStyles, useColors, type Tone } from '../theme';
 import { PLOT_TOP, SCORE_HEIGHT, type Point } from './points';

@@ -1,5 +1,5 @@
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
-import { TOP_SCORE } from '../scores';
+import { TOP_SCORE } from '../routine/scores';
 import { PLOT_TOP, SCORE_HEIGHT, type Point } from './points';
 
 interface Props {

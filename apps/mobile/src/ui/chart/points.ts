@@ -1,5 +1,5 @@
 import { daysBetween, meanScore, type Day, type SkinScores } from '@skingrade/core';
-import type { ScoreName } from '../scores';
+import type { ScoreName } from '../routine/scores';
 
 export interface DayRange {
   from: Day;

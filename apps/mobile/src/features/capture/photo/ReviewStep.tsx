@@ -7,7 +7,7 @@ import { useReference } from '../../../data/reference';
 import type { Photo } from '../../../platform/ocr.types';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/Field';
-import { LabelReview } from '../../../ui/LabelReview';
+import { LabelReview } from '../../../ui/product/LabelReview';
 import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';

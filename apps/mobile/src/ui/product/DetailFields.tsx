@@ -2,12 +2,12 @@ import { CATEGORIES, inferCategory, type Category } from '@skingrade/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Button } from './Button';
-import { Chips } from './choices';
+import { Button } from '../Button';
+import { Chips } from '../choices';
 import { CurrencyPicker } from './CurrencyPicker';
-import { FormField } from './Field';
-import { categoryLabel } from './format';
-import { Inline, Stack } from './layout';
+import { FormField } from '../Field';
+import { categoryLabel } from '../format';
+import { Inline, Stack } from '../layout';
 
 interface Details {
   name: string;

@@ -1,7 +1,7 @@
 import { PURGE_LABELS, type SkinReferral } from '@skingrade/core';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
-import { Notice } from './Notice';
+import { Notice } from '../Notice';
 import { formatDay } from './routine-format';
 
 export function ReferralNotice({

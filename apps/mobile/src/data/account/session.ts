@@ -1,10 +1,10 @@
 import { accountSchema, createAppClient, type Result, type Session } from '@skingrade/contract';
 import { onlineManager } from '@tanstack/react-query';
 import * as v from 'valibot';
-import { serverUrl } from '../platform/server-url';
-import { tokenStore } from '../platform/token-store';
-import { showToast } from '../ui/toast';
-import { defineDocument, transact } from './database';
+import { serverUrl } from '../../platform/server-url';
+import { tokenStore } from '../../platform/token-store';
+import { showToast } from '../../ui/toast';
+import { defineDocument, transact } from '../database';
 import { checkedNow, entitlement } from './entitlement';
 
 /**

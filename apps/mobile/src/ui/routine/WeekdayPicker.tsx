@@ -1,10 +1,10 @@
 import { WEEKDAY_NAMES } from '@skingrade/core';
 import { StyleSheet } from 'react-native';
-import { toggled } from './choices';
-import { Inline } from './layout';
-import { Text } from './Text';
-import { radius, useColors } from './theme';
-import { Touchable } from './Touchable';
+import { toggled } from '../choices';
+import { Inline } from '../layout';
+import { Text } from '../Text';
+import { radius, useColors } from '../theme';
+import { Touchable } from '../Touchable';
 
 interface Props {
   /** Names the group for a screen reader. */

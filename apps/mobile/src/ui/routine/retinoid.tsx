@@ -3,11 +3,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Equal from 'lucide-react-native/icons/equal';
-import { Button } from './Button';
-import type { Glyph } from './Icon';
-import { Notice } from './Notice';
-import { Text } from './Text';
-import type { Tone } from './theme';
+import { Button } from '../Button';
+import type { Glyph } from '../Icon';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import type { Tone } from '../theme';
 
 /** How each verdict of a titration review is shown. */
 export const VERDICTS: Record<TitrationStep['outcome'], { tone: Tone; icon: Glyph; word: string }> = {

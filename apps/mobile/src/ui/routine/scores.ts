@@ -1,5 +1,5 @@
 import type { SkinScores } from '@skingrade/core';
-import type { Tone } from './theme';
+import type { Tone } from '../theme';
 
 export type ScoreName = Exclude<keyof SkinScores, 'date'>;
 

@@ -1,13 +1,13 @@
 import { withNameAt, type Ingredient, type Label, type ReadResult } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Button } from './Button';
-import { counted, dotted } from './format';
-import { Icon } from './Icon';
-import { Card, Inline, List, Stack } from './layout';
-import { Notice } from './Notice';
-import { Row } from './Row';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { counted, dotted } from '../format';
+import { Icon } from '../Icon';
+import { Card, Inline, List, Stack } from '../layout';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { Text } from '../Text';
 
 const MOST_NAMES_SHOWN = 12;
 const MOST_REPAIRS_SHOWN = 5;

@@ -1,9 +1,9 @@
 import { formatPercent, type Dose, type GradeItem } from '@skingrade/core';
 import { StyleSheet, View } from 'react-native';
 import { doseScale, type Dosed } from './dose-scale';
-import { Inline, Stack } from './layout';
-import { Text } from './Text';
-import { radius, useColors } from './theme';
+import { Inline, Stack } from '../layout';
+import { Text } from '../Text';
+import { radius, useColors } from '../theme';
 
 export function doseText({ estimatedPercent, basis }: Pick<Dose, 'estimatedPercent' | 'basis'>): string {
   if (estimatedPercent === null) return 'dose unknown';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactNode } from 'react';
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 
 export function PlanCycleRow() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { Button } from './Button';
-import { useOpenTab } from './routes';
-import { Screen } from './Screen';
-import { EmptyState } from './states';
+import { Button } from '../Button';
+import { useOpenTab } from '../routes';
+import { Screen } from '../Screen';
+import { EmptyState } from '../states';
 
 /** What a link to a report shows where that report is not stored. */
 export function MissingReport() {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { protocolGuide, type Day, type Routine } from '@skingrade/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { dotted } from './format';
-import { Icon } from './Icon';
-import { Card, Inline, Stack } from './layout';
-import { ProgressBar } from './ProgressBar';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { dotted } from '../format';
+import { Icon } from '../Icon';
+import { Card, Inline, Stack } from '../layout';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** Where the running protocol stands on a date, and its word for the day. Nothing, outside a run. */
 export function RunCard({ routine, date }: { routine: Routine; date: Day }) {

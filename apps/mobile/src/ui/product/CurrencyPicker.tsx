@@ -1,6 +1,6 @@
 import { capitalise, CURRENCIES } from '@skingrade/core';
 import { useState } from 'react';
-import { Picker } from './Picker';
+import { Picker } from '../Picker';
 
 // Hermes has no Intl.DisplayNames, so the name is taken from an amount: "2 euros".
 const nameOf = (currency: string) =>

@@ -1,7 +1,7 @@
 import type { Letter } from '@skingrade/core';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
-import { fonts, useColors, type Tone } from './theme';
+import { Text } from '../Text';
+import { fonts, useColors, type Tone } from '../theme';
 
 const tones: Record<Letter, Tone> = {
   A: 'good',

@@ -3,7 +3,7 @@ import type { Category, Traits } from '@skingrade/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { radius, useColors, type Tone } from './theme';
+import { radius, useColors, type Tone } from '../theme';
 
 interface Paint {
   cap: string;

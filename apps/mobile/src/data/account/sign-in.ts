@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
-import { showToast } from '../ui/toast';
+import { showToast } from '../../ui/toast';
 import { billsLocally, restore } from './billing';
 import { account, useAccount } from './session';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Field } from './Field';
-import { List } from './layout';
-import { Text } from './Text';
+import { Field } from '../Field';
+import { List } from '../layout';
+import { Text } from '../Text';
 
 export const SEARCH_FROM = 9;
 const MOST_SHOWN = 20;

@@ -10,11 +10,11 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { Icon } from './Icon';
-import { List, Section } from './layout';
-import { Notice } from './Notice';
-import { Row } from './Row';
-import type { SkinProfile } from './SkinProfileFields';
+import { Icon } from '../Icon';
+import { List, Section } from '../layout';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import type { SkinProfile } from '../SkinProfileFields';
 
 interface Props {
   grade: Grade;

@@ -1,13 +1,13 @@
 import { isPremium } from '@skingrade/core';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { openFreshDatabase } from '../testing/database';
-import { seedPremium, TEST_ACCOUNT } from '../testing/premium';
-import { refusal, serve } from '../testing/server';
-import { api } from './api';
+import { openFreshDatabase } from '../../testing/database';
+import { seedPremium, TEST_ACCOUNT } from '../../testing/premium';
+import { refusal, serve } from '../../testing/server';
+import { api } from '../api';
 import { checkEntitlement, purchase } from './billing';
 import { entitlement } from './entitlement';
-import { layout } from './layout';
+import { layout } from '../layout';
 import { account, forgetAccount } from './session';
 
 // The native module under expo-secure-store, whose own checks of keys and values still run.

@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { Button } from './Button';
-import { dotted } from './format';
-import { Icon } from './Icon';
-import { Inline, Stack } from './layout';
-import { Heading, Text } from './Text';
-import { Touchable } from './Touchable';
+import { Button } from '../Button';
+import { dotted } from '../format';
+import { Icon } from '../Icon';
+import { Inline, Stack } from '../layout';
+import { Heading, Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const SHOWN_AT_FIRST = 2;
 

@@ -1,4 +1,4 @@
-import { formatPrice } from './format';
+import { formatPrice } from '../format';
 
 interface Pack {
   priceMinor: number | null;

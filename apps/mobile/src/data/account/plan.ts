@@ -1,7 +1,7 @@
 import { PLANS } from '@skingrade/contract';
 import { FREE_GRADES_PER_MONTH, OFFLINE_GRACE_DAYS } from '@skingrade/core';
-import { formatDate } from '../ui/format';
-import { useNow } from './clock';
+import { formatDate } from '../../ui/format';
+import { useNow } from '../clock';
 import { entitlement, usePremium } from './entitlement';
 
 export interface Plan {

@@ -14,9 +14,9 @@ import {
 } from '@skingrade/core';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { Button } from './Button';
-import { Stack } from './layout';
-import { Notice } from './Notice';
+import { Button } from '../Button';
+import { Stack } from '../layout';
+import { Notice } from '../Notice';
 import { describeClash } from './routine-format';
 
 const WARNING_TITLES = {

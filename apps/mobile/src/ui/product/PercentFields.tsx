@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { Button, IconButton } from './Button';
-import { Field, FieldError } from './Field';
-import { Inline, Section, Stack } from './layout';
-import { Picker } from './Picker';
+import { Button, IconButton } from '../Button';
+import { Field, FieldError } from '../Field';
+import { Inline, Section, Stack } from '../layout';
+import { Picker } from '../Picker';
 
 interface Typed {
   activeId: string;

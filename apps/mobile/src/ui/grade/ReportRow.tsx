@@ -1,7 +1,7 @@
 import type { Letter } from '@skingrade/core';
-import { dotted, formatDate } from './format';
+import { dotted, formatDate } from '../format';
 import { GradeBadge } from './GradeBadge';
-import { Row } from './Row';
+import { Row } from '../Row';
 
 interface Props {
   title: string;

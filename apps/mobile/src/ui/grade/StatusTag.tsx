@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { Glyph } from './Icon';
-import { Tag } from './Tag';
-import type { Tone } from './theme';
+import type { Glyph } from '../Icon';
+import { Tag } from '../Tag';
+import type { Tone } from '../theme';
 
 export const statusLooks: Record<Status, { tone: Tone; icon: Glyph }> = {
   working: { tone: 'good', icon: Check },

@@ -1,7 +1,7 @@
 import { serverBilling, unwrap, type Entitlement, type ProductId, type Result } from '@skingrade/contract';
 import { useQuery } from '@tanstack/react-query';
-import { api } from './api';
-import { transact } from './database';
+import { api } from '../api';
+import { transact } from '../database';
 import { checkedNow, entitlement } from './entitlement';
 import { localBilling } from './local-billing';
 import { account } from './session';

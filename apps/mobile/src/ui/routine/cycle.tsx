@@ -15,12 +15,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type Glyph } from './Icon';
-import { Inline, Stack } from './layout';
+import { Icon, type Glyph } from '../Icon';
+import { Inline, Stack } from '../layout';
 import { SLOT_LABELS } from './routine-format';
-import { Tag } from './Tag';
-import { Heading, Text } from './Text';
-import { radius, space, TARGET, useColors, type Tone } from './theme';
+import { Tag } from '../Tag';
+import { Heading, Text } from '../Text';
+import { radius, space, TARGET, useColors, type Tone } from '../theme';
 
 export const SLOT_ICONS: Record<Slot, Glyph> = { AM: Sun, PM: Moon };
 

@@ -16,7 +16,7 @@ import {
   type Traits,
   type UseBy,
 } from '@skingrade/core';
-import { categoryLabel, counted, dotted, formatDate } from './format';
+import { categoryLabel, counted, dotted, formatDate } from '../format';
 
 export const SLOT_LABELS: Record<Slot, string> = { AM: 'Morning', PM: 'Evening' };
 

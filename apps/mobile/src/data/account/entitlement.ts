@@ -1,9 +1,9 @@
 import { entitlementSchema, type Entitlement } from '@skingrade/contract';
 import { isPremium } from '@skingrade/core';
 import * as v from 'valibot';
-import { useNow } from './clock';
-import { defineDocument, transact } from './database';
-import { instantSchema, now } from './schemas';
+import { useNow } from '../clock';
+import { defineDocument, transact } from '../database';
+import { instantSchema, now } from '../schemas';
 
 export const entitlement = defineDocument(
   'entitlement',
