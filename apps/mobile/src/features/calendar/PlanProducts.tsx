@@ -12,7 +12,7 @@ import { describeRepeat, describeTraits } from '../../ui/routine/routine-format'
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { ShelfList } from '../../ui/product/ShelfList';
-import { WithArt } from '../../ui/WithArt';
+import { WithArt } from '../../ui/product/WithArt';
 
 interface Props {
   shelf: ShelfProduct[];

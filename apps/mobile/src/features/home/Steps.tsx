@@ -11,7 +11,7 @@ import { List, Stack } from '../../ui/layout';
 import { describeTraits, SLOT_LABELS } from '../../ui/routine/routine-format';
 import { Tag } from '../../ui/Tag';
 import { space } from '../../ui/theme';
-import { WithArt } from '../../ui/WithArt';
+import { WithArt } from '../../ui/product/WithArt';
 
 interface Change {
   productIds: string[];
