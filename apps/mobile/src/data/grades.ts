@@ -9,7 +9,7 @@ import {
 } from '@skingrade/core';
 import { dequal } from 'dequal';
 import * as v from 'valibot';
-import { defineTable, newId, Q, transact, useStored, type Transaction } from './database';
+import { defineTable, newId, Q, readAhead, transact, useStored, type Transaction } from './database';
 import { clearDraft } from './draft';
 import { entitlement } from './account/entitlement';
 import { gradeInputOf, products, type NewProduct, type Product } from './products';
@@ -45,7 +45,11 @@ async function spend(transaction: Transaction, { letter }: Grade): Promise<boole
  * Stores a product with its grade and uses quota, in one step. Resolves to the grade's id, or to null,
  * with nothing stored, when the month's free grades are used up.
  */
-export const storeGrade = (fields: NewProduct | Product, grade: Grade): Promise<string | null> =>
+export const storeGrade = (
+  fields: NewProduct | Product,
+  grade: Grade,
+  showFirst?: (gradeId: string | null) => Promise<void>,
+): Promise<string | null> =>
   transact(async (transaction) => {
     const date = new Date();
     const left = gradesLeft(await usage.read(), localDay(date));
@@ -58,7 +62,7 @@ export const storeGrade = (fields: NewProduct | Product, grade: Grade): Promise<
     transaction.put(grades, { id, productId: product.id, createdAt: now(), sample, grade });
     if (!('id' in fields)) clearDraft(transaction);
     return id;
-  });
+  }, showFirst);
 
 /** A product's stored grade, if it has one, and the grade that the current reference gives it. */
 async function gradeAgain(product: Product): Promise<[StoredGrade, Grade] | null> {
@@ -107,12 +111,16 @@ async function readReports(...clauses: Q.Clause[]): Promise<Report[]> {
   });
 }
 
-export const useReport = (gradeId: string): Report | null | undefined =>
-  useStored(
+const reportQuery = (gradeId: string) =>
+  [
     ['report', gradeId],
     [grades, products],
     async () => (await readReports(Q.where('id', gradeId)))[0] ?? null,
-  );
+  ] as const;
+
+export const useReport = (gradeId: string): Report | null | undefined => useStored(...reportQuery(gradeId));
+
+export const readReportAhead = (gradeId: string) => readAhead(...reportQuery(gradeId));
 
 export const useRecentReports = (count: number): Report[] | undefined =>
   useStored(['reports', count], [grades, products], () =>

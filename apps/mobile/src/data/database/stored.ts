@@ -2,25 +2,26 @@ import { keepPreviousData, useQuery, type Query } from '@tanstack/react-query';
 import { queryClient } from '../query-client';
 import type { Table } from './table';
 
+type Reading<Result> = [key: readonly unknown[], tables: readonly Table[], read: () => Promise<Result>];
+
+const queryOf = <Result>(...[key, tables, read]: Reading<Result>) => ({
+  queryKey: ['stored', ...key],
+  queryFn: read,
+  meta: { tables },
+  staleTime: Infinity,
+  gcTime: 0,
+});
+
 /**
  * Reads from the database, and again whenever one of `tables` changes. The result is undefined only
  * until the first read ends, so `read` gives null for "nothing there".
  */
-export function useStored<Result>(
-  key: readonly unknown[],
-  tables: readonly Table[],
-  read: () => Promise<Result>,
-): Result | undefined {
-  return useQuery({
-    queryKey: ['stored', ...key],
-    queryFn: read,
-    meta: { tables },
-    staleTime: Infinity,
-    gcTime: 0,
-    placeholderData: keepPreviousData,
-    throwOnError: true,
-  }).data;
+export function useStored<Result>(...reading: Reading<Result>): Result | undefined {
+  return useQuery({ ...queryOf(...reading), placeholderData: keepPreviousData, throwOnError: true }).data;
 }
+
+/** Lets a screen that opens straight afterwards have its `useStored` value in its first frame. */
+export const readAhead = <Result>(...reading: Reading<Result>) => queryClient.query(queryOf(...reading));
 
 export async function refreshStored(changed: readonly Table[]): Promise<void> {
   const predicate = ({ meta }: Query) =>

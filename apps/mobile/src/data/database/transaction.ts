@@ -17,9 +17,11 @@ type Changes = Map<Table, Map<string, Identified | null>>;
 /**
  * Runs `work` with no other writer, then commits all that it put and removed, or none of it. Reads inside
  * see the data as it was before. Resolves when the change is on disk and on screen. Do not nest it.
+ * `showFirst` runs between the two, for a screen that should not wait while those behind it read again.
  */
 export async function transact<Result>(
   work: (transaction: Transaction) => Result | Promise<Result>,
+  showFirst?: (result: Result) => Promise<void>,
 ): Promise<Result> {
   const changes: Changes = new Map();
   const record = (table: Table, id: string, row: Identified | null) => {
@@ -33,7 +35,11 @@ export async function transact<Result>(
     if (changes.size > 0) await commit(changes);
     return outcome;
   });
-  await refreshStored([...changes.keys()]);
+  try {
+    await showFirst?.(result);
+  } finally {
+    await refreshStored([...changes.keys()]);
+  }
   return result;
 }
 

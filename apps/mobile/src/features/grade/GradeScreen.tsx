@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { draft } from '../../data/draft';
 import { emptyForm } from '../../data/product-form';
 import { currencyOf, profile } from '../../data/profile';
@@ -8,9 +8,7 @@ import { GradeForm } from './GradeForm';
 const Form = memo(GradeForm, (before, after) => before.revision === after.revision);
 
 export function GradeScreen() {
-  const latest = draft.useValue();
-  // After Submit, the report is drawn before the empty form behind it.
-  const stored = useDeferredValue(latest) ?? latest;
+  const stored = draft.useValue();
   const user = profile.useValue();
   if (!stored || !user) return null;
   const currency = currencyOf(user);

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { gradeProduct, readLabel } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
-import { storeGrade } from '../../data/grades';
+import { readReportAhead, storeGrade } from '../../data/grades';
 import { fieldOf, type ProductForm } from '../../data/product-form';
 import { gradeInputOf, type NewProduct } from '../../data/products';
 import { useReference } from '../../data/reference';
 import { Button } from '../../ui/Button';
 import { undecided } from '../../ui/product/LabelReview';
+
+const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
 interface Props {
   form: UseFormReturn<ProductForm, unknown, NewProduct>;
@@ -25,6 +27,14 @@ export function SubmitButton({ form, reveal }: Props) {
     reveal(field);
   };
 
+  async function show(gradeId: string | null) {
+    if (gradeId === null) return navigation.navigate('Paywall', { reason: 'quota' });
+    await readReportAhead(gradeId);
+    navigation.navigate('Report', { gradeId });
+    // One frame draws the report's first screenful, and the next the rest of it.
+    await nextFrame().then(nextFrame);
+  }
+
   async function grade(product: NewProduct) {
     const read = readLabel(product.inciText, reference, product);
     const [question] = read.ok ? undecided(read.label, product.keepAsTyped) : [];
@@ -33,9 +43,7 @@ export function SubmitButton({ form, reveal }: Props) {
     const result = gradeProduct(gradeInputOf(product), reference);
     if (!result.ok) return refuse(fieldOf(result.error), result.error.message);
 
-    const gradeId = await storeGrade(product, result.grade);
-    if (gradeId === null) navigation.navigate('Paywall', { reason: 'quota' });
-    else navigation.navigate('Report', { gradeId });
+    await storeGrade(product, result.grade, show);
   }
 
   const { mutate, isPending } = useMutation({
