@@ -18,9 +18,9 @@ it('keeps the percentage of a name that the user picks', () => {
 });
 
 it('offers the one name that an unrecognised one is close to', () => {
-  const onChange = review('Aqua, Niacinamine, Glycerin');
-  press('Yes: read Niacinamine as Niacinamide');
-  expect(onChange).toHaveBeenCalledWith({ inciText: 'Aqua, Niacinamide, Glycerin' });
+  const onChange = review('Aqua, Bakuchial, Glycerin');
+  press('Yes: read Bakuchial as Bakuchiol');
+  expect(onChange).toHaveBeenCalledWith({ inciText: 'Aqua, Bakuchiol, Glycerin' });
 });
 
 it('folds a long run of repairs away until it is asked for', () => {
