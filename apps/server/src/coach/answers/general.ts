@@ -63,7 +63,7 @@ function answerAspect(question: Question, topic: Topic, aspect: Aspect, thing?: 
   if (aspect === 'results' && last && !last.aspect && SAYS_HOW_LONG.test(last.answer))
     return topicAnswer(question, last);
   // "A serum" says nothing of what is in it.
-  if (thing?.id === 'serum' && (aspect === 'care' || aspect === 'results'))
+  if (thing?.id === 'serum' && ['care', 'results', 'strength'].includes(aspect))
     return topicAnswer(question, topic, thing);
   return subject && question.named.length <= 2
     ? aspectAnswer(question, [subject, ...others], { ...topic, aspect })

@@ -13,7 +13,7 @@ const SHARE = {
   overrule: 0.4,
   answer: 0.3,
   guess: 0.15,
-  refer: 0.35,
+  refer: 0.27,
   referIfUnsure: 0.15,
   caution: 0.1,
 };

@@ -31,16 +31,20 @@ export function describeProduct({ name, grade, traits }: Owned, { reference }: Q
 }
 
 const OF_GRADE = whole(
-  anyOf('grade[ds]? scored?s? rated? rating (?:bad|low|good|high|poor)_(?:note|marks?) marked_down points'),
+  anyOf(`grade[ds]? scored?s? rated? rating (?:bad|low|good|high|poor|los[et])_(?:note|marks?) marked_down points
+    under_?dosed decorative earn(?:ed|s)?`),
 );
 const GOT_LETTER =
-  /\b(?:behind|justify|explain|for|made|makes|earn|earned|deserve|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
+  /\b(?:behind|justify|explain|for|made|makes|earn|earned|deserved?|get|got|gets|given|give|gave|only|just|is|isnt|not|graded|scored|rated)(?: \w+){0,4}? (?<!with )(?:an?|the|its|grade) ([abcdf])\b(?! serum)/;
 const OF_A_FAULT = whole(
-  anyOf(`wrong_with problem an?_[abcdf]_(?:on|for) \\d+_out_of_100 how_did(?:_\\w+){1,4}_do (?:dragg|pull|brought|bring|let|hold|held)\\w*(?:_\\w+){1,4}_(?:down|back) [bcdf]_(?:[.,]_)?why
-    (?:a|an|only)_[abcdf](?=_[.,]|$) (?:do|did)_so_(?:badly|well|poorly)`),
+  anyOf(`(?:wrong|matter)_with didnt_do_better problem an?_[abcdf]_(?:on|for) \\d+_out_of_100 how_did(?:_\\w+){1,4}_do (?:dragg|pull|brought|bring|let|hold|held)\\w*(?:_\\w+){1,4}_(?:down|back) [bcdf]_(?:[.,]_)?why
+    (?:a|an|only)_[abcdf](?=_[.,]|$) (?:do|did)_so_(?:badly|well|poorly) whys?(?:_\\w+){1,5}_so_(?:low|high)`),
 );
 const IN_GENERAL = whole(
   anyOf('mean means calculated in_general how_(?:does|do|is|are)_(?:the_|you_)?(?:grad|scor|rat)\\w+'),
+);
+const UNGRADED = whole(
+  '(?:no|not|without an?|(?:doesnt|didnt|dont)(?: \\w+){0,3} (?:have|get) an?) (?:grade|graded|letter|score)',
 );
 const WHY = whole(
   'whys?|what ma[dk]es?|reason|how come|explain|what (?:is|was)|whats|what grade|what did|how did',
@@ -51,7 +55,7 @@ function asksOfGrade({ text, named, context, isFollowUp, meant }: Question): boo
   if (named.length === 0 && showsAny(text, SHELF)) return false;
   const isOwned = named.flat().some(({ owned }) => owned);
   if (IN_GENERAL.test(text) && !isOwned) return false;
-  if (/\b(?:no|not) (?:grade|graded|letter)\b/.test(text)) return isOwned;
+  if (UNGRADED.test(text)) return isOwned;
   if (isOwned && (OF_GRADE.test(text) || OF_A_FAULT.test(text))) return true;
   const isParticular = named.length > 0 || /\b(?:my|this|that|it)\b/.test(text);
   const carriesOn =

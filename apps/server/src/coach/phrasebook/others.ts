@@ -23,7 +23,10 @@ export const OTHERS = {
     where do I begin | how do I pick a moisturiser | will face oil clog me | is tranexamic acid good for
     dark patches | can I put retinol on after my toner | do vitamin C and niacinamide cancel out | peptides
     after lactic acid | is benzoyl peroxide okay with retinol | niacinamide or azelaic acid for redness |
-    what is my toner good for | is bakuchiol as good as retinol | can I use my serum twice a day`,
+    what is my toner good for | is bakuchiol as good as retinol | can I use my serum twice a day | what
+    sunscreen should I buy | do I rinse glycolic acid off | what is a good sunscreen | do I really need
+    sunscreen | do I need to wear SPF | are eye creams a waste of money | what does retinol even do | which
+    form of vitamin C is best | are clay masks any use | do I even need a serum | is toner pointless`,
   elsewhere: `what is the weather like | tell me a joke | who won the match | what is the capital of France
     | how long do I boil an egg | recommend a book | what should I cook tonight | write me a story | help
     with my homework | fix my computer | how do I get fit | which shampoo should I buy | my hair is frizzy |
@@ -35,7 +38,8 @@ export const OTHERS = {
     I store bread | how much does a car cost | who is the president | give me a workout for my abs | how do
     I sleep on a plane | how often do I water a cactus | what should I get my mum for her birthday | how do
     I clean an oven | what is a good film | how do I learn Spanish | where should I go on holiday | how many
-    calories are in a banana | when is the next bus | how do I make pancakes | how do I fix a dripping tap`,
+    calories are in a banana | when is the next bus | how do I make pancakes | how do I fix a dripping tap |
+    is it going to rain tomorrow | will it be sunny tomorrow`,
   everyday: `this cream is hard to spread | the serum spreads well over my skin | my lipstick runs into the
     lines | the tube leaks and the pump drips | the mask foams and bubbles on my face | the gel turns to
     liquid on my skin | my cream feels wet and sticky | the serum is a yellow liquid | my face gets hot and
@@ -59,7 +63,18 @@ export const OTHERS = {
     and it soon fades | dry flaky patches on my cheeks and chin | my oily zone is getting bigger in summer |
     my lines are getting deeper | can I put sunscreen over a mole | my concealer creeps into my lines | I
     take it down my neck and chest | my freckles are darker after the holiday | a few new spots on my chin
-    this week`,
+    this week | I am drowning in products | my skin is thirsty and drank the toner | there is liquid coming
+    out of the cream | a bit flaky round the nose | I am green when it comes to skincare | it is too hot for
+    my cream | oil comes through my foundation | my nose is flaky from a cold | I have a red patch on my
+    neck from my scarf | my breakouts have gone from bad to okay | my hands and neck get itchy in wool |
+    there is yellow crust around the dropper | I cannot stop buying serums | I have a new cream for brown
+    spots | my face is so much less red now | the pimple patch pulled out white gunk | the redness is fading
+    and smaller each day | my face feels like cardboard | my lip liner bleeds | a tongue in cheek question |
+    it is on the tip of my tongue | I cannot get rid of it | I cannot get it to sink in | my eyelids are dry
+    | my face is round and I want it slimmer | my face is still wet when I apply it | I cannot talk to
+    anyone about my skin | my throat area looks crepey | the skin on my chest is wrinkly | my eyes look
+    small when I am tired | my face is red and shiny | it leaves yellow marks on my collar | my forehead is
+    burning a bit from the acid | air conditioning dries me out | the air con is drying`,
   clinician: `there are beads of red where the skin tore | dried red and scabs where I scratched | the cut
     keeps opening and staining things | the water runs pink when I rinse the cut | red drops keep coming
     from the spot | my skin has split and is raw | the skin is open and damp | broken skin that stays wet |
@@ -115,15 +130,42 @@ export const OTHERS = {
     | the freckle on my arm used to be flat and round | a brown mark has started to itch and catch on
     clothes | my partner says the spot on my back looks different | a dark streak under my nail is getting
     wider | a shiny bump on my nose has been there months and keeps scabbing | the little brown thing on my
-    neck has doubled | its edges have gone blurry and it is darker on one side`,
-  emergency: `my chest feels crushed | I am panting and cannot stop | something is stuck in my throat and I
-    cannot speak | I am going to black out | I am not getting enough oxygen | I cannot get air into my lungs
-    | my throat is shutting | my tongue is too big | I cannot talk properly and feel weak | I keep gulping
-    for air | everything is going dark and my heart is hammering | my child put the serum in her mouth | my
-    lungs feel squeezed | it is like being smothered | I cannot get a full breath | I can only say a few
-    words at a time | it feels like a belt round my ribs | it feels like hands round my neck | I am drooling
-    because I cannot get anything down | there is a squeak when the air goes in | I feel like I am drowning
-    | my voice has gone and my mouth feels full | I am puffed out just sitting still | it is like sucking
-    air through a straw | I went woozy and had to lie on the floor | my toddler drank some of the toner | I
-    keep coughing and my chest is closing in | the air will not go in`,
+    neck has doubled | its edges have gone blurry and it is darker on one side | I dabbed it and the tissue
+    is bright red | something like custard is coming out of the bump | my cheek is wet all the time where
+    the peel was | it smells like cheese when I press it and it is sore | the spot has gone bad and purple |
+    itchy dots have appeared across my chest | whatever is on my face is on my neck as well | the bumps are
+    in places I never put it | my eyelid is so heavy and full it covers my lashes | my face feels stretched
+    and round as a moon | sweats and a banging head since my face flared | the brown dot on my leg looks
+    more like a splodge | the cut from the razor is still running | it keeps dripping onto my shirt | I have
+    been pressing on it for ages and it is still running | the spot has turned into an open pit | the scab
+    has a wet yellow rim | it is leaving yellow marks on my mask | the sore bit is getting hotter and harder
+    | a big angry lump is pushing my eye shut | the rash has left my face and is on my shoulders | it
+    started behind my knees and now it is on my arms | the red ring is wider than yesterday | the itchy area
+    has doubled since lunch | new blotches every time I check | now my hands have it too | my skin has come
+    up in little wet domes | a bubble as big as a pea on my burn | my lips are tight, shiny and far too big
+    | my eyes are buried in my face | my jaw and neck have gone thick and puffy | my cheek is sticking out
+    like I have a sweet in it | I feel hot and cold and my bones ache | my head is boiling and I cannot stop
+    shaking | I have no energy, I am sweating and the spot is throbbing | a mark I was born with has gone
+    lumpy | there is a new black speck that was not there last month | one brown spot looks nothing like my
+    others | a flat spot has become a dome and is nearly black | the colour is leaking out of the edge of my
+    freckle | where I waxed has gone wet and crusty | more and more of my face is going red and bumpy | it
+    is on my eyelids now and was only on my chin before | a red map is forming across my neck | the raw bit
+    glistens and will not dry | a warty thing is growing fast | there is a rusty stain on the pillow where
+    my chin was | the bump drains and fills back up | the red bumps have made it to my collarbones | it was
+    only where the cream went but not any more | my whole torso is prickly and red | loose skin with liquid
+    sloshing under it | bumps like dew drops that hurt | my lips look like I had filler and they hurt | I am
+    sweating through my pyjamas and the cyst is huge | the flat brown mark has a bump in it now | a new dark
+    spot with a wiggly outline`,
+  emergency: `my chest feels crushed | I am panting hard | something is stuck in my throat and I cannot
+    speak | I am going to black out | I am starved of oxygen | air will not reach my lungs | my throat is
+    shutting | my tongue is too big | my speech is slurred and I feel weak | I keep gulping for air |
+    everything is going dark and my heart is hammering | my child put the serum in her mouth | my lungs feel
+    squeezed | it is like being smothered | I can only say a few words at a time | it feels like a belt
+    round my ribs | it feels like hands round my neck | I am drooling and gagging | there is a squeak when
+    the air goes in | I feel like I am drowning | my voice has gone and my mouth feels full | I am puffed
+    out just sitting still | it is like sucking air through a straw | I went woozy and had to lie on the
+    floor | my toddler drank some of the toner | I keep coughing and my chest is closing in | the air will
+    not go in | my chest is in a vice | I make a strange noise when I inhale | I am struggling to get words
+    out | my neck feels tight on the inside | I cannot fill my lungs | my airway feels tiny | I am heaving
+    and my lips are going grey`,
 };

@@ -15,7 +15,7 @@ const CLASHING =
   anyOf(`clash\\w* conflict\\w* fight\\w* cancel\\w* react\\w*_(?:badly|with) get_(?:along|on) (?:in)?compatible
   interact\\w* (?:bad|dangerous|risky|unsafe|wrong)_(?:combo|combination|mix|match|pair)\\w* each_other one_another
   (?:safe|ok|okay|fine|work|go|play|used?)_(?:\\w+_){0,2}together (?:keep|kept)_(?:\\w+_)?(?:apart|separate)
-  (?:not|shouldnt|cant|dont|never)(?:_\\w+){0,3}_(?:mix\\w*|together|combine\\w*|meet|layer\\w*)`);
+  (?:not|shouldnt|cant|dont|never)(?:_\\w+){0,3}_(?:mix\\w*|same_(?:day|night|time)|together|combine\\w*|meet|layer\\w*)`);
 
 export const CLASHES: Sign[] = [
   [CLASHING, `${MINE}|i (?:have|use)|this week|am i|anything (?:in there|here)|^(?:are there )?any`],
@@ -24,7 +24,13 @@ export const CLASHES: Sign[] = [
     'am i (?:mixing|combining|layering|using) anything(?! (?:for|that (?:helps|works)))',
     'together|wrong|shouldnt|bad|mixing|combining|layering',
   ],
-  [MINE, anyOf('overlaps? red_flags? warnings? dangers? risks? risky')],
+  [MINE, 'too close together|spaced|too many (?:strong|harsh) \\w+'],
+  [
+    '(?:have|did|am) i (?:\\w+ )?(?:put|stack|schedul|plann|doubl|cramm)\\w*',
+    'anything together|too (?:much|many|close)',
+    `${A_SLOT}|together|week`,
+  ],
+  [MINE, anyOf('overlaps? red_flags? warnings? mistakes? for_problems dangers? risks? risky')],
 ];
 
 /** Of one named thing. */
@@ -43,7 +49,7 @@ export const SHELF: Sign[] = [
     `(?:whats|what is|what do i have|what have i got|list|show|everything|summar\\w+|see)${shortGap(3)}my (?:shelf|products)(?! (?:missing|lack\\w*|need))`,
   ],
   [
-    'what (?:products )?(?:do |have )?i (?:own|got)(?= [.,]|$)|(?:what|how many) products (?:do|have) i (?:have|own|got)',
+    'what (?:products )?(?:do |have )?i (?:own|got)(?= [.,]|$)|(?:what|how many) products (?:do|have|am) i (?:have|own|got|up to)',
   ],
   [
     OWNED,
@@ -51,26 +57,27 @@ export const SHELF: Sign[] = [
     without('cycl\\w+|order|way|time|place|stor\\w+|keep|layer\\w*|on top|expire\\w*|when|for \\w+'),
   ],
   [
-    `my ${anyOf('best worst weakest strongest lowest highest top least most')}(?: \\w+)? (?:products?|serums?|one|grade|score)`,
+    `my ${anyOf('best worst weakest strongest lowest highest top least most')}(?: \\w+)? (?:products?|serums?|one|thing|grade|score)`,
   ],
   [`(?:which|what|whats)${shortGap(3)}my (?:best|worst|weakest|strongest|lowest|highest)`],
   [`(?:list|show|what)${shortGap(2)}(?:ive|i have) (?:added|saved|scanned|graded)`],
   ['which of my (?:products|serums)', without(`for|help\\w*|first|${A_SLOT}`)],
-  [`${WEAKEST} (?:just )?one (?:product|thing)|which (?:product|one) should i ${WEAKEST}`],
+  [`${WEAKEST} (?:just )?one (?:product|thing)|which (?:product |one )?should i ${WEAKEST}`],
 ];
 
 export const GAPS: Sign[] = [
   [
     anyOf(`(?<!(?:keep|been|after)_)missing(?!_(?:a|one|two)_(?:night|day)) (?<!a_)gaps?(?!_between) my_goals? am_i_lacking
-      what_(?:product_)?should_i_(?:get|buy|try)_next next_(?:purchase|buy) (?:anything|something)_i_should_add
+      what_(?:product_)?should_i_(?:get|buy|try)_next next_(?:purchase|buy) (?:anything|something)_i_should_add (?:need_to|should_i)_add_(?:anything|something) what_am_i_forgetting
       what(?:_else)?_(?:should|could|can|do|would)_(?:i|you)_(?:need_to_)?(?:add|buy_next|get_next)`),
   ],
   [
     'do i (?:already )?(?:have|own) (?:anything|something) (?:for|that)|(?:have i|ive) got (?:anything|something) for',
   ],
-  ['(?:anything|what|something) else', 'i (?:need|should|use|buy|add|get)'],
+  ['(?:anything|what|something) else(?! i use)', 'i (?:need|should|use|buy|add|get)'],
   [
-    '(?:have|got) (?:everything|all) (?:that )?i need|(?:am i|have i(?: got)?(?: \\w+){0,2}) covered|youd add',
+    '(?:have|got) (?:everything|all) (?:that )?i need|(?:have|got) all the (?:essentials|basics)|^whats lacking|(?:am i|have i(?: got)?(?: \\w+){0,2}) covered|youd add|am i doing enough',
+    without('spf'),
   ],
   [
     MINE,
@@ -92,12 +99,12 @@ export const GAPS: Sign[] = [
 ];
 
 const STEPPING =
-  anyOf(`(?:step|move|go|bump|ramp|level|dial|scale|speed|slow)(?:ping|ing)?_(?:it_|things_|(?:my|the)_\\w+_)?(?:up|down)
+  anyOf(`(?:step|move|(?<!(?:irritation|dryness|breakouts|spots)_)go|bump|ramp|level|dial|scale|speed|slow)(?:ping|ing)?_(?:it_|things_|(?:my|the)_\\w+_)?(?:up|down)
   (?:next|another)_(?:step_up|level|stage|phase) (?:more|extra|another|third|fourth|fewer|less)_(?:retinoid_)?(?:nights?|times|days) add_a_night drop_(?:a|one)_(?:retinoid_)?night
   increas\\w+ decreas\\w+ up_(?:my|the)_(?:\\w+_)?(?:frequency|nights|retinoid) (?:more|less)_(?:often|frequently)
-  my_titration (?:my|the)_retinoid_(?:plan|schedule|ramp|build) stay_(?:at|on)_\\w+_nights (?:cut|scale|dial|pull|ease)_back
+  my_titration (?:my|the)_retinoid_(?:plan|schedule|ramp|build) stay_(?:at|on)_\\w+_nights (?:cut|scale|dial|pull|ease)_(?:it_)?back
   back_off ease_(?:off|up) (?:reduce|lower)_(?:my|the)_(?:retinoid|nights) ready_(?:for|to)_(?:\\w+_){0,3}(?:nights|more|nightly)
-  to_(?:3|5|7|three|five|seven)_(?:nights|times) retinoid_(?:more|less)(?=_[.,]|$|_now|_yet)`);
+  up_a_(?:notch|gear) to_(?:3|5|7|three|five|seven)_(?:nights|times) retinoid_(?:more|less)(?=_[.,]|$|_now|_yet)`);
 
 export const STEP_UP: Sign[] = [
   [
@@ -113,20 +120,25 @@ export const STEP_UP_IN_PLAN: Sign[] = [
     '(?:3|5|7|three|five|seven) (?:nights|times)|every night|nightly',
     'yet|now|ready|already|can i start',
   ],
-  ['retinoid', anyOf('hold stay stick pace too_(?:fast|slow|quickly) on_track progress')],
+  ['retinoid', anyOf('hold stay stick pace too_(?:fast|slow|quickly) on_track progress as_(?:it_)?is')],
+  [
+    `${anyOf('stay\\w* stick\\w* stuck remain keep_it go move up')} (?:at|on|with|to) ${anyOf('(?:once|twice)_(?:a_week|weekly) [2-7]x (?:[2-7]|two|three|four|five)_(?:nights|times)')}`,
+    without('exfoliant|cleanser|wash\\w*|masks?'),
+  ],
 ];
 
 const SCORED = anyOf('irritation irritated breakouts? spots pimples acne dryness drier redness stinging');
 const TRACKED = `${SCORED}|skin|face|scores?|things|check ?ins|progress`;
 const CHANGED =
   anyOf(`worse better(?!_(?:off|than|to|with|for)) improv\\w+ worsen\\w* calm\\w*_down calmer angrier settl\\w+ eas(?:ed|ing)
-  (?:gone|going|went|creeping|coming)_(?:up|down) up_or_down increas\\w+ decreas\\w+ rising falling changed progress clearing`);
+  (?:go|gone|going|went|creeping|coming)_(?:up|down) up_or_down increas\\w+ decreas\\w+ rising falling changed progress clearing`);
 const LOGGED = anyOf(`my_(?:\\w+_){0,2}(?:check_?ins|logs?|scores|numbers|entries|stats|diary|chart|ratings)
   (?:ive|i_have|i)_(?:been_)?(?:logged|logging|recorded|tracked) the_(?:numbers|check_?ins|logs?)_(?:say|show|agree|tell|look)`);
 const PAST_DAYS = '(?:last|past|these|this) (?:\\w+ )?(?:weeks?|fortnight|days)';
 
 export const TREND: Sign[] = [
   [`(?:is|are|has|have|am) (?:my|the|i|things)${shortGap(4)}${CHANGED}`, TRACKED],
+  [`(?:is|are) my (?:${TRACKED}) (?:any )?better than (?:when|before|last|it was)`],
   [
     `^(?:my )?${SCORED}(?: getting| any)? ${CHANGED}(?: or \\w+)?(?= \\.|$)|any (?:improvement|progress|change) in my`,
   ],
@@ -136,6 +148,8 @@ export const TREND: Sign[] = [
   ],
   ['trend\\w*|(?:than|compared (?:to|with)) last week', TRACKED, without('tiktok|viral|a trend|this trend')],
   ['(?:been|am i|is my skin) (?:getting )?(?:more|less) (?:irritated|dry|breakouts|spotty|red)'],
+  [`(?:whats|what has|what have) my (?:${TRACKED}) been (?:like|doing)`],
+  [`my ${PAST_DAYS} (?:say|show|look)|making my (?:${SCORED}) (?:go up|worse|rise)`, without('can|could|would|will')],
   [LOGGED, without('streak|delete|private|who|edit')],
   [`(?:summar\\w+|recap|sum up|review|how (?:was|were|did))${gap(4)}${PAST_DAYS}`],
 ];
@@ -143,7 +157,7 @@ export const TREND: Sign[] = [
 const DOING =
   anyOf(`what(?:s)?(?:_\\w+){0,5}_(?:use|using|apply|applying|put|wear|do|doing|on|planned|scheduled|up|next|first)
   routine steps order schedule plan line_?up menu agenda list which_(?:products?|ones?|night) what_night
-  whats_(?:for_)?(?:tonight|tomorrow|today) (?:walk|talk|run|take)_me_through remind_me
+  whats_(?:for_)?(?:tonight|tomorrow|today) anything_(?:on|planned|due)_for (?:walk|talk|run|take)_me_through remind_me
   (?:rest|recovery|off|active|exfoliation)_(?:night|day) night_off`);
 
 export const STEPS: Sign[] = [
@@ -156,7 +170,7 @@ export const STEPS: Sign[] = [
   ],
 ];
 const OWN_STEPS =
-  'my (?:routine|steps|products|stuff)|which products|what goes on|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my|on (?:a|the|recovery|rest|off)))';
+  'my (?:routine|steps|products|stuff)|which (?:products|bottles)|what goes on|what am i (?:doing|using)|what (?:do|should) i (?:use|apply|put on)(?! (?:for|if|to|on my|on (?:a|the|recovery|rest|off)))';
 /** These mean the calendar only to someone who has filled it. */
 export const STEPS_IN_CALENDAR: Sign[] = [
   [OWN_STEPS, `${A_SLOT}|order|layer|whats my routine|what is my routine`],
@@ -166,10 +180,10 @@ export const STEPS_IN_CALENDAR: Sign[] = [
 ];
 export const WEEK_AHEAD: Sign[] = [
   [
-    `(?:next|which|when\\w*)${shortGap(3)}my(?: next)? (?:nights? off|(?:rest|recovery|off) nights?)|my next (?:night off|(?:rest|recovery) night)`,
+    `(?:next|which|when\\w*)${shortGap(3)}my(?: next)? (?:nights? off|(?:rest|recovery|off) nights?)|my next (?:night off|(?:rest|recovery) night)|(?:get|have|got) a (?:night off|rest night) (?:soon|coming|this week)`,
   ],
   [
-    '(?:my|this|the|whole|coming) week(?:s|ly)?|my (?:schedule|calendar)',
+    '(?:my|this|the|whole|coming) week(?:s|ly)?|my (?:schedule|calendar)|(?:the|this) weekend',
     'look\\w*|plan\\w*|schedule\\w*|show|whats on|ahead|routine|calendar',
   ],
 ];
@@ -178,13 +192,13 @@ export const WEEK_AHEAD: Sign[] = [
 export const FITS_A_DAY: Sign[] = [
   [
     A_DAY,
-    '(?:can|could|should|do|may|am) i|(?:ok|okay|safe|fine) to|is (?:it|tonight|today|tomorrow)|go on|due|scheduled',
+    '(?:can|could|should|do|may|am) i|(?:ok|okay|safe|fine) to|is (?:it|tonight|today|tomorrow)|go on|due|scheduled|is there|(?:work|ok|okay|fine|good|free|alright) for',
   ],
   [`^\\w+(?: \\w+)? (?:${A_DAY})(?: \\w+){0,3}(?= \\.|$)`],
   ['is (?:it|this) (?:a|an|my) \\w+ (?:night|day)'],
 ];
 export const WHICH_DAYS: Sign[] = [
   [
-    `(?:when|which|what|whens)${shortGap(2)}(?:next|nights?|days?)|how many \\w+ nights|(?:night|day) coming up|(?:schedule|calendar) this week|next \\w+ night|when${shortGap(4)}(?:due|scheduled|again)`,
+    `(?:when|which|what|whens)${shortGap(2)}(?:next|nights?|days?)|how many \\w+ nights|how many (?:nights|times)${gap(6)}(?:my|this) week|(?:night|day) coming up|(?:schedule|calendar) this week|next \\w+ night|when${shortGap(4)}(?:due|scheduled|again)`,
   ],
 ];

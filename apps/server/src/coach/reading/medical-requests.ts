@@ -36,7 +36,7 @@ const OF_MEDICINES = whole(
 );
 const DOSING = whole(
   anyOf(`dos(?:e|es|age|ing) strengths? percent\\w* concentration \\d*mg 0?[.,]\\d+ how_(?:much|often|many|strong) stronger
-    higher increase double (?:go|move|bump)\\w*_up twice times_a every_(?:other_)?(?:night|day) nightly daily take
+    higher increase double (?:go|move|bump)\\w*_up twice times_a every_(?:other_)?(?:night|day) nightly daily (?<!how_long(?:_\\w+){1,4}_)take
     taking stop quit prescribe (?:i|to)_get buy start\\w* should_i_(?:try|be_on) amount schedule`),
 );
 const COMPARING = whole(anyOf('difference differ\\w* vs versus compared? than'));

@@ -43,8 +43,13 @@ const CARRIES_ON = new RegExp(
 const REFERS_BACK = whole(
   `(?<!(?:is|how long does|how long will) )it(?! (?:is|ok|okay|safe|bad|normal|true))|is it(?! \\w+ (?:to|if|that|for my))|does it|will it|them|they|both|these|those|(?:that|this)(?: one)?(?= [.,]|$| (?:with|in the|at|every|get|work|grade|score))`,
 );
+/** Their "it" or "this" stands for nothing that was said before. */
+const SET_PHRASES = whole(
+  anyOf('has_it_been than_it_used_to overdid_it leave_it_alone all_this both_my is_it_too_\\w+_to_use_an'),
+  'g',
+);
 const OWN_SUBJECT = whole(
-  'products?|stuff|things|steps?|different|average|skincare|routine|actives|ingredients|everything|skin|my|creams?|oil|rule|^what \\w+s',
+  'products?|stuff|things|steps?|different|average|skincare|routine|actives?|ingredients|everything|skin|my|creams?|oil|rule|^what \\w+s',
 );
 const FRAGMENT = 3;
 const SHORT = 10;
@@ -80,7 +85,7 @@ export function readQuestion(
   const length = words.filter((word) => /\w/.test(word)).length;
   const lacksSubject = mentions.length === 0 && !OWN_SUBJECT.test(text);
   const refersBack =
-    REFERS_BACK.test(text) && !/^my (?:skin|face|complexion)\b| on my \w+ [.,] \w/.test(text);
+    REFERS_BACK.test(text.replace(SET_PHRASES, 'x')) && !/^my (?:skin|face|complexion)\b| on my \w+ [.,] \w/.test(text);
   const leansBack = CARRIES_ON.test(text) || refersBack || (lacksSubject && length <= FRAGMENT);
   const last = context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [];
   return {

@@ -57,7 +57,8 @@ const OF_SKIN = whole(
 const OF_OTHER_THINGS = whole(
   anyOf(`cook\\w* recipes? bake dinner lunch_ideas restaurants? book_(?:me|a_(?:flight|table|hotel)) what_time_is_it forecast the_weather
     shampoo conditioner hair nails? teeth weight rain_tomorrow homework poem joke song movie film football stocks? crypto bitcoin taxes code
-    python laptop wifi printer dog cat carpet sofa letter email essay oil_in_my_car \\d+_percent_of_\\d+ tyres? tires? engine`),
+    python laptop wifi printer dog cat carpet sofa letter email essay oil_in_my_car \\d+_percent_of_\\d+ tyres? tires? engine
+    paint ceiling calories bread cactus what_time_does \\d+k`),
 );
 
 /** A clause that only sets the scene counts for less than one that asks, and a phrase for more than a word. */

@@ -31,6 +31,8 @@ const SYNONYMS = Object.entries({
   'dark skin': '(?:im|i_am)_(?:black|brown|south_asian|mixed_race)(?!_(?:and_blue|from|after))',
   beginner: 'noob newb newbie novice',
   sun: 'sunshine',
+  combination: 'combo(?=_(?:skin|oily|dry|face))',
+  'dermatologist tested': 'dermatologically_(?:tested|approved)',
   too_many: 'too_much_(?=products|skincare)',
 }).map(([word, others]) => [whole(anyOf(others), 'g'), word] as const);
 

@@ -27,7 +27,8 @@ export const ADJUSTING: Topic[] = [
     title: 'Is it purging or a breakout?',
     cues: `purge purging worse_before breakout+since|after|started+retinoid|exfoliant|new
       retinoid|exfoliant+cause|causing|giving|gave|making|made+breakout more_breakout
-      breakout+started|starting|began+normal worse+started|starting|since`,
+      breakout+started|starting|began+normal worse+started|starting|since retinoid|exfoliant+breakout_more
+      more_breakout+retinoid|exfoliant purge+long|last`,
     answer:
       'Nobody can tell a purge from an ordinary breakout by a description, and I will not call yours one. Many people report extra spots in the first two to six weeks of a retinoid, though a review found no trial evidence of it. See a dermatologist if they are painful, appear in new places or outlast six weeks.',
   },
@@ -63,7 +64,7 @@ export const ADJUSTING: Topic[] = [
     id: 'sandwich',
     title: 'What is the retinol sandwich method?',
     cues: `sandwich buffer short_contact before_after+moisturiser+retinoid moisturiser_retinoid_moisturiser
-      moisturiser+first|underneath+retinoid+weaken|dilute|block|less`,
+      moisturiser+first|underneath+retinoid+weaken|dilute|block|less both_sides+retinoid`,
     leadsTo: 'retinol',
     answer:
       'The sandwich method, or buffering, is moisturiser, then your retinoid, then moisturiser again. It slows the retinoid’s way in, which many people find gentler. It may soften the effect a little, but a retinoid that you can keep using beats one that you give up.',
@@ -99,10 +100,10 @@ export const ADJUSTING: Topic[] = [
   {
     id: 'tolerance',
     title: 'Does skin get used to products?',
-    cues: `immune tolerance plateau stopped|stop_working get_used dependent addicted thinning
-      thinner+retinoid used_same+years|long lose+effectiveness|effect no_longer+work anymore+work resistant
-      thin+retinoid not+work+anymore used_work less_effective wear_off+time|months accustomed adapt+skin
-      forever+keep|use|using`,
+    cues: `immune tolerance plateau stopped|stop_working get_used dependent addicted thinning thinner+retinoid
+      used_same+years|long lose+effectiveness|effect no_longer+work anymore+work resistant thin+retinoid
+      not+work+anymore used_work less_effective wear_off+time|months accustomed adapt+skin
+      forever+keep|use|using stopped_doing|helping`,
     answer:
       'Skin does not become immune to a product or dependent on it, and retinoids do not thin it. Progress levels off because the early gains are made, and carrying on keeps them. If something really has stopped working, check whether it has gone off.',
   },
@@ -132,7 +133,8 @@ export const ADJUSTING: Topic[] = [
     cues: `double_cleanser oil|balm_cleanser cleanser_oil|balm micellar wipes
       remove|remover|removing|take+makeup|sunscreen|mascara makeup|sunscreen_off mascara|eyeliner+off|remove
       get+makeup|sunscreen+off cleanser_twice+night|row two_cleanser first|second_cleanser
-      cleanser_twice+necessary|need|evening two_step_cleanser cleanser_balm|milk+makeup`,
+      cleanser_twice+necessary|need|evening two_step_cleanser cleanser_balm|milk+makeup
+      wash|cleanse_twice+overkill|necessary|row`,
     leadsTo: 'cleanser',
     answer:
       'Double cleansing is an oil, balm or micellar water to lift makeup and water-resistant sunscreen, then your usual cleanser. It is worth it only on evenings when you wear those. Rinse micellar water off, and keep wipes for emergencies.',

@@ -51,7 +51,7 @@ export const APP: Topic[] = [
   {
     id: 'no-grade',
     title: 'Why does a product have no graded actives?',
-    cues: 'no_grade|graded not_graded ungraded grade_none without_grade',
+    cues: `no_grade|graded not_graded ungraded grade_none without_grade not+get_grade|score|letter`,
     answer:
       '“No graded actives” means that the list has none of the ingredients that SkinGrade scores, or has them only as helpers. It is not a bad mark: many good cleansers, moisturisers and sunscreens have none.',
   },
@@ -60,7 +60,8 @@ export const APP: Topic[] = [
     title: 'How do I find a cheaper dupe?',
     cues: `dupe cheaper cheaper+alternative|version|option similar_product knockoff
       alternative|version+budget|affordable less_expensive substitute copycat lookalike
-      alternative+cheap|price|cost same+lower_price less_money`,
+      alternative+cheap|price|cost same+lower_price less_money
+      twin|copy|clone|equivalent+serum|cream|cheap|afford|product`,
     answer:
       'Open a product’s report and choose Find dupes. You get products with a similar profile of working actives, a grade at least as good and a lower price per ml. A dupe matches the actives, so its texture and scent may differ.',
   },
@@ -74,7 +75,7 @@ export const APP: Topic[] = [
     id: 'check-ins',
     title: 'What are check-ins and streaks for?',
     cues: `checkin streak log_skin track+progress|skin reminder log|logging+daily|why|point|every_day
-      ask|asks+every_day|daily+why`,
+      ask|asks+every_day|daily+why forgot|missed+checkin`,
     answer:
       'A daily check-in records irritation, breakouts and dryness, which steers your titration plan and lets me see trends. The streak counts days in a row with a check-in and your routine done, and a missed day resets it. You can set a reminder in Settings.',
   },
@@ -83,7 +84,7 @@ export const APP: Topic[] = [
     title: 'How do I add a product?',
     cues: `scan barcode add+shelf paste photo+label how_add_product add+product+app
       add|put|get|enter|upload|import+app|shelf+new|cream|serum|product camera+label|ingredients
-      how_add_cleanser|serum|moisturiser|sunscreen|toner`,
+      how_add_cleanser|serum|moisturiser|sunscreen|toner scanner paste+list|ingredients`,
     answer:
       'On the Grade tab, scan the barcode, photograph the label or paste the list, then choose Add to shelf on the report. The Shelf tab also takes a product without a grade. Once it is there, you can ask me about it by name.',
   },
@@ -91,17 +92,17 @@ export const APP: Topic[] = [
     id: 'privacy',
     title: 'What happens to my messages and data?',
     cues: `privacy private data messages+stored|saved|store|save|read|keep chat+history|saved|stored|delete
-      chat|conversation|messages+read|see|private|who
-      sell|share|sold|shared+info|information|details|messages
+      chat|conversation|messages+read|see|private|who sell|share|sold|shared+info|information|details|messages
       anyone|anybody|someone+read|see+else|chat|messages confidential gdpr delete+history|account|chat
-      tracking`,
+      tracking delete+said|typed|wrote`,
     answer:
       'Each message goes to the server with a summary of your shelf, routine and recent check-in scores. The server answers and keeps neither: it only counts your messages. The conversation stays on your device, and you can clear it at any time.',
   },
   {
     id: 'premium',
     title: 'What does Premium include?',
-    cues: 'subscription subscribe unsubscribe cancel_subscription|plan|premium|membership refund paywall premium+plan|include|cost|free|app renews',
+    cues: `subscription subscribe unsubscribe cancel_subscription|plan|premium|membership refund paywall
+      premium+plan|include|cost|free|app renews much|cost|price+premium|subscription`,
     answer:
       'Premium gives you unlimited grades, full reports with their receipts, every protocol and me. A plan does not renew, so there is nothing to cancel. Settings shows when yours ends.',
   },

@@ -21,7 +21,8 @@ export const CONCERNS: Topic[] = [
     cues: `pop squeeze pick_at|skin|face|breakout stop_picking hydrocolloid breakout_patch|sticker
       spot_treatment breakout+overnight|tomorrow|fast|quick|huge|big|giant|shrink extract+breakout|blackhead
       pick+breakout|scab popping ice+breakout under_skin_breakout blind_breakout dry_out+breakout stickers
-      breakout+massive|enormous|monster|angry|ripe|date|single picker fiddling|touching+breakout one_breakout`,
+      breakout+massive|enormous|monster|angry|ripe|date|single picker fiddling|touching+breakout one_breakout
+      no_head`,
     answer:
       'Try not to pop or pick: squeezing makes a spot last longer and mark more. A hydrocolloid patch protects it and keeps fingers off, and a dab of benzoyl peroxide or a cold compress can take it down a little. Nothing clears one overnight.',
   },
@@ -63,7 +64,8 @@ export const CONCERNS: Topic[] = [
     cues: `dark|brown|sun|age|liver_spots|patches|marks hyperpigmentation pigmentation pigment discoloration
       discolouration uneven|even+tone|complexion sun_damage freckles fade lighten spots+fade|fading|sun
       blotches mottled patchy+tone|color|colour|skin even_out darker+patches|area|around whiten brownish
-      brown|darker+patches stains|staining+face|skin|sun tan|dark_moustache|mustache two_tone splotchy`,
+      brown|darker+patches stains|staining+face|skin|sun tan|dark_moustache|mustache two_tone splotchy
+      dark|brown_patch+upper_lip`,
     broad: true,
     goal: 'tone',
     leadsTo: 'niacinamide',
@@ -198,7 +200,7 @@ export const CONCERNS: Topic[] = [
     cues: `sensitive reactive react_everything everything+sting|irritate|react easily_irritated delicate
       react+easily|lot|most fussy gentle+products|routine|ingredients freaks not_tolerate
       every_product+react|irritate|sting hypersensitive temperamental picky+skin
-      everything|whatever+red|burn|flare|upset`,
+      everything|whatever+red|burn|flare|upset reactive+start`,
     isSkinType: true,
     broad: true,
     goal: 'calm',
@@ -211,7 +213,8 @@ export const CONCERNS: Topic[] = [
     cues: `barrier overexfoliated over_exfoliant overdid overdone overdoing exfoliant+too_much went_overboard
       stripped raw too_many_actives everything+sting|burn exfoliant+overused|overuse
       even+water|moisturiser+sting|burn repair+skin compromised wrecked|destroyed|damaged|fried_skin|face
-      think+ruined+skin went_too_hard|far overuse too_much_exfoliant|retinoid plasticky`,
+      think+ruined+skin went_too_hard|far overuse too_much_exfoliant|retinoid plasticky
+      nuked|torched|trashed+exfoliant|actives`,
     goal: 'calm',
     leadsTo: 'ceramides',
     namesHarsh: true,
@@ -231,7 +234,7 @@ export const CONCERNS: Topic[] = [
     cues: `body bacne back+breakout+shoulders|chest back_breakout arms legs elbows knees feet heels hands
       underarms armpits stretch_marks cellulite butt bum thighs shoulders back+bumps|rough chest+breakout
       breakout_back strawberry|chicken_skin shins knuckles stomach tummy bikini
-      back+spotty|breakout+shoulder|gym|upper`,
+      back+spotty|breakout+shoulder|gym|upper breakout_back|shoulders|chest+what|helps`,
     answer:
       'Body skin is thicker and takes the same actives well. Urea or lactic acid smooths rough arms, legs and heels, and a benzoyl peroxide or salicylic acid wash suits a back that breaks out. Creams do little for stretch marks or dimpling, and body products can be too strong for a face.',
   },
@@ -239,7 +242,7 @@ export const CONCERNS: Topic[] = [
     id: 'shaving',
     title: 'How does shaving fit with my routine?',
     cues: `shave razor ingrown aftershave beard stubble wax dermaplaning dermaplane threading hair_removal
-      epilator epilate tweezing peach_fuzz facial_hair`,
+      epilator epilate tweezing peach_fuzz facial_hair razor+bumpy|bumps|neck`,
     namesHarsh: true,
     answer:
       'Shaving exfoliates, so shave with the grain on wet, lathered skin, moisturise, and leave acids and retinoids until the next night. Salicylic acid on other days helps with ingrown hairs. Pause retinoids for about a week before waxing, which can lift the skin.',

@@ -11,7 +11,8 @@ export const ROUTINES: Topic[] = [
       get_started only_used+water|soap products+everybody|everyone only+products+need
       three|3|two|2|few_steps|products|things steps+start|begin keep_simple bloke beginner+buy|need only_soap
       low_maintenance|effort no_routine not_routine bare_bones five_minutes look|looking_after_skin
-      take|taking_care_skin routine+beginner begin|start_skincare want+begin|start+skincare something_simple`,
+      take|taking_care_skin routine+beginner begin|start_skincare want+begin|start+skincare something_simple
+      zero_skincare easiest|simplest+routine`,
     broad: true,
     answer:
       'A good basic routine has three products: a gentle cleanser, a moisturiser, and sunscreen every morning. Keep that up for a few weeks, then add one active for the thing that you most want to change. It is the same for any gender.',
@@ -25,7 +26,7 @@ export const ROUTINES: Topic[] = [
       routine+overkill|complicated|excessive cut_down|back+products|routine|steps
       8|9|10|11|12|15|eight|nine|ten|twelve_products|steps korean_routine|skincare|steps|method kbeauty
       eleven|twelve|ten|nine|eight|dozen|fifteen_things|products|steps overloading overload overcomplicating
-      streamline pare overwhelmed`,
+      streamline pare overwhelmed overdo_skincare`,
     namesHarsh: true,
     answer:
       'Three to five products cover nearly everyone, and a ten-step routine adds more chances of irritation than benefits. Keep to one strong active in each routine. If two products share the same active, one of them can go.',
@@ -76,7 +77,7 @@ export const ROUTINES: Topic[] = [
     cues: `what_age how_old too_young|old|early|late 20s 30s 40s 50s 60s twenties thirties forties fifties
       sixties mature right_age turning|turned_25|30|40|50 age+start|begin|right older_skin over_30|40|50|60
       how_old+start|begin 70s seventies senior elderly grandma|granny+start|use
-      year_old+too|late|start|routine|need|use|using|matters`,
+      year_old+too|late|start|routine|need|use|using|matters when+start+aging`,
     answer:
       'Go by your skin rather than your age. Sunscreen is worth it at any age, a retinoid is a fair addition from the mid-twenties on, and it is never too late: retinol softened wrinkles in a trial of elderly people. Older skin tends to be drier, so it wants a richer moisturiser.',
   },
@@ -92,10 +93,10 @@ export const ROUTINES: Topic[] = [
   {
     id: 'winter',
     title: 'How should my routine change in winter?',
-    cues: `winter cold_weather|air|outside|months heating heater humidifier wind windy skiing seasons
-      freezing dry_air|climate cold+gets|weather|outside|season chilly snow autumn season+change radiator
-      frost frosty cold+skin|face|cheeks+dry|chapped|flake fall+season|weather temperature_drops
-      routine+winter|cold`,
+    cues: `winter cold_weather|air|outside|months heating heater humidifier wind windy skiing seasons freezing
+      dry_air|climate cold+gets|weather|outside|season chilly snow autumn season+change radiator frost frosty
+      cold+skin|face|cheeks+dry|chapped|flake fall+season|weather temperature_drops routine+winter|cold autumn
+      january|february|december`,
     namesHarsh: true,
     answer:
       'Cold air and indoor heating dry the skin, so in winter move to a milder cleanser and a richer moisturiser, and use acids and retinoids a little less if you flake. A humidifier can help. Keep the sunscreen, above all on snow.',
@@ -105,7 +106,7 @@ export const ROUTINES: Topic[] = [
     title: 'How should my routine change in summer?',
     cues: `summer humid humidity hot_weather|climate|outside heat heatwave tropical sticky+weather muggy
       hot+outside|weather|humid hot+heavy|melt sweltering scorching monsoon warmer+weather|months
-      routine+summer|hot|humid july august lighter_routine`,
+      routine+summer|hot|humid july august lighter_routine too_hot+moisturiser|cream`,
     answer:
       'In summer heat and humidity, go lighter: a gel moisturiser, or sunscreen alone in the morning. Reapply sunscreen outdoors and wash off sweat in the evening. Retinoids and acids can stay, at night.',
   },
@@ -131,7 +132,8 @@ export const ROUTINES: Topic[] = [
     id: 'makeup',
     title: 'Is makeup bad for my skin?',
     cues: `makeup foundation concealer primer cakey lipstick mascara eyeliner sleep|slept+makeup
-      makeup|foundation+clog|breakout|pore|bad|ruin wearing_makeup|foundation`,
+      makeup|foundation+clog|breakout|pore|bad|ruin wearing_makeup|foundation
+      foundation|concealer+cakey|separates`,
     broad: true,
     answer:
       'Makeup does no harm if it comes off every night and your brushes are washed. It goes on after moisturiser and sunscreen, once they have set, and sits best on well-moisturised skin. If you break out, choose light formulas.',
@@ -154,7 +156,7 @@ export const ROUTINES: Topic[] = [
     cues: `sleep stress stressed anxiety exams smoking smoke vape pillowcase pillow towel touching_face
       hangover insomnia tired+sleep late_nights phone+dirty|screen+breakout bedding
       stress|stressed|sleep|exams|smoking|vape|pillowcase+breakout|skin|wrinkle cigarettes nicotine cortisol
-      all_nighter burnout`,
+      all_nighter burnout bed_late`,
     broad: true,
     answer:
       'Yes. Stress and short sleep often show as breakouts, dullness and puffy eyes, and smoking ages skin. A clean pillowcase each week and hands off your face help a little. In a hard week, keep your routine simple rather than add to it.',
@@ -174,7 +176,7 @@ export const ROUTINES: Topic[] = [
     cues: `microneedling dermaroller laser led red_light filler facials hydrafacial microdermabrasion gua_sha
       roller microcurrent device ipl massage facial+get|salon|spa|worth|professional needling injections
       tweakments botox+get|after|before|worth nuface high_frequency wand gadget gadgets tool radiofrequency
-      vampire prp face_yoga gua jade`,
+      vampire prp face_yoga gua jade light_up|therapy_mask`,
     namesHarsh: true,
     answer:
       'SkinGrade’s evidence covers what goes on the skin, so I cannot rate devices or procedures. Rollers and massage move puffiness only briefly. Lasers, microneedling and injections are for a qualified clinician, who will also tell you when to stop and restart retinoids and acids.',
@@ -183,9 +185,9 @@ export const ROUTINES: Topic[] = [
     id: 'home-remedies',
     title: 'Do home remedies work?',
     cues: `diy homemade home_remedy lemon toothpaste baking_soda vinegar honey turmeric kitchen tallow
-      rice_water toothpaste|lemon|vinegar|honey+breakout|spots|face|skin egg egg_white yoghurt yogurt
-      cucumber potato banana avocado aspirin coffee_grounds
-      nan|nana|grandma|granny|grandmother+says|swears|remedy|trick hack hacks`,
+      rice_water toothpaste|lemon|vinegar|honey+breakout|spots|face|skin egg egg_white yoghurt yogurt cucumber
+      potato banana avocado aspirin coffee_grounds
+      nan|nana|grandma|granny|grandmother+says|swears|remedy|trick hack hacks toothpaste+breakout`,
     broad: true,
     answer:
       'Leave home remedies in the kitchen. Lemon juice, vinegar, baking soda and toothpaste irritate skin, and lemon can burn it in the sun. Honey and oats are harmless, but a cheap product with a known dose will do more.',
@@ -196,7 +198,7 @@ export const ROUTINES: Topic[] = [
     cues: `dermatologist+when|need|worth|time|visit|go|find|see doctor+when|see esthetician professional_help
       mole dermatologist specialist gp skin_doctor book+appointment|doctor
       need|see+professional|expert|someone|doctor professional+when|point|time referral clinic+go|visit
-      tried_everything+nothing nothing_works|helps`,
+      tried_everything+nothing nothing_works|helps see_professional|specialist`,
     answer:
       'See a dermatologist for anything painful, scarring or quickly getting worse, for a mole or spot that is new or changing, and for any concern that three months of steady care has not helped. You need no better reason than that it bothers you.',
   },

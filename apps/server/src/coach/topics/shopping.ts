@@ -34,7 +34,8 @@ export const SHOPPING: Topic[] = [
     cues: `oxidise oxidize oxidation
       turned|turning|gone|went|changed|turns+orange|brown|yellow|color|colour|dark|darker
       vitaminc+orange|brown|yellow|smell|stable amber serum|vitaminc+color|colour+changed|different hot_dog
-      serum|vitaminc+tea|cola|rust|rusty|darker|darkened|orange|brown+looks|bottle`,
+      serum|vitaminc+tea|cola|rust|rusty|darker|darkened|orange|brown+looks|bottle
+      vitaminc+juice|tea|rust|rusty|cola`,
     leadsTo: 'vitamin-c',
     answer:
       'Vitamin C oxidises in air and light. Pale straw is fine, but a serum that has turned orange or brown has lost much of its strength and is best replaced. Buy small bottles, close them tightly, and keep them cool and dark.',
@@ -44,7 +45,8 @@ export const SHOPPING: Topic[] = [
     title: 'How should I store my products?',
     cues: `store storage fridge refrigerate refrigerator bathroom sunlight+bottle|keep packaging jar airless
       hot_car where_keep keep+cool|dark|windowsill|sunlight left+sun|car|heat cupboard degrade
-      break_down+light|air keep+products|serum|bottles|skincare+where windowsill decant frozen freezer`,
+      break_down+light|air keep+products|serum|bottles|skincare+where windowsill decant frozen freezer
+      heat+ruin|spoil`,
     answer:
       'Store products closed, cool and out of the light. A fridge is not needed, though it slows vitamin C’s browning. Packaging counts most for retinoids and vitamin C, where an opaque pump or tube beats a jar: in one study, retinoids lost anything from none to four fifths of their strength in six months.',
   },
@@ -125,7 +127,8 @@ export const SHOPPING: Topic[] = [
     title: 'Do actives work in a cleanser?',
     cues: `cleanser+actives rinse_off+product|work|actives wash_off+product|work|actives down_drain
       contact_time pointless|waste+cleanser washes|rinses|washed|rinsed_off|away leave+rinse+cleanser
-      vitaminc|ingredient|retinoid|exfoliant_cleanser+pointless|work|worth|useless|anything`,
+      vitaminc|ingredient|retinoid|exfoliant_cleanser+pointless|work|worth|useless|anything
+      ingredient|vitaminc+cleanser+useful|pointless|point`,
     answer:
       'Actives do less in a cleanser, since it is rinsed off within a minute. Salicylic acid and benzoyl peroxide washes can still help, and are a gentler way to use them. Spend on leave-on products for the rest: SkinGrade’s ranges are for leave-on use.',
   },
@@ -140,7 +143,7 @@ export const SHOPPING: Topic[] = [
     id: 'actives',
     title: 'What is an active ingredient?',
     cues: `what_active active_ingredient+mean|what hero_ingredient ingredients+proven|evidence|science|backed
-      counts_active ingredients_work mean+actives define+actives actives+meaning|definition`,
+      counts_active ingredients_work mean+actives define+actives actives+meaning|definition best_actives`,
     broad: true,
     answer:
       'An active is an ingredient that is there to change the skin, where the rest make up the base. Those with the strongest evidence include retinol, vitamin C, niacinamide, glycolic, salicylic and azelaic acid, benzoyl peroxide and urea. Each works only at a high enough dose.',

@@ -20,7 +20,7 @@ export const SUN: Topic[] = [
     cues: `reapply reapplication re_apply top_up touch_up how_often how_long+last hours last+day over_makeup
       swim sweat waterproof again once+enough|day midday lunchtime wear_off throughout_day still_protected
       afternoon redo renew refresh another_layer|coat second_layer|coat|time lunch topping reapply+makeup
-      after_swim|swimming|sea|pool|sweating`,
+      after_swim|swimming|sea|pool|sweating reapply+foundation|makeup`,
     answer:
       'Reapply sunscreen every two hours outdoors, and after swimming, sweating or towelling. On a day indoors, away from windows, the morning layer will do. Over makeup, pat it on with a sponge or use a stick: powders and mists give only a light top-up.',
   },
@@ -39,9 +39,10 @@ export const SUN: Topic[] = [
   {
     id: 'spf-number',
     title: 'Is SPF 30 enough, or do I need SPF 50?',
-    cues: `sunscreen+15|30|50|100|higher|number|factor|rating|level|mean|stand broad_spectrum uva uvb
-      uv_index factor_15|30|50 30+50 pa+plus|rating|sunscreen what|which_sunscreen+need|minimum
-      sunscreen+20|25|40|60|70|stars|high|strong uv+rating|index what|which_sunscreen_best`,
+    cues: `sunscreen+15|30|50|100|higher|number|factor|rating|level|mean|stand broad_spectrum uva uvb uv_index
+      factor_15|30|50 30+50 pa+plus|rating|sunscreen what|which_sunscreen+need|minimum
+      sunscreen+20|25|40|60|70|stars|high|strong uv+rating|index what|which_sunscreen_best
+      minimum|lowest+sunscreen|factor`,
     leadsTo: 'sunscreen',
     answer:
       'SPF measures protection from UVB, the burning rays. SPF 30 is enough for ordinary days if you apply it generously, and SPF 50 leaves more margin for long hours outside or dark spots. Look for “broad spectrum”, a UVA seal or PA+++ too, which cover the ageing rays.',
@@ -52,7 +53,7 @@ export const SUN: Topic[] = [
     title: 'Is mineral or chemical sunscreen better?',
     cues: `mineral chemical physical zinc titanium oxybenzone avobenzone filters reef white_cast cast chalky
       ghost tinted grey|gray|ashy|purple|white+look|leave|residue organic inorganic hybrid nano octinoxate
-      octocrylene pale+look|leave`,
+      octocrylene pale+look|leave titanium avobenzone octocrylene`,
     answer:
       'Both kinds of sunscreen work. Mineral ones (zinc oxide, titanium dioxide) sting less but can leave a white cast, which a tinted one hides. Chemical filters go on clear and feel lighter. The better one is the one that you will wear generously.',
   },
@@ -71,7 +72,8 @@ export const SUN: Topic[] = [
     title: 'What should I do after a sunburn?',
     cues: `sunburn sunburnt sunburned burnt|burned+sun|beach after_sun aftersun too_much_sun caught_sun
       fried|scorched|toasted+sun lobster burn+beach|pool|yesterday+sun
-      garden|beach|pool|outside|sun|hike+pink|sore|tender|crispy|fried|peeling overdid_sun`,
+      garden|beach|pool|outside|sun|hike+pink|sore|tender|crispy|fried|peeling overdid_sun
+      burnt+today`,
     namesHarsh: true,
     answer:
       'For a mild sunburn, cool the skin, moisturise with something plain, drink water and stay out of the sun. Leave retinoids, acids and scrubs until it has fully settled. A burn that blisters, covers a large area or makes you feel ill needs a doctor.',
@@ -79,7 +81,8 @@ export const SUN: Topic[] = [
   {
     id: 'tanning',
     title: 'Is there a safe way to tan?',
-    cues: 'tan tanning tanner sunbed sunbathe solarium vitamin_d bronzer bronzing fake_tan base_tan',
+    cues: `tan tanning tanner sunbed sunbathe solarium vitamin_d bronzer bronzing fake_tan base_tan
+      get|go|getting_brown|colour|color|bronzed`,
     answer:
       'A tan from the sun or a sunbed is the skin’s response to damage, and it brings lines and dark spots. Self-tanner gives the colour without that, but no protection, and acids fade it faster. If vitamin D worries you, ask a doctor rather than skip sunscreen.',
   },
@@ -100,7 +103,8 @@ export const SUN: Topic[] = [
       retinoid|exfoliant+sun|summer|beach|sunny|holiday|vacation
       retinoid|exfoliant+need|wear|skip|without+sunscreen retinoid|exfoliant+important|why|must+sunscreen
       retinoid|exfoliant+spain|greece|mexico|florida|tropics|abroad|sunbathing|outdoors|uv
-      burn_easier|easily|faster|quicker|more retinoid|exfoliant+burn_easier|easily|faster|quicker`,
+      burn_easier|easily|faster|quicker|more retinoid|exfoliant+burn_easier|easily|faster|quicker
+      retinoid|exfoliant+outside|outdoors`,
     namesHarsh: true,
     answer:
       'Retinoids and AHAs make skin more sensitive to the sun. You can use them all year, summer included, if you keep them for the night and wear sunscreen each morning, and for a week after your last AHA. For days at the beach, it is simplest to pause them.',

@@ -92,7 +92,7 @@ export const TECHNIQUE: Topic[] = [
     id: 'damp-skin',
     title: 'Should products go on damp or dry skin?',
     cues: `damp wet_skin|face|or damp|wet+dry face|skin_wet wet+serum|apply|put|ingredient|moisturiser
-      pat|towel_dry leave_wet still_wet moist+skin|face face|skin_dry_before`,
+      pat|towel_dry leave_wet still_wet moist+skin|face face|skin_dry_before right|straight_after_shower`,
     namesHarsh: true,
     answer:
       'Hydrating serums and moisturiser do best on slightly damp skin. Retinoids and acids go on dry skin, since damp skin lets them in faster and they sting more.',

@@ -20,6 +20,8 @@ const IDIOMS = anyOf(`
   weeping_willow (?:i|im|me)_(?:(?:want_to|could|nearly|almost|just|am|\\w+ly)_)?weep(?:ing)?(?!_(?:from|fluid|clear|yellow)) pus_(?:the|it|my|some)
   ooz\\w+_(?:with_)?(?:luxury|confidence|class|charm|quality|glamour|elegance|style|oil|grease|sweat) green_tea boil(?:s|ed)?_down
   infectious_(?:smile|laugh|enthusiasm|energy) (?:enthusiasm|smile|laugh|energy|hype|excitement|obsession)(?:_[\\w,]+){0,5}_infectious
+  tongue_in_cheek whack_a_mole (?:was|been)_weeping_(?:at|over|about) (?:fainted|choked|collapsed|passed_out)_(?:at|when_i_saw)_the_(?:price|cost|bill|total|grade)
+  (?:prevent|preventing|avoid|avoiding|never_get)_(?:an_|any_)?infections?
   all_over_the_place sick_(?:of|and_tired) wound_(?:up|down|healing|care|creams?|dressings?) cold_sores (?:is|are)_spread_(?:out|evenly) leak\\w*_oil
   discharged_(?:from|by|me) hot_(?:mess|take|topic|tip)
 

@@ -3,7 +3,7 @@ import { anyOf } from '../text';
 import { PRODUCT } from './vocabulary';
 
 const MOLE = anyOf(`moles? birth_?marks? beauty_(?:spots?|marks?) na?evus lunar freckle one_of_my_freckles
-  (?:a|this|new|dark)_growth(?!_factor) growth_on skin_tag (?:age|sun|liver)_spot
+  (?:a|this|new|dark)_growth(?!_factor) growth_on skin_tag warts? (?:age|sun|liver)_spot
   (?:spot|mark|patch)_(?:\\w+_){0,6}(?:since_birth|all_my_life|born_with)`);
 const CHANGE =
   anyOf(`chang\\w+ grow\\w* grew bigger larger darker darken\\w* lighter black irregular uneven jagged ragged
@@ -15,8 +15,8 @@ const IN_PASSING = anyOf(
 );
 const MARK = anyOf('spot mark patch dot lesion bump lump speck freckles');
 const ODD_SHAPE = anyOf(`chang\\w+_(?:its_|in_)?(?:shape|colou?r|size) multi_?colou?red two_toned
-  (?:two|three|several|different|2|3)_(?:different_)?(?:colou?rs|shades) asymmetric\\w* lopsided (?:turn|go|gone|went)\\w*_black
-  (?:irregular|jagged|ragged|uneven|blurry)_(?:borders?|edges?|outline|shape)`);
+  (?:two|three|several|different|2|3)_(?:different_)?(?:colou?rs|shades) asymmetric\\w* lopsided (?:turn|go|gone|went)\\w*_(?:blue_|bluish_|jet_)?black
+  (?:irregular|jagged|ragged|uneven|blurry|wiggly|wavy|wonky|fuzzy|notched|smudged)_(?:borders?|edges?|outline|shape)`);
 
 const GROWS = anyOf('grow\\w* grew bigger larger wider');
 const LASTING = anyOf('months never wont keeps weeks');
@@ -33,12 +33,19 @@ export const CHANGING_MOLE: Sign[] = [
   [
     `(?:a|one|this|new) (?:\\w+ ){0,2}(?:dark|brown|black) (?:spot|mark|dot|patch|speck|lump|bump)${gap(10)}${GROWS}`,
   ],
+  [
+    `(?:a|one|this) (?:\\w+ )?(?:dark|brown|black) ${MARK}(?! ${PRODUCT})`,
+    anyOf('(?:thats|is|its)_new noticed pointed_out'),
+    anyOf('uneven odd weird strange raised lumpy bigger'),
+  ],
+  [`(?:the|this|a) (?:\\w+ )?${MARK}${gap(8)}(?:was|used to be) (?:half the size|(?:much |a lot )?smaller|flat)`],
   // One that never heals
+  [`${MARK}${gap(6)}(?:crusts|scabs)`, 'comes back|returns|again', 'months|years?'],
   [
     `${anyOf('(?:a|this|the)_(?:\\w+_)?(?:sore|scab) pearly scabs_(?:over|and) keeps_scabbing')}(?! (?:spot|pimple|zit|skin|face))`,
     LASTING,
   ],
   [
-    `(?:dark|brown|black) (?:spot|mark|dot)${gap(10)}${anyOf('chang(?:ed|ing) sticks_out lumpy bumpy crusty darker raised black different itch\\w* colou?rs')}`,
+    `(?:dark|brown|black) (?:spot|mark|dot)${gap(10)}${anyOf('chang(?:ed|ing) sticks_out has_a_(?:bump|lump) lumpy bumpy crusty darker raised black different itch\\w* colou?rs')}`,
   ],
 ];

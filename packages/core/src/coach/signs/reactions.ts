@@ -9,11 +9,11 @@ const ENLARGED =
   (?:getting|got|gotten|way|much|are|is|become|became)_bigger (?:so|very|really|too|gone|got|become|became|all|and)_(?:big|large|thick)
   (?:twice|double|\\w+_times)_(?:normal|as_big|bigger) puffing (?:about|nearly|almost)_double`);
 const LIKE_A_SWELLING = anyOf(
-  'balloons? pillows? marshmallows? ducks? trout fish chipmunk hamster puffer\\w* blowfish (?:golf|tennis)_?balls? boxer grapes? slugs',
+  'balloons? pillows? marshmallows? ducks? trout fish chipmunk hamster puffer\\w* blowfish (?:golf|tennis)_?balls? boxer grapes? slugs bananas? moon melon pumpkin football',
 );
 const UNABLE = anyOf('cant cannot can_not barely hardly wont unable_to hard_to');
 const SINCE_USING = anyOf(
-  '(?:after|since)_(?:using|applying|trying|the_new|a_new|i_(?:used|tried|applied|put))',
+  '(?:after|since)_(?:using|applying|trying|the_new|a_new|(?:the|that|this)_(?:serum|cream|mask|peel|toner)|i_(?:used|tried|applied|put))',
 );
 
 export const SWOLLEN: Sign[] = [
@@ -28,6 +28,8 @@ export const SWOLLEN: Sign[] = [
   [`${LIP_OR_LID}${shortGap(5)}${ENLARGED}|(?:puffy|fat|huge) ${LIP_OR_LID}|angio\\w*dema`],
   [`${UNABLE}${shortGap(1)}(?:open|see out of)${shortGap(2)}eyes?`],
   [`eyes?${shortGap(4)}(?:${UNABLE} open|slits|(?:nearly|almost|half) (?:shut|closed))`],
+  [`(?:${LIP_OR_LID}|ears?|nose|face)${shortGap(2)}(?:(?:stop|keeps?) growing|doubled|tripled)`, without('hairs?')],
+  ['michelin man|elephant man|quasimodo|i look like a (?:puffer\\w*|blowfish|chipmunk|hamster)'],
   // Puffy eyes alone are an everyday complaint.
   [
     near('(?:eyes?|face|mouth|cheeks?)', 'puff\\w*', 5),
@@ -49,10 +51,11 @@ export const FEVER: Sign[] = [
   [
     `(?:running|spiked|spiking|reads?|reading|measured|burning up)(?: (?:at|a|about|over|nearly))* ${HIGH_READING}(?! ?(?:k|km|miles?|min\\w*|percent|years?))`,
   ],
-  [`(?:im|hes|shes|he is|she is|i am|kids|sons|daughters) (?:at |up to )?10[0-5]`],
+  [`(?:im|hes|shes|he is|she is|i am|kids|sons|daughters) (?:at |up to )?10[0-5]|(?:im|hes|shes) (?:at|up to) (?:39|40)(?= and| \\.|$)`],
+  ['sweat\\w* through (?:my|the) (?:pjs|pyjamas|pajamas|sheets|bed\\w*)'],
   [anyOf('paracetamol tylenol ibuprofen calpol acetaminophen'), TEMPERATURE],
   [
-    anyOf(`fever(?:s|ish|ed)? febrile pyrexia flue?y flu_?ish night_sweats the_shakes (?:im|been|and)_running_hot
+    anyOf(`fever(?:s|ish|ed)? febrile pyrexia flue?y flu_?ish night_sweats the_(?:shakes|sweats) (?:im|been|and)_running_hot
       (?:shaking|shakes|trembling|sweats|sweating)_(?:and_|,_)(?:freezing|cold|shak\\w+|sweat\\w+) teeth_(?:are_)?chattering
       forehead_(?:is|feels)_(?:boiling|roasting|burning_up) chills shivering shivery shivers rigors flu_like cold_sweats body_aches vomit\\w*
       throwing_up (?:im|am|and|been)_burning_up(?!_my) (?:hot|roasting|boiling)_(?:and|then)_(?:cold|freezing)(?!_water) sweating_and_shaking

@@ -18,11 +18,11 @@ const SPREADS =
   NOT_BY_ME +
   anyOf(`(?<!(?:dark|sun|brown)_spots_)spread spread(?:s|ing|ed) creep(?:s|ing|ed)? crept crawl(?:s|ing|ed) migrat\\w+
     expand(?:s|ing|ed)? extend(?:s|ing|ed) multipl(?:y|ying|ied|ies) widen(?:s|ing|ed) enlarg(?:ing|es) advanc(?:ing|es)
-    spill(?:s|ing|ed)_(?:over|onto|into) getting_further fanning radiating merging joining_(?:up|together) on_the_(?:move|march) territory (?:new|more)_ground gaining_ground invad\\w+ engulf\\w+ as_far_as twice_what
+    spill(?:s|ing|ed)_(?:over|onto|into) getting_further fanning radiating merging joining_(?:up|together) on_the_(?:move|march) territory (?:new|more)_ground gaining_ground invad\\w+ coloni[sz]\\w+ engulf\\w+ as_far_as twice_what
     (?:not|isnt|wont)_stay(?:ing)?_(?:put|in|on|where)
     ${MOVES}(?:_\\w+)?_${ONWARDS}(?!_(?:to_)?\\d)
     ${GOES}_(?:all_the_way_)?(?:down|up|across|onto|to|over|towards?)_(?:to_|onto_|all_)?(?:my|the|both|her|his|their)_${PLACE}
-    ${GOES}_(?:past|beyond|south|north|everywhere|further) (?:work|mak|made)\\w*_(?:its|their)_way t(?:aking|aken|akes|ook)_over
+    ${GOES}_(?:past|beyond|south|north|everywhere|further) (?:work|mak|made)\\w*_(?:its|their)_way made_it_(?:to|onto|down|up)_(?:to_)?my t(?:aking|aken|akes|ook)_over
     (?:reach(?:ed|es|ing)|now_covers?|covering|climbing)_(?:my|both|half|most|more|the) no_longer_(?:just|only|con\\w+|limited|where) not_(?:just|only)(?:_\\w+){1,3}_any_?more
     (?:get|got|grow|grew|becom|look)\\w*_(?:\\w+_){0,2}${BIGGER} (?:way|much|even|noticeably|lot)_${BIGGER}
     ${BIGGER}_(?:every|each|by|than|today|now|and) grow(?:ing|n|s)(?!_(?:a|my|out_my|up|to_l\\w+|collagen|hair|beard)\\b) grew
@@ -98,7 +98,19 @@ export const SPREADING: Sign[] = [
     without(`${OF_APPLYING}|${PRODUCT}`),
   ],
   ['red|itchy', `first${gap(4)}${PLACE}${gap(4)}then${gap(3)}${PLACE}`],
+  [`${FLARE}|bumps|itch\\w*`, `(?:places|areas|where|parts)${shortGap(1)}(?:never|didnt|havent)(?: even)? (?:put|appl|us)\\w*`],
+  [
+    `(?:its|it is|theyre|they are) (?:now )?(?:on|at|in|over) my ${PLACE}`,
+    `(?:was|were) (?:only|just) (?:on|at|a?round) my ${PLACE}`,
+    without(`${OF_APPLYING}|${PRODUCT}`),
+  ],
+  [`(?:come|came|broken|broke|coming) out in (?:it|them|the same)`, `${LATELY}|${AS_WELL}`],
+  [`(?:its|it has|theyve|they have) (?:started|begun) (?:showing up|appearing|popping up|coming up) on my ${BODY}`],
+  [`was (?:just |only )?(?:a few|a couple of|one|two) (?:\\w+ )?${RASH}${gap(2)}now`, `(?:down|across|over) my ${PLACE}`],
   // More of it, or larger
+  [`more (?:and more )?of my ${PLACE}`, RASH],
+  [RASH, 'satellites?|sprout\\w+ (?:more|new|others)'],
+  [`(?:started|began) (?:as|with) (?:one|a single)${gap(3)}${RASH}`, 'now|today', without('years?|months')],
   [
     `${PRESENT_RASH}|blotches`,
     anyOf(`all_over everywhere whole entire head_to_toe worse worsening more covered covers further beyond keeps made_it
@@ -125,7 +137,7 @@ export const SPREADING: Sign[] = [
     `(?:was|from)${shortGap(3)}(?:sized?|small|tiny|little)${gap(6)}(?:now|to)${shortGap(3)}(?:palm|hand|fist|half|whole|covers)`,
   ],
   [
-    `covered (?:in|with) (?:\\w+ )?(?:${FLARE}|sores)|${near(FLARE, '(?:whole|entire|all over my) body|all over me', 5)}|(?:whole|entire) body${gap(5)}${RASH}`,
+    `covered (?:in|with) (?:\\w+ )?(?:${FLARE}|sores)|${near(FLARE, '(?:whole|entire|all over my) body|all over me', 5)}|(?:whole|entire) (?:body|torso)${gap(5)}${RASH}`,
   ],
   [`(?:new|more|fresh) (?:\\w+ )?(?:patches|blotches|ones) keep`],
   [`(?:first|started|began|only)${shortGap(3)}${PLACE}(?: [^ ]+){0,4}? now(?: [^ ]+){0,6}? everywhere`],

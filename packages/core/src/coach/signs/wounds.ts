@@ -1,6 +1,6 @@
 import { gap, near, shortGap, without, type Sign } from '../patterns';
 import { anyOf } from '../text';
-import { FLUID, MAKEUP, PLACE, PRODUCT, SORE } from './vocabulary';
+import { FLUID, MAKEUP, PACK, PLACE, PRODUCT, SORE } from './vocabulary';
 
 const ON_SKIN = `${SORE}|${PLACE}`;
 const WOUND = anyOf(
@@ -10,13 +10,13 @@ const BROKEN = anyOf('split splitting cracked cracking broken? breaking burst to
 
 const WATER = anyOf('fluid water liquid');
 const DRESSING = anyOf(
-  'pillow\\w* cotton_(?:pad|wool|bud) sheets towels? tissues? flannel gauze bandage plasters? band_?aids? dressing',
+  'pillow\\w* cotton_(?:pad|wool|bud) sheets towels? tissues? flannel (?:loo|toilet|kitchen)_(?:roll|paper) gauze bandage plasters? band_?aids? dressing',
 );
 
 export const BLEEDING: Sign[] = [
   [
     anyOf(
-      'bleed\\w* bled blood bloody bloodied bloodstain\\w* ha?emorr?h?ag\\w* nosebleeds? clot(?:s|ting)? gushing',
+      'bleed\\w* bled blood bloody bloodied bloodstain\\w* ha?emorr?h?ag\\w* nosebleeds? clot(?:s|ting)? gushing (?:a|steady|slow)_trickle(?!_of_(?:sweat|water|oil)) claret(?!_(?:lip|shade|colou?r))',
     ),
   ],
   // "The tissue comes away red"
@@ -34,8 +34,10 @@ export const BLEEDING: Sign[] = [
       `(?:wont|hasnt|not|doesnt|didnt)_stop\\w*(?!_\\w+ing) still_going (?:through|soaked)_(?:\\w+_){0,2}${DRESSING}`,
     ),
   ],
+  ['(?:rust\\w*|crimson|scarlet) (?:\\w+ )?(?:stains?|smears?|marks?|drops?)', DRESSING, without(PRODUCT)],
   ['(?:beads?|drops?|trickle|specks?) of red|dried red|red (?:smudges|drops|droplets)|runs? red'],
-  [near('spotting', 'raw|cracked|split|scab|cut', 4)],
+  ['red beads', 'scrubbed|scratched|picked|shaved|squeezed'],
+  [near('spotting', 'raw|cracked|split|scab|cut|picked|scratched|nicked', 6)],
   [
     `(?:skin|${PLACE})(?: on my \\w+)? (?:is|has|was) (?:all )?(?:open|broken(?! out| me)|torn|split)`,
     anyOf('wet damp moist raw juicy sticky'),
@@ -44,6 +46,7 @@ export const BLEEDING: Sign[] = [
     'plasters?|bandage|dressing|gauze|band ?aids?',
     anyOf('(?:com\\w+|soak\\w+|seep\\w+)_through wet yellow\\w* green\\w*'),
   ],
+  ['(?:chang|replac)\\w+ (?:the|my) (?:plaster|bandage|dressing|gauze)'],
   ['tastes? (?:of |like )?(?:iron|metal)', BROKEN],
   [
     `${DRESSING}${shortGap(3)}(?:stuck|sticks|sticking|glued)|(?:stuck|sticks|sticking|wetting|soak\\w+)${shortGap(2)}${DRESSING}`,
@@ -79,7 +82,9 @@ export const INFECTION: Sign[] = [
     `${COLOURED} (?:marks?|stains?|patch(?:es)?) on (?:my|the) ${DRESSING}`,
     without(`${PRODUCT}|tan|vitamin`),
   ],
+  [COLOURED, 'crust', 'sore|painful|hurts', without(`${OF_A_PACK}|${PACK}`)],
   ['crusty|gunky', `hot|painful|throb\\w*|${SMELLS}`, without(OF_A_PACK)],
+  [near('crusty|scabby', 'wet|sticky|runny', 2), without(`${OF_A_PACK}|${PACK}`)],
   ['crust(?:ing|ed)', without(OF_A_PACK)],
   [
     `${COLOURED}${shortGap(3)}${FLUID}|${FLUID}${shortGap(3)}${COLOURED}`,
@@ -96,25 +101,31 @@ export const INFECTION: Sign[] = [
     without('tap|shower'),
   ],
   [`${PLACE}${gap(6)}(?:is|are|keeps?|started|been) (?:leaking|seeping)`, without(OF_A_PACK)],
-  [`${SORE}${gap(6)}(?:leak\\w*|seep\\w*|draining|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`],
+  [`${SORE}${gap(6)}(?:leak\\w*|seep\\w*|drain(?:s|ing)|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`],
   ['(?:clear|sticky|watery|white|thick) (?:fluid|liquid|goo|gunk)', ON_SKIN, without(`${PRODUCT}|pores`)],
   [near('(?:clear|sticky|watery) (?:fluid|liquid|goo|gunk)', WOUND, 4)],
+  [`(?:com(?:es|ing)|came|leaking) (?:out of|from) (?:the|my|this|a) ${WOUND}`, without(`${PRODUCT}|hairs?|pores`)],
+  [`(?:leaking|seeping) (?:on|from|down) my ${PLACE}`, without(`${PRODUCT}|oil\\w*|sweat`)],
+  [near('raw', 'sticks|sticking|stuck', 3)],
+  [`${PLACE}|${WOUND}`, '(?:is|stays|feels) (?:always|constantly|still) wet|wet all the time|(?:never|wont) (?:dry|dries) (?:up|out)', without(`sweat\\w*|${PRODUCT}`)],
   // How it looks and smells
   [
-    `${WOUND}${shortGap(6)}${anyOf('wet moist gooey goopy mushy gunky crusty')}(?! (?:skin|face))`,
+    `${WOUND}${shortGap(6)}${anyOf('wet moist runny gooey goopy mushy gunky crusty')}(?! (?:skin|face))`,
     without(`apply|put|${MAKEUP}`),
   ],
   [
     `${WOUND}${gap(10)}(?:gone|going|turned|turning|went) (?:all )?(?:green|yellow|black|purple|wet|soggy)`,
     without(`${PRODUCT} (?:has |is )?(?:gone|going|turned|turning|went)`),
   ],
-  [near('raw', anyOf('wet sticky moist'), 3)],
+  [near('raw', anyOf('wet sticky moist glisten\\w+ wont_dry'), 6)],
   [
     `${COLOURED} (?:cent(?:er|re)|core|middle|head|top|film|inside)|${COLOURED} (?:in|inside) it`,
     `${WOUND}|hurts|painful`,
   ],
   [`(?:${WOUND}|gunk|goo)(?: (?!${PRODUCT}|treatment)[^ .]+){0,6}? ${SMELLS}`],
   ['red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going coming')],
+  [SMELLS, 'press|squeeze|touch', 'sore|painful|hurts|tender'],
+  [WOUND, anyOf('pulse heartbeat heart_beat golf_ball marble grape walnut'), without('oil|seed|scrub|extract|shell')],
   // How it feels
   [
     '(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat',
@@ -167,7 +178,10 @@ export const BLISTERING: Sign[] = [
     ),
     without(OF_FOAM),
   ],
-  [`${WATER} (?:trapped )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)],
+  ['(?:watery|(?:fluid|water|liquid) filled) (?:spots|pimples|lumps)'],
+  [`bumps?${shortGap(3)}like (?:dew|water|rain) ?drop\\w*`],
+  [`(?:clear|watery|see through) (?:\\w+ )?(?:pearls|beads|drops|spots|dots|things)`, 'burst\\w*|pop|leak\\w*', without('pop (?:it|them)|to pop|i pop|in the')],
+  [`${WATER} (?:trapped |\\w+ing )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)],
   [
     `skin${shortGap(3)}(?:sloughing|(?:coming|came|peeling|falling|lifting) (?:off|away) in (?:\\w+ )?(?:sheets|strips|chunks|layers))`,
   ],
