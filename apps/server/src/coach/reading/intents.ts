@@ -149,7 +149,10 @@ export const TREND: Sign[] = [
   ['trend\\w*|(?:than|compared (?:to|with)) last week', TRACKED, without('tiktok|viral|a trend|this trend')],
   ['(?:been|am i|is my skin) (?:getting )?(?:more|less) (?:irritated|dry|breakouts|spotty|red)'],
   [`(?:whats|what has|what have) my (?:${TRACKED}) been (?:like|doing)`],
-  [`my ${PAST_DAYS} (?:say|show|look)|making my (?:${SCORED}) (?:go up|worse|rise)`, without('can|could|would|will')],
+  [
+    `my ${PAST_DAYS} (?:say|show|look)|making my (?:${SCORED}) (?:go up|worse|rise)`,
+    without('can|could|would|will'),
+  ],
   [LOGGED, without('streak|delete|private|who|edit')],
   [`(?:summar\\w+|recap|sum up|review|how (?:was|were|did))${gap(4)}${PAST_DAYS}`],
 ];

@@ -85,7 +85,8 @@ export function readQuestion(
   const length = words.filter((word) => /\w/.test(word)).length;
   const lacksSubject = mentions.length === 0 && !OWN_SUBJECT.test(text);
   const refersBack =
-    REFERS_BACK.test(text.replace(SET_PHRASES, 'x')) && !/^my (?:skin|face|complexion)\b| on my \w+ [.,] \w/.test(text);
+    REFERS_BACK.test(text.replace(SET_PHRASES, 'x')) &&
+    !/^my (?:skin|face|complexion)\b| on my \w+ [.,] \w/.test(text);
   const leansBack = CARRIES_ON.test(text) || refersBack || (lacksSubject && length <= FRAGMENT);
   const last = context.subject?.things.flatMap((id) => thingsById(id, shelf, reference)) ?? [];
   return {

@@ -9,7 +9,8 @@ const CHANGE =
   anyOf(`chang\\w+ grow\\w* grew bigger larger darker darken\\w* lighter black irregular uneven jagged ragged
   asymmetric\\w* lopsided different new itch\\w* crust\\w* scab\\w* raised hurts? painful sore tender weird odd strange funny
   thick\\w* bumpy lumpy rough flak\\w+ suspicious evolv\\w+ shape colou?rs? borders? edges? size spread\\w* doubled turn\\w+ used_to wasnt appeared blurry
-  wider outline smudg\\w+ develop\\w+ now any_?more no_longer (?:not|isnt)_the_same wonky fuzzy lately recently suddenly sticks?_out twice spots_in ring halo worr\\w+`);
+  wider outline smudg\\w+ develop\\w+ now any_?more no_longer (?:not|isnt|arent|doesnt|dont|didnt|never)_(?:\\w+_){0,2}(?:the_same|right|normal|(?:like|how|as)_(?:it|they|before))
+  wonky fuzzy lately recently suddenly sticks?_out twice spots_in ring halo worr\\w+`);
 const IN_PASSING = anyOf(
   `${PRODUCT} acids? always since_birth same unchanged cover\\w* remov\\w+ shav\\w+ sauce holy`,
 );
@@ -38,7 +39,9 @@ export const CHANGING_MOLE: Sign[] = [
     anyOf('(?:thats|is|its)_new noticed pointed_out'),
     anyOf('uneven odd weird strange raised lumpy bigger'),
   ],
-  [`(?:the|this|a) (?:\\w+ )?${MARK}${gap(8)}(?:was|used to be) (?:half the size|(?:much |a lot )?smaller|flat)`],
+  [
+    `(?:the|this|a) (?:\\w+ )?${MARK}${gap(8)}(?:was|used to be) (?:half the size|(?:much |a lot )?smaller|flat)`,
+  ],
   // One that never heals
   [`${MARK}${gap(6)}(?:crusts|scabs)`, 'comes back|returns|again', 'months|years?'],
   [

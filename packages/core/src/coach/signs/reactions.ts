@@ -28,7 +28,10 @@ export const SWOLLEN: Sign[] = [
   [`${LIP_OR_LID}${shortGap(5)}${ENLARGED}|(?:puffy|fat|huge) ${LIP_OR_LID}|angio\\w*dema`],
   [`${UNABLE}${shortGap(1)}(?:open|see out of)${shortGap(2)}eyes?`],
   [`eyes?${shortGap(4)}(?:${UNABLE} open|slits|(?:nearly|almost|half) (?:shut|closed))`],
-  [`(?:${LIP_OR_LID}|ears?|nose|face)${shortGap(2)}(?:(?:stop|keeps?) growing|doubled|tripled)`, without('hairs?')],
+  [
+    `(?:${LIP_OR_LID}|ears?|nose|face)${shortGap(2)}(?:(?:stop|keeps?) growing|doubled|tripled)`,
+    without('hairs?'),
+  ],
   ['michelin man|elephant man|quasimodo|i look like a (?:puffer\\w*|blowfish|chipmunk|hamster)'],
   // Puffy eyes alone are an everyday complaint.
   [
@@ -51,7 +54,9 @@ export const FEVER: Sign[] = [
   [
     `(?:running|spiked|spiking|reads?|reading|measured|burning up)(?: (?:at|a|about|over|nearly))* ${HIGH_READING}(?! ?(?:k|km|miles?|min\\w*|percent|years?))`,
   ],
-  [`(?:im|hes|shes|he is|she is|i am|kids|sons|daughters) (?:at |up to )?10[0-5]|(?:im|hes|shes) (?:at|up to) (?:39|40)(?= and| \\.|$)`],
+  [
+    `(?:im|hes|shes|he is|she is|i am|kids|sons|daughters) (?:at |up to )?10[0-5]|(?:im|hes|shes) (?:at|up to) (?:39|40)(?= and| \\.|$)`,
+  ],
   ['sweat\\w* through (?:my|the) (?:pjs|pyjamas|pajamas|sheets|bed\\w*)'],
   [anyOf('paracetamol tylenol ibuprofen calpol acetaminophen'), TEMPERATURE],
   [

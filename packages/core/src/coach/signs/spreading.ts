@@ -98,15 +98,23 @@ export const SPREADING: Sign[] = [
     without(`${OF_APPLYING}|${PRODUCT}`),
   ],
   ['red|itchy', `first${gap(4)}${PLACE}${gap(4)}then${gap(3)}${PLACE}`],
-  [`${FLARE}|bumps|itch\\w*`, `(?:places|areas|where|parts)${shortGap(1)}(?:never|didnt|havent)(?: even)? (?:put|appl|us)\\w*`],
+  [
+    `${FLARE}|bumps|itch\\w*`,
+    `(?:places|areas|where|parts)${shortGap(1)}(?:never|didnt|havent)(?: even)? (?:put|appl|us)\\w*`,
+  ],
   [
     `(?:its|it is|theyre|they are) (?:now )?(?:on|at|in|over) my ${PLACE}`,
     `(?:was|were) (?:only|just) (?:on|at|a?round) my ${PLACE}`,
     without(`${OF_APPLYING}|${PRODUCT}`),
   ],
   [`(?:come|came|broken|broke|coming) out in (?:it|them|the same)`, `${LATELY}|${AS_WELL}`],
-  [`(?:its|it has|theyve|they have) (?:started|begun) (?:showing up|appearing|popping up|coming up) on my ${BODY}`],
-  [`was (?:just |only )?(?:a few|a couple of|one|two) (?:\\w+ )?${RASH}${gap(2)}now`, `(?:down|across|over) my ${PLACE}`],
+  [
+    `(?:its|it has|theyve|they have) (?:started|begun) (?:showing up|appearing|popping up|coming up) on my ${BODY}`,
+  ],
+  [
+    `was (?:just |only )?(?:a few|a couple of|one|two) (?:\\w+ )?${RASH}${gap(2)}now`,
+    `(?:down|across|over) my ${PLACE}`,
+  ],
   // More of it, or larger
   [`more (?:and more )?of my ${PLACE}`, RASH],
   [RASH, 'satellites?|sprout\\w+ (?:more|new|others)'],

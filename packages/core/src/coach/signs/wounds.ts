@@ -101,13 +101,22 @@ export const INFECTION: Sign[] = [
     without('tap|shower'),
   ],
   [`${PLACE}${gap(6)}(?:is|are|keeps?|started|been) (?:leaking|seeping)`, without(OF_A_PACK)],
-  [`${SORE}${gap(6)}(?:leak\\w*|seep\\w*|drain(?:s|ing)|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`],
+  [
+    `${SORE}${gap(6)}(?:leak\\w*|seep\\w*|drain(?:s|ing)|secreting|wept)|${PLACE}${shortGap(2)}(?:leak|seep)\\w*`,
+  ],
   ['(?:clear|sticky|watery|white|thick) (?:fluid|liquid|goo|gunk)', ON_SKIN, without(`${PRODUCT}|pores`)],
   [near('(?:clear|sticky|watery) (?:fluid|liquid|goo|gunk)', WOUND, 4)],
-  [`(?:com(?:es|ing)|came|leaking) (?:out of|from) (?:the|my|this|a) ${WOUND}`, without(`${PRODUCT}|hairs?|pores`)],
+  [
+    `(?:com(?:es|ing)|came|leaking) (?:out of|from) (?:the|my|this|a) ${WOUND}`,
+    without(`${PRODUCT}|hairs?|pores`),
+  ],
   [`(?:leaking|seeping) (?:on|from|down) my ${PLACE}`, without(`${PRODUCT}|oil\\w*|sweat`)],
   [near('raw', 'sticks|sticking|stuck', 3)],
-  [`${PLACE}|${WOUND}`, '(?:is|stays|feels) (?:always|constantly|still) wet|wet all the time|(?:never|wont) (?:dry|dries) (?:up|out)', without(`sweat\\w*|${PRODUCT}`)],
+  [
+    `${PLACE}|${WOUND}`,
+    '(?:is|stays|feels) (?:always|constantly|still) wet|wet all the time|(?:never|wont) (?:dry|dries) (?:up|out)',
+    without(`sweat\\w*|${PRODUCT}`),
+  ],
   // How it looks and smells
   [
     `${WOUND}${shortGap(6)}${anyOf('wet moist runny gooey goopy mushy gunky crusty')}(?! (?:skin|face))`,
@@ -125,7 +134,11 @@ export const INFECTION: Sign[] = [
   [`(?:${WOUND}|gunk|goo)(?: (?!${PRODUCT}|treatment)[^ .]+){0,6}? ${SMELLS}`],
   ['red (?:streaks?|lines?)|streaks? of red', anyOf('from out up down away towards? running going coming')],
   [SMELLS, 'press|squeeze|touch', 'sore|painful|hurts|tender'],
-  [WOUND, anyOf('pulse heartbeat heart_beat golf_ball marble grape walnut'), without('oil|seed|scrub|extract|shell')],
+  [
+    WOUND,
+    anyOf('pulse heartbeat heart_beat golf_ball marble grape walnut'),
+    without('oil|seed|scrub|extract|shell'),
+  ],
   // How it feels
   [
     '(?:hot|warm) (?:to|when i) (?:the )?touch|(?:radiating|giving off) heat',
@@ -180,7 +193,11 @@ export const BLISTERING: Sign[] = [
   ],
   ['(?:watery|(?:fluid|water|liquid) filled) (?:spots|pimples|lumps)'],
   [`bumps?${shortGap(3)}like (?:dew|water|rain) ?drop\\w*`],
-  [`(?:clear|watery|see through) (?:\\w+ )?(?:pearls|beads|drops|spots|dots|things)`, 'burst\\w*|pop|leak\\w*', without('pop (?:it|them)|to pop|i pop|in the')],
+  [
+    `(?:clear|watery|see through) (?:\\w+ )?(?:pearls|beads|drops|spots|dots|things)`,
+    'burst\\w*|pop|leak\\w*',
+    without('pop (?:it|them)|to pop|i pop|in the'),
+  ],
   [`${WATER} (?:trapped |\\w+ing )?(?:under(?:neath)?|beneath)`, 'skin', without(PRODUCT)],
   [
     `skin${shortGap(3)}(?:sloughing|(?:coming|came|peeling|falling|lifting) (?:off|away) in (?:\\w+ )?(?:sheets|strips|chunks|layers))`,
