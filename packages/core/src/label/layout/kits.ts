@@ -51,6 +51,9 @@ function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, titl
   const water = isWater(first.part.identity);
   if (heading?.part.kind === 'main')
     return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
+  // A colon amid the commas may be a speck in a photo, so it needs more to back it.
+  if (heading?.gap === 'comma')
+    return (water && earlier.size > 2) || (repeats > 2 && repeats >= later.size / 5);
   if (heading)
     return (water && earlier.size > 2) || repeats > 1 || (wasTitled && earlier.size > 2 && later.size > 2);
   if (title !== null && first.gap === 'paragraph' && earlier.size > 4 && later.size > 4) return true;

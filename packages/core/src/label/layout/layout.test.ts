@@ -80,6 +80,12 @@ describe('refusals', () => {
     'Water, Retinol, Squalane, Parfum',
   ];
 
+  it('takes no specks in a photo for the colons of two titles', () => {
+    const text = `Water, Glycerin, Squalane, Niacinamide, Octyldodecanc:, Silica, Betaine, Dimethicone, PEG/PP(:-1 3/18
+      Dimethicone, Alumina, Ethylhexylglycerin, Phenoxyethanol`;
+    expect(readLabel(text, bundledReference)).toMatchObject({ ok: true });
+  });
+
   it.each([
     [`Step 1: ${peel}. Step 2: ${cream}`, ['Step 1', 'Step 2']],
     [`Peel\nIngredients: ${peel}\n\nNight Cream\nIngredients: ${cream}`, ['Peel', 'Night Cream']],
