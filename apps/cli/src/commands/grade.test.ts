@@ -41,9 +41,11 @@ const answers = async (input) =>
   (await grade(input, '--jsonl', '-')).stdout.split('\n').map((line) => JSON.parse(line));
 
 describe('skingrade grade', () => {
-  it('reads a file that Windows saved as UTF-16', async () => {
-    const { items } = await gradeJson(Buffer.from('\ufeffAqua, Niacinamide 5%, Parfum\r\n', 'utf16le'));
-    expect(items).toMatchObject([{ estimatedPercent: 5, basis: 'label' }]);
+  it('refuses UTF-16 rather than misread it', async () => {
+    const { exitCode, stderr } = await grade(
+      Buffer.from('\ufeffAqua, Niacinamide 5%, Parfum\r\n', 'utf16le'),
+    );
+    expect([exitCode, stderr]).toEqual([1, expect.stringContaining('utf-8')]);
   });
 
   it('prints a report that fits 80 columns', async () => {

@@ -70,7 +70,7 @@ export function addGradeCommand(program: Command): void {
   program
     .command('grade')
     .description('grade an ingredient list, or many')
-    .argument('[file]', 'a text file in UTF-8 or UTF-16, or - for standard input', '-')
+    .argument('[file]', 'a UTF-8 text file, or - for standard input', '-')
     .option('--name <text>', 'the product’s name, which may state percentages')
     .option('--percent <active=n>', 'a percentage from the label, by id or name; repeatable', addPercent)
     .addOption(new Option('--category <category>', 'inferred from the name if left out').choices(CATEGORIES))

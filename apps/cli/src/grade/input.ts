@@ -1,32 +1,30 @@
 import { createReadStream } from 'node:fs';
-import { getSystemErrorMap, TextDecoder } from 'node:util';
+import { getSystemErrorMap } from 'node:util';
 import { LIST_LIMITS } from '@skingrade/core';
 
 /** A few lists. Larger pieces, and their answers, outlive the young heap and pile up until a full collection. */
 const PIECE_BYTES = 4096;
 
-/** The text of a file, or of standard input for `-`, piece by piece. */
-async function* pieces(file: string): AsyncGenerator<string> {
+/** The text of a file, or of standard input for `-`, piece by piece. With `fatal`, all of it must be UTF-8. */
+async function* pieces(file: string, fatal = false): AsyncGenerator<string> {
   const bytes: AsyncIterable<Uint8Array> = file === '-' ? process.stdin : createReadStream(file);
-  let decoder: TextDecoder | undefined;
+  const decoder = new TextDecoder('utf-8', { fatal });
   try {
     for await (const chunk of bytes) {
-      // Windows PowerShell saves text as UTF-16, and marks it so.
-      decoder ??= new TextDecoder(chunk[0] === 0xff ? 'utf-16le' : 'utf-8');
       for (let from = 0; from < chunk.length; from += PIECE_BYTES)
         yield decoder.decode(chunk.subarray(from, from + PIECE_BYTES), { stream: true });
     }
+    yield decoder.decode();
   } catch (cause) {
     const { errno = 0, message } = cause as NodeJS.ErrnoException;
     throw new Error(`Cannot read ${file}: ${getSystemErrorMap().get(errno)?.[1] ?? message}.`, { cause });
   }
-  yield decoder?.decode() ?? '';
 }
 
 /** Stops once the text is past the limit, which is enough for the reader to refuse it. */
 export async function readList(file: string): Promise<string> {
   let text = '';
-  for await (const piece of pieces(file)) {
+  for await (const piece of pieces(file, true)) {
     text += piece;
     if (text.length > LIST_LIMITS.characters) break;
   }
