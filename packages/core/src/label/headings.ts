@@ -48,6 +48,10 @@ const TAIL =
 /** Whether bracketed text is a `may contain` section, whose commas separate names as usual. */
 export const opensMayContain = (text: string): boolean => OPENS_MAY_CONTAIN.test(text);
 
+/** Whether a heading announces the rest of a list that has begun: `Inactive ingredients`, `Ingredients (continued)`. */
+export const continuesList = (heading: string): boolean =>
+  /ina[ct]|other|non|autre|weitere|sonstige|otros|altri|其[他它]|\((?:cont|suite|forts)/i.test(heading);
+
 export interface Heading {
   kind: HeadingKind;
   start: number;

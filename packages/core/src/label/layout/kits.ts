@@ -1,3 +1,4 @@
+import { continuesList } from '../headings';
 import { isWater } from '../lexicon';
 import type { Token } from '../names/parts';
 import { startsSentence } from '../text/cut';
@@ -50,7 +51,7 @@ function startsAnother(earlier: Set<string>, wasTitled: boolean, { heading, titl
   const repeats = shared(later, earlier);
   const water = isWater(first.part.identity);
   if (heading?.part.kind === 'main')
-    return repeats > 0 || (earlier.size > 2 && !/inac|other|non|autre/i.test(heading.part.text));
+    return repeats > 0 || (earlier.size > 2 && !continuesList(heading.part.text));
   // A colon amid the commas may be a speck in a photo, so it needs more to back it.
   if (heading?.gap === 'comma')
     return (water && earlier.size > 2) || (repeats > 2 && repeats >= later.size / 5);

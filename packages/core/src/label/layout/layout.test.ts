@@ -44,6 +44,33 @@ describe('sections', () => {
     expect(labelOf(text).ingredients[0]).toMatchObject({ activeId: 'salicylic-acid', percent: 2 });
   });
 
+  it.each([
+    'Natural Ingredients',
+    '*Organic Ingredients',
+    'Natural Active Ingredients',
+    'Key Ingredients',
+    'Trace Ingredients',
+    'Perfume Composition',
+    'Ingrédients Naturels',
+    'Pflanzliche Wirkstoffe',
+  ])('takes %j between the commas of a list for a name, and no heading', (name) => {
+    const text = `Aqua, Glycerin, Betaine, ${name}, Niacinamide, Xanthan Gum, Phenoxyethanol`;
+    expect(placesIn(text)).toEqual([1, 2, 3, 4, 5, 6, 7]);
+    expect(labelOf(text).ingredients[4].activeId).toBe('niacinamide');
+  });
+
+  it.each([
+    'Other ingredients',
+    'Ingredients (continued)',
+    'Ingrédients (suite)',
+    'Weitere Inhaltsstoffe',
+    'Otros ingredientes',
+    'Altri ingredienti',
+  ])('reads on in one list after %j', (heading) => {
+    const text = `Aqua, Glycerin, Betaine. ${heading}: Niacinamide, Xanthan Gum, Phenoxyethanol`;
+    expect(placesIn(text)).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
   it('takes up the list again after a bracketed may contain', () => {
     expect(placesIn('Aqua, Glycerin, [+/- Mica, CI 77491], Parfum')).toEqual([
       1,

@@ -1,9 +1,10 @@
 import { oncePer } from '../../once-per';
+import { continuesList } from '../headings';
 import { keyOf } from '../keys';
-import type { Lexicon } from '../lexicon';
+import { isWater, type Lexicon } from '../lexicon';
 import { makePart, type Part, type Reading, type Token } from '../names/parts';
 import { readPiece } from '../names/piece';
-import { startsSentence } from '../text/cut';
+import { startsSentence, type Gap } from '../text/cut';
 import { tidy } from '../text/tidy';
 import { piecesOf } from './lines';
 
@@ -44,6 +45,21 @@ function areHalves(left: Part, right: Part, lexicon: Lexicon): boolean {
   return !left.identity && !right.identity && LOCANT_END.test(left.text) && LOCANT_START.test(right.text);
 }
 
+const OPEN_A_LIST = new Set<Part['kind']>(['main', 'active', 'highlights', 'trace']);
+
+/** Whether a piece such as `Natural Ingredients` is a heading by its word alone, with no colon and no name to head. */
+const isBareHeading = (piece: string, parts: readonly Part[]): boolean =>
+  !parts.at(-1)?.identity &&
+  parts.some(({ kind, text }) => OPEN_A_LIST.has(kind) && !continuesList(text)) &&
+  parts.every(({ kind }) => kind !== 'prose') &&
+  !/[:\n]/.test(piece);
+
+/** The known names of such a piece, as in `Fragrance Ingredients`, or else all of it as one unknown name. */
+function withoutHeading(piece: string, parts: readonly Part[]): Part[] {
+  const known = parts.filter(({ identity }) => identity);
+  return known.length > 0 ? known : [{ ...makePart('name', piece, 0, piece.length), key: keyOf(piece) }];
+}
+
 /** Room for the commas and full stops of any prose around a list at the limit, and for the names that it mentions. */
 const ROOM = { pieces: 3, names: 1.2 };
 
@@ -59,11 +75,20 @@ export function tokenise(printed: string, reading: Reading, most: number): Token
   const tokens: Token[] = [];
   let last: Token | undefined;
   let [names, runOn] = [0, 0];
-  for (const { start, end, gap } of pieces) {
+  /** Between the commas of a list that has begun, and that does not begin again. */
+  const isAmidList = (gap: Gap, next: (typeof pieces)[number] | undefined): boolean =>
+    gap === 'comma' &&
+    next?.gap === 'comma' &&
+    Boolean(last?.part.identity) &&
+    !isWater(read(text.slice(next.start, next.end).slice(0, RUN_ON.length))[0]?.identity ?? null);
+  for (const [index, { start, end, gap }] of pieces.entries()) {
     const piece = text.slice(start, end);
     if (piece.length > RUN_ON.length) runOn += piece.length;
     const isRead = piece.length <= RUN_ON.length || runOn <= RUN_ON.total;
-    for (const part of isRead ? read(piece) : [makePart('prose', piece, 0, piece.length)]) {
+    let parts = isRead ? read(piece) : [makePart('prose', piece, 0, piece.length)];
+    if (isBareHeading(piece, parts) && isAmidList(gap, pieces[index + 1]))
+      parts = withoutHeading(piece, parts);
+    for (const part of parts) {
       if (part.kind === 'amount') {
         // `Retinol, 0.3%`, but not a footnote's figure after the list has ended.
         if (last && !startsSentence(gap))
