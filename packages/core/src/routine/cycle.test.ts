@@ -135,3 +135,11 @@ test('a retinol serum is suggested before a newer retinol eye cream', () => {
   expect(suggestForCycle(routineOf(), [eyeCream, retinol], MONDAY)).toEqual([retinol]);
   expect(suggestForCycle(routineOf(), [eyeCream], MONDAY)).toEqual([eyeCream]);
 });
+
+test('a sunscreen with a retinoid is never planned for the night', () => {
+  const dayCream = product('Day', 'moisturiser', ['retinoid'], { sunscreen: 'yes' });
+  const { routine, leftOut } = planCycle(routineOf(), [dayCream], 'normal', MONDAY);
+  expect(routine.assignments).toEqual([]);
+  expect(leftOut).toEqual([{ product: dayCream, reason: expect.stringContaining('where its label says') }]);
+  expect(suggestForCycle(routineOf(), [dayCream, retinol], MONDAY)).toEqual([retinol]);
+});

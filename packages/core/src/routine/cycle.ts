@@ -50,8 +50,11 @@ export function suggestForCycle<T extends RoutineProduct>(
   today: Day,
 ): T[] {
   const chosen = shelf.filter(({ id }) => id === routine.titration?.productId || nextUse(routine, id, today));
-  // A retinol eye cream or wash is the week's retinoid only where the shelf has none to leave on the face.
-  const minor = ({ traits }: T) => Number(traits.category === 'eye' || traits.category === 'cleanser');
+  // A retinol eye cream or wash is the week's retinoid only where the shelf has none to leave on the face overnight.
+  const minor = (product: T) =>
+    isSunscreen(product) && carries(product, 'retinoid')
+      ? 2
+      : Number(['eye', 'cleanser'].includes(product.traits.category));
   for (const product of [...shelf].sort((a, b) => minor(a) - minor(b))) {
     const role = roleOf(product);
     const places = role === 'serum' ? 2 : 1;
@@ -150,6 +153,11 @@ export function planCycle(
       });
     } else if (retinoidIds.length > 0) {
       leftOut.push({ product, reason: 'One retinoid at a time is enough.' });
+    } else if (isSunscreen(product)) {
+      leftOut.push({
+        product,
+        reason: 'Its retinoid suits the night, and its sunscreen the day. Add it where its label says.',
+      });
     } else {
       place(product, 'PM', chooseNights(next, product, FIRST_LEVEL, from));
       retinoidIds.push(product.id);
