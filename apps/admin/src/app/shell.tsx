@@ -13,6 +13,7 @@ import {
   useMantineColorScheme,
 } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { counted } from '@skingrade/core';
 import {
   BadgeCheck,
   Coins,
@@ -30,7 +31,6 @@ import {
 import { NavLink as RouterLink, Outlet, ScrollRestoration } from 'react-router';
 import { useDraft } from '../data/draft';
 import { SignOutButton } from '../features/session/session';
-import { countOf } from '../ui/format';
 import { SECTION_PAGES } from '../ui/sections';
 import { Tag } from '../ui/tags';
 import { Wordmark } from '../ui/wordmark';
@@ -70,7 +70,7 @@ function Menu({ onChoose }: { onChoose: () => void }) {
           label={title}
           leftSection={<Icon size={18} strokeWidth={1.75} />}
           rightSection={
-            path === '/publish' && waiting > 0 && <Tag tone="accent">{countOf(waiting, 'change')}</Tag>
+            path === '/publish' && waiting > 0 && <Tag tone="accent">{counted(waiting, 'change')}</Tag>
           }
           onClick={onChoose}
         />

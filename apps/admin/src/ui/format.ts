@@ -4,9 +4,6 @@ const days = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: '
 
 export const count = (number: number): string => numbers.format(number);
 
-export const countOf = (number: number, noun: string): string =>
-  `${count(number)} ${noun}${number === 1 ? '' : 's'}`;
-
 /** An instant, in the curator's time zone. */
 export const formatMoment = (iso: string): string => moments.format(new Date(iso));
 

@@ -1,6 +1,7 @@
 import { open } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { CatalogImport } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import type { ImportProgress } from '@skingrade/server';
 import type { Command } from 'commander';
 import { EXIT, printable } from '../terminal';
@@ -58,8 +59,8 @@ function progressLine() {
       shownAt = Date.now();
       const text =
         'read' in progress
-          ? `Reading: ${count(progress.read)} rows`
-          : `Grading: ${count(progress.done)} of ${count(progress.total)} rows`;
+          ? `Reading: ${counted(progress.read, 'row')}`
+          : `Grading: ${count(progress.done)} of ${counted(progress.total, 'row')}`;
       wipe();
       stderr.write(stderr.isTTY ? text : `${text}\n`);
     },
@@ -80,7 +81,7 @@ function summary({
   );
   return [
     ...(ignoredColumns.length > 0 ? [`Ignored columns: ${ignoredColumns.join(', ')}.`] : []),
-    `${count(total)} ${total === 1 ? 'row' : 'rows'}: ${counts.join(', ')}.`,
+    `${counted(total, 'row')}: ${counts.join(', ')}.`,
     ...(dryRun ? ['This was a dry run, so the catalog is as it was.'] : []),
   ];
 }
@@ -107,7 +108,7 @@ async function importFile(source: string, { dataDir, dryRun = false, ...given }:
       }
     }
     for (const { cause, count: rows } of await commonCauses(services.db, result.id, 'rejected')) {
-      console.log(printable(`Rejected ${count(rows)} times: ${cause}`));
+      console.log(printable(`Rejected ${counted(rows, 'time')}: ${cause}`));
     }
     for (const line of summary(result)) console.log(printable(line));
     if (result.state !== 'done') throw new Error(result.error ?? 'A curator cancelled the import.');

@@ -16,8 +16,6 @@ export const formatPrice = (priceMinor: number, currency: string): string =>
 export const formatDate = (date: Date): string =>
   date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
 
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** Joins the parts that are there, for a line of detail. */
 export const dotted = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

@@ -6,6 +6,7 @@ export { foundPercents, type FoundPercent } from './percents';
 export { explainScore, GRADE_BANDS, type ScoreBreakdown } from './score';
 export {
   capitalise,
+  counted,
   className,
   formatPercent,
   listOf,

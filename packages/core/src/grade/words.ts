@@ -26,6 +26,10 @@ const CLASS_NAMES = new Map([
 
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** `1 row`, `2,000 rows`. */
+export const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
 /** A class as a shopper reads it: `benzoylPeroxide` is "Benzoyl peroxide". */
 export const className = (activeClass: ActiveClass): string =>
   CLASS_NAMES.get(activeClass) ??

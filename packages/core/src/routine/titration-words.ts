@@ -1,8 +1,7 @@
+import { counted } from '../grade/words';
 import type { TitrationStep } from './schema';
 import { MEAN_LIMITS, MIN_CHECK_INS, PERIOD_DAYS } from './titration-period';
 import type { PeriodProgress } from './titration-progress';
-
-const some = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** One decimal is enough: over 14 whole scores, a mean that is past a limit is past it by 0.07 or more. */
 export const formatMeanScore = (mean: number): string => String(Number(mean.toFixed(1)));
@@ -16,7 +15,7 @@ const REFERRAL_HOLD =
 /** It speaks of the plan and the check-ins only: the app cannot know on which nights a product was used. */
 export function describeTitrationStep(step: TitrationStep): { title: string; reason: string } {
   const nights = `${step.nightsAfter} nights a week`;
-  const count = some(step.checkIns, 'check-in');
+  const count = counted(step.checkIns, 'check-in');
   const mean = `Irritation averaged ${formatMeanScore(step.meanIrritation ?? 0)} over ${count}`;
   const skipped = step.skippedNights > 0 ? ` Conflicts kept the retinoid from ${shareSkipped(step)}.` : '';
   if (step.outcome === 'complete') {
@@ -49,7 +48,7 @@ export function describeOutlook({ forecast, checkInsNeeded, chancesLeft }: Perio
   switch (cause) {
     case 'fewCheckIns':
       return checkInsNeeded <= chancesLeft
-        ? `${some(checkInsNeeded, 'more check-in')} before the plan can move on.`
+        ? `${counted(checkInsNeeded, 'more check-in')} before the plan can move on.`
         : `Too few days are left for ${MIN_CHECK_INS} check-ins, so the plan will ${held}.`;
     case 'referral':
       return REFERRAL_HOLD;

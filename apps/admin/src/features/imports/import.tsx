@@ -1,12 +1,13 @@
 import { Button, Paper, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
 import type { CatalogImport } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 import { api } from '../../data/api';
 import { useCatalogStatus } from '../../data/catalog';
 import { ConfirmButton } from '../../ui/confirm';
-import { count, countOf, formatMoment } from '../../ui/format';
+import { count, formatMoment } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { Loaded, Notice } from '../../ui/states';
 import { Problems } from './problems';
@@ -23,7 +24,7 @@ function Status(run: CatalogImport) {
     );
   if (state === 'cancelled') {
     return (
-      <Notice tone="caution" title={`Stopped after ${count(done)} of ${countOf(total, 'row')}`}>
+      <Notice tone="caution" title={`Stopped after ${count(done)} of ${counted(total, 'row')}`}>
         {dryRun
           ? 'The catalog is unchanged.'
           : 'The rows written so far stay. Import the file again to finish.'}
@@ -46,8 +47,8 @@ function Status(run: CatalogImport) {
     <Stack gap="xs">
       <Text>
         {state === 'reading'
-          ? `Reading the file: ${countOf(total, 'row')} so far.`
-          : `${dryRun ? 'Checking' : 'Importing'}: ${count(done)} of ${countOf(total, 'row')}. It goes on if you leave this page.`}
+          ? `Reading the file: ${counted(total, 'row')} so far.`
+          : `${dryRun ? 'Checking' : 'Importing'}: ${count(done)} of ${counted(total, 'row')}. It goes on if you leave this page.`}
       </Text>
       <Progress
         aria-label="Progress"
@@ -106,12 +107,12 @@ function Actions({ run, refresh }: { run: CatalogImport; refresh: () => Promise<
     );
   }
   if (run.canApply && run.added + run.updated > 0) {
-    const removal = samples > 0 ? ` The ${countOf(samples, 'sample')} will be removed.` : '';
+    const removal = samples > 0 ? ` The ${counted(samples, 'sample')} will be removed.` : '';
     return (
       <ConfirmButton
         key="apply"
         question="Import this file?"
-        consequence={`${countOf(run.added, 'product')} will be added and ${count(run.updated)} updated.${removal}`}
+        consequence={`${counted(run.added, 'product')} will be added and ${count(run.updated)} updated.${removal}`}
         answer="Import"
         action={() => act(unwrap(api.applyImport(request)))}
       >

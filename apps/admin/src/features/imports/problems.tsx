@@ -1,10 +1,10 @@
 import { Radio, Stack } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
 import type { CatalogImport, ImportProblem } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../data/api';
-import { countOf } from '../../ui/format';
 import { Card } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { DataTable, Pager } from '../../ui/table';
@@ -43,7 +43,7 @@ export function Problems({ run, kind }: { run: CatalogImport; kind: ImportProble
                       value={cause}
                       label={
                         <>
-                          <b>{countOf(count, 'row')}:</b> {cause}
+                          <b>{counted(count, 'row')}:</b> {cause}
                         </>
                       }
                     />

@@ -2,12 +2,13 @@ import { Anchor, Button, Group, Text } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import { pathOf, unwrap } from '@skingrade/contract';
 import { endpoints, type AdminProduct } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Download, PackageOpen, Plus, SearchX } from 'lucide-react';
 import { Link } from 'react-router';
 import { api } from '../../data/api';
 import { useCatalogStatus } from '../../data/catalog';
-import { countOf, formatDay } from '../../ui/format';
+import { formatDay } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { SamplesNotice } from '../../ui/samples-notice';
 import { SearchBox, useListing } from '../../ui/listing';
@@ -111,7 +112,7 @@ export function ProductsPage() {
       <SamplesNotice samples={status?.samples} />
       {!!status?.outdated && (
         <Notice tone="accent">
-          The catalog is being re-graded: {countOf(status.outdated, 'product')} to go.
+          The catalog is being re-graded: {counted(status.outdated, 'product')} to go.
         </Notice>
       )}
       <SearchBox label="Search by name, brand or barcode" listing={listing} />

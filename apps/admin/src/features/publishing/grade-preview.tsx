@@ -1,13 +1,13 @@
 import { Anchor, Group, Paper, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
 import type { GradePreview } from '@skingrade/contract/admin';
-import type { Letter } from '@skingrade/core';
+import { counted, type Letter } from '@skingrade/core';
 import { useQuery } from '@tanstack/react-query';
 import { ArrowRight } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../data/api';
-import { count, countOf } from '../../ui/format';
+import { count } from '../../ui/format';
 import { Card } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { DataTable, Pager } from '../../ui/table';
@@ -27,7 +27,7 @@ function Move({ from, to }: { from: Letter; to: Letter }) {
 
 function summaryOf({ total, checked, moved }: GradePreview): string {
   if (total === 0) return 'The catalog is empty, so no grade would move.';
-  const share = `${moved === 0 ? 'None' : count(moved)} of ${countOf(checked, 'product')}`;
+  const share = `${moved === 0 ? 'None' : count(moved)} of ${counted(checked, 'product')}`;
   if (checked === total) return `${share} would get another letter.`;
   const estimate = moved > 0 ? `, or about ${count(Math.round((moved * total) / checked))} in all` : '';
   return `${share} drawn at random from ${count(total)} would get another letter${estimate}.`;
@@ -46,7 +46,7 @@ function Moves(preview: GradePreview) {
               <Paper key={move.from + move.to} withBorder py={6} px="sm">
                 <Group gap="sm">
                   <Move {...move} />
-                  <Text size="sm">{countOf(move.count, 'product')}</Text>
+                  <Text size="sm">{counted(move.count, 'product')}</Text>
                 </Group>
               </Paper>
             ))}

@@ -8,6 +8,7 @@ import {
   type Draft,
   type Problem,
 } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import { CircleCheck } from 'lucide-react';
 import { useMemo } from 'react';
 import { Link, useNavigate } from 'react-router';
@@ -17,7 +18,7 @@ import { checkWith } from '../../forms/errors';
 import { LeaveGuard } from '../../forms/leave-guard';
 import { useSubmit } from '../../forms/use-submit';
 import { ConfirmButton } from '../../ui/confirm';
-import { countOf, formatMoment } from '../../ui/format';
+import { formatMoment } from '../../ui/format';
 import { Card, Page } from '../../ui/page';
 import { SAVED } from '../../ui/listing';
 import { editorPath, SECTION_PAGES } from '../../ui/sections';
@@ -115,13 +116,13 @@ function Review({ draft }: { draft: OpenDraft }) {
       <LeaveGuard unsaved={form.values.note.trim() !== ''} />
       {problems.length > 0 && <Problems problems={problems} />}
       <Card
-        title={`${countOf(changes.length, 'change')} since ${published.version}`}
+        title={`${counted(changes.length, 'change')} since ${published.version}`}
         actions={
           <ConfirmButton
             variant="light"
             color="red"
             question="Discard the whole draft?"
-            consequence={`${countOf(changes.length, 'change')} will be lost, whoever made them.`}
+            consequence={`${counted(changes.length, 'change')} will be lost, whoever made them.`}
             answer="Discard"
             action={() => discardDraft(fingerprint)}
           >
@@ -148,7 +149,7 @@ function Review({ draft }: { draft: OpenDraft }) {
                 />
                 <Failure error={failure} />
                 <Button type="submit" mr="auto" aria-busy={pending}>
-                  {pending ? 'Publishing…' : `Publish ${countOf(changes.length, 'change')}`}
+                  {pending ? 'Publishing…' : `Publish ${counted(changes.length, 'change')}`}
                 </Button>
               </Stack>
             </form>

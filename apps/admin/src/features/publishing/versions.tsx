@@ -1,12 +1,13 @@
 import { Anchor, Group, Text } from '@mantine/core';
 import { unwrap } from '@skingrade/contract';
 import type { ReferenceVersion } from '@skingrade/contract/admin';
+import { counted } from '@skingrade/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Link, useNavigate, useParams } from 'react-router';
 import { api, queryClient } from '../../data/api';
 import { useCatalogStatus } from '../../data/catalog';
 import { ConfirmButton } from '../../ui/confirm';
-import { countOf, formatMoment } from '../../ui/format';
+import { formatMoment } from '../../ui/format';
 import { Card, Page } from '../../ui/page';
 import { useListing } from '../../ui/listing';
 import { Loaded, Notice } from '../../ui/states';
@@ -77,7 +78,7 @@ function InUse() {
   return (
     <Notice tone="good" title="The app is using this version">
       {outdated === 0 && 'Every catalog grade is up to date.'}
-      {!!outdated && `The catalog is being re-graded: ${countOf(outdated, 'product')} to go.`}
+      {!!outdated && `The catalog is being re-graded: ${counted(outdated, 'product')} to go.`}
     </Notice>
   );
 }

@@ -1,9 +1,8 @@
 import { Text, TextInput } from '@mantine/core';
 import type { Entries } from '@skingrade/contract/admin';
-import type { Reference } from '@skingrade/core';
+import { counted, type Reference } from '@skingrade/core';
 import { bind } from '../../forms/bind';
 import { NamesField } from '../../forms/fields';
-import { countOf } from '../../ui/format';
 import { Card } from '../../ui/page';
 import { EntryList } from './entry-list';
 import { EntryPage, type FieldsProps } from './entry-page';
@@ -28,7 +27,7 @@ export function GroupsPage() {
         },
         {
           title: 'Used by',
-          cell: ({ id }) => countOf(usersOf(reference, id).length, 'active'),
+          cell: ({ id }) => counted(usersOf(reference, id).length, 'active'),
           width: 120,
           minor: true,
           align: 'right',

@@ -1,11 +1,10 @@
-import { CYCLE_LABELS, weekdayName, type Day, type RoutineEntry } from '@skingrade/core';
+import { counted, CYCLE_LABELS, weekdayName, type Day, type RoutineEntry } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CycleDisc, SLOT_ICONS, STRIP_TEXT_SCALE } from '../../ui/routine/cycle';
-import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { formatWeekday } from '../../ui/routine/routine-format';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, localDate } from '@skingrade/core';
+import { addDays, counted, localDate } from '@skingrade/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -8,7 +8,7 @@ import { useToday } from '../../data/clock';
 import { useHistory } from '../../data/routine/check-ins';
 import { Button, IconButton } from '../../ui/Button';
 import { ScoreChart } from '../../ui/chart/ScoreChart';
-import { counted, formatDate } from '../../ui/format';
+import { formatDate } from '../../ui/format';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { SCORE_NAMES } from '../../ui/routine/scores';
 import { Screen } from '../../ui/Screen';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { counted } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -11,7 +12,6 @@ import { usePremium } from '../../data/account/entitlement';
 import { useOnline } from '../../data/network';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldError } from '../../ui/Field';
-import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';

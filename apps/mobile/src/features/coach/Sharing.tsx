@@ -1,8 +1,8 @@
-import { GOAL_LABELS, listOf, SKIN_TYPE_LABELS, SLOTS, type CoachContext } from '@skingrade/core';
+import { counted, GOAL_LABELS, listOf, SKIN_TYPE_LABELS, SLOTS, type CoachContext } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import { sharesSummary } from '../../data/coach/tables';
 import { Checkbox } from '../../ui/choices';
-import { counted, dotted } from '../../ui/format';
+import { dotted } from '../../ui/format';
 import { List } from '../../ui/layout';
 import { formatDay } from '../../ui/routine/routine-format';
 import { Row } from '../../ui/Row';

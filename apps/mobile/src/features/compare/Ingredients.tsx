@@ -1,5 +1,4 @@
-import { capitalise } from '@skingrade/core';
-import { counted } from '../../ui/format';
+import { capitalise, counted } from '@skingrade/core';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ApiError } from '@skingrade/contract';
-import { isRinseOff, profileOf, whyUnmatchable } from '@skingrade/core';
+import { counted, isRinseOff, profileOf, whyUnmatchable } from '@skingrade/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDupes, type DupeResults, type DupeScope } from '../../data/dupes';
@@ -8,7 +8,7 @@ import { useReport, type Report } from '../../data/grades';
 import { perMlOf, productTitle } from '../../data/products';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/choices';
-import { categoryLabel, counted, dotted, formatMoney } from '../../ui/format';
+import { categoryLabel, dotted, formatMoney } from '../../ui/format';
 import { GradeBadge } from '../../ui/grade/GradeBadge';
 import { Inline, Section, Stack } from '../../ui/layout';
 import { MissingReport } from '../../ui/grade/MissingReport';

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { jarUseBy, routineFlags, titrationObstacles } from '@skingrade/core';
+import { counted, jarUseBy, routineFlags, titrationObstacles } from '@skingrade/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { productTitle } from '../../data/products';
 import { useJarsDue } from '../../data/routine/shelf';
 import type { RoutineView } from '../../data/routine/store';
-import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/layout';
 import { useOpenTab } from '../../ui/routes';

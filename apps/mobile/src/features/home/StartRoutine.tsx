@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { counted } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useShelfSize } from '../../data/routine/shelf';
-import { counted } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { List, Section } from '../../ui/layout';
 import { PlanCycleRow } from '../../ui/routine/routine-rows';

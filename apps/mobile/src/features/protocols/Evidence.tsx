@@ -1,7 +1,6 @@
-import { type Active, type Protocol } from '@skingrade/core';
+import { counted, type Active, type Protocol } from '@skingrade/core';
 import { useState } from 'react';
 import { useReference } from '../../data/reference';
-import { counted } from '../../ui/format';
 import { List, Section } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';

@@ -1,11 +1,10 @@
-import { abandonRun, type Protocol, type ProtocolRun } from '@skingrade/core';
+import { abandonRun, counted, type Protocol, type ProtocolRun } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useHistory } from '../../data/routine/check-ins';
 import { changeRoutine } from '../../data/routine/store';
 import { Button } from '../../ui/Button';
 import { ScoreChart } from '../../ui/chart/ScoreChart';
-import { counted } from '../../ui/format';
 import { Card, Inline, List, Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { describeRun, formatDay } from '../../ui/routine/routine-format';

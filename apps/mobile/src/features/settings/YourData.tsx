@@ -1,3 +1,4 @@
+import { counted } from '@skingrade/core';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,7 +11,7 @@ import { checkIns, shelfItems } from '../../data/routine/tables';
 import { useAccount } from '../../data/account/session';
 import { deleteAllData } from '../../data/wipe';
 import { Button } from '../../ui/Button';
-import { counted, formatDate } from '../../ui/format';
+import { formatDate } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
 import { useOpenTab } from '../../ui/routes';
 import { Confirm, Sheet } from '../../ui/Sheet';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { inOrderOfApplication, nextUse } from '@skingrade/core';
+import { counted, inOrderOfApplication, nextUse } from '@skingrade/core';
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
@@ -9,7 +9,6 @@ import { searchTextOf } from '../../data/routine/shelf-products';
 import { useRoutine } from '../../data/routine/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { counted } from '../../ui/format';
 import { Card, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { matchesWords, SEARCH_FROM } from '../../ui/product/ShelfList';

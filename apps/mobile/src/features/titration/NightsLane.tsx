@@ -1,8 +1,7 @@
-import type { Day } from '@skingrade/core';
+import { counted, type Day } from '@skingrade/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SCALE_WIDTH } from '../../ui/chart/Lane';
-import { counted } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { space, textStyles, useColors } from '../../ui/theme';
 

@@ -1,4 +1,5 @@
 import {
+  counted,
   daysBetween,
   describeTitrationStep,
   describeWeekdays,
@@ -13,7 +14,6 @@ import {
 import Pause from 'lucide-react-native/icons/pause';
 import { StyleSheet } from 'react-native';
 import type { PlanView } from '../../data/routine/titration';
-import { counted } from '../../ui/format';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { VERDICTS } from '../../ui/routine/retinoid';

@@ -1,7 +1,14 @@
-import { addDays, daysBetween, formatMeanScore, meanScore, type Day, type SkinScores } from '@skingrade/core';
+import {
+  addDays,
+  counted,
+  daysBetween,
+  formatMeanScore,
+  meanScore,
+  type Day,
+  type SkinScores,
+} from '@skingrade/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { counted } from '../format';
 import { Inline, Stack } from '../layout';
 import { formatDay } from '../routine/routine-format';
 import { SCORES, type ScoreName } from '../routine/scores';

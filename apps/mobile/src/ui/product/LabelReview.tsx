@@ -1,8 +1,8 @@
-import { withNameAt, type Ingredient, type Label, type ReadResult } from '@skingrade/core';
+import { counted, withNameAt, type Ingredient, type Label, type ReadResult } from '@skingrade/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { Button } from '../Button';
-import { counted, dotted } from '../format';
+import { dotted } from '../format';
 import { Icon } from '../Icon';
 import { Card, Inline, List, Stack } from '../layout';
 import { Notice } from '../Notice';

@@ -1,6 +1,7 @@
 import {
   className,
   CONFLICT_CLASSES,
+  counted,
   describeWeekdays,
   localDate,
   runDay,
@@ -16,7 +17,7 @@ import {
   type Traits,
   type UseBy,
 } from '@skingrade/core';
-import { categoryLabel, counted, dotted, formatDate } from '../format';
+import { categoryLabel, dotted, formatDate } from '../format';
 
 export const SLOT_LABELS: Record<Slot, string> = { AM: 'Morning', PM: 'Evening' };
 

@@ -1,5 +1,5 @@
 import type { CatalogProduct } from '@skingrade/contract';
-import { productTraits } from '@skingrade/core';
+import { counted, productTraits } from '@skingrade/core';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Search from 'lucide-react-native/icons/search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -9,7 +9,7 @@ import { gradeInputOf } from '../../../data/products';
 import { useReference } from '../../../data/reference';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/Field';
-import { counted, dotted } from '../../../ui/format';
+import { dotted } from '../../../ui/format';
 import { List, Stack } from '../../../ui/layout';
 import { ProductArt } from '../../../ui/product/packs';
 import { packText } from '../../../ui/product/price-format';
