@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { chromium } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import which from 'which';
 import { run, step } from './shell';
 
@@ -26,4 +26,9 @@ export async function ensureBrowser(): Promise<void> {
     }
     if (!findBrowser()) await run('playwright', ['install', '--no-shell', 'chromium']);
   });
+}
+
+export async function launchBrowser(): Promise<Browser> {
+  await ensureBrowser();
+  return chromium.launch({ executablePath: findBrowser() });
 }

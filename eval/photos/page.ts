@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { chromium, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
-import { findBrowser } from '../../scripts/browser';
+import { launchBrowser } from '../../scripts/browser';
 import { copyVendorFiles } from '../../scripts/vendor';
 
 /** Lends `use` a Chromium page that holds the app's own photo reader, as `window.tools`. */
@@ -11,7 +11,7 @@ export async function withReaderPage(use: (page: Page) => Promise<void>): Promis
   const folder = await mkdtemp(join(tmpdir(), 'skingrade-photos-'));
   await copyVendorFiles(folder);
   await build({ entryPoints: ['eval/photos/browser.ts'], outdir: folder, bundle: true, target: 'es2022' });
-  const browser = await chromium.launch({ executablePath: findBrowser() });
+  const browser = await launchBrowser();
   try {
     const context = await browser.newContext();
     await context.route('http://localhost/**', (route) => {
